@@ -1,0 +1,25 @@
+import {z} from 'zod';
+import {figure, id} from './common';
+
+export const UNITS = ['bag', 'kg'] as const;
+export type Unit = (typeof UNITS)[number];
+
+export const warehouse = z.object({id, companyId: id, name: z.string(), active: z.boolean()});
+export type Warehouse = z.infer<typeof warehouse>;
+
+export const product = z.object({
+    id,
+    companyId: id,
+    name: z.string(),
+    sku: z.string(),
+    unit: z.enum(UNITS),
+    bagWeightKg: figure.nullable(),
+    price: figure,
+    reorderLevel: figure,
+    archived: z.boolean(),
+    used: z.boolean().describe('On an order, a receipt or a movement: it cannot be deleted and its unit is fixed'),
+});
+export type Product = z.infer<typeof product>;
+
+/** How a line or a stock row names its product. */
+export const productLabel = {productId: id, productName: z.string(), unit: z.enum(UNITS)};

@@ -1,0 +1,60 @@
+import {z} from 'zod';
+import {productLabel} from './catalogue';
+import {figure, id, instant} from './common';
+
+export const stockRow = z.object({
+    ...productLabel,
+    warehouseId: id,
+    onHand: figure,
+    reserved: figure,
+    available: figure,
+    reorderLevel: figure,
+    low: z.boolean(),
+    archived: z.boolean(),
+});
+export type StockRow = z.infer<typeof stockRow>;
+
+export const stockMovement = z.object({
+    id,
+    warehouseId: id,
+    productId: id,
+    type: z.enum(['receipt', 'dispatch', 'adjustment']),
+    quantity: figure,
+    refId: id.describe('The receipt, the dispatch, or for an adjustment the movement itself'),
+    byMemberId: id,
+    at: instant,
+    byName: z.string(),
+    note: z.string().describe("The customer's name, the supplier's name or the adjustment's reason"),
+    reference: z.string().nullable().describe("The order's number or the receipt's reference"),
+    orderId: id.nullable(),
+});
+export type StockMovement = z.infer<typeof stockMovement>;
+
+export const RECEIPT_STATUSES = ['pending', 'confirmed', 'rejected'] as const;
+export type ReceiptStatus = (typeof RECEIPT_STATUSES)[number];
+
+export const receiptLine = z.object({
+    id,
+    receiptId: id,
+    ...productLabel,
+    expectedQty: figure,
+    receivedQty: figure.nullable(),
+});
+export type ReceiptLine = z.infer<typeof receiptLine>;
+
+export const receipt = z.object({
+    id,
+    warehouseId: id,
+    supplier: z.string(),
+    reference: z.string(),
+    status: z.enum(RECEIPT_STATUSES),
+    rejectReason: z.string().nullable(),
+    createdBy: id,
+    createdAt: instant,
+    confirmedBy: id.nullable(),
+    confirmedAt: instant.nullable(),
+    decidedByName: z.string().nullable().describe('Who confirmed or rejected it'),
+    decidedAt: instant.nullable(),
+    lines: z.array(receiptLine),
+});
+export type Receipt = z.infer<typeof receipt>;

@@ -1,0 +1,11 @@
+export const LIMITS = {
+    bodyBytes: 256 * 1024,
+    lines: 200,
+    textLength: 200,
+    quantity: '9999999.99',
+    amount: '99999999999.99',
+    defaultPageSize: 50,
+    pageSize: 500,
+    passwordMinLength: 8,
+    passwordMaxLength: 200,
+} as const;

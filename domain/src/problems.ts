@@ -1,0 +1,77 @@
+import {z} from 'zod';
+import {figure, id} from './entities/common';
+
+export const PROBLEM_STATUS = {
+    invalid_input: 400,
+    unauthenticated: 401,
+    member_inactive: 401,
+    forbidden: 403,
+    not_found: 404,
+    insufficient_stock: 409,
+    credit_limit: 409,
+    price_changed: 409,
+    overpayment: 409,
+    duplicate: 409,
+    in_use: 409,
+    wrong_state: 409,
+    too_large: 413,
+    rate_limited: 429,
+    internal: 500,
+    unavailable: 503,
+} as const;
+
+export type ProblemCode = keyof typeof PROBLEM_STATUS;
+
+const fieldError = z.object({path: z.string().describe('Dotted, as in `lines.0.quantity`'), message: z.string()});
+export type FieldError = z.infer<typeof fieldError>;
+
+const shortage = z.object({
+    productId: id,
+    productName: z.string(),
+    available: figure,
+    onHand: figure.optional(),
+    remaining: figure.optional(),
+});
+export type Shortage = z.infer<typeof shortage>;
+
+const priceChange = z.object({productId: id, unitPrice: figure});
+
+/** RFC 9457 problem details. Which of the optional fields come depends on `code`. */
+export const problemDetails = z.object({
+    type: z.string(),
+    title: z.string(),
+    status: z.number(),
+    code: z.enum(Object.keys(PROBLEM_STATUS) as [ProblemCode]),
+    detail: z.string().describe('A sentence to show the user'),
+    errors: z.array(fieldError).optional(),
+    ...shortage.partial().shape,
+    shortages: z.array(shortage).optional(),
+    creditLimit: figure.optional(),
+    outstanding: figure.optional(),
+    total: figure.optional(),
+    unitPrice: figure.optional(),
+    priceChanges: z.array(priceChange).optional(),
+    balanceDue: figure.optional(),
+});
+export type ProblemDetails = z.infer<typeof problemDetails>;
+export type ProblemFacts = Omit<ProblemDetails, 'type' | 'title' | 'status' | 'code' | 'detail'>;
+
+/** A refusal. The server throws it to answer with problem details, and the app throws it on receiving them. */
+export class Problem extends Error {
+    readonly code: ProblemCode;
+    readonly facts: ProblemFacts;
+
+    constructor(code: ProblemCode, detail: string, facts: ProblemFacts = {}) {
+        super(detail);
+        this.code = code;
+        this.facts = facts;
+    }
+
+    get status(): number {
+        return PROBLEM_STATUS[this.code];
+    }
+}
+
+export function fieldErrors(error: z.ZodError): FieldError[] {
+    return error.issues.map(issue => ({path: issue.path.join('.'), message: issue.message}));
+}

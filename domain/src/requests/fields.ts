@@ -1,0 +1,129 @@
+import {z} from 'zod';
+import {add, exceeds, type Figure, isNegative, isPositive} from '../decimal';
+import {formatQuantity} from '../format';
+import {LIMITS} from '../limits';
+import {plainText} from '../text';
+import {readTypedNumber} from '../typedNumber';
+
+type Typed = string | number;
+type Blank = null | undefined;
+
+const REQUIRED = 'Required';
+const LONGEST_TYPED_NUMBER = 40;
+/** NUL and half a surrogate pair: neither database stores them as they were sent. */
+const UNSTORABLE = /[\0\p{Cs}]/u;
+
+function missingOr(message: string): {error: (issue: {input: unknown}) => string} {
+    return {error: ({input}) => (input === undefined || input === null || input === '' ? REQUIRED : message)};
+}
+
+function isBlank(value: unknown): boolean {
+    return value === null || (typeof value === 'string' && plainText(value) === '');
+}
+
+/** Counts characters rather than UTF-16 units, without walking a string that is plainly too long. */
+export function fitsIn(value: string, limit: number): boolean {
+    return value.length <= limit || (value.length <= 2 * limit && [...value].length <= limit);
+}
+
+export const anyString = z.string(missingOr('Must be text'));
+
+export const text = anyString
+    .trim()
+    .refine(value => fitsIn(value, LIMITS.textLength), {
+        error: `Use ${LIMITS.textLength} characters at most`,
+        abort: true,
+    })
+    .refine(value => !isBlank(value), {error: REQUIRED, abort: true})
+    .refine(value => !UNSTORABLE.test(value), {error: 'Has a character that cannot be stored', abort: true});
+
+/** A field that may be left blank, which reads as null. Leaving it out altogether stays undefined. */
+export function blankable<Output, Input>(
+    field: z.ZodType<Output, Input>,
+): z.ZodOptional<z.ZodType<Output | null, Input | Blank>> {
+    return z.preprocess((value: Input | Blank) => (isBlank(value) ? null : value), field.nullable()).optional();
+}
+
+export const recordId = z.guid(missingOr('Not a valid id')).toLowerCase();
+
+export const flag = z.boolean(missingOr('Must be true or false'));
+
+export function choice<const Values extends readonly string[]>(
+    values: Values,
+): z.ZodEnum<z.core.util.ToEnum<Values[number]>> {
+    return z.enum(values, missingOr(`Must be one of: ${values.join(', ')}`));
+}
+
+const RANGES = {
+    positive: {holds: isPositive, fault: 'Must be more than 0'},
+    zeroOrMore: {holds: (value: Figure) => !isNegative(value), fault: 'Cannot be below 0'},
+    nonZero: {holds: (value: Figure) => isPositive(value) || isNegative(value), fault: 'Cannot be 0'},
+};
+
+function decimal(largest: Figure, range: keyof typeof RANGES): z.ZodType<Figure, Typed> {
+    const tooLarge = `Cannot be more than ${formatQuantity(largest)}`;
+    return z.union([z.string(), z.number()], missingOr('Must be a number')).transform((typed, context) => {
+        const refuse = (message: string): never => {
+            context.issues.push({code: 'custom', message, input: typed});
+            return z.NEVER;
+        };
+        const written = String(typed).trim();
+        if (written === '' || written.length > LONGEST_TYPED_NUMBER) {
+            return refuse(written ? 'Too long for a number' : REQUIRED);
+        }
+        const {value, fault} = readTypedNumber(written);
+        if (value === undefined) {
+            return refuse(fault);
+        }
+        if (!RANGES[range].holds(value)) {
+            return refuse(RANGES[range].fault);
+        }
+        return exceeds(value.replace('-', ''), largest) ? refuse(tooLarge) : value;
+    });
+}
+
+export const quantity = decimal(LIMITS.quantity, 'positive');
+export const quantityOrZero = decimal(LIMITS.quantity, 'zeroOrMore');
+export const signedQuantity = decimal(LIMITS.quantity, 'nonZero');
+export const amount = decimal(LIMITS.amount, 'positive');
+export const amountOrZero = decimal(LIMITS.amount, 'zeroOrMore');
+
+/** The lines of a document. The count is checked first, so that a flood of bad lines is refused without reading them. */
+export function linesOf<Line extends z.ZodType>(line: Line): z.ZodType<z.output<Line>[], z.input<Line>[]> {
+    return z.preprocess(
+        (lines: z.input<Line>[], context) => {
+            if (Array.isArray(lines) && lines.length > LIMITS.lines) {
+                context.issues.push({code: 'custom', message: `Use ${LIMITS.lines} lines at most`, input: lines});
+            }
+            return lines;
+        },
+        z.array(line, missingOr('Must be a list')).min(1, 'Add at least one product').max(LIMITS.lines),
+    );
+}
+
+/** A transform that makes one line of those with the same `key`, adding up their `field`. */
+export function merging<Key extends string, Field extends string>(
+    key: Key,
+    field: Field,
+): <Line extends Record<Key | Field, string>>(lines: Line[], context: z.core.$RefinementCtx) => Line[] {
+    return (lines, context) => {
+        const merged = new Map<string, (typeof lines)[number]>();
+        lines.forEach((line, index) => {
+            const earlier = merged.get(line[key]);
+            const together = earlier ? {...line, ...earlier, [field]: add(earlier[field], line[field])} : line;
+            if (earlier && exceeds(together[field], LIMITS.quantity)) {
+                const message = `This product's lines add up to more than ${formatQuantity(LIMITS.quantity)}`;
+                context.issues.push({code: 'custom', message, path: [index, field], input: line[field]});
+            }
+            merged.set(line[key], together);
+        });
+        return [...merged.values()];
+    };
+}
+
+/** What every write after sign-in may carry. */
+export const write = z.object({
+    clientRequestId: recordId.optional().describe('A UUID. A repeat changes nothing and returns the same record'),
+});
+
+export const reasonGiven = write.extend({reason: text});

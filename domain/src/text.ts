@@ -1,0 +1,58 @@
+const DIGIT = /\p{Nd}/u;
+const FOREIGN_DIGITS = /(?![0-9])\p{Nd}/gu;
+/** Zero-width characters and direction marks, which come along when text is pasted from a chat. */
+const INVISIBLE = /[\u00ad\u200b-\u200f\u202a-\u202e\u2060-\u2069\ufeff]/g;
+/** The block that holds Latin accents. Indic vowel signs are combining marks too, but lie outside it. */
+const LATIN_ACCENTS = /[\u0300-\u036f]/g;
+/** Latin letters whose accent Unicode does not split off. */
+const FUSED_LETTERS: Record<string, string> = {ß: 'ss', æ: 'ae', œ: 'oe', ø: 'o', ł: 'l', đ: 'd', ı: 'i', '’': "'"};
+const FUSED = new RegExp(`[${Object.keys(FUSED_LETTERS).join('')}]`, 'g');
+const PHONE_CHARACTERS = /^[\d\s+().-]+$/;
+const NATIONAL_NUMBER_LENGTH = 10;
+
+export const PHONE_MIN_DIGITS = 5;
+
+/** Unicode lays each script's digits out in a run from 0 to 9, so the place in the run is the value. */
+function digitValue(digit: string): string {
+    const code = digit.codePointAt(0) ?? 0;
+    let place = 0;
+    while (DIGIT.test(String.fromCodePoint(code - place - 1))) {
+        place += 1;
+    }
+    return String(place % 10);
+}
+
+/** Text without invisible marks, full-width forms or outer spaces, and with every script's digits as 0 to 9. */
+export function plainText(text: string): string {
+    return text.normalize('NFKC').replace(INVISIBLE, '').replace(FOREIGN_DIGITS, digitValue).trim();
+}
+
+/** The form in which text is searched and sorted: no letter case, no Latin accents, single spaces. */
+export function fold(text: string): string {
+    return plainText(text)
+        .toLowerCase()
+        .normalize('NFD')
+        .replace(LATIN_ACCENTS, '')
+        .replace(FUSED, letter => FUSED_LETTERS[letter] ?? letter)
+        .normalize('NFC')
+        .replace(/\s+/g, ' ');
+}
+
+export function digitsOf(text: string): string {
+    return plainText(text).replace(/\D/g, '');
+}
+
+/** A customer matches a search when this key contains every one of its `searchTerms`. */
+export function customerSearchKey(customer: {name: string; phone: string; locality: string}): string {
+    return `${fold(customer.name)} ${fold(customer.locality)} ${digitsOf(customer.phone)}`;
+}
+
+/** The words of a search. A phone number is one term, however it is spaced and whatever its country prefix. */
+export function searchTerms(search: string): string[] {
+    const folded = fold(search);
+    const digits = digitsOf(folded);
+    if (PHONE_CHARACTERS.test(folded) && digits.length >= PHONE_MIN_DIGITS) {
+        return [digits.slice(-NATIONAL_NUMBER_LENGTH)];
+    }
+    return folded.split(' ').filter(Boolean);
+}
