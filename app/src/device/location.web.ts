@@ -1,0 +1,15 @@
+import {fixOptions, settleCapture, type Capture} from './capture';
+
+export type {Capture};
+
+export function captureLocation(): Promise<Capture> {
+    return settleCapture(
+        new Promise(resolve => {
+            navigator.geolocation.getCurrentPosition(
+                ({coords}) => resolve({outcome: 'captured', lat: coords.latitude, lng: coords.longitude}),
+                error => resolve({outcome: error.code === error.PERMISSION_DENIED ? 'denied' : 'unavailable'}),
+                fixOptions,
+            );
+        }),
+    );
+}

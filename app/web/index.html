@@ -1,0 +1,18 @@
+<!doctype html>
+<html lang="en">
+    <head>
+        <meta charset="utf-8" />
+        <meta
+            name="viewport"
+            content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content" />
+        <meta name="color-scheme" content="light dark" />
+        <title>Feed ERP</title>
+        <link rel="icon" type="image/svg+xml" href="./favicon.svg" />
+        <link rel="stylesheet" href="./page.css" />
+    </head>
+    <body>
+        <noscript>Feed ERP needs JavaScript. Turn it on for this site, then reload the page.</noscript>
+        <div id="root"></div>
+        <script type="module" src="./index.ts"></script>
+    </body>
+</html>
