@@ -1,4 +1,4 @@
-/* One family for each file, named as on the phones. Each claims every weight, so that no browser fakes a bold. */
+/* One family for each file, named as on the phones. Each claims every weight, so that no browser fakes one. */
 @font-face {
     font-family: 'Roboto-Regular';
     font-weight: 1 1000;
@@ -19,6 +19,7 @@
 
 @font-face {
     font-family: 'Roboto-Italic';
+    font-style: italic;
     font-weight: 1 1000;
     src: url('../assets/fonts/Roboto-Italic.ttf');
 }

@@ -21,7 +21,8 @@ async function askAndLocate(): Promise<Capture> {
         Geolocation.getCurrentPosition(
             ({coords}) => resolve({outcome: 'captured', lat: coords.latitude, lng: coords.longitude}),
             reject,
-            fixOptions,
+            // Someone who declines Google's "location accuracy" dialog still gets a fix from GPS alone.
+            {...fixOptions, forceRequestLocation: true},
         );
     });
 }

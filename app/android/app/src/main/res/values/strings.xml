@@ -1,3 +1,3 @@
 <resources>
-    <string name="app_name">FeedErp</string>
+    <string name="app_name">Feed ERP</string>
 </resources>
