@@ -1,0 +1,36 @@
+import {type RawBuilder, sql, type SqlBool} from 'kysely';
+
+export type Direction = 'asc' | 'desc';
+export type Condition = RawBuilder<SqlBool>;
+
+/** SQLite compiles a statement afresh whenever a bound LIMIT is bound again, so the number goes in the text. */
+export function rowLimit(count: number): RawBuilder<number> {
+    return sql.lit(count);
+}
+
+/** The right side of an IN, as one parameter however many ids there are. Both engines list an object's keys so. */
+export function anyOf(ids: readonly string[]): RawBuilder<string> {
+    const keys = `{${ids.map(id => `${JSON.stringify(id)}:0`).join()}}`;
+    return sql`(select key from json_each(${keys}))`;
+}
+
+/** The same text, hidden from the planner so that it does not choose an index on it. */
+export function unindexed(column: string): RawBuilder<string> {
+    return sql`(${sql.ref(column)} || '')`;
+}
+
+/**
+ * The first rows, by id, of several index ranges that are each in the order of id. Both engines merge the ranges and
+ * stop at the limit, where an IN over the same values would read and sort them all.
+ */
+export function mergedRanges<Row>(
+    table: string,
+    columns: (keyof Row & string)[],
+    ranges: Condition[],
+    {direction, limit}: {direction: Direction; limit: number},
+): RawBuilder<Row> {
+    const list = columns.map(column => `"${column}"`).join();
+    const [head, order] = [sql.raw(`select ${list} from (select ${list} from "${table}"`), `order by id ${direction}`];
+    const parts = ranges.map(range => sql`${head} where ${range} ${sql.raw(order)}) part`);
+    return sql`${sql.join(parts, sql` union all `)} ${sql.raw(order)} limit ${rowLimit(limit)}`;
+}

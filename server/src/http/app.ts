@@ -1,0 +1,87 @@
+import type {ServerOptions} from 'node:https';
+import swagger from '@fastify/swagger';
+import websocket from '@fastify/websocket';
+import {LIMITS} from '@feed-erp/domain';
+import fastify, {type FastifyInstance, type FastifyServerOptions, LogController} from 'fastify';
+import type {Store} from '../db/store';
+import {routeEndpoints} from '../routes/endpoints';
+import {routeSocket} from '../routes/socket';
+import {routeStatus} from '../routes/status';
+import {routeWeb} from '../routes/web';
+import type {Clock} from '../services/core/call';
+import {admitRequests} from './admission';
+import {answerError, noSuchRoute} from './errors';
+import {OPENAPI} from './openapi';
+
+export interface AppOptions {
+    /** Already migrated. Closing the app leaves it open. */
+    store: Store;
+    https?: ServerOptions;
+    /** Whether anyone may create a company. */
+    signup: boolean;
+    /** Requests a minute for a member, or for an address before sign-in. 0 lifts this and the new-company limit. */
+    rateLimit?: number;
+    trustProxy?: FastifyServerOptions['trustProxy'];
+    /** The folder with the app's browser build. */
+    webRoot?: string;
+    logger?: FastifyServerOptions['logger'];
+    now?: Clock;
+}
+
+export const DEFAULT_RATE_LIMIT = 600;
+
+const REQUEST_TIMEOUT_MS = 60_000;
+/** A client sends only its token, and one that does not answer a close must not hold up a shutdown. */
+const SOCKET_OPTIONS = {maxPayload: 4096, closeTimeout: 1000};
+
+/** What is not JSON stays text, to be refused by validation once the role has been checked. */
+function readBody(body: string): unknown {
+    try {
+        return body.trim() ? JSON.parse(body) : {};
+    } catch {
+        return body;
+    }
+}
+
+/** The whole server, not yet listening. */
+export function buildApp(options: AppOptions): FastifyInstance {
+    const {store, https = null, signup, trustProxy, webRoot, logger} = options;
+    const {rateLimit = DEFAULT_RATE_LIMIT, now = () => new Date()} = options;
+    const runtime = {store, now, signup, limitNewCompanies: rateLimit > 0};
+    const app: FastifyInstance = fastify({
+        https,
+        logger,
+        trustProxy,
+        logController: new LogController({disableRequestLogging: true}),
+        bodyLimit: LIMITS.bodyBytes,
+        requestTimeout: REQUEST_TIMEOUT_MS,
+        return503OnClosing: false,
+        frameworkErrors: answerError,
+    });
+
+    app.setValidatorCompiler(() => () => true);
+    app.setSerializerCompiler(() => reply => JSON.stringify(reply));
+    app.removeAllContentTypeParsers();
+    app.addContentTypeParser('*', {parseAs: 'buffer'}, (_request, body, done) => done(null, readBody(String(body))));
+    app.setErrorHandler(answerError);
+    app.setNotFoundHandler((request, reply) => answerError(noSuchRoute(), request, reply));
+
+    void app.register(swagger, OPENAPI);
+    void app.register(websocket, {options: SOCKET_OPTIONS, errorHandler: (_error, socket) => socket.terminate()});
+    void app.register(async api => {
+        api.addHook('onRequest', (_request, reply, done) => {
+            reply.header('cache-control', 'no-store').header('x-content-type-options', 'nosniff');
+            done();
+        });
+        routeStatus(api, store);
+        await api.register(async limited => {
+            await admitRequests(limited, runtime, rateLimit);
+            routeEndpoints(limited, runtime);
+            routeSocket(limited, runtime);
+        });
+    });
+    if (webRoot) {
+        void app.register(routeWeb, {root: webRoot});
+    }
+    return app;
+}

@@ -1,0 +1,127 @@
+import {type Actor, can, type ChangeType, Problem, type ServerMessage, SOCKET} from '@feed-erp/domain';
+import type {FastifyBaseLogger} from 'fastify';
+import type {WebSocket} from 'ws';
+import type {Notice} from '../db/store';
+import {type Caller, identify} from '../services/accounts/identity';
+import {AUDIENCES} from '../services/core/announce';
+import type {Runtime} from '../services/core/call';
+import {logFailure} from './errors';
+
+const TRY_AGAIN_LATER = 1013;
+/** About two thousand events. A client this far behind does better to reconnect and refetch. */
+const MOST_UNSENT_BYTES = 256 * 1024;
+
+export interface Listener {
+    readonly socket: WebSocket;
+    readonly caller: Caller;
+    /** Hears nothing until its sign-in has been checked. */
+    actor?: Actor;
+    /** A reassignment heard during that check, which may be newer than what the check read. */
+    reassigned?: Actor;
+    signedInUntil?: string | null;
+}
+
+export function send(socket: WebSocket, message: ServerMessage | string): void {
+    if (socket.bufferedAmount > MOST_UNSENT_BYTES) {
+        socket.terminate();
+    } else if (socket.readyState === socket.OPEN) {
+        socket.send(typeof message === 'string' ? message : JSON.stringify(message));
+    }
+}
+
+/** This server's sockets, and who may hear what on each. */
+export class Hub {
+    private readonly companies = new Map<string, Set<Listener>>();
+    private readonly runtime: Runtime;
+    private readonly log: FastifyBaseLogger;
+
+    constructor(runtime: Runtime, log: FastifyBaseLogger) {
+        this.runtime = runtime;
+        this.log = log;
+    }
+
+    /** Lists the socket before checking its sign-in, so that a sign-out during the check is not missed. */
+    join(socket: WebSocket, caller: Caller): Listener {
+        const listener = {socket, caller};
+        const listeners = this.companies.get(caller.companyId) ?? new Set();
+        this.companies.set(caller.companyId, listeners.add(listener));
+        socket.once('close', () => {
+            listeners.delete(listener);
+            if (listeners.size === 0) {
+                this.companies.delete(caller.companyId);
+            }
+        });
+        this.verify(listener, () => send(socket, {type: 'ready'}));
+        return listener;
+    }
+
+    /** A sign-in that looks expired may have been renewed since it was last read. */
+    checkExpiry(listener: Listener): void {
+        if (listener.signedInUntil && listener.signedInUntil <= this.runtime.now().toISOString()) {
+            this.verify(listener, () => this.askForRefetch(listener));
+        }
+    }
+
+    drop(socket: WebSocket, error: unknown): void {
+        const signedOut = error instanceof Problem && error.status === 401;
+        if (!signedOut) {
+            logFailure(this.log, error, SOCKET.path);
+        }
+        socket.close(signedOut ? SOCKET.unauthenticatedCode : TRY_AGAIN_LATER);
+    }
+
+    hear(notice: Notice): void {
+        if (notice.kind === 'gap') {
+            for (const listener of [...this.companies.values()].flatMap(listeners => [...listeners])) {
+                this.verify(listener, () => this.askForRefetch(listener));
+            }
+            return;
+        }
+        const listeners = this.companies.get(notice.companyId) ?? [];
+        if (notice.kind === 'change') {
+            return this.broadcast(listeners, notice);
+        }
+        for (const listener of listeners) {
+            const {memberId, signInId} = listener.caller;
+            if (notice.kind === 'reassigned' && notice.member.id === memberId) {
+                listener.reassigned = notice.member;
+                listener.actor &&= notice.member;
+            } else if (notice.kind === 'signedOut' && notice.memberId === memberId) {
+                if ((notice.signInId ?? signInId) === signInId) {
+                    listener.socket.close(SOCKET.unauthenticatedCode);
+                }
+            }
+        }
+    }
+
+    private broadcast(listeners: Iterable<Listener>, {event, action, alsoMemberId}: Notice & {kind: 'change'}): void {
+        const message = JSON.stringify(event);
+        const record = event.warehouseId ? {warehouseId: event.warehouseId} : undefined;
+        for (const {socket, actor} of listeners) {
+            if (actor && (actor.id === alsoMemberId || can(actor, action, record))) {
+                send(socket, message);
+            }
+        }
+    }
+
+    private verify(listener: Listener, onVerified: () => void): void {
+        const {store, now} = this.runtime;
+        Object.assign(listener, {actor: undefined, reassigned: undefined});
+        store
+            .read(db => identify(db, listener.caller, now()))
+            .then(({member, signedInUntil}) => {
+                Object.assign(listener, {actor: listener.reassigned ?? member, signedInUntil});
+                onVerified();
+            })
+            .catch(error => this.drop(listener.socket, error));
+    }
+
+    /** An event with no id says that any record of its kind may have changed. */
+    private askForRefetch({socket, actor}: Listener): void {
+        for (const type of Object.keys(AUDIENCES) as ChangeType[]) {
+            if (actor && can(actor, AUDIENCES[type])) {
+                send(socket, {type});
+            }
+        }
+    }
+}

@@ -1,0 +1,20 @@
+import type {FastifyInstance} from 'fastify';
+import {z} from 'zod';
+import {rowLimit} from '../db/fragments';
+import type {Store} from '../db/store';
+import {PROBLEM_REPLY} from '../http/openapi';
+
+export function routeStatus(app: FastifyInstance, store: Store): void {
+    const schema = {
+        operationId: 'getHealth',
+        summary: 'Whether the server can use its database',
+        response: {200: z.object({status: z.literal('ok')}), 503: PROBLEM_REPLY},
+    };
+    app.get('/health', {schema}, async () => {
+        await store.read(db => db.selectFrom('companies').select('id').limit(rowLimit(1)).execute());
+        return {status: 'ok'};
+    });
+
+    // The document is built on its first request and then kept, which spares every start-up the work.
+    app.get('/openapi.json', {schema: {hide: true}}, async () => app.swagger());
+}

@@ -1,0 +1,46 @@
+import {type Member, Problem, type Profile} from '@feed-erp/domain';
+import type {Db} from '../../db/store';
+import type {Tables} from '../../db/tables';
+
+/** Who a call claims to be. Only calls made without a transport have no sign-in. */
+export interface Caller {
+    companyId: string;
+    memberId: string;
+    signInId?: string;
+}
+
+export function signInNeeded(): Problem {
+    return new Problem('unauthenticated', 'Sign in to continue.');
+}
+
+export function toMember(row: Omit<Tables['members'], 'passwordHash' | 'sortKey'>): Member {
+    const {id, companyId, authUserId, name, email, role, warehouseId} = row;
+    return {id, companyId, authUserId, name, email, role, warehouseId, active: Boolean(row.active)};
+}
+
+/** Reads the member afresh, so that a change of role, a deactivation or a sign-out bites on the very next call. */
+export async function identify(db: Db, caller: Caller, now: Date): Promise<Profile & {signedInUntil: string | null}> {
+    const row = await db
+        .selectFrom('members')
+        .innerJoin('companies', 'companies.id', 'members.companyId')
+        .leftJoin('signIns', join => join.on('signIns.id', '=', caller.signInId ?? ''))
+        .selectAll('members')
+        .select(['companies.name as companyName', 'currency', 'timeZone', 'createdAt', 'expiresAt'])
+        .where('members.id', '=', caller.memberId)
+        .executeTakeFirst();
+    if (row?.companyId !== caller.companyId) {
+        throw signInNeeded();
+    }
+    if (!row.active) {
+        throw new Problem('member_inactive', 'This account has been deactivated. Ask your Administrator.');
+    }
+    const {companyId, companyName, currency, timeZone, createdAt, expiresAt} = row;
+    if (caller.signInId && (expiresAt ?? '') <= now.toISOString()) {
+        throw signInNeeded();
+    }
+    return {
+        member: toMember(row),
+        company: {id: companyId, name: companyName, currency, timeZone, createdAt},
+        signedInUntil: expiresAt,
+    };
+}

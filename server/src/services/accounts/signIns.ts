@@ -1,0 +1,98 @@
+import {Problem, type SignIn} from '@feed-erp/domain';
+import {newId} from '../../db/ids';
+import type {Db, Publish} from '../../db/store';
+import {later} from '../core/calendar';
+import type {GuestCall, Service} from '../core/call';
+import {type Caller, identify, signInNeeded} from './identity';
+import {passwordMatches} from './passwords';
+import {guess, tallyOf} from './strikes';
+import {TOKEN_LIFE_MS, tokensOf} from './tokens';
+
+/** Runs `admit` under `lock` and signs in the member that it names, in one transaction. */
+export async function signInAfter(
+    {store, now}: GuestCall,
+    lock: string,
+    admit: (db: Db, publish: Publish, now: Date) => Promise<Caller>,
+): Promise<SignIn> {
+    const tokens = await tokensOf(store);
+    return store.write(lock, async (db, publish) => {
+        const moment = now();
+        const {companyId, memberId} = await admit(db, publish, moment);
+        const {member, company} = await identify(db, {companyId, memberId}, moment);
+        const signInId = newId(moment);
+        await db
+            .deleteFrom('signIns')
+            .where('memberId', '=', memberId)
+            .where('expiresAt', '<=', moment.toISOString())
+            .execute();
+        await db
+            .insertInto('signIns')
+            .values({id: signInId, memberId, generation: 0n, expiresAt: later(moment, TOKEN_LIFE_MS.refresh)})
+            .execute();
+        return {member, company, ...tokens.issue({companyId, memberId, signInId, generation: 0}, moment)};
+    });
+}
+
+/** Ends one sign-in, or without `signInId` all of the member's, along with their sockets. */
+export async function endSignIns(db: Db, publish: Publish, {companyId, memberId, signInId}: Caller): Promise<void> {
+    const all = db.deleteFrom('signIns').where('memberId', '=', memberId);
+    await (signInId ? all.where('id', '=', signInId) : all).execute();
+    publish({kind: 'signedOut', companyId, memberId, signInId});
+}
+
+export const signIn: Service<'signIn', GuestCall> = async (call, {email, password}) => {
+    const lookUp = (db: Db): Promise<(Caller & {passwordHash: string}) | undefined> =>
+        db
+            .selectFrom('members')
+            .select(['companyId', 'id as memberId', 'passwordHash'])
+            .where('email', '=', email)
+            .executeTakeFirst();
+    const wrong = (): Problem => new Problem('unauthenticated', 'The e-mail or password is wrong.');
+
+    const account = await guess(call, tallyOf(call, 'password', email), async () => {
+        const found = await call.store.read(lookUp);
+        return (await passwordMatches(found?.passwordHash, password)) ? found : undefined;
+    });
+    if (!account) {
+        throw wrong();
+    }
+    return signInAfter(call, account.companyId, async db => {
+        // A reset code may have been redeemed while the old password was being checked.
+        if ((await lookUp(db))?.passwordHash !== account.passwordHash) {
+            throw wrong();
+        }
+        return account;
+    });
+};
+
+/** A refresh token works until its successor is used, so a refresh whose reply was lost can be repeated. */
+export const refresh: Service<'refresh', GuestCall> = async ({store, now}, {refreshToken}) => {
+    const tokens = await tokensOf(store);
+    const claims = tokens.read('refresh', refreshToken, now());
+    if (!claims) {
+        throw signInNeeded();
+    }
+    return store.write(claims.companyId, async db => {
+        const moment = now();
+        const {member, company} = await identify(db, claims, moment);
+        const generation = claims.generation + 1;
+        const {numUpdatedRows} = await db
+            .updateTable('signIns')
+            .set({generation: BigInt(generation), expiresAt: later(moment, TOKEN_LIFE_MS.refresh)})
+            .where('id', '=', claims.signInId)
+            .where('generation', '<=', BigInt(generation))
+            .executeTakeFirstOrThrow();
+        if (!numUpdatedRows) {
+            throw signInNeeded();
+        }
+        return {member, company, ...tokens.issue({...claims, generation}, moment)};
+    });
+};
+
+/** A token that is no longer good has nothing left to end, which is not a fault. */
+export const signOut: Service<'signOut', GuestCall> = async ({store, now}, {refreshToken}) => {
+    const claims = (await tokensOf(store)).read('refresh', refreshToken, now());
+    if (claims) {
+        await store.write(claims.companyId, (db, publish) => endSignIns(db, publish, claims));
+    }
+};

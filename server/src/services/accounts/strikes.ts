@@ -1,0 +1,82 @@
+import {createHash} from 'node:crypto';
+import {Problem} from '@feed-erp/domain';
+import {newId} from '../../db/ids';
+import type {Db} from '../../db/store';
+import {later, MINUTE_MS} from '../core/calendar';
+import type {GuestCall} from '../core/call';
+
+const LIMITS = {
+    password: {most: 10, windowMs: 15 * MINUTE_MS, counted: 'wrong passwords'},
+    code: {most: 10, windowMs: 15 * MINUTE_MS, counted: 'wrong codes'},
+    company: {most: 20, windowMs: 60 * MINUTE_MS, counted: 'new companies'},
+};
+
+export class RateLimited extends Problem {
+    readonly retryAfterSeconds: number;
+
+    constructor(counted: string, waitMs: number) {
+        const minutes = Math.ceil(waitMs / MINUTE_MS);
+        super('rate_limited', `Too many ${counted}. Try again in ${minutes > 1 ? `${minutes} minutes` : 'a minute'}.`);
+        this.retryAfterSeconds = Math.max(1, Math.ceil(waitMs / 1000));
+    }
+}
+
+/** Counts in the database, so that the limit holds across servers and restarts. */
+export interface Tally {
+    /** The lock to hold between `requireRoom` and `add`. */
+    key: string;
+    requireRoom(db: Db): Promise<void>;
+    add(db: Db): Promise<void>;
+}
+
+export function tallyOf({now, address}: GuestCall, kind: keyof typeof LIMITS, subject = ''): Tally {
+    const {most, windowMs, counted} = LIMITS[kind];
+    const key = createHash('sha256')
+        .update(JSON.stringify([kind, address, subject]))
+        .digest('base64url');
+    return {
+        key,
+        async requireRoom(db) {
+            const moment = now();
+            const strikes = await db
+                .selectFrom('strikes')
+                .select('expiresAt')
+                .where('key', '=', key)
+                .where('expiresAt', '>', moment.toISOString())
+                .orderBy('expiresAt', 'desc')
+                .execute();
+            const blocking = strikes[most - 1];
+            if (blocking) {
+                throw new RateLimited(counted, Date.parse(blocking.expiresAt) - moment.getTime());
+            }
+        },
+        async add(db) {
+            const moment = now();
+            await db.deleteFrom('strikes').where('expiresAt', '<=', moment.toISOString()).execute();
+            await db
+                .insertInto('strikes')
+                .values({key, id: newId(moment), expiresAt: later(moment, windowMs)})
+                .execute();
+        },
+    };
+}
+
+/**
+ * Makes one guess, which gives nothing when it is wrong. The limit is checked again before the answer is given, so
+ * guesses sent all at once learn no more than guesses sent in turn.
+ */
+export async function guess<Found>(
+    {store}: GuestCall,
+    tally: Tally,
+    attempt: () => Promise<Found | undefined>,
+): Promise<Found | undefined> {
+    await store.read(tally.requireRoom);
+    const found = await attempt();
+    await store.write(tally.key, async db => {
+        await tally.requireRoom(db);
+        if (!found) {
+            await tally.add(db);
+        }
+    });
+    return found;
+}

@@ -1,0 +1,72 @@
+import {randomBytes} from 'node:crypto';
+import type {SignIn} from '@feed-erp/domain';
+import {createSigner, createVerifier} from 'fast-jwt';
+import type {Store} from '../../db/store';
+import {DAY_MS, MINUTE_MS} from '../core/calendar';
+import type {Caller} from './identity';
+
+export const TOKEN_LIFE_MS = {access: 15 * MINUTE_MS, refresh: 30 * DAY_MS};
+type Use = keyof typeof TOKEN_LIFE_MS;
+
+export interface Claims extends Required<Caller> {
+    /** How many times the sign-in had been refreshed when the token was issued. */
+    generation: number;
+}
+
+export interface Tokens {
+    issue(claims: Claims, now: Date): Pick<SignIn, 'accessToken' | 'refreshToken'>;
+    /** Nothing for a token that is forged, expired or meant for the other use. */
+    read(use: Use, token: string, now: Date): Claims | undefined;
+}
+
+const SECRET_NAME = 'tokens';
+
+async function loadSecret(store: Store): Promise<string> {
+    const {value} = await store.write(SECRET_NAME, async db => {
+        const stored = await db.selectFrom('secrets').selectAll().where('name', '=', SECRET_NAME).executeTakeFirst();
+        const secret = stored ?? {name: SECRET_NAME, value: randomBytes(32).toString('hex')};
+        if (!stored) {
+            await db.insertInto('secrets').values(secret).execute();
+        }
+        return secret;
+    });
+    return value;
+}
+
+function tokensSignedWith(key: string): Tokens {
+    const sign = createSigner({key, algorithm: 'HS256', noTimestamp: true});
+    // The library would judge expiry by the process's clock rather than the one passed in.
+    const verify = createVerifier({key, algorithms: ['HS256'], ignoreExpiration: true});
+    return {
+        issue({companyId, memberId, signInId, generation}, now) {
+            const token = (use: Use): string => {
+                const exp = Math.floor((now.getTime() + TOKEN_LIFE_MS[use]) / 1000);
+                return sign({use, exp, companyId, memberId, signInId, generation});
+            };
+            return {accessToken: token('access'), refreshToken: token('refresh')};
+        },
+        read(use, token, now) {
+            try {
+                const claims: Claims & {use: Use; exp: number} = verify(token);
+                return claims.use === use && claims.exp * 1000 > now.getTime() ? claims : undefined;
+            } catch {
+                return undefined;
+            }
+        },
+    };
+}
+
+const loaded = new WeakMap<Store, Tokens>();
+
+/**
+ * The secret lives in the database, so servers that share it, and a restored backup, accept the same tokens.
+ * The first call needs a transaction of its own: make it before opening another.
+ */
+export async function tokensOf(store: Store): Promise<Tokens> {
+    let tokens = loaded.get(store);
+    if (!tokens) {
+        tokens = tokensSignedWith(await loadSecret(store));
+        loaded.set(store, tokens);
+    }
+    return tokens;
+}

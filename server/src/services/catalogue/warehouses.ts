@@ -1,0 +1,100 @@
+import {Problem, reachOf, type Warehouse} from '@feed-erp/domain';
+import type {Tables} from '../../db/tables';
+import {named, toFlag} from '../../db/values';
+import {announce} from '../core/announce';
+import {type Call, type Command, ours, type Query, requireWarehouseReach} from '../core/call';
+import {mapPage, pageByName} from '../core/paging';
+
+type WarehouseRow = Tables['warehouses'];
+
+/** The column and value that keep a list to one warehouse, or else to the company. */
+export interface Scope {
+    column: 'companyId' | 'warehouseId';
+    id: string;
+}
+
+function toWarehouse({id, companyId, name, active}: WarehouseRow): Warehouse {
+    return {id, companyId, name, active: Boolean(active)};
+}
+
+export function newWarehouseRow(id: string, companyId: string, name: string, active = true): WarehouseRow {
+    return {id, companyId, ...named(name), active: toFlag(active), openOrders: 0n, unpaidBalance: 0n};
+}
+
+export async function findWarehouse(call: Call, id: string): Promise<WarehouseRow> {
+    const row = await call.db.selectFrom('warehouses').selectAll().where('id', '=', id).executeTakeFirst();
+    const warehouse = ours(call, 'warehouse', row);
+    requireWarehouseReach(call, id);
+    return warehouse;
+}
+
+export async function activeWarehouse(call: Call, id: string): Promise<void> {
+    const {name, active} = await findWarehouse(call, id);
+    if (!active) {
+        throw new Problem('wrong_state', `The warehouse ${name} has been deactivated.`);
+    }
+}
+
+/** With no warehouse asked for, a manager gets their own and every other role gets all. */
+export async function scopeOf(call: Call, asked: string | null | undefined): Promise<Scope> {
+    const {member, action, company} = call;
+    const id = asked ? (await findWarehouse(call, asked)).id : member.warehouseId;
+    return id && (asked || reachOf(member.role, action) === 'warehouse')
+        ? {column: 'warehouseId', id}
+        : {column: 'companyId', id: company.id};
+}
+
+async function recall(call: Call, id: string): Promise<Warehouse> {
+    return toWarehouse(await findWarehouse(call, id));
+}
+
+async function whatKeepsOpen({db}: Call, {id, companyId, openOrders}: WarehouseRow): Promise<string | undefined> {
+    const obstacles = {
+        'has stock': db.selectFrom('stockLevels').select('id').where('warehouseId', '=', id).where('onHand', '>', 0n),
+        'has pending receipts': db
+            .selectFrom('receipts')
+            .select('id')
+            .where(where => where.and({warehouseId: id, status: 'pending'})),
+        'has an active manager': db
+            .selectFrom('members')
+            .select('id')
+            .where(where => where.and({companyId, warehouseId: id, role: 'warehouse', active: 1n})),
+    };
+    for (const [obstacle, query] of Object.entries(obstacles)) {
+        if (await query.executeTakeFirst()) {
+            return obstacle;
+        }
+    }
+    return openOrders > 0n ? 'has orders waiting for dispatch' : undefined;
+}
+
+export const listWarehouses: Query<'listWarehouses'> = async ({db, company}, paging) => {
+    const warehouses = db.selectFrom('warehouses').selectAll().where('companyId', '=', company.id);
+    return mapPage(await pageByName(warehouses, paging), toWarehouse);
+};
+
+export const createWarehouse: Command<'createWarehouse'> = {
+    recall,
+    async apply(call, {name, active}) {
+        const row = newWarehouseRow(call.madeId, call.company.id, name, active);
+        await call.db.insertInto('warehouses').values(row).execute();
+        announce(call, {type: 'team.changed', id: row.id});
+        return toWarehouse(row);
+    },
+};
+
+export const changeWarehouse: Command<'changeWarehouse'> = {
+    recall,
+    async apply(call, {id, ...given}) {
+        const before = await findWarehouse(call, id);
+        const {name = before.name, active = Boolean(before.active)} = given;
+        const obstacle = before.active && !active && (await whatKeepsOpen(call, before));
+        if (obstacle) {
+            throw new Problem('in_use', `${before.name} cannot be deactivated while it ${obstacle}.`);
+        }
+        const change = {...named(name), active: toFlag(active)};
+        await call.db.updateTable('warehouses').set(change).where('id', '=', id).execute();
+        announce(call, {type: 'team.changed', id});
+        return toWarehouse({...before, ...change});
+    },
+};

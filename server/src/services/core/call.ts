@@ -1,0 +1,86 @@
+import {
+    type Action,
+    can,
+    type EndpointName,
+    type Profile,
+    Problem,
+    type ReadName,
+    type Reply,
+    type ValidInput,
+    type WriteName,
+} from '@feed-erp/domain';
+import type {Db, Publish, Store} from '../../db/store';
+
+export type Clock = () => Date;
+
+export interface Runtime {
+    store: Store;
+    now: Clock;
+    /** Whether anyone may create a company. */
+    signup: boolean;
+    limitNewCompanies: boolean;
+}
+
+/** A call made before sign-in. */
+export interface GuestCall extends Runtime {
+    address: string;
+}
+
+/** A call by an active member whose role has `action`, inside a transaction. */
+export interface Call extends Profile {
+    store: Store;
+    db: Db;
+    now: Date;
+    action: Action;
+}
+
+/** The same while holding the company's write lock: nothing that it reads can change before it commits. */
+export interface WriteCall extends Call {
+    publish: Publish;
+    /** The id for the record that this call makes, if it makes one. */
+    madeId: string;
+}
+
+export type Service<Name extends EndpointName, Context> = (
+    call: Context,
+    input: ValidInput<Name>,
+) => Promise<Reply<Name>>;
+
+export type Query<Name extends ReadName> = Service<Name, Call>;
+
+export interface Command<Name extends WriteName> {
+    apply: Service<Name, WriteCall>;
+    /** Answers a repeat. `id` is the path's id, or where the path has none, `madeId` of the first call. */
+    recall(call: Call, id: string, madeId: string): Promise<Reply<Name>>;
+}
+
+/** What a delete has to say to a repeat. */
+export async function nothing(): Promise<void> {}
+
+export function notFound(what: string): Problem {
+    return new Problem('not_found', `That ${what} was not found.`);
+}
+
+/** Another company's record is not found, so that its id gives nothing away. */
+export function ours<Row extends {companyId: string}>(call: Call, what: string, row: Row | undefined): Row {
+    if (row?.companyId !== call.company.id) {
+        throw notFound(what);
+    }
+    return row;
+}
+
+export function requireWarehouseReach(call: Call, warehouseId: string): void {
+    if (!can(call.member, call.action, {warehouseId})) {
+        throw new Problem('forbidden', 'That belongs to another warehouse.');
+    }
+}
+
+export function requireOwnership(call: Call, ownerId: string, refusal: string): void {
+    if (!can(call.member, call.action, {ownerId})) {
+        throw new Problem('forbidden', refusal);
+    }
+}
+
+export function authorship(call: Call): {byMemberId: string; at: string} {
+    return {byMemberId: call.member.id, at: call.now.toISOString()};
+}

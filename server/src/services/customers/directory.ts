@@ -1,0 +1,73 @@
+import {type DirectoryChanges, type DirectoryEntry, LIMITS} from '@feed-erp/domain';
+import {rowLimit} from '../../db/fragments';
+import {toFlag} from '../../db/values';
+import {announce} from '../core/announce';
+import type {Call, Query, WriteCall} from '../core/call';
+
+const BEGINNING = '0';
+const POSITION = /^(\d{1,15})\.([\da-f-]{36})$/;
+
+/** Gives the change its revision. The company's write lock puts revisions in commit order, with no gaps. */
+export async function logChange(call: WriteCall, customerId: string, {removed}: {removed: boolean}): Promise<bigint> {
+    const {db, company, madeId} = call;
+    const {latest} = await db
+        .selectFrom('customerChanges')
+        .select(({fn}) => fn.max<bigint | null>('revision').as('latest'))
+        .where('companyId', '=', company.id)
+        .executeTakeFirstOrThrow();
+    const revision = (latest ?? 0n) + 1n;
+    await db
+        .insertInto('customerChanges')
+        .values({companyId: company.id, revision, stamp: madeId, customerId, removed: toFlag(removed)})
+        .execute();
+    announce(call, {type: 'customer.changed', id: customerId});
+    return revision;
+}
+
+/** Nothing for a position that is not in this database's history. */
+async function revisionAt({db, company}: Call, position: string): Promise<bigint | undefined> {
+    const [, revision, stamp] = POSITION.exec(position) ?? [];
+    if (!revision) {
+        return position === BEGINNING ? 0n : undefined;
+    }
+    const known = await db
+        .selectFrom('customerChanges')
+        .select('revision')
+        .where(where => where.and({companyId: company.id, revision: BigInt(revision), stamp}))
+        .executeTakeFirst();
+    return known?.revision;
+}
+
+export async function changesSince(
+    call: Call,
+    given: string | null | undefined,
+    limit: number,
+): Promise<DirectoryChanges> {
+    const position = given ?? BEGINNING;
+    const from = await revisionAt(call, position);
+    const rows = await call.db
+        .selectFrom('customerChanges as change')
+        .leftJoin('customers', 'customers.id', 'change.customerId')
+        .select(['change.revision', 'stamp', 'removed', 'customerId as id', 'name', 'phone', 'locality'])
+        .where('change.companyId', '=', call.company.id)
+        .where('change.revision', '>', from ?? 0n)
+        .where(({eb, or, ref}) => or([eb('removed', '=', 1n), eb('customers.revision', '=', ref('change.revision'))]))
+        .orderBy('change.revision')
+        .limit(rowLimit(limit + 1))
+        .execute();
+    const changes = rows.slice(0, limit);
+    const last = changes.at(-1);
+    const restart = from === undefined;
+    const unmoved = restart ? BEGINNING : position;
+    return {
+        items: changes
+            .filter(change => !change.removed)
+            .map(({id, name, phone, locality}) => ({id, name, phone, locality}) as DirectoryEntry),
+        removedIds: changes.filter(change => change.removed).map(change => change.id),
+        restart,
+        since: last ? `${last.revision}.${last.stamp}` : unmoved,
+        more: rows.length > limit,
+    };
+}
+
+export const syncDirectory: Query<'syncDirectory'> = (call, {since}) => changesSince(call, since, LIMITS.pageSize);

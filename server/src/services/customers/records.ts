@@ -1,0 +1,13 @@
+import type {Customer} from '@feed-erp/domain';
+import type {Tables} from '../../db/tables';
+import {toFigure, toFigureOrNull} from '../../db/values';
+import {type Call, ours} from '../core/call';
+
+export function toCustomer({sortKey, revision, creditLimit, outstanding, ...plain}: Tables['customers']): Customer {
+    return {...plain, creditLimit: toFigureOrNull(creditLimit), outstanding: toFigure(outstanding)};
+}
+
+export async function findCustomer(call: Call, id: string): Promise<Customer> {
+    const row = await call.db.selectFrom('customers').selectAll().where('id', '=', id).executeTakeFirst();
+    return toCustomer(ours(call, 'customer', row));
+}

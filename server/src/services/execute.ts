@@ -1,0 +1,145 @@
+import {
+    type Action,
+    can,
+    type Endpoint,
+    type EndpointName,
+    ENDPOINTS,
+    type Input,
+    type Member,
+    Problem,
+    type PublicName,
+    type ReadName,
+    recordId,
+    type Reply,
+    ROLE_NAMES,
+    write,
+    type WriteName,
+} from '@feed-erp/domain';
+import {newId} from '../db/ids';
+import type {Db, Store} from '../db/store';
+import {type Caller, identify, signInNeeded} from './accounts/identity';
+import {type Call, notFound, type Runtime, type WriteCall} from './core/call';
+import {validate} from './core/validation';
+import {COMMANDS, GUEST_SERVICES, QUERIES} from './registry';
+
+export interface Invocation {
+    caller?: Caller;
+    /** Where a call before sign-in comes from, for the limits on guessing. */
+    address: string;
+    /** The id in the path. */
+    id?: string;
+    /** The body or the query, not yet validated. */
+    fields: unknown;
+}
+
+export interface Outcome {
+    reply: unknown;
+    repeated: boolean;
+}
+
+function pathIdOf({id}: Invocation): string | undefined {
+    const {data, success} = recordId.optional().safeParse(id);
+    if (!success) {
+        throw notFound('record');
+    }
+    return data;
+}
+
+/** The registry's types tie each service to its endpoint's schema, which a lookup by name cannot show. */
+function inputOf({body, query}: Endpoint, invocation: Invocation): never {
+    const schema = body ?? query;
+    const fields = schema ? (validate(schema, invocation.fields) as object) : {};
+    return {...fields, id: pathIdOf(invocation)} as never;
+}
+
+async function authorise({store, now}: Runtime, db: Db, caller: Caller, action: Action): Promise<Call> {
+    const moment = now();
+    const {member, company} = await identify(db, caller, moment);
+    if (!can(member, action)) {
+        throw new Problem('forbidden', `Your role, ${ROLE_NAMES[member.role]}, does not allow this.`);
+    }
+    return {store, db, now: moment, member, company, action};
+}
+
+/** Takes the request id for this call, or gives what the call that already took it made. A rollback frees it. */
+async function claim({db, member, madeId}: WriteCall, target: string, fields: unknown): Promise<string | undefined> {
+    const clientRequestId = write.safeParse(fields).data?.clientRequestId;
+    if (!clientRequestId) {
+        return undefined;
+    }
+    const key = {memberId: member.id, clientRequestId, target};
+    const {numInsertedOrUpdatedRows} = await db
+        .insertInto('requests')
+        .values({...key, madeId})
+        .onConflict(conflict => conflict.doNothing())
+        .executeTakeFirstOrThrow();
+    if (numInsertedOrUpdatedRows) {
+        return undefined;
+    }
+    const first = await db
+        .selectFrom('requests')
+        .select('madeId')
+        .where(where => where.and(key))
+        .executeTakeFirstOrThrow();
+    return first.madeId;
+}
+
+/**
+ * The one path for every write by a member: lock the company, load the member, authorise, claim the request id,
+ * validate, apply, commit, and only then tell the sockets.
+ */
+function executeWrite(runtime: Runtime, name: WriteName, caller: Caller, invocation: Invocation): Promise<Outcome> {
+    const endpoint = ENDPOINTS[name];
+    return runtime.store.write(caller.companyId, async (db, publish) => {
+        const authorised = await authorise(runtime, db, caller, endpoint.action);
+        const call = {...authorised, publish, madeId: newId(authorised.now)};
+        const id = pathIdOf(invocation);
+        const madeBefore = await claim(call, id ? `${name} ${id}` : name, invocation.fields);
+        return madeBefore
+            ? {reply: await COMMANDS[name].recall(call, id ?? madeBefore, madeBefore), repeated: true}
+            : {reply: await COMMANDS[name].apply(call, inputOf(endpoint, invocation)), repeated: false};
+    });
+}
+
+export async function execute(runtime: Runtime, name: EndpointName, invocation: Invocation): Promise<Outcome> {
+    const endpoint: Endpoint = ENDPOINTS[name];
+    const {action, method} = endpoint;
+    const {caller, address} = invocation;
+    if (action === 'public') {
+        if (name === 'createCompany' && !runtime.signup) {
+            throw new Problem('forbidden', 'This server does not take new companies.');
+        }
+        const reply = await GUEST_SERVICES[name as PublicName]({...runtime, address}, inputOf(endpoint, invocation));
+        return {reply, repeated: false};
+    }
+    if (!caller) {
+        throw signInNeeded();
+    }
+    if (method !== 'GET') {
+        return executeWrite(runtime, name as WriteName, caller, invocation);
+    }
+    return runtime.store.read(async db => {
+        const call = await authorise(runtime, db, caller, action);
+        return {reply: await QUERIES[name as ReadName](call, inputOf(endpoint, invocation)), repeated: false};
+    });
+}
+
+export interface RunOptions {
+    /** Who acts. Endpoints that come before sign-in need nobody. */
+    actor?: Pick<Member, 'id' | 'companyId'>;
+    now?: () => Date;
+}
+
+/** Runs an endpoint with no transport, under the same permissions, validation and rules. A refusal throws a Problem. */
+export async function runEndpoint<Name extends EndpointName>(
+    store: Store,
+    name: Name,
+    input: Input<Name>,
+    {actor, now = () => new Date()}: RunOptions = {},
+): Promise<Reply<Name>> {
+    const {id, ...fields} = input as {id?: string};
+    const caller = actor && {companyId: actor.companyId, memberId: actor.id};
+    const runtime = {store, now, signup: true, limitNewCompanies: false};
+    const {reply} = await execute(runtime, name, {caller, address: 'local', id, fields});
+    return reply as Reply<Name>;
+}

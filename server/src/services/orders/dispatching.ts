@@ -1,0 +1,99 @@
+import {
+    add,
+    type Dispatch,
+    dispatchable,
+    exceeds,
+    type Figure,
+    type OrderLine,
+    Problem,
+    remainingOf,
+    statusAfterDispatch,
+} from '@feed-erp/domain';
+import {newId} from '../../db/ids';
+import {toFigure, toHundredths} from '../../db/values';
+import {authorship, type Call, type Command, notFound, requireWarehouseReach, type WriteCall} from '../core/call';
+import {type Held, refuseShortages, shiftStock, withHoldings} from '../stock/holdings';
+import {findDispatches} from './detail';
+import {amendOrder, remaindersOf, saveLines} from './ledger';
+import {findOrder, linesOfOrder} from './records';
+import {rememberVehicle} from './vehicles';
+import {describeGoods, noteOf} from './wording';
+
+type OutgoingLine = OrderLine & {going: Figure};
+
+function requireDispatchable(lines: Held<OutgoingLine>[]): void {
+    refuseShortages(
+        lines.flatMap(line => {
+            const {productId, productName, going, holding} = line;
+            const [remaining, onHand] = [remainingOf(line), toFigure(holding.onHand)];
+            const available = dispatchable(remaining, onHand);
+            return exceeds(going, available) ? {productId, productName, available, onHand, remaining} : [];
+        }),
+    );
+}
+
+async function insertDispatch({db}: WriteCall, {lines, ...header}: Dispatch): Promise<void> {
+    await db.insertInto('dispatches').values(header).execute();
+    await db
+        .insertInto('dispatchLines')
+        .values(lines.map(line => ({...line, orderId: header.orderId, quantity: toHundredths(line.quantity)})))
+        .execute();
+}
+
+async function recall(call: Call, id: string): Promise<Dispatch> {
+    const [dispatch] = await findDispatches(call, 'id', id);
+    if (!dispatch) {
+        throw notFound('dispatch');
+    }
+    requireWarehouseReach(call, (await findOrder(call, dispatch.orderId)).warehouseId);
+    return dispatch;
+}
+
+export const dispatchOrder: Command<'dispatchOrder'> = {
+    recall,
+    async apply(call, {orderId, vehicleNo, driverName, lines: asked}) {
+        const {madeId: id, now, company} = call;
+        const order = await findOrder(call, orderId);
+        const {warehouseId} = order;
+        requireWarehouseReach(call, warehouseId);
+        if (order.status === 'cancelled') {
+            throw new Problem('wrong_state', `${order.number} has been cancelled, so nothing can be dispatched.`);
+        }
+
+        const ordered = await linesOfOrder(call, orderId);
+        const quantities = new Map(asked.map(line => [line.orderLineId, line.quantity]));
+        const outgoing = ordered.flatMap(line => {
+            const going = quantities.get(line.id);
+            return going ? {...line, going} : [];
+        });
+        if (outgoing.length < asked.length) {
+            throw notFound('order line');
+        }
+        const held = await withHoldings(call, warehouseId, outgoing);
+        requireDispatchable(held);
+
+        const lines = held.map(line => ({id: newId(now), dispatchId: id, orderLineId: line.id, quantity: line.going}));
+        const dispatch = {id, orderId, vehicleNo, driverName, ...authorship(call), lines};
+        await insertDispatch(call, dispatch);
+        await rememberVehicle(call, warehouseId, dispatch);
+        const cause = {
+            type: 'dispatch',
+            refId: id,
+            note: order.customerName,
+            reference: order.number,
+            orderId,
+        } as const;
+        await shiftStock(call, warehouseId, held, ({going}) => ({release: going, move: `-${going}`}), cause);
+
+        const advanced = ordered.map(line => ({
+            ...line,
+            dispatchedQty: add(line.dispatchedQty, quantities.get(line.id) ?? '0'),
+        }));
+        await saveLines(call, order, advanced);
+        const goods = held.map(line => ({...line, quantity: line.going}));
+        const note = noteOf(describeGoods(goods, company.currency), `Vehicle ${vehicleNo}`, `Driver ${driverName}`);
+        const progress = {status: statusAfterDispatch(advanced), ...remaindersOf(advanced)};
+        await amendOrder(call, order, progress, {type: 'dispatched', note});
+        return dispatch;
+    },
+};

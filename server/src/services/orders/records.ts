@@ -1,0 +1,70 @@
+import {type Order, type OrderLine, orderNumber, settlementOf} from '@feed-erp/domain';
+import type {SelectQueryBuilder} from 'kysely';
+import type {Db} from '../../db/store';
+import type {Tables} from '../../db/tables';
+import {toFigure, toFigureOrNull} from '../../db/values';
+import {type Call, ours} from '../core/call';
+
+type OrderRow = Tables['orders'] & Pick<Order, 'customerName' | 'customerPhone' | 'customerLocality'>;
+
+export function selectOrders(db: Db): SelectQueryBuilder<Tables, 'orders' | 'customers', OrderRow> {
+    return db
+        .selectFrom('orders')
+        .innerJoin('customers', 'customers.id', 'orders.customerId')
+        .selectAll('orders')
+        .select(['name as customerName', 'phone as customerPhone', 'locality as customerLocality']);
+}
+
+export function numberOf({year, serial}: {year: bigint; serial: bigint}): string {
+    return orderNumber(Number(year), Number(serial));
+}
+
+export function toOrder(row: OrderRow): Order {
+    const {status} = row;
+    const [total, paidAmount] = [toFigure(row.total), toFigure(row.paidAmount)];
+    return {
+        id: row.id,
+        companyId: row.companyId,
+        number: numberOf(row),
+        customerId: row.customerId,
+        customerName: row.customerName,
+        customerPhone: row.customerPhone,
+        customerLocality: row.customerLocality,
+        warehouseId: row.warehouseId,
+        salesMemberId: row.salesMemberId,
+        status,
+        subtotal: toFigure(row.subtotal),
+        discount: toFigure(row.discount),
+        total,
+        paidAmount,
+        remainingBags: toFigure(row.remainingBags),
+        remainingKg: toFigure(row.remainingKg),
+        clientRequestId: row.clientRequestId,
+        createdAt: row.createdAt,
+        cancelReason: row.cancelReason,
+        ...settlementOf({status, total, paidAmount}),
+    };
+}
+
+export async function findOrder(call: Call, id: string): Promise<Order> {
+    return toOrder(ours(call, 'order', await selectOrders(call.db).where('orders.id', '=', id).executeTakeFirst()));
+}
+
+/** In the order in which they were entered. */
+export async function linesOfOrder({db}: Call, orderId: string): Promise<OrderLine[]> {
+    const rows = await db
+        .selectFrom('orderLines')
+        .innerJoin('products', 'products.id', 'orderLines.productId')
+        .selectAll('orderLines')
+        .select(['name as productName', 'unit', 'bagWeightKg'])
+        .where('orderId', '=', orderId)
+        .orderBy('orderLines.id')
+        .execute();
+    return rows.map(({warehouseId, ...row}) => ({
+        ...row,
+        bagWeightKg: toFigureOrNull(row.bagWeightKg),
+        quantity: toFigure(row.quantity),
+        unitPrice: toFigure(row.unitPrice),
+        dispatchedQty: toFigure(row.dispatchedQty),
+    }));
+}

@@ -1,0 +1,73 @@
+import {fold} from '@feed-erp/domain';
+import type {Call} from '../core/call';
+import {searchCustomers} from '../customers/search';
+import {firstOrders, firstOrdersOf, following, numberedOrders, type OrderFilter, type OrderKey} from './ranges';
+
+/** `SO-2027-00012`, `so 2027 12`, `SO202700012`, `#00012` or `12`. */
+const ORDER_NUMBER = /^(?:so)?[\s#/-]*(?:(\d{4})(?:[\s/-]+|(?=\d{5})))?(\d{1,9})$/;
+/** From this share of the customers up, reading orders in turn fills a page sooner than gathering each customer's. */
+const COMMON_SHARE = 0.02;
+const READING_ROUNDS = 4;
+
+/** Gives up, with nothing, when the matching customers have ordered far less than their share. */
+async function readUntilFull(
+    call: Call,
+    filter: OrderFilter,
+    customerIds: Set<string>,
+    {limit, share}: {limit: number; share: number},
+): Promise<OrderKey[] | undefined> {
+    // A power of two, so that few different statements are ever prepared.
+    const batchSize = 2 ** Math.floor(Math.log2(limit / share));
+    const found: OrderKey[] = [];
+    let lastId: string | undefined;
+    for (let round = 0; round < READING_ROUNDS; round += 1) {
+        const batch = await firstOrders(call.db, following(filter, lastId), batchSize);
+        found.push(...batch.filter(order => customerIds.has(order.customerId)));
+        if (found.length >= limit || batch.length < batchSize) {
+            return found.slice(0, limit);
+        }
+        lastId = batch.at(-1)?.id;
+    }
+    return undefined;
+}
+
+async function ordersByCustomer(call: Call, filter: OrderFilter, search: string, limit: number): Promise<OrderKey[]> {
+    const {matches, outOf} = await searchCustomers(call, search);
+    const customerIds = matches.map(match => match.id);
+    if (filter.customerId) {
+        return customerIds.includes(filter.customerId) ? firstOrders(call.db, filter, limit) : [];
+    }
+    const share = matches.length / outOf;
+    const read = share >= COMMON_SHARE && (await readUntilFull(call, filter, new Set(customerIds), {limit, share}));
+    return read || firstOrdersOf(call.db, filter, customerIds, limit);
+}
+
+async function ordersByNumber(call: Call, filter: OrderFilter, search: string): Promise<OrderKey[]> {
+    const [, year, serial] = ORDER_NUMBER.exec(fold(search)) ?? [];
+    if (!serial) {
+        return [];
+    }
+    const number = {companyId: call.company.id, year: year ? BigInt(year) : undefined, serial: BigInt(serial)};
+    return numberedOrders(call.db, filter, number);
+}
+
+/**
+ * The orders with that number, and then those of the customers that match. `12` is also part of many phone numbers,
+ * and in one run by date their orders would bury the twelfth.
+ */
+export async function searchOrders(
+    call: Call,
+    filter: OrderFilter,
+    search: string,
+    {afterId, limit}: {afterId?: string; limit: number},
+): Promise<OrderKey[]> {
+    const numbered = await ordersByNumber(call, filter, search);
+    const place = numbered.findIndex(order => order.id === afterId);
+    const pastNumbered = afterId !== undefined && place < 0;
+    const rest = pastNumbered ? following(filter, afterId) : filter;
+    const others = await ordersByCustomer(call, rest, search, limit + numbered.length);
+    return [
+        ...(pastNumbered ? [] : numbered.slice(place + 1)),
+        ...others.filter(order => !numbered.some(({id}) => id === order.id)),
+    ].slice(0, limit);
+}

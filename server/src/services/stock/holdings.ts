@@ -1,0 +1,117 @@
+import {describeAvailable, type Figure, Problem, type Shortage, ZERO} from '@feed-erp/domain';
+import {anyOf} from '../../db/fragments';
+import {newId} from '../../db/ids';
+import type {Hundredths, Tables} from '../../db/tables';
+import {toHundredths} from '../../db/values';
+import {announce} from '../core/announce';
+import {authorship, type Call, ours, type WriteCall} from '../core/call';
+
+/** A product, and what one warehouse has of it. */
+type Holding = Tables['products'] & {levelId: string | null; onHand: Hundredths; reserved: Hundredths};
+export type Held<Line> = Line & {holding: Holding};
+
+interface Shift {
+    /** Signed: what comes in or goes out. */
+    move?: Figure;
+    reserve?: Figure;
+    release?: Figure;
+}
+
+type Cause = Pick<Tables['stockMovements'], 'type' | 'refId' | 'note' | 'reference' | 'orderId'>;
+
+/** Puts its product's holding on each line. No two lines may name one product. */
+export async function withHoldings<Line extends {productId: string}>(
+    call: Call,
+    warehouseId: string,
+    lines: readonly Line[],
+): Promise<Held<Line>[]> {
+    const rows = await call.db
+        .selectFrom('products')
+        .leftJoin('stockLevels', join =>
+            join.onRef('productId', '=', 'products.id').on('warehouseId', '=', warehouseId),
+        )
+        .selectAll('products')
+        .select(['stockLevels.id as levelId', 'onHand', 'reserved'])
+        .where('products.id', 'in', anyOf(lines.map(line => line.productId)))
+        .execute();
+    const holdings = new Map(
+        rows.map(row => [row.id, {...row, onHand: row.onHand ?? 0n, reserved: row.reserved ?? 0n}]),
+    );
+    return lines.map(line => ({...line, holding: ours(call, 'product', holdings.get(line.productId))}));
+}
+
+export function requireUnarchived(lines: Held<unknown>[]): void {
+    const archived = lines.find(line => line.holding.archived)?.holding;
+    if (archived) {
+        const {id: productId, name: productName} = archived;
+        throw new Problem('wrong_state', `${productName} has been archived. Remove it to continue.`, {
+            productId,
+            productName,
+        });
+    }
+}
+
+export function refuseShortages(shortages: Shortage[]): void {
+    if (shortages.length > 0) {
+        const detail = shortages.map(({productName, available}) => `${productName}: ${describeAvailable(available)}`);
+        throw new Problem('insufficient_stock', detail.join('; '), {...shortages[0], shortages});
+    }
+}
+
+/**
+ * The only way that stock changes. Whatever moves is written as a movement with `cause`, so that on-hand stays the
+ * sum of the movements. The holdings must have been read in this same call.
+ */
+export async function shiftStock<Line>(
+    call: WriteCall,
+    warehouseId: string,
+    lines: Held<Line>[],
+    shiftOf: (line: Line) => Shift,
+    cause?: Cause,
+): Promise<void> {
+    const {db, now, company} = call;
+    const shifts = lines.map(line => {
+        const {move = ZERO, reserve = ZERO, release = ZERO} = shiftOf(line);
+        return {holding: line.holding, moved: toHundredths(move), held: toHundredths(reserve) - toHundredths(release)};
+    });
+    const levels = shifts.map(({holding, moved, held}) => ({
+        id: holding.levelId ?? newId(now),
+        productId: holding.id,
+        warehouseId,
+        onHand: holding.onHand + moved,
+        reserved: holding.reserved + held,
+    }));
+    await db
+        .insertInto('stockLevels')
+        .values(levels)
+        .onConflict(conflict =>
+            conflict
+                .columns(['productId', 'warehouseId'])
+                .doUpdateSet(({ref}) => ({onHand: ref('excluded.onHand'), reserved: ref('excluded.reserved')})),
+        )
+        .execute();
+
+    const moves = shifts.filter(shift => shift.moved);
+    if (cause && moves.length > 0) {
+        const shared = {companyId: company.id, warehouseId, ...cause, ...authorship(call)};
+        const movementId = (): string => (cause.type === 'adjustment' ? cause.refId : newId(now));
+        await db
+            .insertInto('stockMovements')
+            .values(
+                moves.map(({holding, moved}) => ({
+                    id: movementId(),
+                    productId: holding.id,
+                    quantity: moved,
+                    ...shared,
+                })),
+            )
+            .execute();
+    }
+    if (shifts.some(shift => shift.moved || shift.held)) {
+        announce(call, {type: 'stock.changed', warehouseId});
+    }
+    // A first use fixes the product's unit and stops it being deleted, which the catalogue shows.
+    if (shifts.some(shift => !shift.holding.levelId)) {
+        announce(call, {type: 'product.changed'});
+    }
+}

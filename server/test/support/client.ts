@@ -1,0 +1,102 @@
+import assert from 'node:assert/strict';
+import {
+    type Endpoint,
+    type EndpointName,
+    ENDPOINTS,
+    type Input,
+    problemDetails,
+    type ProblemDetails,
+    type Reply,
+    type SignIn,
+} from '@feed-erp/domain';
+import type {FastifyInstance, InjectOptions} from 'fastify';
+
+/** Looser than `Input`, so that a test can leave a field out or get it wrong. */
+export type Fields<Name extends EndpointName> = Partial<Input<Name>> | Record<string, unknown>;
+
+export interface Answer<Body = unknown> {
+    status: number;
+    headers: Record<string, unknown>;
+    body: Body & ProblemDetails;
+}
+
+type ItemOf<Name extends EndpointName> = Reply<Name> extends {items: (infer Item)[]} ? Item : never;
+
+export function requestFor(name: EndpointName, input: object): InjectOptions {
+    const {method, path, body}: Endpoint = ENDPOINTS[name];
+    const {id, ...fields} = input as Record<string, unknown>;
+    const given = Object.entries(fields).filter(([, value]) => value !== undefined && value !== null);
+    const query = Object.fromEntries(given.map(([key, value]) => [key, String(value)]));
+    return {method, url: path.replace(':id', encodeURIComponent(String(id))), ...(body ? {payload: fields} : {query})};
+}
+
+/** Calls endpoints by name, and holds every reply to its published schema, with no field over. */
+export function clientOf(app: FastifyInstance, accessToken?: string, extra: InjectOptions = {}) {
+    async function send<Name extends EndpointName>(name: Name, input: Fields<Name> = {}): Promise<Answer<Reply<Name>>> {
+        const headers = {...extra.headers, ...(accessToken && {authorization: `Bearer ${accessToken}`})};
+        const response = await app.inject({...requestFor(name, input), ...extra, headers});
+        const body = response.body ? response.json() : undefined;
+        const schema = response.statusCode < 300 ? (ENDPOINTS[name] as Endpoint).reply : problemDetails;
+        assert.deepEqual(body, schema?.parse(body));
+        return {status: response.statusCode, headers: response.headers, body};
+    }
+
+    /** Insists on success. */
+    async function run<Name extends EndpointName>(name: Name, input: Fields<Name> = {}): Promise<Reply<Name>> {
+        const {status, body} = await send(name, input);
+        assert.ok(status < 300, `${name}: ${status} ${JSON.stringify(body)}`);
+        return body;
+    }
+
+    /** Follows the cursor to the end of a list. */
+    async function all<Name extends EndpointName>(name: Name, input: Fields<Name> = {}): Promise<ItemOf<Name>[]> {
+        const {items, nextCursor} = (await run(name, input)) as {items: ItemOf<Name>[]; nextCursor: string | null};
+        return nextCursor ? [...items, ...(await all(name, {...input, cursor: nextCursor}))] : items;
+    }
+
+    return {send, run, all};
+}
+
+export type Client = ReturnType<typeof clientOf>;
+export type User = Client & SignIn & {app: FastifyInstance};
+
+export function userOf(app: FastifyInstance, signIn: SignIn): User {
+    return {...signIn, app, ...clientOf(app, signIn.accessToken)};
+}
+
+export async function accepted<Body>(pending: Answer<Body> | Promise<Answer<Body>>, expected = 201): Promise<Body> {
+    const {status, body} = await pending;
+    assert.equal(status, expected, JSON.stringify(body));
+    return body;
+}
+
+export async function refused(pending: Answer | Promise<Answer>, code: ProblemDetails['code']) {
+    const {status, body} = await pending;
+    assert.equal(body?.code, code, `${status} ${JSON.stringify(body)}`);
+    assert.equal(body.status, status);
+    return body;
+}
+
+/** Refused as invalid, for this field. */
+export async function invalidAt(pending: Promise<Answer>, path: string) {
+    const problem = await refused(pending, 'invalid_input');
+    assert.equal(problem.errors?.[0]?.path, path);
+    return problem;
+}
+
+export function together<Result>(count: number, job: (index: number) => Promise<Result>) {
+    return Promise.all(Array.from({length: count}, (_, index) => job(index)));
+}
+
+/** How many answers had each status or, if refused, each code. */
+export function outcomes(answers: Answer[]) {
+    const counts: Record<string, number> = {};
+    for (const {status, body} of answers) {
+        const key = status < 300 ? status : body.code;
+        counts[key] = (counts[key] ?? 0) + 1;
+    }
+    return counts;
+}
+
+export const idsOf = (records: {id: string}[]) => records.map(record => record.id);
+export const namesOf = (records: {name: string}[]) => records.map(record => record.name);

@@ -1,0 +1,46 @@
+import assert from 'node:assert/strict';
+import {after} from 'node:test';
+import type {Store} from '../../src/db/store';
+import {type AppOptions, buildApp} from '../../src/http/app';
+import {checkBooks} from '../../src/services/books';
+import {clientOf} from './client';
+import {freshStore} from './store';
+
+export const MINUTE = 60_000;
+export const DAY = 24 * 60 * MINUTE;
+
+/** Stands still until a test moves it. */
+export function stoppedClock(start = '2027-03-10T06:00:00.000Z') {
+    let time = Date.parse(start);
+    return {
+        now: () => new Date(time),
+        advance: (milliseconds: number) => void (time += milliseconds),
+        set: (instant: string) => void (time = Date.parse(instant)),
+    };
+}
+
+export async function serverOn(store: Store, options: Partial<AppOptions> = {}) {
+    const clock = stoppedClock();
+    const app = buildApp({store, signup: true, rateLimit: 0, now: clock.now, ...options});
+    await app.ready();
+    const close = async () => {
+        await app.close();
+        await store.close();
+    };
+    return {app, store, clock, guest: clientOf(app), close};
+}
+
+export type TestServer = Awaited<ReturnType<typeof serverOn>>;
+
+/**
+ * A server on a fresh database, for the file or the test that calls this. When that ends, the books must balance,
+ * whatever was done to it.
+ */
+export async function testServer(options: Partial<AppOptions> = {}, scope: {after: typeof after} = {after}) {
+    const server = await serverOn(await freshStore(), options);
+    scope.after(async () => {
+        const faults = await checkBooks(server.store).finally(server.close);
+        assert.deepEqual(faults, []);
+    });
+    return server;
+}
