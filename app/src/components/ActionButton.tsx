@@ -1,0 +1,44 @@
+import type {Input, Reply, WriteName} from '@feed-erp/domain';
+import type {ReactElement} from 'react';
+import {useWrite} from '../hooks/useWrite';
+import {type Question, useAsk} from './Questions';
+import {WriteButton} from './WriteButton';
+
+interface Props<Name extends WriteName> {
+    label: string;
+    endpoint: Name;
+    input: Input<Name> & {id: string};
+    /** Names the write to the user, such as "deletion of Hill Dairy". */
+    describes: string;
+    /** Asked first. It also makes the button red, as only what takes something away needs asking. */
+    warning?: Pick<Question, 'title' | 'text'>;
+    disabled?: boolean;
+    onSaved?(reply: Reply<Name>): void;
+}
+
+/** A write that needs no form: delete, archive, deactivate. */
+export function ActionButton<Name extends WriteName>(props: Props<Name>): ReactElement {
+    const {label, endpoint, input, describes, warning, disabled, onSaved} = props;
+    const ask = useAsk();
+    const {pending, send, settle} = useWrite(endpoint, `${input.id} ${describes}`, {
+        onSaved,
+        onRefused: ({message}) => ask({title: `Not saved: ${describes}`, text: message, dismiss: 'Close'}),
+    });
+
+    async function act(): Promise<void> {
+        if (!warning || (await ask({...warning, confirm: label, danger: true}))) {
+            await send(input, describes);
+        }
+    }
+
+    return (
+        <WriteButton
+            label={pending?.unconfirmed ? `Not confirmed: ${describes}. Send again` : label}
+            look="outlined"
+            danger={!!warning}
+            disabled={disabled && !pending}
+            busy={pending?.sending}
+            onPress={pending ? settle : act}
+        />
+    );
+}

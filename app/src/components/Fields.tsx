@@ -1,0 +1,147 @@
+import {Picker} from '@react-native-picker/picker';
+import {type ReactElement, type ReactNode, useState} from 'react';
+import {useController} from 'react-hook-form';
+import {type TextInputProps, View} from 'react-native';
+import {TextInput} from 'react-native-paper';
+import {RADIUS, TARGET, themedStyles, TYPE, useColors} from '../styles/theme';
+import {IconButton} from './Button';
+import type {Choice} from './Choices';
+import {Text} from './Text';
+
+const VERBATIM = {autoCapitalize: 'none', autoCorrect: false} as const;
+
+const KEYPADS = {
+    words: {autoCapitalize: 'words', autoCorrect: false},
+    sentence: {autoCapitalize: 'sentences'},
+    code: {autoCapitalize: 'characters', autoCorrect: false},
+    number: {inputMode: 'decimal', selectTextOnFocus: true},
+    phone: {inputMode: 'tel'},
+    email: {...VERBATIM, inputMode: 'email', autoComplete: 'email'},
+    address: {...VERBATIM, inputMode: 'url'},
+    password: {...VERBATIM, autoComplete: 'current-password'},
+    newPassword: {...VERBATIM, autoComplete: 'new-password'},
+} as const satisfies Record<string, TextInputProps>;
+
+interface FrameProps {
+    label: string;
+    hint?: string;
+    error?: string;
+}
+
+export function FieldError({error}: {error?: string}): ReactElement | null {
+    return error ? (
+        <Text kind="label" color="wrong" role="alert">
+            {error}
+        </Text>
+    ) : null;
+}
+
+function Frame({label, hint, error, children}: FrameProps & {children: ReactNode}): ReactElement {
+    return (
+        <View style={useStyles().frame}>
+            <Text kind="label" aria-hidden>
+                {label}
+            </Text>
+            {children}
+            <FieldError error={error} />
+            {!error && !!hint && (
+                <Text kind="note" color="muted">
+                    {hint}
+                </Text>
+            )}
+        </View>
+    );
+}
+
+interface InputProps extends FrameProps, Pick<TextInputProps, 'autoFocus' | 'editable' | 'onSubmitEditing'> {
+    keypad?: keyof typeof KEYPADS;
+}
+
+export function TextBox(props: InputProps & {value: string; onChange(text: string): void}): ReactElement {
+    const {label, hint, error, keypad = 'words', onChange, ...rest} = props;
+    const styles = useStyles();
+    const [revealed, setRevealed] = useState(false);
+    const secret = keypad === 'password' || keypad === 'newPassword';
+    return (
+        <Frame label={label} hint={hint} error={error}>
+            <View style={styles.line}>
+                <TextInput
+                    {...KEYPADS[keypad]}
+                    {...rest}
+                    mode="outlined"
+                    aria-label={label}
+                    error={!!error}
+                    secureTextEntry={secret && !revealed}
+                    onChangeText={onChange}
+                    style={styles.input}
+                    outlineStyle={styles.outline}
+                />
+                {secret && (
+                    <IconButton
+                        label={revealed ? 'Hide the password' : 'Show the password'}
+                        icon={revealed ? 'eye-off-outline' : 'eye-outline'}
+                        onPress={() => setRevealed(!revealed)}
+                    />
+                )}
+            </View>
+        </Frame>
+    );
+}
+
+/** A text box bound to the field `name` of the form around it. */
+export function TextField({name, ...rest}: InputProps & {name: string}): ReactElement {
+    const {field, fieldState} = useController({name});
+    return <TextBox {...rest} value={field.value} onChange={field.onChange} error={fieldState.error?.message} />;
+}
+
+interface SelectProps extends FrameProps {
+    name: string;
+    choices: readonly Choice[];
+    enabled?: boolean;
+}
+
+/** The platform's own picker, bound to the field `name` of the form around it. */
+export function SelectField({name, label, hint, choices, enabled}: SelectProps): ReactElement {
+    const styles = useStyles();
+    const {muted} = useColors();
+    const {field, fieldState} = useController({name});
+    const unchosen = choices.some(({value}) => value === field.value) ? [] : [{value: '', label: 'Choose…'}];
+    return (
+        <Frame label={label} hint={hint} error={fieldState.error?.message}>
+            <View style={styles.pickerFrame}>
+                <Picker
+                    accessibilityLabel={label}
+                    selectedValue={field.value}
+                    onValueChange={value => field.onChange(value)}
+                    enabled={enabled}
+                    dropdownIconColor={muted}
+                    style={styles.picker}
+                    itemStyle={styles.wheel}>
+                    {[...unchosen, ...choices].map(choice => (
+                        <Picker.Item key={choice.value} {...choice} />
+                    ))}
+                </Picker>
+            </View>
+        </Frame>
+    );
+}
+
+export function choicesOf<Value extends string>(names: Record<Value, string>): Choice<Value>[] {
+    return (Object.keys(names) as Value[]).map(value => ({value, label: names[value]}));
+}
+
+const useStyles = themedStyles(colors => ({
+    frame: {gap: 6},
+    line: {flexDirection: 'row', alignItems: 'center'},
+    input: {flex: 1, minWidth: 0, backgroundColor: colors.surface},
+    outline: {borderRadius: RADIUS},
+    pickerFrame: {
+        paddingHorizontal: 8,
+        borderWidth: 1,
+        borderRadius: RADIUS,
+        borderColor: colors.outline,
+        overflow: 'hidden',
+    },
+    picker: {...TYPE.body, minHeight: TARGET + 6, borderWidth: 0, color: colors.text, backgroundColor: colors.surface},
+    wheel: {...TYPE.body, height: 130, color: colors.text},
+}));

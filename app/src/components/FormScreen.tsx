@@ -1,0 +1,106 @@
+import type {WriteName} from '@feed-erp/domain';
+import {type ReactElement, type ReactNode, useEffect, useState} from 'react';
+import {type FieldValues, FormProvider} from 'react-hook-form';
+import {Keyboard, ScrollView, StyleSheet, View} from 'react-native';
+import {FormScroll} from '../device/keyboard';
+import type {Write} from '../hooks/useWrite';
+import type {WriteForm} from '../hooks/useWriteForm';
+import type {ButtonProps} from './Button';
+import {Notice} from './Notice';
+import {Screen, type ScreenProps} from './Screen';
+import {Unconfirmed} from './Unconfirmed';
+import {WriteButton} from './WriteButton';
+
+interface FrameProps extends Omit<ScreenProps, 'onFooterHeight'> {
+    /** Why the last attempt failed. It shows beside the button, which is always in sight. */
+    failure?: string;
+    /** Nothing can be changed, as what was sent may have been saved. */
+    held?: boolean;
+}
+
+/** A scrolling form over a fixed footer, both clear of the keyboard. */
+export function FormFrame({failure, held, footer, children, ...screen}: FrameProps): ReactElement {
+    const [footerHeight, setFooterHeight] = useState(0);
+    useEffect(() => {
+        if (held) {
+            Keyboard.dismiss();
+        }
+    }, [held]);
+    return (
+        <Screen
+            modal
+            {...screen}
+            onFooterHeight={setFooterHeight}
+            footer={
+                <>
+                    {!!failure && (
+                        <ScrollView style={styles.failure}>
+                            <Notice tone="wrong" text={failure} />
+                        </ScrollView>
+                    )}
+                    {footer}
+                </>
+            }>
+            <FormScroll bottomOffset={footerHeight}>
+                <View style={held && styles.held} aria-disabled={held}>
+                    {children}
+                </View>
+            </FormScroll>
+        </Screen>
+    );
+}
+
+interface WriteFrameProps extends FrameProps {
+    write: Pick<Write<WriteName>, 'pending' | 'problem' | 'settle'>;
+    button: ButtonProps;
+}
+
+/** A form around one write. While the write's outcome is unknown, the form is held and offers only to settle it. */
+export function WriteFrame({write, button, failure, footer, ...frame}: WriteFrameProps): ReactElement {
+    const {pending, problem, settle} = write;
+    return (
+        <FormFrame
+            {...frame}
+            held={!!pending}
+            failure={pending ? undefined : (problem?.message ?? failure)}
+            footer={
+                pending?.unconfirmed ? (
+                    <Unconfirmed write={pending} onSettle={settle} />
+                ) : (
+                    <>
+                        {footer}
+                        <WriteButton {...button} busy={!!pending} />
+                    </>
+                )
+            }
+        />
+    );
+}
+
+interface Props<Name extends WriteName, Values extends FieldValues> extends Omit<FrameProps, 'failure' | 'held'> {
+    form: WriteForm<Name, Values>;
+    submitLabel: string;
+    danger?: boolean;
+    children: ReactNode;
+}
+
+export function FormScreen<Name extends WriteName, Values extends FieldValues>(
+    props: Props<Name, Values>,
+): ReactElement {
+    const {form, submitLabel, danger, ...frame} = props;
+    return (
+        <FormProvider {...form.form}>
+            <WriteFrame
+                {...frame}
+                write={form.write}
+                failure={form.fault}
+                button={{label: submitLabel, danger, disabled: form.blocked, onPress: form.submit}}
+            />
+        </FormProvider>
+    );
+}
+
+const styles = StyleSheet.create({
+    failure: {maxHeight: 130},
+    held: {opacity: 0.6, pointerEvents: 'none'},
+});

@@ -1,0 +1,55 @@
+import type {ReactElement, ReactNode} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {GUTTER, RADIUS, type Tone, useColors} from '../styles/theme';
+import {Glyph} from './Glyph';
+import {Text} from './Text';
+
+interface Props {
+    tone: Tone;
+    title?: string;
+    text?: string;
+    /** Runs from edge to edge, rather than as a rounded box. */
+    strip?: boolean;
+    /** Buttons. */
+    children?: ReactNode;
+}
+
+const ICONS: Record<Tone, string> = {
+    good: 'check-circle',
+    attention: 'alert',
+    wrong: 'alert-circle',
+    info: 'information',
+    plain: 'information-outline',
+};
+
+export function Notice({tone, title, text, strip, children}: Props): ReactElement {
+    const shades = useColors().tones[tone];
+    return (
+        <View style={[styles.notice, strip ? styles.strip : styles.box, {backgroundColor: shades.tint}]}>
+            <View style={styles.message} role="alert" aria-live="polite" accessible>
+                <Glyph name={ICONS[tone]} size={20} color={shades.text} />
+                <View style={styles.words}>
+                    {!!title && (
+                        <Text kind="strong" color={tone}>
+                            {title}
+                        </Text>
+                    )}
+                    {!!text && (
+                        <Text kind="label" color={tone}>
+                            {text}
+                        </Text>
+                    )}
+                </View>
+            </View>
+            {children}
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    notice: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'flex-end', gap: 8},
+    strip: {paddingHorizontal: GUTTER, paddingVertical: 8},
+    box: {paddingHorizontal: 12, paddingVertical: 8, borderRadius: RADIUS},
+    message: {flexDirection: 'row', alignItems: 'center', gap: 8, flexGrow: 1, flexBasis: 150, minHeight: 28},
+    words: {flex: 1, gap: 2},
+});

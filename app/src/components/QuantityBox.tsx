@@ -1,0 +1,111 @@
+import {
+    add,
+    atLeastZero,
+    type Figure,
+    formatForTyping,
+    readTypedNumber,
+    type Unit,
+    unitName,
+    ZERO,
+} from '@feed-erp/domain';
+import type {ReactElement, ReactNode} from 'react';
+import {TextInput, useWindowDimensions, View} from 'react-native';
+import {GUTTER, hairline, RADIUS, themedStyles, TYPE, useColors} from '../styles/theme';
+import {IconButton} from './Button';
+import {FieldError} from './Fields';
+import {Text} from './Text';
+
+export interface QuantityBoxProps {
+    productName: string;
+    unit: Unit;
+    /** Under the name: the price, or what is expected. */
+    detail?: ReactNode;
+    /** As typed. */
+    value: string;
+    error?: string;
+    autoFocus?: boolean;
+    onChange(text: string): void;
+    onRemove?(): void;
+    /** Under the figure. */
+    children?: ReactNode;
+}
+
+/** A digit's width, as a share of the font size. */
+const DIGIT_WIDTH = 0.6;
+/** What the gutters and the two step buttons take from the screen's width. */
+const BESIDE_THE_FIGURE = 2 * GUTTER + 2 * 64 + 16;
+
+/** One line of a document, with the quantity being decided in huge figures. */
+export function QuantityBox(props: QuantityBoxProps): ReactElement {
+    const {productName, unit, detail, value, error, autoFocus, onChange, onRemove, children} = props;
+    const styles = useStyles();
+    const colors = useColors();
+    const {width} = useWindowDimensions();
+    const fontSize = Math.min(TYPE.huge.fontSize, (width - BESIDE_THE_FIGURE) / (DIGIT_WIDTH * (value.length || 1)));
+    const quantity = readTypedNumber(value).value;
+    const step = (by: Figure): void => onChange(formatForTyping(atLeastZero(add(quantity ?? ZERO, by))));
+    return (
+        <View style={styles.line}>
+            <View style={styles.across}>
+                <View style={styles.name}>
+                    <Text kind="strong">{productName}</Text>
+                    {!!detail && (
+                        <Text kind="note" color="muted">
+                            {detail}
+                        </Text>
+                    )}
+                </View>
+                {onRemove && <IconButton label={`Remove ${productName}`} icon="close" onPress={onRemove} />}
+            </View>
+            <View style={styles.across}>
+                <IconButton
+                    label={`One less of ${productName}`}
+                    icon="minus"
+                    style={styles.step}
+                    onPress={() => step('-1')}
+                />
+                <View style={[styles.box, !!error && {borderColor: colors.tones.wrong.text}]}>
+                    <TextInput
+                        aria-label={`Quantity of ${productName}`}
+                        value={value}
+                        onChangeText={onChange}
+                        autoFocus={autoFocus}
+                        inputMode="decimal"
+                        selectTextOnFocus
+                        allowFontScaling={false}
+                        style={[styles.figure, {fontSize: Math.max(fontSize, TYPE.body.fontSize)}]}
+                    />
+                    <Text kind="note" color="muted" style={styles.unit}>
+                        {unitName(unit, quantity)}
+                    </Text>
+                </View>
+                <IconButton
+                    label={`One more of ${productName}`}
+                    icon="plus"
+                    style={styles.step}
+                    onPress={() => step('1')}
+                />
+            </View>
+            <FieldError error={error} />
+            {children}
+        </View>
+    );
+}
+
+const useStyles = themedStyles(colors => ({
+    line: {gap: 8, paddingHorizontal: GUTTER, paddingVertical: 12, ...hairline(colors)},
+    across: {flexDirection: 'row', alignItems: 'center', gap: 8},
+    name: {flex: 1, gap: 2},
+    step: {width: 56, alignSelf: 'stretch', borderRadius: RADIUS, backgroundColor: colors.primaryTint},
+    box: {flex: 1, borderWidth: 1, borderRadius: RADIUS, borderColor: colors.outline},
+    figure: {
+        ...TYPE.huge,
+        width: '100%',
+        minHeight: 56,
+        padding: 0,
+        textAlign: 'center',
+        color: colors.text,
+        outlineWidth: 0,
+    },
+    unit: {marginTop: -4, marginBottom: 4, textAlign: 'center', pointerEvents: 'none'},
+}));

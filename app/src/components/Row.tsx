@@ -1,0 +1,99 @@
+import type {ReactElement, ReactNode} from 'react';
+import {View} from 'react-native';
+import {GUTTER, hairline, themedStyles, type Tone} from '../styles/theme';
+import {Glyph} from './Glyph';
+import {shownTags, type TagList, Tags} from './Tag';
+import {Tappable} from './Tappable';
+import {Text} from './Text';
+
+export interface RowProps {
+    icon?: string;
+    title: string;
+    subtitle?: string;
+    tags?: TagList;
+    figure?: string;
+    figureTone?: Tone;
+    /** The expected figure, struck through beside the real one. */
+    expected?: string;
+    /** Under the figure. */
+    caption?: string;
+    /** A second control, in place of the chevron. */
+    action?: ReactNode;
+    /** The icon at the end of a row that can be tapped. */
+    cue?: string;
+    onPress?(): void;
+}
+
+export function Row(props: RowProps): ReactElement {
+    const {icon, title, subtitle, tags, figure, figureTone, expected, caption, action, cue, onPress} = props;
+    const styles = useStyles();
+    const figureWords = [figure, caption, expected && `in place of ${expected}`].filter(Boolean).join(' ');
+    const label = [title, subtitle, figureWords, ...shownTags(tags).map(tag => tag.label)].filter(Boolean).join(', ');
+    const content = (
+        <>
+            {!!icon && <Glyph name={icon} />}
+            <View style={styles.columns}>
+                <View style={styles.words}>
+                    <Text>{title}</Text>
+                    {!!subtitle && (
+                        <Text kind="note" color="muted">
+                            {subtitle}
+                        </Text>
+                    )}
+                    <Tags tags={tags} />
+                </View>
+                {!!figureWords && (
+                    <View style={styles.figures}>
+                        <Text kind="figure" color={figureTone} style={styles.right}>
+                            {!!expected && (
+                                <Text color="muted" struck>
+                                    {expected}
+                                </Text>
+                            )}
+                            {expected ? ` ${figure}` : figure}
+                        </Text>
+                        {!!caption && (
+                            <Text kind="note" color="muted" style={styles.right}>
+                                {caption}
+                            </Text>
+                        )}
+                    </View>
+                )}
+            </View>
+        </>
+    );
+    return (
+        <View style={styles.row}>
+            {onPress ? (
+                <Tappable label={label} onPress={() => onPress()} style={[styles.main, styles.tight]}>
+                    {content}
+                    {!action && <Glyph name={cue ?? 'chevron-right'} />}
+                </Tappable>
+            ) : (
+                <View accessible role="group" aria-label={label} style={styles.main}>
+                    {content}
+                </View>
+            )}
+            {!!action && <View style={styles.action}>{action}</View>}
+        </View>
+    );
+}
+
+const useStyles = themedStyles(colors => ({
+    row: {flexDirection: 'row', alignItems: 'center', ...hairline(colors)},
+    main: {
+        flex: 1,
+        flexDirection: 'row',
+        alignItems: 'center',
+        gap: 10,
+        minHeight: 56,
+        paddingHorizontal: GUTTER,
+        paddingVertical: 10,
+    },
+    tight: {paddingRight: 8},
+    columns: {flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 8},
+    words: {flexGrow: 1, flexShrink: 1, flexBasis: 130, gap: 2},
+    figures: {marginLeft: 'auto', maxWidth: '100%'},
+    right: {textAlign: 'right'},
+    action: {paddingRight: 4},
+}));

@@ -1,0 +1,33 @@
+import {type ReactElement, type ReactNode, Suspense} from 'react';
+import {ErrorBoundary, type FallbackProps} from 'react-error-boundary';
+import {Portal} from 'react-native-paper';
+import {messageOf} from '../services/api';
+import {Button} from './Button';
+import {EmptyBox} from './Layout';
+import {QuestionHost} from './Questions';
+import {Screen} from './Screen';
+
+function Crashed({error, resetErrorBoundary}: FallbackProps): ReactElement {
+    return (
+        <Screen title="Something went wrong">
+            <EmptyBox
+                title="This screen could not be shown"
+                hint={messageOf(error)}
+                action={<Button label="Try again" look="outlined" onPress={resetErrorBoundary} />}
+            />
+        </Screen>
+    );
+}
+
+/** Wraps every screen. Its own portal host keeps overlays above a native modal, which would hide the app's. */
+export function screenLayout({children}: {children: ReactNode}): ReactElement {
+    return (
+        <Portal.Host>
+            <QuestionHost>
+                <ErrorBoundary FallbackComponent={Crashed}>
+                    <Suspense>{children}</Suspense>
+                </ErrorBoundary>
+            </QuestionHost>
+        </Portal.Host>
+    );
+}

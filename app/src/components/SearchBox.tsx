@@ -1,0 +1,58 @@
+import {LIMITS} from '@feed-erp/domain';
+import type {ReactElement} from 'react';
+import {TextInput, View} from 'react-native';
+import {GUTTER, TARGET, themedStyles, TYPE, useColors} from '../styles/theme';
+import {IconButton} from './Button';
+import {Glyph} from './Glyph';
+
+interface Props {
+    label: string;
+    value: string;
+    autoFocus?: boolean;
+    onChange(text: string): void;
+}
+
+export function SearchBox({label, value, autoFocus, onChange}: Props): ReactElement {
+    const styles = useStyles();
+    const {muted} = useColors();
+    return (
+        <View style={styles.box}>
+            <Glyph name="magnify" color={muted} />
+            <TextInput
+                aria-label={label}
+                placeholder={label}
+                placeholderTextColor={muted}
+                value={value}
+                onChangeText={onChange}
+                maxLength={LIMITS.textLength}
+                autoFocus={autoFocus}
+                autoCorrect={false}
+                autoCapitalize="none"
+                enterKeyHint="search"
+                style={styles.input}
+            />
+            {value !== '' && <IconButton label="Clear the search" icon="close" onPress={() => onChange('')} />}
+        </View>
+    );
+}
+
+const useStyles = themedStyles(colors => ({
+    box: {
+        flexDirection: 'row',
+        alignItems: 'center',
+        marginHorizontal: GUTTER,
+        marginVertical: 8,
+        paddingLeft: 14,
+        borderRadius: TARGET / 2,
+        backgroundColor: colors.band,
+    },
+    input: {
+        ...TYPE.body,
+        flex: 1,
+        minWidth: 0,
+        minHeight: TARGET,
+        paddingHorizontal: 10,
+        color: colors.text,
+        outlineWidth: 0,
+    },
+}));

@@ -1,0 +1,35 @@
+import type {ReactElement} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {type Tone, useColors} from '../styles/theme';
+import {Text} from './Text';
+
+export interface TagProps {
+    label: string;
+    tone: Tone;
+}
+
+/** A row of status chips. Entries that are false are left out. */
+export type TagList = (TagProps | false | undefined)[];
+
+export function shownTags(tags: TagList = []): TagProps[] {
+    return tags.filter(tag => !!tag);
+}
+
+export function Tags({tags}: {tags?: TagList}): ReactElement | null {
+    const {tones} = useColors();
+    const shown = shownTags(tags);
+    return shown.length ? (
+        <View style={styles.tags}>
+            {shown.map(({label, tone}) => (
+                <Text key={label} kind="tag" color={tone} style={[styles.tag, {backgroundColor: tones[tone].tint}]}>
+                    {label}
+                </Text>
+            ))}
+        </View>
+    ) : null;
+}
+
+const styles = StyleSheet.create({
+    tags: {flexDirection: 'row', flexWrap: 'wrap', gap: 6, marginTop: 4},
+    tag: {paddingHorizontal: 8, paddingVertical: 3, borderRadius: 6, overflow: 'hidden', maxWidth: '100%'},
+});

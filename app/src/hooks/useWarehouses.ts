@@ -1,0 +1,37 @@
+import type {Warehouse} from '@feed-erp/domain';
+import {useMemo} from 'react';
+import {useStore} from 'zustand';
+import {type Read, useAll} from './useRead';
+import {useWorkspace} from './useWorkspace';
+
+export interface Warehouses {
+    read: Read<Warehouse[]>;
+    /** The active warehouses that this member works with: for a manager, only their own. */
+    choices: {value: string; label: string}[];
+    /** The one last chosen on this device, or else the first. */
+    currentId: string | undefined;
+    choose(id: string): void;
+    nameOf(id: string | null | undefined): string | undefined;
+}
+
+export function useWarehouses(): Warehouses {
+    const {member, draft} = useWorkspace();
+    const read = useAll('listWarehouses', {});
+    const lastId = useStore(draft, state => state.warehouseId);
+    const ownId = member.role === 'warehouse' ? member.warehouseId : null;
+    const all = read.data;
+    return {
+        read,
+        ...useMemo(() => {
+            const choices = (all ?? [])
+                .filter(({id, active}) => active && (!ownId || id === ownId))
+                .map(({id, name}) => ({value: id, label: name}));
+            return {
+                choices,
+                currentId: ownId ?? (choices.find(({value}) => value === lastId) ?? choices[0])?.value,
+                choose: warehouseId => draft.setState({warehouseId}),
+                nameOf: id => all?.find(warehouse => warehouse.id === id)?.name,
+            } satisfies Omit<Warehouses, 'read'>;
+        }, [all, ownId, lastId, draft]),
+    };
+}

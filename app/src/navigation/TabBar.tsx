@@ -1,0 +1,70 @@
+import type {BottomTabBarProps} from '@react-navigation/bottom-tabs';
+import type {ReactElement} from 'react';
+import {View} from 'react-native';
+import {Glyph} from '../components/Glyph';
+import {Tappable} from '../components/Tappable';
+import {Text} from '../components/Text';
+import {useRead} from '../hooks/useRead';
+import {themedStyles, useColors} from '../styles/theme';
+import type {Tab} from './tabs';
+
+const LARGEST_BADGE = 99;
+/** Four labels share 320 points, and both platforms keep tab labels small under large text. */
+const LARGEST_SCALE = 1.15;
+
+export function TabBar({tabs, state, navigation, insets}: BottomTabBarProps & {tabs: readonly Tab[]}): ReactElement {
+    const styles = useStyles();
+    const {primary, muted} = useColors();
+    const workload = useRead('getWorkload', tabs.some(tab => tab.badge) ? {} : null).data;
+    return (
+        <View role="tablist" style={[styles.bar, {paddingBottom: insets.bottom}]}>
+            {state.routes.map((route, index) => {
+                const {label, icon, badge} = tabs[index] as Tab;
+                const selected = index === state.index;
+                const waiting = (badge && workload?.[badge]) || 0;
+                const open = (): void => {
+                    // A stack hears this and, if its tab is already selected, returns to its first screen.
+                    navigation.emit({type: 'tabPress', target: route.key, canPreventDefault: true});
+                    navigation.navigate(route.name);
+                };
+                return (
+                    <Tappable
+                        key={route.key}
+                        role="tab"
+                        aria-selected={selected}
+                        label={waiting ? `${label}, ${waiting} waiting` : label}
+                        onPress={open}
+                        style={styles.tab}>
+                        <Glyph name={icon} size={26} color={selected ? primary : muted} />
+                        <Text kind="tag" color={selected ? 'primary' : 'muted'} maxFontSizeMultiplier={LARGEST_SCALE}>
+                            {label}
+                        </Text>
+                        {waiting > 0 && (
+                            <Text kind="tag" maxFontSizeMultiplier={LARGEST_SCALE} style={styles.badge}>
+                                {waiting > LARGEST_BADGE ? `${LARGEST_BADGE}+` : waiting}
+                            </Text>
+                        )}
+                    </Tappable>
+                );
+            })}
+        </View>
+    );
+}
+
+const useStyles = themedStyles(colors => ({
+    bar: {flexDirection: 'row', borderTopWidth: 1, borderColor: colors.divider, backgroundColor: colors.surface},
+    tab: {flex: 1, alignItems: 'center', paddingVertical: 7, gap: 1},
+    badge: {
+        position: 'absolute',
+        top: 3,
+        left: '55%',
+        minWidth: 20,
+        paddingHorizontal: 5,
+        paddingVertical: 2,
+        borderRadius: 10,
+        overflow: 'hidden',
+        textAlign: 'center',
+        color: colors.surface,
+        backgroundColor: colors.tones.wrong.text,
+    },
+}));

@@ -1,0 +1,47 @@
+import {type ReactElement, useState} from 'react';
+import {Button} from '../../components/Button';
+import {ItemList} from '../../components/ItemList';
+import {productWords} from '../../components/ProductPicker';
+import {Row} from '../../components/Row';
+import {Screen} from '../../components/Screen';
+import {SearchBox} from '../../components/SearchBox';
+import {useAll} from '../../hooks/useRead';
+import {useSearch} from '../../hooks/useSearch';
+import {useWorkspace} from '../../hooks/useWorkspace';
+import {useGo} from '../../navigation/routes';
+import {dotted} from '../../utils/formats';
+import {ARCHIVED_TAG} from '../../utils/labels';
+
+export default function CatalogueScreen(): ReactElement {
+    const {formats} = useWorkspace();
+    const go = useGo();
+    const [text, setText] = useState('');
+    const read = useAll('listProducts', {});
+    const data = useSearch(read.data, productWords, text);
+    const empty = text
+        ? {title: 'No product matches', hint: 'Try fewer letters.'}
+        : {title: 'No products in catalogue', hint: 'Add each feed that you sell, with its price.'};
+    return (
+        <Screen
+            title="Catalogue"
+            read={read}
+            footer={<Button label="Add product" icon="plus" onPress={() => go.navigate('ProductForm')} />}>
+            <SearchBox label="Search name or SKU" value={text} onChange={setText} />
+            <ItemList read={{...read, data}} empty={empty}>
+                {product => (
+                    <Row
+                        title={product.name}
+                        subtitle={dotted(
+                            product.sku,
+                            product.bagWeightKg && `${formats.quantity(product.bagWeightKg)} kg bag`,
+                        )}
+                        tags={[product.archived && ARCHIVED_TAG]}
+                        figure={formats.money(product.price)}
+                        caption={`a ${product.unit}`}
+                        onPress={() => go.navigate('ProductForm', {product})}
+                    />
+                )}
+            </ItemList>
+        </Screen>
+    );
+}

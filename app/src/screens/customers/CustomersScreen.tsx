@@ -1,0 +1,24 @@
+import {type ReactElement, useState} from 'react';
+import {Button, IconButton} from '../../components/Button';
+import {Screen} from '../../components/Screen';
+import {SearchBox} from '../../components/SearchBox';
+import {useGo} from '../../navigation/routes';
+import {CustomerList, useCustomers} from './CustomerList';
+
+export default function CustomersScreen(): ReactElement {
+    const go = useGo();
+    const [text, setText] = useState('');
+    const read = useCustomers(text);
+    const add = (): void => go.navigate('NewCustomer');
+    return (
+        <Screen title="Customers" read={read} actions={<IconButton label="Add customer" icon="plus" onPress={add} />}>
+            <SearchBox label="Search name, town or phone" value={text} onChange={setText} />
+            <CustomerList
+                read={read}
+                searching={text !== ''}
+                add={<Button label="Add" icon="plus" onPress={add} />}
+                onChoose={({id}) => go.navigate('Customer', {id})}
+            />
+        </Screen>
+    );
+}

@@ -1,0 +1,22 @@
+import type {ReactElement} from 'react';
+import {FormScreen} from '../../components/FormScreen';
+import {useWriteForm} from '../../hooks/useWriteForm';
+import {useShowAfterForm} from '../../navigation/useShowAfterForm';
+import {CustomerFields, type CustomerValues} from './CustomerFields';
+
+const BLANK: CustomerValues = {name: '', phone: '', locality: '', creditLimit: '', lat: null, lng: null};
+
+export default function NewCustomerScreen(): ReactElement {
+    const show = useShowAfterForm();
+    const form = useWriteForm({
+        endpoint: 'createCustomer',
+        values: BLANK,
+        label: ({name}) => `new customer ${name}`,
+        onSaved: ({id}) => show('Customer', {id}),
+    });
+    return (
+        <FormScreen title="Add customer" form={form} submitLabel="Save customer">
+            <CustomerFields isNew />
+        </FormScreen>
+    );
+}

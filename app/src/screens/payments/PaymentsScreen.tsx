@@ -1,0 +1,13 @@
+import type {ReactElement} from 'react';
+import {Screen} from '../../components/Screen';
+import {usePages} from '../../hooks/useRead';
+import {PaymentList} from './PaymentList';
+
+export default function PaymentsScreen(): ReactElement {
+    const read = usePages('listPayments', {});
+    return (
+        <Screen title="Payments" read={read}>
+            <PaymentList read={read} />
+        </Screen>
+    );
+}

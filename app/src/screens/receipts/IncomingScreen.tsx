@@ -1,0 +1,39 @@
+import {type ReactElement, useState} from 'react';
+import {Button} from '../../components/Button';
+import {Choices} from '../../components/Choices';
+import {Screen} from '../../components/Screen';
+import {usePages} from '../../hooks/useRead';
+import {useGo} from '../../navigation/routes';
+import {ReceiptList} from './ReceiptParts';
+
+const VIEWS = [
+    {value: 'pending', label: 'Pending'},
+    {value: 'confirmed,rejected', label: 'Finished'},
+] as const;
+
+export default function IncomingScreen(): ReactElement {
+    const go = useGo();
+    const [status, setStatus] = useState<(typeof VIEWS)[number]['value']>('pending');
+    const read = usePages('listReceipts', {status});
+    const title = status === 'pending' ? 'No deliveries expected' : 'No deliveries finished yet';
+    return (
+        <Screen
+            title="Incoming"
+            read={read}
+            footer={
+                <Button
+                    label="Unplanned receipt"
+                    icon="plus"
+                    look="outlined"
+                    onPress={() => go.navigate('NewReceipt', {unplanned: true})}
+                />
+            }>
+            <Choices label="Receipts" choices={VIEWS} value={status} onChange={setStatus} />
+            <ReceiptList
+                read={read}
+                empty={{title, hint: 'If stock comes without notice, tap Unplanned receipt.'}}
+                onOpen={receipt => go.navigate(receipt.status === 'pending' ? 'Receive' : 'Receipt', {id: receipt.id})}
+            />
+        </Screen>
+    );
+}

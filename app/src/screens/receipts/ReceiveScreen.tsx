@@ -1,0 +1,109 @@
+import {type Receipt, type ReceiptLine, ZERO} from '@feed-erp/domain';
+import type {ReactElement} from 'react';
+import {Button} from '../../components/Button';
+import {FormScreen} from '../../components/FormScreen';
+import {SectionHeader} from '../../components/Layout';
+import {Loaded} from '../../components/Loaded';
+import {Notice} from '../../components/Notice';
+import {QuantityField} from '../../components/QuantityField';
+import {Text} from '../../components/Text';
+import {useRead} from '../../hooks/useRead';
+import {useWorkspace} from '../../hooks/useWorkspace';
+import {useWriteForm} from '../../hooks/useWriteForm';
+import {type RouteProps, useGo} from '../../navigation/routes';
+import {ReceiptHeading} from './ReceiptParts';
+
+const TITLE = 'Receive';
+
+export default function ReceiveScreen({route: {params}}: RouteProps<'Receive'>): ReactElement {
+    return (
+        <Loaded title={TITLE} form reads={[useRead('getReceipt', {id: params.id})]}>
+            {receipt => <Form receipt={receipt} />}
+        </Loaded>
+    );
+}
+
+function Line({line: {productName, unit, expectedQty}, name}: {line: ReceiptLine; name: string}): ReactElement {
+    const {quantity, measure} = useWorkspace().formats;
+    return (
+        <QuantityField
+            name={name}
+            productName={productName}
+            unit={unit}
+            detail={`${measure(expectedQty, unit)} expected`}>
+            {(typed, fill) =>
+                typed === expectedQty ? (
+                    <Notice tone="good" text="As expected" />
+                ) : (
+                    <>
+                        {!!typed && (
+                            <Text kind="label" color="attention">
+                                <Text kind="label" color="muted" struck>
+                                    {quantity(expectedQty)}
+                                </Text>
+                                {` ${measure(typed, unit)} received`}
+                            </Text>
+                        )}
+                        <Button
+                            label="As expected"
+                            spoken={`${productName} as expected`}
+                            icon="check"
+                            look="outlined"
+                            onPress={() => fill(expectedQty)}
+                        />
+                    </>
+                )
+            }
+        </QuantityField>
+    );
+}
+
+function Form({receipt}: {receipt: Receipt}): ReactElement {
+    const {id, status, lines} = receipt;
+    const {quantity, measure} = useWorkspace().formats;
+    const go = useGo();
+    const final = status !== 'pending';
+    const form = useWriteForm({
+        endpoint: 'confirmReceipt',
+        subject: id,
+        values: {lines: lines.map(line => ({receiptLineId: line.id, receivedQty: ''}))},
+        label: () => `receipt ${receipt.reference} from ${receipt.supplier}`,
+        review: input => ({
+            title: 'Add this to stock?',
+            text: 'A confirmed receipt is final.',
+            facts: lines.map(({productName, unit, expectedQty}, index) => {
+                const received = input.lines[index]?.receivedQty ?? ZERO;
+                const differs = received !== expectedQty;
+                const label = differs ? `${productName} (${quantity(expectedQty)} expected)` : productName;
+                return {label, value: measure(received, unit), strong: true, tone: differs ? 'attention' : undefined};
+            }),
+            confirm: 'Confirm receipt',
+        }),
+        blocked: final,
+    });
+    const {pending} = form.write;
+    return (
+        <FormScreen
+            title={TITLE}
+            form={form}
+            submitLabel="Review receipt"
+            actions={
+                !final &&
+                !pending && (
+                    <Button label="Reject" look="bare" danger onPress={() => go.replace('RejectReceipt', {id})} />
+                )
+            }
+            footer={
+                final &&
+                !pending && (
+                    <Notice tone="attention" text={`${receipt.decidedByName} has already ${status} this receipt.`} />
+                )
+            }>
+            <ReceiptHeading receipt={receipt} />
+            <SectionHeader title="How much came?" />
+            {lines.map((line, index) => (
+                <Line key={line.id} line={line} name={`lines.${index}.receivedQty`} />
+            ))}
+        </FormScreen>
+    );
+}

@@ -1,0 +1,26 @@
+import type {ReactElement} from 'react';
+import {Loaded} from '../../components/Loaded';
+import {ReasonForm} from '../../components/ReasonForm';
+import {Text} from '../../components/Text';
+import {useRead} from '../../hooks/useRead';
+import type {RouteProps} from '../../navigation/routes';
+import {ReceiptHeading} from './ReceiptParts';
+
+const ACTION = 'Reject receipt';
+
+export default function RejectReceiptScreen({route: {params}}: RouteProps<'RejectReceipt'>): ReactElement {
+    return (
+        <Loaded title={ACTION} form reads={[useRead('getReceipt', {id: params.id})]}>
+            {receipt => (
+                <ReasonForm
+                    action={ACTION}
+                    endpoint="rejectReceipt"
+                    id={receipt.id}
+                    label={`rejection of receipt ${receipt.reference}`}
+                    heading={<ReceiptHeading receipt={receipt} />}>
+                    <Text>Nothing is added to stock. A rejected receipt is final.</Text>
+                </ReasonForm>
+            )}
+        </Loaded>
+    );
+}

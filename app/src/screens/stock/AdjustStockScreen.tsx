@@ -1,0 +1,79 @@
+import {add, isNegative, type StockRow} from '@feed-erp/domain';
+import type {ReactElement} from 'react';
+import {useController} from 'react-hook-form';
+import {Choices} from '../../components/Choices';
+import {TextField} from '../../components/Fields';
+import {FormScreen} from '../../components/FormScreen';
+import {Block} from '../../components/Layout';
+import {Loaded} from '../../components/Loaded';
+import {QuantityBox} from '../../components/QuantityBox';
+import {useWorkspace} from '../../hooks/useWorkspace';
+import {useWriteForm} from '../../hooks/useWriteForm';
+import type {RouteProps} from '../../navigation/routes';
+import {StockSummary, useStockRow} from './StockSummary';
+
+const TITLE = 'Adjust stock';
+/** A phone's number pad may have no minus key, so the sign is a choice. */
+const SIGNS = [
+    {value: '-', label: 'Remove'},
+    {value: '+', label: 'Add'},
+] as const;
+
+export default function AdjustStockScreen({route: {params}}: RouteProps<'AdjustStock'>): ReactElement {
+    return (
+        <Loaded title={TITLE} form reads={[useStockRow(params.warehouseId, params.productId)]}>
+            {row => <Form row={row} />}
+        </Loaded>
+    );
+}
+
+function Form({row}: {row: StockRow}): ReactElement {
+    const {warehouseId, productId, productName, unit, onHand} = row;
+    const {measure} = useWorkspace().formats;
+    const form = useWriteForm({
+        endpoint: 'adjustStock',
+        subject: `${warehouseId} ${productId}`,
+        values: {warehouseId, productId, quantity: '-', reason: ''},
+        label: () => `adjustment of ${productName}`,
+        review: ({quantity, reason}) => ({
+            title: `Adjust ${productName}?`,
+            facts: [
+                {label: isNegative(quantity) ? 'Remove' : 'Add', value: measure(quantity.replace('-', ''), unit)},
+                {label: 'Reason', value: reason},
+                {label: 'On hand after', value: measure(add(onHand, quantity), unit), strong: true},
+            ],
+            confirm: 'Confirm adjustment',
+        }),
+    });
+    const {control} = form.form;
+    const {field, fieldState} = useController({control, name: 'quantity'});
+    const [sign, size] = [field.value.slice(0, 1), field.value.slice(1)];
+    // A sign typed with the figure means the same as the choice above it.
+    const type = (typed: string): void => field.onChange(/^[+-]/.test(typed) ? typed : sign + typed);
+    return (
+        <FormScreen title={TITLE} form={form} submitLabel="Review adjustment">
+            <StockSummary row={row} />
+            <Choices
+                label="Direction"
+                choices={SIGNS}
+                value={sign}
+                onChange={chosen => field.onChange(chosen + size)}
+            />
+            <QuantityBox
+                productName={productName}
+                unit={unit}
+                value={size}
+                error={fieldState.error?.message}
+                onChange={type}
+            />
+            <Block>
+                <TextField
+                    name="reason"
+                    label="Reason"
+                    keypad="sentence"
+                    hint="Such as torn bags, a count or a typing mistake."
+                />
+            </Block>
+        </FormScreen>
+    );
+}

@@ -1,0 +1,62 @@
+import {can, isNegative, type StockMovement} from '@feed-erp/domain';
+import type {ReactElement} from 'react';
+import {Button} from '../../components/Button';
+import {ItemList} from '../../components/ItemList';
+import {Row} from '../../components/Row';
+import {Screen} from '../../components/Screen';
+import {usePages} from '../../hooks/useRead';
+import {useWorkspace} from '../../hooks/useWorkspace';
+import {type RouteProps, useGo} from '../../navigation/routes';
+import {dotted} from '../../utils/formats';
+import {StockSummary, useStockRow} from './StockSummary';
+
+const KINDS: Record<StockMovement['type'], {icon: string; lead: string}> = {
+    receipt: {icon: 'tray-arrow-down', lead: 'Received from'},
+    dispatch: {icon: 'truck-outline', lead: 'Dispatched to'},
+    adjustment: {icon: 'tune-vertical', lead: 'Adjusted:'},
+};
+
+function MovementRow({movement}: {movement: StockMovement}): ReactElement {
+    const {type, quantity, orderId, refId} = movement;
+    const {member, formats} = useWorkspace();
+    const go = useGo();
+    const openOrder = orderId ? () => go.navigate('Order', {id: orderId}) : undefined;
+    const opensReceipt = type === 'receipt' && can(member, 'receipt.read');
+    return (
+        <Row
+            icon={KINDS[type].icon}
+            title={`${KINDS[type].lead} ${movement.note}`}
+            subtitle={dotted(movement.reference, movement.byName, formats.time(movement.at))}
+            figure={isNegative(quantity) ? `−${formats.quantity(quantity.slice(1))}` : `+${formats.quantity(quantity)}`}
+            figureTone={isNegative(quantity) ? undefined : 'good'}
+            onPress={opensReceipt ? () => go.navigate('Receipt', {id: refId}) : openOrder}
+        />
+    );
+}
+
+export default function StockHistoryScreen({route: {params}}: RouteProps<'StockHistory'>): ReactElement {
+    const {warehouseId, productId} = params;
+    const {member} = useWorkspace();
+    const go = useGo();
+    const row = useStockRow(warehouseId, productId).data;
+    const read = usePages('listMovements', {warehouseId, productId});
+    return (
+        <Screen
+            title="Stock history"
+            read={read}
+            footer={
+                row &&
+                can(member, 'stock.adjust') && (
+                    <Button label="Adjust stock" look="outlined" onPress={() => go.navigate('AdjustStock', params)} />
+                )
+            }>
+            <ItemList
+                read={read}
+                header={row && <StockSummary row={row} />}
+                empty={{title: 'No movements yet', hint: 'Stock comes in when a receipt is confirmed.'}}
+                dateOf={movement => movement.at}>
+                {movement => <MovementRow movement={movement} />}
+            </ItemList>
+        </Screen>
+    );
+}

@@ -1,0 +1,42 @@
+import {isNegative, type StockRow, unitName} from '@feed-erp/domain';
+import type {ReactElement} from 'react';
+import {Row} from '../../components/Row';
+import type {TagList} from '../../components/Tag';
+import {useWorkspace} from '../../hooks/useWorkspace';
+import {useGo} from '../../navigation/routes';
+import {dotted, type Formats} from '../../utils/formats';
+import {ARCHIVED_TAG} from '../../utils/labels';
+
+export function stockTags({available, low, archived}: StockRow, formats: Formats): TagList {
+    const short = isNegative(available);
+    return [
+        short && {label: `Short by ${formats.quantity(available.slice(1))}`, tone: 'wrong'},
+        low && !short && {label: 'Low stock', tone: 'attention'},
+        archived && ARCHIVED_TAG,
+    ];
+}
+
+export function stockKey({warehouseId, productId}: StockRow): string {
+    return warehouseId + productId;
+}
+
+export function StockRowView({row, warehouse}: {row: StockRow; warehouse?: string}): ReactElement {
+    const {formats} = useWorkspace();
+    const go = useGo();
+    const {warehouseId, productId, available} = row;
+    return (
+        <Row
+            title={row.productName}
+            subtitle={dotted(
+                warehouse,
+                `${formats.quantity(row.onHand)} on hand`,
+                `${formats.quantity(row.reserved)} reserved`,
+            )}
+            tags={stockTags(row, formats)}
+            figure={formats.quantity(available)}
+            figureTone={isNegative(available) ? 'wrong' : undefined}
+            caption={`${unitName(row.unit, available)} available`}
+            onPress={() => go.navigate('StockHistory', {warehouseId, productId})}
+        />
+    );
+}

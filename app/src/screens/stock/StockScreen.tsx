@@ -1,0 +1,42 @@
+import type {StockRow} from '@feed-erp/domain';
+import {type ReactElement, useState} from 'react';
+import {ItemList} from '../../components/ItemList';
+import {SectionHeader} from '../../components/Layout';
+import {Screen} from '../../components/Screen';
+import {SearchBox} from '../../components/SearchBox';
+import {WarehouseChoices} from '../../components/WarehouseChoices';
+import {useAll} from '../../hooks/useRead';
+import {useSearch} from '../../hooks/useSearch';
+import {useWarehouses} from '../../hooks/useWarehouses';
+import {stockKey, StockRowView} from './StockRowView';
+
+const nameOf = (row: StockRow): string => row.productName;
+
+export default function StockScreen(): ReactElement {
+    const warehouses = useWarehouses();
+    // Looking at another warehouse's stock must not move an unfinished order there.
+    const [chosenId, setChosenId] = useState<string>();
+    const warehouseId = chosenId ?? warehouses.currentId;
+    const [text, setText] = useState('');
+    const read = useAll('listStock', warehouseId ? {warehouseId} : null);
+    const data = useSearch(read.data, nameOf, text);
+    const noWarehouse = !warehouseId && warehouses.read.data !== undefined;
+    const empty = text
+        ? {title: 'No product matches', hint: 'Try fewer letters.'}
+        : {title: 'No products in catalogue', hint: 'The Administrator adds products in Catalogue.'};
+    return (
+        <Screen title="Stock" read={read}>
+            <SearchBox label="Search products" value={text} onChange={setText} />
+            <WarehouseChoices value={warehouseId} onChange={setChosenId} />
+            <SectionHeader title={warehouses.nameOf(warehouseId) ?? 'Warehouse'} />
+            <ItemList
+                read={warehouseId ? {...read, data} : {...warehouses.read, data: noWarehouse ? [] : undefined}}
+                empty={
+                    noWarehouse ? {title: 'No active warehouse', hint: 'The Administrator adds one in Team.'} : empty
+                }
+                keyOf={stockKey}>
+                {row => <StockRowView row={row} />}
+            </ItemList>
+        </Screen>
+    );
+}

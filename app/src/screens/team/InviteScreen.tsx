@@ -1,0 +1,42 @@
+import {ROLE_NAMES} from '@feed-erp/domain';
+import type {ReactElement} from 'react';
+import {ScrollView} from 'react-native';
+import {ActionButton} from '../../components/ActionButton';
+import {Block, Heading} from '../../components/Layout';
+import {Notice} from '../../components/Notice';
+import {Screen} from '../../components/Screen';
+import {useAll} from '../../hooks/useRead';
+import {useWarehouses} from '../../hooks/useWarehouses';
+import {type RouteProps, useGo} from '../../navigation/routes';
+import {dotted} from '../../utils/formats';
+import {CodeCard} from './CodeCard';
+
+export default function InviteScreen({route: {params}}: RouteProps<'Invite'>): ReactElement {
+    const {id, email, role, warehouseId, code, expiresAt} = params.invite;
+    const go = useGo();
+    const read = useAll('listInvites', {});
+    const spent = read.data && !read.outdated && !read.error && !read.data.some(invite => invite.id === id);
+    return (
+        <Screen title="Invite" read={read}>
+            <ScrollView>
+                <Heading name={email} reference={dotted(ROLE_NAMES[role], useWarehouses().nameOf(warehouseId))} />
+                <Block flush>
+                    {spent ? (
+                        <Notice tone="info" text="This invite has been accepted, revoked or has expired." />
+                    ) : (
+                        <CodeCard code={code} expiresAt={expiresAt} />
+                    )}
+                    <ActionButton
+                        label="Revoke invite"
+                        endpoint="revokeInvite"
+                        input={{id}}
+                        describes={`revoking of the invite for ${email}`}
+                        warning={{title: 'Revoke this invite?', text: 'Its code stops working.'}}
+                        disabled={spent}
+                        onSaved={go.goBack}
+                    />
+                </Block>
+            </ScrollView>
+        </Screen>
+    );
+}

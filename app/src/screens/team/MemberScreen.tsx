@@ -1,0 +1,72 @@
+import {type Member, type ResetCode, ROLE_NAMES} from '@feed-erp/domain';
+import {type ReactElement, useState} from 'react';
+import {ScrollView} from 'react-native';
+import {ActionButton} from '../../components/ActionButton';
+import {Button} from '../../components/Button';
+import {Block, Facts, Heading} from '../../components/Layout';
+import {Loaded} from '../../components/Loaded';
+import {Screen} from '../../components/Screen';
+import {useAll} from '../../hooks/useRead';
+import {useWarehouses} from '../../hooks/useWarehouses';
+import {type RouteProps, useGo} from '../../navigation/routes';
+import {DEACTIVATED_TAG} from '../../utils/labels';
+import {CodeCard} from './CodeCard';
+
+export default function MemberScreen({route: {params}}: RouteProps<'Member'>): ReactElement {
+    const read = useAll('listMembers', {});
+    return (
+        <Loaded title="Member" reads={[{...read, data: read.data?.find(({id}) => id === params.id)}]}>
+            {member => (
+                <Screen title="Member" read={read}>
+                    <Details member={member} />
+                </Screen>
+            )}
+        </Loaded>
+    );
+}
+
+function Details({member}: {member: Member}): ReactElement {
+    const {id, name, email, role, active} = member;
+    const go = useGo();
+    const warehouse = useWarehouses().nameOf(member.warehouseId);
+    const [reset, setReset] = useState<ResetCode>();
+    return (
+        <ScrollView>
+            <Heading name={name} reference={email} tags={[!active && DEACTIVATED_TAG]} />
+            <Block flush>
+                <Facts
+                    facts={[
+                        {label: 'Role', value: ROLE_NAMES[role]},
+                        !!warehouse && {label: 'Warehouse', value: warehouse},
+                    ]}
+                />
+                <Button
+                    label="Change role or warehouse"
+                    look="outlined"
+                    onPress={() => go.navigate('EditMember', {member})}
+                />
+                {active && (
+                    <ActionButton
+                        label="Issue password reset code"
+                        endpoint="issueResetCode"
+                        input={{id}}
+                        describes={`reset code for ${name}`}
+                        onSaved={setReset}
+                    />
+                )}
+                {active && reset && <CodeCard {...reset} />}
+                <ActionButton
+                    label={active ? 'Deactivate' : 'Reactivate'}
+                    endpoint="changeMember"
+                    input={{id, active: !active}}
+                    describes={`${active ? 'deactivation' : 'reactivation'} of ${name}`}
+                    warning={
+                        active
+                            ? {title: `Deactivate ${name}?`, text: 'They are signed out at once. Their history stays.'}
+                            : undefined
+                    }
+                />
+            </Block>
+        </ScrollView>
+    );
+}

@@ -1,0 +1,40 @@
+import type {ReactElement} from 'react';
+import {ActionButton} from '../../components/ActionButton';
+import {TextField} from '../../components/Fields';
+import {FormScreen} from '../../components/FormScreen';
+import {Block} from '../../components/Layout';
+import {useWriteForm} from '../../hooks/useWriteForm';
+import type {RouteProps} from '../../navigation/routes';
+
+const ONLY_WHEN_IDLE = 'This works only when it has no stock, no open work and no active manager.';
+
+export default function WarehouseFormScreen({route: {params}}: RouteProps<'WarehouseForm'>): ReactElement {
+    const warehouse = params?.warehouse;
+    const form = useWriteForm({
+        endpoint: warehouse ? 'changeWarehouse' : 'createWarehouse',
+        subject: warehouse?.id,
+        values: {name: warehouse?.name ?? ''},
+        label: ({name}) => (warehouse ? `changes to ${name}` : `new warehouse ${name}`),
+    });
+    return (
+        <FormScreen title={warehouse ? 'Edit warehouse' : 'Add warehouse'} form={form} submitLabel="Save warehouse">
+            <Block>
+                <TextField name="name" label="Name" autoFocus={!warehouse} />
+                {warehouse && (
+                    <ActionButton
+                        label={warehouse.active ? 'Deactivate' : 'Reactivate'}
+                        endpoint="changeWarehouse"
+                        input={{id: warehouse.id, active: !warehouse.active}}
+                        describes={`${warehouse.active ? 'deactivation' : 'reactivation'} of ${warehouse.name}`}
+                        warning={
+                            warehouse.active
+                                ? {title: `Deactivate ${warehouse.name}?`, text: ONLY_WHEN_IDLE}
+                                : undefined
+                        }
+                        onSaved={form.close}
+                    />
+                )}
+            </Block>
+        </FormScreen>
+    );
+}

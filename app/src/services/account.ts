@@ -1,0 +1,112 @@
+import type {Input, Profile, SignIn} from '@feed-erp/domain';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import {replaceEqualDeep} from '@tanstack/react-query';
+import {createStore, type StoreApi} from 'zustand';
+import {isRooted} from '../device/integrity';
+import {defaultServerUrl} from '../device/settings';
+import {clearSecret, readSecret, saveSecret} from '../device/vault';
+import {callEndpoint} from './api';
+import {type MemberStorage, openMemberStorage} from './memberStorage';
+import {createSession, type Session} from './session';
+import type {Transport} from './transport';
+
+export type WayIn = 'signIn' | 'createCompany' | 'redeemCode';
+
+export interface SignedIn {
+    session: Session;
+    storage: MemberStorage;
+    profile: Profile;
+}
+
+export interface AccountState {
+    starting: boolean;
+    signedIn?: SignedIn;
+    serverUrl: string;
+    /** Why the last sign-in ended, if the member did not end it. */
+    farewell?: string;
+    rootWarning: boolean;
+    start(): Promise<void>;
+    enter<Name extends WayIn>(serverUrl: string, way: Name, input: Input<Name>): Promise<void>;
+    signOut(): Promise<void>;
+    dismissRootWarning(): void;
+}
+
+export type Account = StoreApi<AccountState>;
+
+interface Secret {
+    serverUrl: string;
+    signIn: SignIn;
+}
+
+const SERVER_KEY = 'serverUrl';
+
+/** Who is signed in on this device, and the ways in and out. */
+export function createAccount(transport: Transport): Account {
+    return createStore<AccountState>((set, get) => {
+        const keep = (secret: Secret): Promise<void> => saveSecret(JSON.stringify(secret));
+        const profileOf = ({member, company}: SignIn): Profile => ({member, company});
+
+        function open({serverUrl, signIn}: Secret): void {
+            const storage = openMemberStorage(serverUrl, signIn.member.id);
+            const isCurrent = (): boolean => get().signedIn?.session === session;
+            const session = createSession({transport, serverUrl}, signIn, {
+                async onChange(changed) {
+                    if (isCurrent()) {
+                        // The same profile keeps its identity, or every renewal would redraw every screen.
+                        const profile = replaceEqualDeep(get().signedIn?.profile, profileOf(changed));
+                        set({signedIn: {session, storage, profile}});
+                        await keep({serverUrl, signIn: changed});
+                    }
+                },
+                onEnd({code, message}) {
+                    if (isCurrent()) {
+                        const farewell =
+                            code === 'member_inactive' ? message : 'Your sign-in has ended. Sign in again.';
+                        set({signedIn: undefined, farewell});
+                        void Promise.all([clearSecret(), storage.cache.wipe()]);
+                    }
+                },
+            });
+            set({signedIn: {session, storage, profile: profileOf(signIn)}, serverUrl, farewell: undefined});
+        }
+
+        return {
+            starting: true,
+            serverUrl: defaultServerUrl,
+            rootWarning: isRooted(),
+
+            async start() {
+                try {
+                    set({serverUrl: (await AsyncStorage.getItem(SERVER_KEY)) ?? defaultServerUrl});
+                    const secret = await readSecret();
+                    if (secret) {
+                        open(JSON.parse(secret) as Secret);
+                    }
+                } catch {
+                    set({farewell: 'The saved sign-in could not be read. Sign in again.'});
+                }
+                set({starting: false});
+            },
+
+            async enter(serverUrl, way, input) {
+                const secret = {serverUrl, signIn: (await callEndpoint({transport, serverUrl}, way, input)) as SignIn};
+                await Promise.all([keep(secret), AsyncStorage.setItem(SERVER_KEY, serverUrl)]);
+                open(secret);
+            },
+
+            async signOut() {
+                const {signedIn} = get();
+                if (!signedIn) {
+                    return;
+                }
+                const {session, storage} = signedIn;
+                set({signedIn: undefined});
+                // Without a signal the server cannot be told, but the tokens are gone from the device all the same.
+                callEndpoint(session, 'signOut', {refreshToken: session.current().refreshToken}).catch(() => undefined);
+                await Promise.all([clearSecret(), storage.cache.wipe(), storage.work.wipe()]);
+            },
+
+            dismissRootWarning: () => set({rootWarning: false}),
+        };
+    });
+}

@@ -1,0 +1,63 @@
+import {type EndpointName, ENDPOINTS, type Input, Problem, problemDetails, type Reply} from '@feed-erp/domain';
+import type {HttpReply, Transport} from './transport';
+
+/** The server was not heard from, so a write may or may not have been saved. */
+export class NoReply extends Error {
+    constructor() {
+        super('The server did not answer. Check the signal and try again.');
+    }
+}
+
+export interface Server {
+    transport: Transport;
+    serverUrl: string;
+}
+
+export type Call = <Name extends EndpointName>(name: Name, input: Input<Name>) => Promise<Reply<Name>>;
+
+export function isUnauthenticated(error: unknown): error is Problem {
+    return error instanceof Problem && error.status === 401;
+}
+
+export function messageOf(error: unknown): string {
+    return error instanceof Error ? error.message : String(error);
+}
+
+function queryString(fields: object): string {
+    const pairs = Object.entries(fields).filter(([, value]) => value !== undefined && value !== null && value !== '');
+    return pairs.map(([key, value], index) => `${index ? '&' : '?'}${key}=${encodeURIComponent(value)}`).join('');
+}
+
+function readReply({status, text}: HttpReply): unknown {
+    const body: unknown = status === 204 ? undefined : JSON.parse(text);
+    if (status < 300) {
+        return body;
+    }
+    const {code, detail, ...facts} = problemDetails.parse(body);
+    throw new Problem(code, detail, facts);
+}
+
+/** Calls an endpoint once. Throws a `Problem` if the server refuses, and `NoReply` if it is not heard from. */
+export async function callEndpoint<Name extends EndpointName>(
+    {transport, serverUrl}: Server,
+    name: Name,
+    input: Input<Name>,
+    token?: string,
+): Promise<Reply<Name>> {
+    const {method, path} = ENDPOINTS[name];
+    const {id = '', ...fields} = input as {id?: string};
+    const hasBody = method === 'POST' || method === 'PATCH';
+    try {
+        const reply = await transport.send({
+            serverUrl,
+            method,
+            path: path.replace(':id', id) + (hasBody ? '' : queryString(fields)),
+            token,
+            body: hasBody ? fields : undefined,
+        });
+        return readReply(reply) as Reply<Name>;
+    } catch (error) {
+        // A gateway's error page or a Wi-Fi portal is not our server's answer either.
+        throw error instanceof Problem ? error : new NoReply();
+    }
+}

@@ -1,0 +1,113 @@
+import {type ChangeEvent, type ServerMessage, SOCKET} from '@feed-erp/domain';
+import {createStore, type StoreApi} from 'zustand';
+import type {Session} from './session';
+
+export interface Connection {
+    state: StoreApi<{offline: boolean}>;
+    /** Connects now if the socket is not up, without waiting out the backoff. */
+    wake(): void;
+    /** Gives the socket up as dead, and tries again after a pause. */
+    drop(): void;
+    /** Gives a function that drops this socket, and does nothing once another has taken its place. */
+    witness(): () => void;
+    close(): void;
+}
+
+interface ConnectionListeners {
+    onReady(): void;
+    onChange(event: ChangeEvent): void;
+}
+
+/** How long the first attempt may take before the app calls itself offline. */
+const FIRST_ATTEMPT_GRACE_MS = 1_500;
+const READY_DEADLINE_MS = 15_000;
+/** A socket can die without closing, and a missed ping is the only sign of it. */
+const SILENCE_DEADLINE_MS = SOCKET.pingIntervalMs + 10_000;
+const FIRST_PAUSE_MS = 500;
+const LONGEST_PAUSE_MS = 15_000;
+
+/** Keeps the event socket up. The app is offline exactly while it is not. */
+export function openConnection(session: Session, {onReady, onChange}: ConnectionListeners): Connection {
+    const state = createStore(() => ({offline: false}));
+    const grace = setTimeout(() => state.setState({offline: true}), FIRST_ATTEMPT_GRACE_MS);
+    let socket: {ready: boolean; close(): void} | undefined;
+    let timer: ReturnType<typeof setTimeout> | undefined;
+    let failures = 0;
+
+    function after(ms: number, act: () => void): void {
+        clearTimeout(timer);
+        timer = setTimeout(act, ms);
+    }
+
+    function hangUp(): void {
+        const last = socket;
+        socket = undefined;
+        clearTimeout(timer);
+        last?.close();
+    }
+
+    function drop(): void {
+        hangUp();
+        state.setState({offline: true});
+        const pause = Math.min(FIRST_PAUSE_MS * 2 ** failures, LONGEST_PAUSE_MS);
+        failures += 1;
+        // Jitter keeps a company's phones from all returning in the same instant after a restart.
+        after(pause * (0.5 + Math.random() / 2), connect);
+    }
+
+    function receive(message: ServerMessage): void {
+        after(SILENCE_DEADLINE_MS, drop);
+        if (message.type === 'ready') {
+            clearTimeout(grace);
+            state.setState({offline: false});
+            onReady();
+        } else if (message.type === 'ping') {
+            // Only a socket that has lasted resets the backoff, so that a flapping one keeps backing off.
+            failures = 0;
+        } else {
+            onChange(message);
+        }
+    }
+
+    function connect(renewed = false): void {
+        hangUp();
+        const token = session.current().accessToken;
+        const ifCurrent = (act: () => void) => (): void => (socket === attempt ? act() : undefined);
+        const attempt = {
+            ready: false,
+            close: session.transport.listen(session.serverUrl, JSON.stringify({type: 'auth', token}), {
+                onMessage(text) {
+                    attempt.ready = true;
+                    ifCurrent(() => receive(JSON.parse(text) as ServerMessage))();
+                },
+                onClose(code) {
+                    if (socket === attempt && code === SOCKET.unauthenticatedCode && !renewed) {
+                        session.renew(token).then(
+                            ifCurrent(() => connect(true)),
+                            ifCurrent(drop),
+                        );
+                    } else {
+                        ifCurrent(drop)();
+                    }
+                },
+            }),
+        };
+        socket = attempt;
+        after(READY_DEADLINE_MS, drop);
+    }
+
+    connect();
+    return {
+        state,
+        wake: () => (socket?.ready ? undefined : connect()),
+        drop,
+        witness() {
+            const seen = socket;
+            return () => (seen?.ready && seen === socket ? drop() : undefined);
+        },
+        close() {
+            clearTimeout(grace);
+            hangUp();
+        },
+    };
+}

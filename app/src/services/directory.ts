@@ -1,0 +1,84 @@
+import {customerSearchKey, type DirectoryEntry} from '@feed-erp/domain';
+import {createStore, type StoreApi} from 'zustand';
+import {createSearch, type Keyed, type Search} from '../utils/search';
+import type {Call} from './api';
+import type {Shelf} from './memberStorage';
+
+export interface Directory {
+    /** `search` is missing until there is a copy to search. */
+    state: StoreApi<{search?: Search<DirectoryEntry>}>;
+    /** Fetches what changed since the last call, and gives the number of customers. */
+    sync(): Promise<number>;
+}
+
+type Row = [id: string, name: string, phone: string, locality: string, key: string];
+
+/** The copy is saved in 16 parts, by an id's last hex digit: one change rewrites one part, and each fits in a row. */
+const PARTS = [...'0123456789abcdef'];
+const PART_PREFIX = 'directory|';
+const SINCE_KEY = 'directorySince';
+
+/** The device's copy of the customers' names, towns and phones, so that search is instant and works offline. */
+export function openDirectory(shelf: Shelf, call: Call): Directory {
+    const state: Directory['state'] = createStore(() => ({}));
+    const entries = new Map<string, Keyed<DirectoryEntry>>();
+    const unsaved = new Set<string>();
+    let since: string | null = null;
+
+    const publish = (): void => state.setState({search: createSearch([...entries.values()])});
+
+    async function restore(): Promise<void> {
+        const saved = await shelf.getItem(SINCE_KEY);
+        if (saved !== null) {
+            for (const part of await shelf.getAll(PART_PREFIX)) {
+                for (const [id, name, phone, locality, key] of JSON.parse(part) as Row[]) {
+                    entries.set(id, {key, item: {id, name, phone, locality}});
+                }
+            }
+            since = saved;
+            publish();
+        }
+    }
+
+    async function save(upTo: string): Promise<void> {
+        for (const part of [...unsaved]) {
+            const rows = [...entries.values()]
+                .filter(({item}) => item.id.endsWith(part))
+                .map(({key, item}): Row => [item.id, item.name, item.phone, item.locality, key]);
+            await shelf.setItem(PART_PREFIX + part, JSON.stringify(rows));
+            unsaved.delete(part);
+        }
+        // Last, so that an interrupted save only means fetching the same changes again.
+        await shelf.setItem(SINCE_KEY, upTo);
+    }
+
+    async function pull(): Promise<number> {
+        for (;;) {
+            const changes = await call('syncDirectory', {since});
+            if (changes.restart || since === null) {
+                entries.clear();
+                PARTS.forEach(part => unsaved.add(part));
+            }
+            for (const item of changes.items) {
+                entries.set(item.id, {key: customerSearchKey(item), item});
+                unsaved.add(item.id.slice(-1));
+            }
+            for (const id of changes.removedIds) {
+                entries.delete(id);
+                unsaved.add(id.slice(-1));
+            }
+            since = changes.since;
+            if (!changes.more) {
+                if (unsaved.size) {
+                    publish();
+                    await save(since);
+                }
+                return entries.size;
+            }
+        }
+    }
+
+    // A copy that cannot be read is fetched again from the start.
+    const restored = restore().catch(() => undefined);
+    return {state, sync: () => restored.then(pull)};
+}

@@ -1,0 +1,43 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
+export interface Shelf {
+    getItem(key: string): Promise<string | null>;
+    setItem(key: string, value: string): Promise<void>;
+    removeItem(key: string): Promise<void>;
+    /** The values of every key that starts with `prefix`. */
+    getAll(prefix: string): Promise<string[]>;
+    /** Empties the shelf for good: a save that was still on its way is dropped. */
+    wipe(): Promise<void>;
+}
+
+/** What the device keeps for one member on one server. */
+export interface MemberStorage {
+    /** Copies of what the server holds. */
+    cache: Shelf;
+    /** What exists nowhere else: the draft, and writes that are not confirmed. */
+    work: Shelf;
+}
+
+function openShelf(name: string): Shelf {
+    let wiped = false;
+    const keysUnder = async (prefix: string): Promise<string[]> =>
+        (await AsyncStorage.getAllKeys()).filter(key => key.startsWith(name + prefix));
+    return {
+        getItem: key => AsyncStorage.getItem(name + key),
+        setItem: async (key, value) => (wiped ? undefined : AsyncStorage.setItem(name + key, value)),
+        removeItem: key => AsyncStorage.removeItem(name + key),
+        async getAll(prefix) {
+            const values = await Promise.all((await keysUnder(prefix)).map(key => AsyncStorage.getItem(key)));
+            return values.filter(value => value !== null);
+        },
+        async wipe() {
+            wiped = true;
+            await AsyncStorage.removeMany(await keysUnder(''));
+        },
+    };
+}
+
+export function openMemberStorage(serverUrl: string, memberId: string): MemberStorage {
+    const owner = `${serverUrl}|${memberId}`;
+    return {cache: openShelf(`${owner}|cache|`), work: openShelf(`${owner}|work|`)};
+}

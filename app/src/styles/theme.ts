@@ -1,0 +1,112 @@
+import {StyleSheet, useColorScheme} from 'react-native';
+
+export type Tone = 'good' | 'attention' | 'wrong' | 'info' | 'plain';
+
+export interface Colors {
+    dark: boolean;
+    surface: string;
+    band: string;
+    divider: string;
+    outline: string;
+    text: string;
+    muted: string;
+    primary: string;
+    onPrimary: string;
+    primaryTint: string;
+    backdrop: string;
+    /** The amber of the offline banner, with its text. */
+    alert: {fill: string; text: string};
+    /** `text` reads at 4.5:1 on both `tint` and the surface. `accent` is for marks, never for text. */
+    tones: Record<Tone, {text: string; tint: string; accent: string}>;
+}
+
+const ALERT = {fill: '#FFC107', text: '#343A40'};
+
+export const LIGHT: Colors = {
+    dark: false,
+    surface: '#FFFFFF',
+    band: '#EEEEEE',
+    divider: '#D3D6DA',
+    outline: '#7A828A',
+    text: '#1B1F23',
+    muted: '#545B62',
+    primary: '#1557B0',
+    onPrimary: '#FFFFFF',
+    primaryTint: '#E3EDFB',
+    backdrop: 'rgba(0, 0, 0, 0.5)',
+    alert: ALERT,
+    tones: {
+        good: {text: '#1C6329', tint: '#D6EDDB', accent: '#5CB85C'},
+        attention: {text: '#664A00', tint: '#FFF0C2', accent: '#FFC107'},
+        wrong: {text: '#A12622', tint: '#F7D8DB', accent: '#D9534F'},
+        info: {text: '#0C5460', tint: '#D5EFF4', accent: '#17A2B8'},
+        plain: {text: '#43494F', tint: '#EEEEEE', accent: '#7A828A'},
+    },
+};
+
+export const DARK: Colors = {
+    dark: true,
+    surface: '#14171A',
+    band: '#262A2F',
+    divider: '#3A4047',
+    outline: '#8B939C',
+    text: '#F1F3F5',
+    muted: '#B0B7BF',
+    primary: '#8DB9F7',
+    onPrimary: '#08234A',
+    primaryTint: '#1C3152',
+    backdrop: 'rgba(0, 0, 0, 0.7)',
+    alert: ALERT,
+    tones: {
+        good: {text: '#9BDCA6', tint: '#1B3622', accent: '#5CB85C'},
+        attention: {text: '#FFD865', tint: '#40330A', accent: '#FFC107'},
+        wrong: {text: '#FFABA8', tint: '#4A1E1E', accent: '#D9534F'},
+        info: {text: '#92DCE9', tint: '#11373E', accent: '#17A2B8'},
+        plain: {text: '#CDD2D8', tint: '#262A2F', accent: '#8B939C'},
+    },
+};
+
+/** Each weight is a family of its own, so nothing sets `fontWeight`: Android would look for a file that is not there. */
+export const FONTS = {
+    regular: 'Roboto-Regular',
+    medium: 'Roboto-Medium',
+    bold: 'Roboto-Bold',
+    italic: 'Roboto-Italic',
+} as const;
+
+export const TYPE = {
+    huge: {fontFamily: FONTS.bold, fontSize: 46},
+    party: {fontFamily: FONTS.medium, fontSize: 25},
+    title: {fontFamily: FONTS.medium, fontSize: 20},
+    figure: {fontFamily: FONTS.bold, fontSize: 20},
+    strong: {fontFamily: FONTS.bold, fontSize: 16},
+    action: {fontFamily: FONTS.medium, fontSize: 16},
+    body: {fontFamily: FONTS.regular, fontSize: 16},
+    reference: {fontFamily: FONTS.italic, fontStyle: 'italic', fontSize: 15},
+    header: {fontFamily: FONTS.bold, fontSize: 14},
+    label: {fontFamily: FONTS.medium, fontSize: 14},
+    note: {fontFamily: FONTS.regular, fontSize: 14},
+    tag: {fontFamily: FONTS.medium, fontSize: 13},
+} as const;
+
+export const GUTTER = 16;
+export const TARGET = 48;
+export const RADIUS = 10;
+
+export function useColors(): Colors {
+    return useColorScheme() === 'dark' ? DARK : LIGHT;
+}
+
+/** Makes a hook that gives the style sheet for the current colour scheme. */
+export function themedStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
+    describe: (colors: Colors) => Styles,
+): () => Styles {
+    const [light, dark] = [StyleSheet.create(describe(LIGHT)), StyleSheet.create(describe(DARK))];
+    return function useStyles() {
+        return useColors().dark ? dark : light;
+    };
+}
+
+export function hairline(colors: Colors): {borderBottomWidth: number; borderColor: string} {
+    return {borderBottomWidth: StyleSheet.hairlineWidth, borderColor: colors.divider};
+}

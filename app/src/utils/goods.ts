@@ -1,0 +1,28 @@
+import {type Figure, isPositive, multiply, sum, type Unit, ZERO} from '@feed-erp/domain';
+import type {Formats} from './formats';
+
+export interface Goods {
+    unit: Unit;
+    bagWeightKg: Figure | null;
+    quantity: Figure;
+}
+
+/** Null when a bag's weight is not in the catalogue. */
+export function weightOf({unit, bagWeightKg, quantity}: Goods): Figure | null {
+    if (unit === 'kg') {
+        return quantity;
+    }
+    return bagWeightKg === null ? null : multiply(quantity, bagWeightKg);
+}
+
+/** Null unless every line's weight is known, since a part of the load would pass for the whole. */
+export function totalWeight(lines: readonly Goods[]): Figure | null {
+    const weights = lines.map(weightOf);
+    return weights.every(weight => weight !== null) ? sum(weights) : null;
+}
+
+/** "40 bags + 12.5 kg". */
+export function describeLoad(formats: Formats, bags: Figure, kg: Figure): string {
+    const parts = [isPositive(bags) && formats.measure(bags, 'bag'), isPositive(kg) && formats.measure(kg, 'kg')];
+    return parts.filter(Boolean).join(' + ') || formats.quantity(ZERO);
+}
