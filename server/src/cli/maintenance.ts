@@ -1,0 +1,57 @@
+import {resolve} from 'node:path';
+import {type DataSource, openLive, requireCurrent, using} from '../operations/database';
+import {dataFolder} from '../operations/dataFolder';
+import {attempt, Failure} from '../operations/failure';
+import {issueResetCodeByEmail} from '../services/accounts/resetCodes';
+import type {Settings} from './options';
+import {exitTidilyOnSignal} from './signals';
+
+// Each command imports its operation when it runs, which keeps them out of a running server's memory.
+
+type Where = Settings<'data' | 'databaseUrl'>;
+
+function sourceOf({data, databaseUrl}: Where): DataSource {
+    return {folder: dataFolder(data), databaseUrl};
+}
+
+export async function check(where: Where): Promise<void> {
+    const {findFaults} = await import('../operations/check');
+    const faults = await findFaults(sourceOf(where));
+    faults.forEach(fault => console.log(fault));
+    if (faults.length > 0) {
+        throw new Failure(`The check found ${faults.length} ${faults.length === 1 ? 'fault' : 'faults'}.`);
+    }
+    console.log('The books balance.');
+}
+
+export async function backup(where: Where, file: string): Promise<void> {
+    exitTidilyOnSignal();
+    const {backUp} = await import('../operations/backup');
+    await backUp(sourceOf(where), resolve(file));
+    console.log(`Backed up to ${resolve(file)}. Keep it private: it has the server's keys.`);
+}
+
+export async function restore({data}: Settings<'data'>, file: string): Promise<void> {
+    exitTidilyOnSignal();
+    const {restoreBackup} = await import('../operations/restore');
+    await restoreBackup(resolve(file), dataFolder(data));
+    console.log(`Restored into ${resolve(data)}`);
+}
+
+export async function resetPassword(where: Where, email: string): Promise<void> {
+    const {code, expiresAt} = await using(openLive(sourceOf(where), {mustExist: true}), database => {
+        requireCurrent(database);
+        return attempt('No code was issued', () => issueResetCodeByEmail(database.store, email));
+    });
+    console.log(`Enter this with a new password on "Accept invite". It works once, until ${expiresAt}.`);
+    console.log(`Code: ${code}`);
+}
+
+export async function move({data, databaseUrl}: Where): Promise<void> {
+    if (!databaseUrl) {
+        throw new Failure('Name the empty PostgreSQL database with --database-url.');
+    }
+    const {moveToPostgres} = await import('../operations/move');
+    const rows = await moveToPostgres(dataFolder(data), databaseUrl);
+    console.log(`Moved ${rows} rows, and the books balance. Now start every server afresh with this --database-url.`);
+}

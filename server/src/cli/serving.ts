@@ -1,0 +1,41 @@
+import {randomBytes} from 'node:crypto';
+import {tmpdir} from 'node:os';
+import {ROLE_NAMES, ROLES} from '@feed-erp/domain';
+import {dataFolder} from '../operations/dataFolder';
+import {withScratchFolder} from '../operations/durableFiles';
+import {attempt} from '../operations/failure';
+import {type ServerSettings, startServer} from '../operations/server';
+import {openUpgraded} from '../operations/upgrade';
+import {bannerOf} from './banner';
+import {stopSignal} from './signals';
+
+type Serving = Omit<ServerSettings, 'folder'>;
+
+async function serveUntil(stopping: Promise<unknown>, settings: ServerSettings, footer: string[] = []): Promise<void> {
+    const server = await startServer(settings);
+    console.log([bannerOf(server), ...footer].join('\n'));
+    await stopping;
+    await server.stop();
+}
+
+export function serve(settings: Serving & {data: string}): Promise<void> {
+    return serveUntil(stopSignal(), {...settings, folder: dataFolder(settings.data)});
+}
+
+export async function demo(settings: Serving): Promise<void> {
+    const {DEMO_EMAILS, seedDemo} = await import('../demo/seed');
+    const password = randomBytes(6).toString('hex');
+    const signIns = [
+        '',
+        'Sign in to the sample company. It is deleted when this stops.',
+        ...ROLES.map(role => `  ${ROLE_NAMES[role].padEnd(19)}${DEMO_EMAILS[role]}`),
+        `Password: ${password}`,
+    ];
+    const stopping = stopSignal();
+    await withScratchFolder(tmpdir(), async scratch => {
+        const folder = dataFolder(scratch);
+        const store = await openUpgraded({folder});
+        await attempt('Cannot make the sample company', () => seedDemo(store, {password})).finally(() => store.close());
+        await serveUntil(stopping, {...settings, folder}, signIns);
+    });
+}

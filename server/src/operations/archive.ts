@@ -1,0 +1,71 @@
+import {createHash} from 'node:crypto';
+import {createReadStream, existsSync, readFileSync, writeFileSync} from 'node:fs';
+import {join} from 'node:path';
+import {pipeline} from 'node:stream/promises';
+import * as tar from 'tar';
+import {z} from 'zod';
+import {LAYOUT} from './dataFolder';
+import {attempt, Failure} from './failure';
+import {VERSION} from './version';
+
+const FORMAT = 1;
+const MANIFEST = 'feed-erp-backup.json';
+
+/** What a backup holds beside its manifest. The authority is absent where the operator brings a certificate. */
+export const ARCHIVED = [LAYOUT.authorityKey, LAYOUT.authority, LAYOUT.database] as const;
+
+const anyManifest = z.looseObject({format: z.number()});
+const manifest = z.object({sha256: z.partialRecord(z.enum(ARCHIVED), z.string())});
+
+async function checksumsIn(folder: string): Promise<Record<string, string>> {
+    const checksums: Record<string, string> = {};
+    for (const name of ARCHIVED.filter(each => existsSync(join(folder, each)))) {
+        const hash = createHash('sha256');
+        await pipeline(createReadStream(join(folder, name)), hash);
+        checksums[name] = hash.digest('hex');
+    }
+    return checksums;
+}
+
+/** Writes `file`: a gzipped tar of a manifest and the ARCHIVED files that `folder` has. */
+export async function pack(folder: string, file: string, now: Date): Promise<void> {
+    const sha256 = await checksumsIn(folder);
+    const description = {format: FORMAT, release: VERSION, createdAt: now.toISOString(), sha256};
+    writeFileSync(join(folder, MANIFEST), `${JSON.stringify(description, null, 4)}\n`);
+    await tar.create({file, cwd: folder, gzip: true, portable: true, strict: true}, [MANIFEST, ...Object.keys(sha256)]);
+}
+
+/** Unpacks `file` into the empty `folder`, checks every file against the manifest, and gives their names. */
+export function unpack(file: string, folder: string): Promise<string[]> {
+    return attempt(`${file} is damaged, or is not a backup`, async () => {
+        const known: string[] = [MANIFEST, ...ARCHIVED];
+        await tar.extract({
+            file,
+            cwd: folder,
+            strict: true,
+            preserveOwner: false,
+            filter: (path, entry) => known.includes(path) && (entry as tar.ReadEntry).type === 'File',
+        });
+        if (!existsSync(join(folder, MANIFEST))) {
+            throw new Error('it has no manifest');
+        }
+        const described = anyManifest.parse(JSON.parse(readFileSync(join(folder, MANIFEST), 'utf8')));
+        if (described.format > FORMAT) {
+            throw new Failure(`${file} has backup format ${described.format}, which needs a newer release.`);
+        }
+        const {sha256} = manifest.parse(described);
+        const found = await checksumsIn(folder);
+        const wrong = ARCHIVED.find(name => found[name] !== sha256[name]);
+        if (wrong || !found[LAYOUT.database]) {
+            throw new Error(wrong ? `${wrong} does not match its checksum` : 'it has no database');
+        }
+        return Object.keys(found);
+    });
+}
+
+/** Whether `file` starts as a backup does. It may still be damaged further on. */
+export async function looksLikeArchive(file: string): Promise<boolean> {
+    const names: string[] = [];
+    await tar.list({file, onReadEntry: entry => names.push(entry.path)}).catch(() => undefined);
+    return names[0] === MANIFEST;
+}

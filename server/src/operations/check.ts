@@ -1,0 +1,23 @@
+import {sql} from 'kysely';
+import type {Db} from '../db/store';
+import {checkBooks} from '../services/books';
+import {type DataSource, openLive, requireCurrent, using} from './database';
+
+/** The sums never read some pages, such as those of the indexes that lists come from. */
+async function damageIn(db: Db): Promise<string[]> {
+    const damage = await sql<{integrity_check: string}>`pragma integrity_check`.execute(db);
+    const orphans = await sql<{table: string; parent: string}>`pragma foreign_key_check`.execute(db);
+    return [
+        ...damage.rows.map(row => row.integrity_check).filter(finding => finding !== 'ok'),
+        ...orphans.rows.map(({table, parent}) => `a row of ${table} refers to a missing row of ${parent}`),
+    ].map(finding => `The database file is damaged: ${finding}.`);
+}
+
+/** A sentence for each fault. It changes nothing, and can run beside a server. */
+export function findFaults(source: DataSource): Promise<string[]> {
+    return using(openLive(source, {mustExist: true, readOnly: true}), async database => {
+        requireCurrent(database);
+        const {store} = database;
+        return [...(store.engine === 'sqlite' ? await store.read(damageIn) : []), ...(await checkBooks(store))];
+    });
+}

@@ -1,0 +1,61 @@
+import {existsSync, mkdirSync, readFileSync, rmSync} from 'node:fs';
+import {dirname, join} from 'node:path';
+import {unpack} from './archive';
+import {openSqliteIn, refuseNewer, using} from './database';
+import {type DataFolder, dataFolder} from './dataFolder';
+import {PRIVATE_FOLDER, putInPlace, withScratchFolder} from './durableFiles';
+import {attempt, Failure} from './failure';
+
+interface Placement {
+    from: string;
+    to: string;
+}
+
+function refuseToOverwrite(path: string | undefined): void {
+    if (path) {
+        throw new Failure(`${path} already exists, and restore never overwrites. Name an empty folder with --data.`);
+    }
+}
+
+function nearestExisting(path: string): string {
+    return existsSync(path) ? path : nearestExisting(dirname(path));
+}
+
+function placeAllOrNone(files: Placement[]): void {
+    const placed: string[] = [];
+    try {
+        for (const {from, to} of files) {
+            mkdirSync(dirname(to), {recursive: true, mode: PRIVATE_FOLDER});
+            putInPlace(from, to, {keepExisting: true});
+            placed.push(to);
+        }
+    } catch (error) {
+        placed.forEach(path => rmSync(path));
+        throw error;
+    }
+}
+
+/**
+ * Nothing reaches the data folder until the whole backup has been checked, and the database goes in last. The same
+ * authority may already be there, as it is when only the database was lost or a restore was cut short.
+ */
+export async function restoreBackup(file: string, folder: DataFolder): Promise<void> {
+    if (!existsSync(file)) {
+        throw new Failure(`There is no backup at ${file}.`);
+    }
+    // SQLite would replay a leftover log into the restored file.
+    refuseToOverwrite([folder.database, `${folder.database}-wal`, folder.postgresMarker].find(existsSync));
+    await attempt(`Cannot restore into ${folder.root}`, () =>
+        withScratchFolder(nearestExisting(folder.root), async scratch => {
+            const names = await unpack(file, scratch);
+            await using(openSqliteIn(dataFolder(scratch), {readOnly: true}), ({schema}) =>
+                refuseNewer({name: file, schema}),
+            );
+            const wanted = names
+                .map(name => ({from: join(scratch, name), to: join(folder.root, name)}))
+                .filter(({from, to}) => !existsSync(to) || !readFileSync(to).equals(readFileSync(from)));
+            refuseToOverwrite(wanted.map(({to}) => to).find(existsSync));
+            placeAllOrNone(wanted);
+        }),
+    );
+}

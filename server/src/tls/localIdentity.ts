@@ -1,0 +1,80 @@
+import {createPrivateKey, generateKeyPairSync, type KeyObject, X509Certificate} from 'node:crypto';
+import {existsSync, mkdirSync, readFileSync} from 'node:fs';
+import {isIP} from 'node:net';
+import {dirname} from 'node:path';
+import type {DataFolder} from '../operations/dataFolder';
+import {PRIVATE_FOLDER, writeWhole} from '../operations/durableFiles';
+import {attempt, Failure} from '../operations/failure';
+import {type Identity, isValidAt} from './identity';
+
+const RENEW_AHEAD_MS = 30 * 86_400_000;
+
+function newKey(): KeyObject {
+    return generateKeyPairSync('ec', {namedCurve: 'P-256'}).privateKey;
+}
+
+function pemOf(key: KeyObject): string {
+    return key.export({type: 'pkcs8', format: 'pem'}) as string;
+}
+
+function readCertificate(file: string): X509Certificate | undefined {
+    return existsSync(file) ? new X509Certificate(readFileSync(file)) : undefined;
+}
+
+function lasts(certificate: X509Certificate, now: Date): boolean {
+    return isValidAt(certificate, now.getTime()) && isValidAt(certificate, now.getTime() + RENEW_AHEAD_MS);
+}
+
+function carriesExactly(certificate: X509Certificate, names: string[]): boolean {
+    return (
+        certificate.subjectAltName?.split(', ').length === names.length &&
+        names.every(name => (isIP(name) ? certificate.checkIP(name) : certificate.checkHost(name)))
+    );
+}
+
+async function loadAuthorityKey({authorityKey, authority}: DataFolder): Promise<KeyObject> {
+    if (!existsSync(authorityKey)) {
+        if (existsSync(authority)) {
+            throw new Failure(
+                `${authorityKey} is missing. Put it back from a backup, or delete ${authority} to start a new ` +
+                    'authority, which every phone must then trust.',
+            );
+        }
+        mkdirSync(dirname(authorityKey), {recursive: true, mode: PRIVATE_FOLDER});
+        await writeWhole(authorityKey, pemOf(newKey()), {keepExisting: true});
+    }
+    return createPrivateKey(readFileSync(authorityKey));
+}
+
+async function loadAuthority(file: string, key: KeyObject, now: Date): Promise<X509Certificate> {
+    const stored = readCertificate(file);
+    if (stored && !stored.checkPrivateKey(key)) {
+        throw new Error('it does not belong to the key beside it');
+    }
+    if (stored && lasts(stored, now)) {
+        return stored;
+    }
+    const {issueAuthority} = await import('./issue');
+    const issued = await issueAuthority(key, now);
+    await writeWhole(file, issued);
+    return new X509Certificate(issued);
+}
+
+/** A certificate for `names` from the data folder's own authority. Whatever is missing or near its end is issued. */
+export async function localIdentity(folder: DataFolder, names: string[], now: Date): Promise<Identity> {
+    const authorityKey = await attempt(`Cannot use ${folder.authorityKey}`, () => loadAuthorityKey(folder));
+    const authority = await attempt(`Cannot use ${folder.authority}`, () =>
+        loadAuthority(folder.authority, authorityKey, now),
+    );
+    return attempt(`Cannot use ${folder.serverCertificate}`, async () => {
+        const stored = readCertificate(folder.serverCertificate);
+        if (!stored?.verify(authority.publicKey) || !lasts(stored, now) || !carriesExactly(stored, names)) {
+            const {issueServer} = await import('./issue');
+            const key = newKey();
+            // One file holds both, so that no crash can leave a certificate beside the wrong key.
+            await writeWhole(folder.serverCertificate, (await issueServer(key, names, authorityKey, now)) + pemOf(key));
+        }
+        const pem = readFileSync(folder.serverCertificate, 'utf8');
+        return {cert: pem, key: pem, authority};
+    });
+}
