@@ -90,7 +90,7 @@ export const amountOrZero = decimal(LIMITS.amount, 'zeroOrMore');
 
 /** The lines of a document. The count is checked first, so that a flood of bad lines is refused without reading them. */
 export function linesOf<Line extends z.ZodType>(line: Line): z.ZodType<z.output<Line>[], z.input<Line>[]> {
-    return z.preprocess(
+    const counted = z.preprocess(
         (lines: z.input<Line>[], context) => {
             if (Array.isArray(lines) && lines.length > LIMITS.lines) {
                 context.issues.push({code: 'custom', message: `Use ${LIMITS.lines} lines at most`, input: lines});
@@ -99,6 +99,8 @@ export function linesOf<Line extends z.ZodType>(line: Line): z.ZodType<z.output<
         },
         z.array(line, missingOr('Must be a list')).min(1, 'Add at least one product').max(LIMITS.lines),
     );
+    // A preprocessed field would otherwise be published as optional.
+    return counted.nonoptional();
 }
 
 /** A transform that makes one line of those with the same `key`, adding up their `field`. */
