@@ -39,7 +39,7 @@ export function createChannel(): Pick<Store, 'subscribe'> & {deliver: Publish} {
         deliver: notice => listeners.forEach(listener => listener(notice)),
         subscribe(listener) {
             listeners.add(listener);
-            return () => void listeners.delete(listener);
+            return () => listeners.delete(listener);
         },
     };
 }

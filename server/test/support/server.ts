@@ -14,8 +14,8 @@ export function stoppedClock(start = '2027-03-10T06:00:00.000Z') {
     let time = Date.parse(start);
     return {
         now: () => new Date(time),
-        advance: (milliseconds: number) => void (time += milliseconds),
-        set: (instant: string) => void (time = Date.parse(instant)),
+        advance: (milliseconds: number) => (time += milliseconds),
+        set: (instant: string) => (time = Date.parse(instant)),
     };
 }
 

@@ -4,6 +4,7 @@ import {migrate} from '../../src/db/migrate';
 import {openPostgres} from '../../src/db/postgres';
 import {openSqlite} from '../../src/db/sqlite';
 import type {Store} from '../../src/db/store';
+import {TABLE_NAMES} from '../../src/db/tables';
 
 export const POSTGRES_URL = process.env.FEED_TEST_DATABASE_URL;
 
@@ -36,7 +37,13 @@ export async function emptyStore(): Promise<Store> {
     }
     const {url, drop} = await throwAwayDatabase();
     const store = await openPostgres(url);
-    return {...store, close: async () => void (await store.close().then(drop))};
+    return {
+        ...store,
+        async close() {
+            await store.close();
+            await drop();
+        },
+    };
 }
 
 /** The same, migrated. */
@@ -44,4 +51,16 @@ export async function freshStore(): Promise<Store> {
     const store = await emptyStore();
     await migrate(store);
     return store;
+}
+
+/** Every row of every table, for proving that something changed nothing. */
+export function dump(store: Store) {
+    return store.read(async db => {
+        const rows = [];
+        for (const table of TABLE_NAMES) {
+            const ofTable = await db.selectFrom(table).selectAll().execute();
+            rows.push(...ofTable.map(row => `${table} ${Object.values(row).join()}`));
+        }
+        return rows.sort();
+    });
 }

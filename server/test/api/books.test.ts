@@ -1,0 +1,72 @@
+import assert from 'node:assert/strict';
+import {after, test} from 'node:test';
+import {sql} from 'kysely';
+import {checkBooks} from '../../src/services/books';
+import {accepted} from '../support/client';
+import {testCompany} from '../support/company';
+import {serverOn} from '../support/server';
+import {freshStore} from '../support/store';
+
+const server = await serverOn(await freshStore());
+after(server.close);
+const {store} = server;
+const co = await testCompany(server);
+const {feed, order} = await co.usualOrder({discount: 100});
+await accepted(co.dispatch(order, [[feed, 25]]));
+await accepted(co.pay(order, 4000));
+
+/** The faults found while the damage stands. It is then rolled back. */
+async function faultsAfter(damage: string) {
+    const transaction = await store.db.startTransaction().execute();
+    try {
+        await sql.raw(damage).execute(transaction);
+        return await checkBooks({...store, read: work => work(transaction)});
+    } finally {
+        await transaction.rollback().execute();
+    }
+}
+
+const DAMAGE: [string, RegExp][] = [
+    [
+        'update "stockLevels" set "onHand" = "onHand" + 1',
+        /Calf Starter at Central.*on-hand is 75.01, but the movements give 75.00/,
+    ],
+    ['update "stockLevels" set reserved = 0', /reserved is 0.00, but the open orders give 15.00/],
+    [`delete from "stockMovements" where type = 'dispatch'`, /dispatch of Calf Starter.*moved is 0.00.* give -25.00/],
+    ['update "receiptLines" set "receivedQty" = 1', /receipt of Calf Starter.*moved is 100.00.* give 0.01/],
+    [`update receipts set status = 'pending'`, /receipt of Calf Starter.*moved is 100.00.* give 0.00/],
+    ['delete from "dispatchLines"', /SO-2027-00001.*dispatched quantity is 25.00, but the dispatches give 0.00/],
+    ['delete from payments', /SO-2027-00001.*paid amount is 4000.00, but the payments give 0.00/],
+    ['update "orderLines" set "unitPrice" = 100', /subtotal is 10000.00, but the lines give 40.00/],
+    ['update orders set discount = 0', /total is 9900.00.* give 10000.00/],
+    ['update orders set "remainingBags" = 0', /bags left is 0.00/],
+    ['update orders set "remainingKg" = 100', /kg left is 1.00/],
+    ['update orders set owing = 0', /unpaid mark is 0/],
+    [`update orders set status = 'booked'`, /stage of dispatch.* is 0, but the lines give 1/],
+    ['update customers set outstanding = 0', /Lake Dairy.*outstanding balance is 0.00, but the orders give 5900.00/],
+    ['update warehouses set "unpaidBalance" = 0', /Central.*unpaid balance is 0.00/],
+    ['update warehouses set "openOrders" = 2', /count of open orders is 2, but the orders give 1/],
+    ['update "orderCounters" set serial = 2', /Sample Feeds in 2027.*last order number is 2.* give 1/],
+    ['delete from "orderCounters"', /last order number is 0/],
+    ['update orders set serial = 3', /last order number is 1.* give 3/],
+    ['delete from "customerChanges"', /Lake Dairy.*directory revision is 1/],
+];
+
+test('sound books have no faults', async () => {
+    assert.deepEqual(await checkBooks(store), []);
+});
+
+for (const [damage, fault] of DAMAGE) {
+    test(`the check names the fault after: ${damage}`, async () => {
+        assert.match((await faultsAfter(damage)).join('\n'), fault);
+    });
+}
+
+test('order numbers widen past 99999, and the gap below them is a fault', async () => {
+    await store.db.updateTable('orderCounters').set({serial: 99_998n}).execute();
+    const [last, wider] = [await accepted(co.book([[feed, 1]])), await accepted(co.book([[feed, 1]]))];
+    assert.deepEqual([last.number, wider.number], ['SO-2027-99999', 'SO-2027-100000']);
+    assert.equal((await co.sales.all('listOrders'))[0]?.id, wider.id);
+    assert.equal((await co.sales.all('listOrders', {q: wider.number}))[0]?.id, wider.id);
+    assert.match((await checkBooks(store)).join(), /last order number is 100000.* give 3\./);
+});

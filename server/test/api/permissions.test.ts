@@ -1,0 +1,139 @@
+import assert from 'node:assert/strict';
+import {test} from 'node:test';
+import {type EndpointName, ENDPOINTS} from '@feed-erp/domain';
+import {type Client, clientOf, refused, requestFor} from '../support/client';
+import {testCompany} from '../support/company';
+import {type MemberEndpoint, validInputs} from '../support/scene';
+import {testServer} from '../support/server';
+
+const BEFORE_SIGN_IN = ['createCompany', 'signIn', 'redeemCode', 'refresh', 'signOut'];
+const COLUMNS = ['admin', 'sales', 'colleague', 'manager', 'neighbour', 'outsider'] as const;
+
+/**
+ * Written out apart from the permission table, which it checks. The records were made by `sales`, at the warehouse of
+ * `manager`. `colleague` is another Sales Executive, `neighbour` manages another warehouse, and `outsider` is the
+ * Administrator of another company, who succeeds only where the call names none of our records.
+ */
+const EXPECTED: Record<MemberEndpoint, number[]> = {
+    getProfile: [200, 200, 200, 200, 200, 200],
+    listInvites: [200, 403, 403, 403, 403, 200],
+    createInvite: [201, 403, 403, 403, 403, 404],
+    revokeInvite: [204, 403, 403, 403, 403, 404],
+    listMembers: [200, 403, 403, 403, 403, 200],
+    changeMember: [200, 403, 403, 403, 403, 404],
+    issueResetCode: [200, 403, 403, 403, 403, 404],
+    listWarehouses: [200, 200, 200, 200, 200, 200],
+    createWarehouse: [201, 403, 403, 403, 403, 201],
+    changeWarehouse: [200, 403, 403, 403, 403, 404],
+    listProducts: [200, 200, 200, 200, 200, 200],
+    createProduct: [201, 403, 403, 403, 403, 201],
+    changeProduct: [200, 403, 403, 403, 403, 404],
+    deleteProduct: [204, 403, 403, 403, 403, 404],
+    listStock: [200, 200, 200, 200, 403, 404],
+    listMovements: [200, 200, 200, 200, 403, 404],
+    adjustStock: [201, 403, 403, 403, 403, 404],
+    listCustomers: [200, 200, 200, 403, 403, 200],
+    syncDirectory: [200, 200, 200, 403, 403, 200],
+    getCustomer: [200, 200, 200, 403, 403, 404],
+    createCustomer: [201, 201, 201, 403, 403, 201],
+    changeCustomer: [200, 200, 403, 403, 403, 404],
+    deleteCustomer: [204, 204, 403, 403, 403, 404],
+    listOrders: [200, 200, 200, 200, 403, 404],
+    getOrder: [200, 200, 200, 200, 403, 404],
+    bookOrder: [201, 201, 201, 403, 403, 404],
+    cancelOrder: [200, 200, 403, 403, 403, 404],
+    closeOrder: [200, 403, 403, 403, 403, 404],
+    dispatchOrder: [201, 403, 403, 201, 403, 404],
+    listVehicles: [200, 403, 403, 200, 403, 404],
+    listPayments: [200, 200, 200, 403, 403, 404],
+    recordPayment: [201, 201, 201, 403, 403, 404],
+    listReceipts: [200, 403, 403, 200, 403, 404],
+    getReceipt: [200, 403, 403, 200, 403, 404],
+    expectReceipt: [201, 403, 403, 403, 403, 404],
+    receiveUnplanned: [201, 403, 403, 201, 403, 404],
+    confirmReceipt: [200, 403, 403, 200, 403, 404],
+    rejectReceipt: [200, 403, 403, 200, 403, 404],
+    getDashboard: [200, 403, 403, 403, 403, 200],
+    getWorkload: [200, 403, 403, 200, 403, 404],
+};
+
+const server = await testServer();
+const [co, other] = [await testCompany(server), await testCompany(server)];
+const [ourInputs, theirInputs] = [validInputs(co), validInputs(other)];
+const callers = {
+    ...co,
+    colleague: await co.hire('sales'),
+    neighbour: await co.hire('warehouse', await co.addWarehouse()),
+    outsider: other.admin,
+};
+const deactivated = await co.hire('admin');
+await co.admin.run('changeMember', {id: deactivated.member.id, active: false});
+
+test('every route that the server has is in the table', () => {
+    const routes = Object.values(server.app.swagger().paths ?? {}).flatMap(path => Object.values(path));
+    const served = routes.map(route => (route as {operationId: string}).operationId);
+    assert.deepEqual(served.sort(), [...Object.keys(EXPECTED), ...BEFORE_SIGN_IN, 'getHealth'].sort());
+});
+
+for (const [name, statuses] of Object.entries(EXPECTED) as [MemberEndpoint, number[]][]) {
+    test(`${name} answers each caller as the table says`, async () => {
+        const seen = [];
+        for (const column of COLUMNS) {
+            seen.push((await callers[column].send(name, await ourInputs[name]())).status);
+        }
+        assert.deepEqual(seen, statuses);
+        const input = await ourInputs[name]();
+        await refused(deactivated.send(name, input), 'member_inactive');
+        await refused(server.guest.send(name, input), 'unauthenticated');
+        await refused(clientOf(server.app, `${co.admin.accessToken}x`).send(name, input), 'unauthenticated');
+    });
+}
+
+test('any one id from another company makes a call not found', async () => {
+    let tried = 0;
+    for (const name of Object.keys(EXPECTED) as MemberEndpoint[]) {
+        const [ours, theirs] = [await ourInputs[name](), await theirInputs[name]()];
+        for (const field of Object.keys(ours).filter(key => /^(id|lines|(?!client).*Id)$/.test(key))) {
+            await refused(co.admin.send(name, {...ours, [field]: theirs[field]}), 'not_found');
+            tried += 1;
+        }
+    }
+    assert.ok(tried > 30);
+});
+
+test("no list shows another company's records, or to a manager another warehouse's", async () => {
+    const {admin: newcomer} = await testCompany(server);
+    const shown = async (by: Client, names: EndpointName[]) =>
+        JSON.stringify(await Promise.all(names.map(name => by.run(name))));
+    const ofWarehouse: EndpointName[] = ['listStock', 'listMovements', 'listOrders', 'listReceipts'];
+    assert.ok((await shown(co.manager, ofWarehouse)).includes(co.warehouseId));
+    assert.ok(!(await shown(callers.neighbour, ofWarehouse)).includes(co.warehouseId));
+    assert.deepEqual(await callers.neighbour.all('listVehicles'), []);
+
+    const lists = Object.keys(EXPECTED).filter(name => /^(list|sync)/.test(name)) as EndpointName[];
+    const everything = await shown(newcomer, lists);
+    for (const id of [co.admin.company.id, co.warehouseId, co.customerId, 'V1']) {
+        assert.ok(!everything.includes(id));
+    }
+});
+
+test('the role is checked before the body is read', async () => {
+    const {url, method} = requestFor('bookOrder', {});
+    const statusFor = async (token: string) => {
+        const headers = {authorization: `Bearer ${token}`, 'content-type': 'application/json'};
+        return (await server.app.inject({url, method, headers, payload: '{"lines": ['})).statusCode;
+    };
+    assert.deepEqual(
+        await Promise.all(['', co.manager.accessToken, co.sales.accessToken].map(statusFor)),
+        [401, 403, 400],
+    );
+    await refused(co.sales.send('listReceipts', {limit: 0}), 'forbidden');
+});
+
+test('only the routes before sign-in are open to anyone', () => {
+    const open = Object.entries(ENDPOINTS).filter(([, {action}]) => action === 'public');
+    assert.deepEqual(
+        open.map(([name]) => name),
+        BEFORE_SIGN_IN,
+    );
+});

@@ -1,0 +1,54 @@
+import assert from 'node:assert/strict';
+import {randomUUID} from 'node:crypto';
+import {test} from 'node:test';
+import {ENDPOINTS} from '@feed-erp/domain';
+import {accepted, refused} from '../support/client';
+import {testCompany} from '../support/company';
+import {type MemberEndpoint, validInputs} from '../support/scene';
+import {testServer} from '../support/server';
+import {dump} from '../support/store';
+
+const server = await testServer();
+const co = await testCompany(server);
+const inputs = validInputs(co);
+
+for (const name of (Object.keys(inputs) as MemberEndpoint[]).filter(each => ENDPOINTS[each].method !== 'GET')) {
+    test(`a repeat of ${name} gives the same answer and changes nothing, whatever its body`, async () => {
+        const input: Record<string, unknown> = {...(await inputs[name]()), clientRequestId: randomUUID()};
+        const first = await co.admin.send(name, input);
+        assert.ok(first.status < 300);
+        const before = await dump(server.store);
+        for (const again of [input, {id: input.id, clientRequestId: input.clientRequestId, lines: 'none'}]) {
+            assert.deepEqual(await accepted(co.admin.send(name, again), first.status === 204 ? 204 : 200), first.body);
+        }
+        assert.deepEqual(await dump(server.store), before);
+    });
+}
+
+test('a repeat gives the record as it now stands, though the stock has gone', async () => {
+    const clientRequestId = randomUUID();
+    const {feed, order} = await co.usualOrder({clientRequestId});
+    await accepted(co.dispatch(order, [[feed, 40]]));
+    await accepted(co.adjust(feed, -60));
+    const repeat = await accepted(co.book([[feed, 40]], {clientRequestId: clientRequestId.toUpperCase()}), 200);
+    assert.deepEqual([repeat.id, repeat.status], [order.id, 'dispatched']);
+});
+
+test('a request id belongs to one member and one path', async () => {
+    const clientRequestId = randomUUID();
+    const {feed, order} = await co.usualOrder({clientRequestId});
+    const second = await accepted(co.book([[feed, 1]], {clientRequestId}, co.admin));
+    await accepted(co.pay(order, 1, {clientRequestId}));
+    for (const {id} of [order, second]) {
+        const cancelled = await co.admin.run('cancelOrder', {id, clientRequestId, reason: 'Twice over'});
+        assert.deepEqual([cancelled.id, cancelled.status], [id, 'cancelled']);
+    }
+});
+
+test('a repeat is still subject to the permissions of the moment', async () => {
+    const [manager, clientRequestId] = [await co.hire('warehouse', co.warehouseId), randomUUID()];
+    const {feed, order} = await co.usualOrder();
+    await accepted(co.dispatch(order, [[feed, 1]], {clientRequestId}, manager));
+    await co.admin.run('changeMember', {id: manager.member.id, warehouseId: await co.addWarehouse()});
+    await refused(co.dispatch(order, [[feed, 1]], {clientRequestId}, manager), 'forbidden');
+});

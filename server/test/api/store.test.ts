@@ -1,0 +1,123 @@
+import assert from 'node:assert/strict';
+import {mkdtempSync, rmSync} from 'node:fs';
+import {tmpdir} from 'node:os';
+import {join} from 'node:path';
+import {test, type TestContext} from 'node:test';
+import {sql} from 'kysely';
+import {migrate, type Migrations, migrationState} from '../../src/db/migrate';
+import {openSqlite} from '../../src/db/sqlite';
+import type {Notice, Store} from '../../src/db/store';
+import {TABLE_NAMES} from '../../src/db/tables';
+import {MIGRATIONS} from '../../src/migrations';
+import {accepted, refused} from '../support/client';
+import {testCompany} from '../support/company';
+import {validInputs} from '../support/scene';
+import {serverOn, testServer} from '../support/server';
+import {dump, emptyStore, freshStore} from '../support/store';
+
+const NAMES = Object.keys(MIGRATIONS);
+const tablesOf = async ({db}: Store) => (await db.introspection.getTables()).map(table => table.name).sort();
+
+async function closedAfter(t: TestContext, opening: Store | Promise<Store>) {
+    const store = await opening;
+    t.after(() => store.close());
+    return store;
+}
+
+async function sqliteServer(t: TestContext) {
+    const store = openSqlite(':memory:');
+    await migrate(store);
+    const server = await serverOn(store);
+    t.after(server.close);
+    return server;
+}
+
+function scratchFile(t: TestContext) {
+    const folder = mkdtempSync(join(tmpdir(), 'feed-store-'));
+    t.after(() => rmSync(folder, {recursive: true}));
+    return join(folder, 'test.db');
+}
+
+test('migrations run once and make exactly the listed tables; asking about them writes nothing', async t => {
+    const store = await closedAfter(t, emptyStore());
+    assert.deepEqual(await migrationState(store), {applied: [], pending: NAMES, unknown: []});
+    assert.deepEqual(await store.db.introspection.getTables({withInternalKyselyTables: true}), []);
+    await Promise.all([migrate(store), migrate(store), migrate(store)]);
+    assert.deepEqual(await migrationState(store), {applied: NAMES, pending: [], unknown: []});
+    assert.deepEqual(await tablesOf(store), [...TABLE_NAMES].sort());
+});
+
+test('when one migration fails, none is applied', async t => {
+    const store = await closedAfter(t, emptyStore());
+    const failing: Migrations = {...MIGRATIONS, '29990101000000-fails': () => Promise.reject(new Error('halfway'))};
+    await assert.rejects(migrate(store, failing), /halfway/);
+    assert.deepEqual([await tablesOf(store), (await migrationState(store)).applied], [[], []]);
+});
+
+test('a database from a newer release is refused', async t => {
+    const store = await closedAfter(t, emptyStore());
+    await migrate(store, {...MIGRATIONS, '29990101000000-future': async () => {}});
+    assert.deepEqual((await migrationState(store)).unknown, ['29990101000000-future']);
+    await assert.rejects(migrate(store), /newer release.*29990101000000-future/);
+});
+
+test('notices go out after a commit, and never after a rollback', async t => {
+    const store = await closedAfter(t, freshStore());
+    const notice = (memberId: string): Notice => ({kind: 'signedOut', companyId: 'any', memberId});
+    const first = new Promise(resolve => store.subscribe(resolve));
+    const rolledBack = store.write('any', async (_db, publish) => {
+        publish(notice('rolled back'));
+        throw new Error('refused');
+    });
+    await assert.rejects(rolledBack, /refused/);
+    await store.write('any', async (_db, publish) => publish(notice('committed')));
+    assert.deepEqual(await first, notice('committed'));
+});
+
+test('copying the rows of a SQLite database in the listed order gives a working one, tokens included', async t => {
+    const source = await sqliteServer(t);
+    const co = await testCompany(source);
+    const inputs = validInputs(co);
+    for (const name of ['closeOrder', 'recordPayment', 'confirmReceipt', 'issueResetCode'] as const) {
+        await co.admin.run(name, await inputs[name]());
+    }
+    const target = await testServer({}, t);
+    for (const table of TABLE_NAMES) {
+        for (const row of await source.store.db.selectFrom(table).selectAll().execute()) {
+            await target.store.db.insertInto(table).values(row).execute();
+        }
+    }
+    assert.deepEqual(await dump(target.store), await dump(source.store));
+    const request = {url: '/orders?q=lake', headers: {authorization: `Bearer ${co.admin.accessToken}`}};
+    assert.deepEqual((await target.app.inject(request)).json(), await co.admin.run('listOrders'));
+});
+
+test('SQLite syncs every commit, also when an existing file is opened again', async t => {
+    const file = scratchFile(t);
+    assert.throws(() => openSqlite(file, {mustExist: true}));
+    for (let opening = 0; opening < 2; opening += 1) {
+        const store = openSqlite(file);
+        await migrate(store);
+        const {rows} = await sql`select * from pragma_journal_mode, pragma_synchronous, pragma_foreign_keys`.execute(
+            store.db,
+        );
+        assert.deepEqual(rows, [{journal_mode: 'wal', synchronous: 2n, foreign_keys: 1n}]);
+        await store.close();
+    }
+});
+
+test('a write that SQLite has no room for is refused whole, and succeeds once there is', async t => {
+    const server = await sqliteServer(t);
+    const {store} = server;
+    const co = await testCompany(server);
+    const feed = await co.addProduct(1000);
+    await sql`pragma max_page_count = 1`.execute(store.db);
+    let booked = 0;
+    while (booked < 1000 && (await co.book([[feed, 1]])).status === 201) {
+        booked += 1;
+    }
+    await refused(co.book([[feed, 1]]), 'unavailable');
+    await co.assertStock(feed, 1000, booked);
+    await sql`pragma max_page_count = 100000`.execute(store.db);
+    assert.equal(Number((await accepted(co.book([[feed, 1]]))).number.slice(-5)), booked + 1);
+});
