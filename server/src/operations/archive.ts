@@ -5,7 +5,7 @@ import {pipeline} from 'node:stream/promises';
 import * as tar from 'tar';
 import {z} from 'zod';
 import {LAYOUT} from './dataFolder';
-import {attempt, Failure} from './failure';
+import {Failure} from './failure';
 import {VERSION} from './version';
 
 const FORMAT = 1;
@@ -35,31 +35,42 @@ export async function pack(folder: string, file: string, now: Date): Promise<voi
     await tar.create({file, cwd: folder, gzip: true, portable: true, strict: true}, [MANIFEST, ...Object.keys(sha256)]);
 }
 
+async function extractAndVerify(file: string, folder: string): Promise<string[]> {
+    const known: string[] = [MANIFEST, ...ARCHIVED];
+    tar.extract({
+        file,
+        cwd: folder,
+        // Otherwise it goes on writing after an error, into a folder that is being removed.
+        sync: true,
+        strict: true,
+        preserveOwner: false,
+        filter: (path, entry) => known.includes(path) && (entry as tar.ReadEntry).type === 'File',
+    });
+    if (!existsSync(join(folder, MANIFEST))) {
+        throw new Error('it has no manifest');
+    }
+    const described = anyManifest.parse(JSON.parse(readFileSync(join(folder, MANIFEST), 'utf8')));
+    if (described.format > FORMAT) {
+        throw new Failure(`${file} has backup format ${described.format}, which needs a newer release.`);
+    }
+    const {sha256} = manifest.parse(described);
+    const found = await checksumsIn(folder);
+    const wrong = ARCHIVED.find(name => found[name] !== sha256[name]);
+    if (wrong || !found[LAYOUT.database]) {
+        throw new Error(wrong ? `${wrong} does not match its checksum` : 'it has no database');
+    }
+    return Object.keys(found);
+}
+
 /** Unpacks `file` into the empty `folder`, checks every file against the manifest, and gives their names. */
 export function unpack(file: string, folder: string): Promise<string[]> {
-    return attempt(`${file} is damaged, or is not a backup`, async () => {
-        const known: string[] = [MANIFEST, ...ARCHIVED];
-        await tar.extract({
-            file,
-            cwd: folder,
-            strict: true,
-            preserveOwner: false,
-            filter: (path, entry) => known.includes(path) && (entry as tar.ReadEntry).type === 'File',
-        });
-        if (!existsSync(join(folder, MANIFEST))) {
-            throw new Error('it has no manifest');
+    return extractAndVerify(file, folder).catch(error => {
+        // A full disk says nothing against the backup.
+        if (error instanceof Failure || 'syscall' in error) {
+            throw error;
         }
-        const described = anyManifest.parse(JSON.parse(readFileSync(join(folder, MANIFEST), 'utf8')));
-        if (described.format > FORMAT) {
-            throw new Failure(`${file} has backup format ${described.format}, which needs a newer release.`);
-        }
-        const {sha256} = manifest.parse(described);
-        const found = await checksumsIn(folder);
-        const wrong = ARCHIVED.find(name => found[name] !== sha256[name]);
-        if (wrong || !found[LAYOUT.database]) {
-            throw new Error(wrong ? `${wrong} does not match its checksum` : 'it has no database');
-        }
-        return Object.keys(found);
+        const reason = error instanceof z.ZodError ? 'its manifest cannot be read' : error.message;
+        throw new Failure(`${file} is damaged, or is not a backup: ${reason}`);
     });
 }
 

@@ -45,7 +45,7 @@ export async function restoreBackup(file: string, folder: DataFolder): Promise<v
     }
     // SQLite would replay a leftover log into the restored file.
     refuseToOverwrite([folder.database, `${folder.database}-wal`, folder.postgresMarker].find(existsSync));
-    await attempt(`Cannot restore into ${folder.root}`, () =>
+    await attempt(`Cannot restore ${file} into ${folder.root}`, () =>
         withScratchFolder(nearestExisting(folder.root), async scratch => {
             const names = await unpack(file, scratch);
             await using(openSqliteIn(dataFolder(scratch), {readOnly: true}), ({schema}) =>

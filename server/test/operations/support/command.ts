@@ -1,0 +1,92 @@
+import assert from 'node:assert/strict';
+import {spawn} from 'node:child_process';
+import {once} from 'node:events';
+import {mkdtempSync, readFileSync, rmSync} from 'node:fs';
+import {tmpdir} from 'node:os';
+import {join} from 'node:path';
+import type {TestContext} from 'node:test';
+import {fileURLToPath} from 'node:url';
+
+export const REPOSITORY = fileURLToPath(new URL('../../../..', import.meta.url));
+export const BUILT_COMMAND = [process.execPath, join(REPOSITORY, 'dist/feed-erp.mjs')];
+
+/** Only so that a command which hangs fails its test rather than the whole run. */
+const GIVE_UP_MS = 600_000;
+
+/** A developer's own settings must not steer a test to their data. */
+export const CLEAN_ENV = Object.fromEntries(
+    Object.entries(process.env).filter(([name]) => !/^(FEED_|NODE_TEST_|npm_)/.test(name)),
+);
+
+const scratchRoot = mkdtempSync(join(tmpdir(), 'feed-erp-test-'));
+process.once('exit', () => rmSync(scratchRoot, {recursive: true, force: true}));
+
+export function scratch() {
+    return mkdtempSync(join(scratchRoot, 'folder-'));
+}
+
+export interface Launch {
+    env?: Record<string, string>;
+    cwd?: string;
+    command?: string[];
+}
+
+export function launch(args: string[], {env, cwd = scratch(), command = BUILT_COMMAND}: Launch = {}) {
+    const [program, ...rest] = [...command, ...args];
+    const child = spawn(program, rest, {cwd, env: {...CLEAN_ENV, ...env}, timeout: GIVE_UP_MS, killSignal: 'SIGKILL'});
+    const output = {stdout: '', stderr: ''};
+    child.stdout.setEncoding('utf8').on('data', text => (output.stdout += text));
+    child.stderr.setEncoding('utf8').on('data', text => (output.stderr += text));
+    const ended = once(child, 'close').then(([status, signal]) => ({status, signal, ...output}));
+    return {child, output, ended};
+}
+
+/** Runs a command that must succeed, and gives what it printed. */
+export async function succeeds(args: string[], options?: Launch) {
+    const {status, stdout, stderr} = await launch(args, options).ended;
+    assert.equal(status, 0, stdout + stderr);
+    return stdout;
+}
+
+/** Runs a command that must fail with a single line that has each of `expected`, and gives that line. */
+export async function fails(args: string[], expected: string[], options?: Launch) {
+    const {child, ended} = launch(args, options);
+    child.stdout.on('data', text => text.includes('is serving at') && child.kill());
+    const {status, stdout, stderr} = await ended;
+    assert.equal(status, 1, stdout + stderr);
+    assert.match(stderr, /^[^\n]+\n$/);
+    expected.forEach(words => assert.ok(stderr.includes(words), `"${words}" is not in: ${stderr}`));
+    return stderr;
+}
+
+/** Starts `serve` or `demo` on a free port and waits for its banner. It is stopped when the test ends. */
+export async function start(t: TestContext, args: string[], options?: Launch) {
+    const {child, output, ended} = launch([...args, '--port', '0'], options);
+    const stop = (signal: NodeJS.Signals = 'SIGTERM') => (child.kill(signal), ended);
+    t.after(() => stop());
+    await new Promise((resolve, reject) => {
+        child.stdout.on('data', () => output.stdout.includes('is serving at') && resolve(undefined));
+        void ended.then(({stdout, stderr}) => reject(new Error(`The server ended: ${stdout}${stderr}`)));
+    });
+    const banner = output.stdout;
+    const authorityFile = /Or copy +(.+)/.exec(banner)?.[1];
+    return {
+        banner,
+        output,
+        stop,
+        pid: child.pid!,
+        port: Number(/is serving at \S+:(\d+)/.exec(banner)![1]),
+        ca: authorityFile && readFileSync(authorityFile, 'utf8'),
+    };
+}
+
+export type Serving = Awaited<ReturnType<typeof start>>;
+
+export function serve(t: TestContext, data: string, args: string[] = [], options?: Launch) {
+    return start(t, ['serve', '--data', data, '--rate-limit', '0', ...args], options);
+}
+
+/** The built command, unable to make any file larger than `kilobytes`. The shell counts in blocks of 512 bytes. */
+export function withFileSizeLimit(kilobytes: number): Launch {
+    return {command: ['sh', '-c', `ulimit -f ${kilobytes * 2} && exec "$@"`, 'sh', ...BUILT_COMMAND]};
+}
