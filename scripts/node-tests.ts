@@ -7,4 +7,5 @@ const files = process.argv
     .flatMap(folder => filesUnder(folder))
     .filter(file => file.endsWith('.test.ts'));
 
-run(process.execPath, ['--import', 'tsx', '--test', '--test-reporter=spec', ...files]);
+// The time limit is for a whole file, and only turns a hang into a failure.
+run(process.execPath, ['--import', 'tsx', '--test', '--test-reporter=spec', '--test-timeout=600000', ...files]);

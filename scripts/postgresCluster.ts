@@ -3,6 +3,7 @@ import {randomUUID} from 'node:crypto';
 import {appendFileSync, chownSync, existsSync, mkdtempSync, rmSync, writeFileSync} from 'node:fs';
 import {tmpdir} from 'node:os';
 import {join} from 'node:path';
+import {exitTidilyOnSignal} from '../server/src/cli/signals';
 import {freePort} from './freePort';
 
 export interface Cluster {
@@ -46,6 +47,7 @@ export async function startCluster(): Promise<Cluster> {
         },
     };
     process.once('exit', cluster.remove);
+    exitTidilyOnSignal();
 
     writeFileSync(passwordFile, password);
     if (user) {

@@ -2,8 +2,5 @@
 import {startCluster} from './postgresCluster';
 import {run} from './run';
 
-// Ctrl-C ends the program, and this script must outlive it to remove the cluster.
-process.on('SIGINT', () => undefined);
-
 const [program, ...args] = process.argv.slice(2) as [string, ...string[]];
 run(program, args, {FEED_TEST_DATABASE_URL: (await startCluster()).url});
