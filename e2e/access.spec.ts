@@ -1,0 +1,36 @@
+import AxeBuilder from '@axe-core/playwright';
+import {expect, test} from './support/fixtures';
+import {enlargeText, layoutFaults} from './support/layout';
+import {startDemo} from './support/server';
+import {settled, tour} from './support/tour';
+
+const SETTINGS = [
+    {name: 'in light', colorScheme: 'light', scale: 1},
+    {name: 'in dark with large text', colorScheme: 'dark', scale: 1.6},
+] as const;
+const RULES = ['color-contrast', 'button-name', 'label', 'select-name', 'aria-toggle-field-name', 'nested-interactive'];
+
+for (const {name, colorScheme, scale} of SETTINGS) {
+    test(`every screen is labelled, legible and unclipped at 320 wide, ${name}`, async ({openApp}) => {
+        test.slow();
+        const demo = await startDemo();
+        try {
+            for (const role of ['sales', 'warehouse', 'admin'] as const) {
+                const phone = await openApp(demo.url, {viewport: {width: 320, height: 640}, colorScheme});
+                await tour(phone, role, demo.password, async screen => {
+                    await settled(phone);
+                    await enlargeText(phone.page, scale);
+                    const {violations} = await new AxeBuilder({page: phone.page})
+                        .exclude('[aria-hidden="true"]')
+                        .withRules(RULES)
+                        .setLegacyMode()
+                        .analyze();
+                    const broken = violations.flatMap(({id, nodes}) => nodes.map(node => `${id}: ${node.html}`));
+                    expect.soft([...broken, ...(await layoutFaults(phone.page))], screen).toEqual([]);
+                });
+            }
+        } finally {
+            await demo.stop();
+        }
+    });
+}

@@ -1,0 +1,107 @@
+import type {WebSocketRoute} from '@playwright/test';
+import {expect, test} from './support/fixtures';
+import type {Phone} from './support/phone';
+import {dispatchBags, draftOrder, OFFLINE, QUANTITY, savedOnDevice, stockRow} from './support/steps';
+
+test.beforeEach(({company}) => company.stock(95));
+
+/** The next POST to `path` is lost: on its way there, or only on its way back. */
+async function loseNext({page}: Phone, path: string, what: 'request' | 'reply') {
+    let lost = false;
+    await page.route(`**${path}`, async route => {
+        if (lost || route.request().method() !== 'POST') {
+            return route.continue();
+        }
+        lost = true;
+        if (what === 'reply') {
+            await route.fetch();
+        }
+        await route.abort();
+    });
+}
+
+for (const what of ['request', 'reply'] as const) {
+    test(`a booking whose ${what} is lost is settled by one tap after a restart`, async ({company, phoneOf}) => {
+        const sales = await phoneOf(company.sales);
+        await draftOrder(sales, '95');
+        await loseNext(sales, '/orders', what);
+        await sales.tap('Book order');
+        const unconfirmed = sales.text('Not confirmed: order of ₹23,750 for Hill Dairy');
+        await expect(unconfirmed).toBeVisible();
+        await expect(sales.button('Book order')).toHaveCount(0);
+
+        await sales.page.reload();
+        await expect(unconfirmed).toBeVisible();
+        await expect(sales.button('Send again')).toBeEnabled();
+        expect(await company.admin.list('/orders')).toHaveLength(what === 'reply' ? 1 : 0);
+        await sales.tap('Send again');
+        await expect(unconfirmed).toHaveCount(0);
+        await sales.open('Orders');
+        await expect(sales.row('Hill Dairy')).toHaveCount(1);
+        await expect(sales.button('New order')).toBeVisible();
+        expect(await company.admin.list('/orders')).toHaveLength(1);
+    });
+}
+
+test('a dispatch whose reply is lost leaves the warehouse once', async ({company, phoneOf}) => {
+    await company.book(40);
+    const manager = await phoneOf(company.manager);
+    await manager.open('Dispatch');
+    await manager.tap(manager.row('Hill Dairy'));
+    await loseNext(manager, '/dispatches', 'reply');
+    await dispatchBags(manager, '15');
+    await manager.tap('Send again');
+    await manager.open('Stock');
+    await expect(stockRow(manager, 80, 25, 55)).toBeVisible();
+});
+
+test('restarted with no way to the server, the app opens on its cache and its draft', async ({company, phoneOf}) => {
+    await company.book(40);
+    const sales = await phoneOf(company.sales);
+    const {page} = sales;
+    await draftOrder(sales, '7');
+    await sales.tap('Cancel');
+    await sales.open('Orders');
+    await expect.poll(() => savedOnDevice(sales)).toMatch(/listOrders\\",\{\},/);
+
+    // The page and its script stand for the installed app, so they alone still load.
+    await page.route(
+        ({pathname}) => pathname !== '/' && !pathname.startsWith('/assets/'),
+        route => route.abort(),
+    );
+    await page.routeWebSocket(/events/, socket => socket.close());
+    await page.reload();
+    await expect(sales.text(OFFLINE)).toBeVisible();
+    await sales.fill({'Search name, town or phone': '000 001 2345'});
+    await expect(sales.row('Hill Dairy')).toBeVisible();
+    await sales.open('Orders');
+    await expect(sales.button(/^Hill Dairy, SO-/)).toBeVisible();
+    await expect(sales.text(/^Stale: as of /)).toBeVisible();
+    await sales.tap('Continue draft order');
+    await expect(sales.field(QUANTITY)).toHaveValue('7');
+    await expect(sales.button('Book order')).toBeDisabled();
+});
+
+test('a socket that dies silently is noticed, and what it missed is fetched', async ({company, phoneOf}) => {
+    const manager = await phoneOf(company.manager);
+    const {page} = manager;
+    let passing: WebSocketRoute | undefined;
+    let sockets = 0;
+    await page.routeWebSocket(/events/, socket => {
+        passing = socket;
+        sockets += 1;
+        socket.connectToServer().onMessage(message => passing === socket && socket.send(message));
+    });
+    await page.clock.install();
+    const caughtUp = page.waitForResponse('**/me');
+    await page.reload();
+    await caughtUp;
+    await expect(stockRow(manager, 95, 0, 95)).toBeVisible();
+
+    passing = undefined;
+    await company.book(40);
+    const before = sockets;
+    await page.clock.fastForward(30_000);
+    await expect.poll(() => sockets).toBeGreaterThan(before);
+    await expect(stockRow(manager, 95, 40, 55)).toBeVisible();
+});

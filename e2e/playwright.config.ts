@@ -1,0 +1,13 @@
+import {defineConfig} from '@playwright/test';
+import {LAUNCH} from './support/browser';
+
+export default defineConfig({
+    testMatch: '*.spec.ts',
+    outputDir: '../test-results',
+    reporter: 'list',
+    fullyParallel: true,
+    workers: 2,
+    timeout: 180_000,
+    expect: {timeout: 15_000},
+    use: {launchOptions: LAUNCH, actionTimeout: 20_000},
+});

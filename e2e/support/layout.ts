@@ -1,0 +1,43 @@
+import type {Page} from '@playwright/test';
+
+const TARGET = 48;
+
+/** Enlarges text as a phone's setting does, except where the app holds it back: icons, tabs and huge figures. */
+export function enlargeText(page: Page, scale: number): Promise<void> {
+    return page.evaluate(by => {
+        const texts = [
+            ...document.querySelectorAll<HTMLElement>('[dir="auto"]:not([data-enlarged]), select:not([data-enlarged])'),
+        ];
+        for (const text of texts) {
+            const {fontFamily, fontSize} = getComputedStyle(text);
+            if (fontFamily.includes('Roboto') && parseFloat(fontSize) < 30 && !text.closest('[role="tab"]')) {
+                text.style.fontSize = `${parseFloat(fontSize) * by}px`;
+                text.dataset.enlarged = '';
+            }
+        }
+    }, scale);
+}
+
+/** Controls that are too small for a thumb, and text that is cut off or runs past the screen's edge. */
+export function layoutFaults(page: Page): Promise<string[]> {
+    return page.evaluate(target => {
+        const faults: string[] = [];
+        const CONTROLS = 'button, input, select, [role="tab"], [role="radio"]';
+        for (const element of document.querySelectorAll<HTMLElement>(`${CONTROLS}, [dir="auto"]`)) {
+            const {width, height, left, right} = element.getBoundingClientRect();
+            const name = element.ariaLabel ?? element.innerText;
+            if (element.closest('[aria-hidden="true"]') || !element.checkVisibility()) {
+                continue;
+            }
+            if (element.matches(CONTROLS) && Math.round(Math.min(width, height)) < target) {
+                faults.push(`"${name}" is ${width} by ${height}`);
+            }
+            const scrollsSideways = element.closest('[role="radiogroup"]');
+            const cutOff = !element.matches('input, select') && element.scrollWidth > element.clientWidth + 1;
+            if (cutOff || (!scrollsSideways && (left < -1 || right > innerWidth + 1))) {
+                faults.push(`"${name}" is clipped`);
+            }
+        }
+        return faults;
+    }, TARGET);
+}
