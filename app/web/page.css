@@ -40,8 +40,12 @@ body,
 
 body {
     overflow: hidden;
+    background: #8883;
 }
 
+/* On a desk the screens keep to a column, so that a row's figure stays near its name. */
 #root {
     display: flex;
+    max-width: 720px;
+    margin: 0 auto;
 }

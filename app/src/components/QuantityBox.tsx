@@ -8,9 +8,9 @@ import {
     unitName,
     ZERO,
 } from '@feed-erp/domain';
-import type {ReactElement, ReactNode} from 'react';
+import {type ReactElement, type ReactNode, useState} from 'react';
 import {TextInput, useWindowDimensions, View} from 'react-native';
-import {GUTTER, hairline, RADIUS, themedStyles, TYPE, useColors} from '../styles/theme';
+import {GUTTER, hairline, NO_FOCUS_RING, RADIUS, themedStyles, TYPE} from '../styles/theme';
 import {IconButton} from './Button';
 import {FieldError} from './Fields';
 import {Text} from './Text';
@@ -39,7 +39,8 @@ const BESIDE_THE_FIGURE = 2 * GUTTER + 2 * 64 + 16;
 export function QuantityBox(props: QuantityBoxProps): ReactElement {
     const {productName, unit, detail, value, error, autoFocus, onChange, onRemove, children} = props;
     const styles = useStyles();
-    const colors = useColors();
+
+    const [focused, setFocused] = useState(false);
     const {width} = useWindowDimensions();
     const fontSize = Math.min(TYPE.huge.fontSize, (width - BESIDE_THE_FIGURE) / (DIGIT_WIDTH * (value.length || 1)));
     const quantity = readTypedNumber(value).value;
@@ -64,11 +65,13 @@ export function QuantityBox(props: QuantityBoxProps): ReactElement {
                     style={styles.step}
                     onPress={() => step('-1')}
                 />
-                <View style={[styles.box, !!error && {borderColor: colors.tones.wrong.text}]}>
+                <View style={[styles.box, focused && styles.focused, !!error && styles.wrong]}>
                     <TextInput
                         aria-label={`Quantity of ${productName}`}
                         value={value}
                         onChangeText={onChange}
+                        onFocus={() => setFocused(true)}
+                        onBlur={() => setFocused(false)}
                         autoFocus={autoFocus}
                         inputMode="decimal"
                         selectTextOnFocus
@@ -97,7 +100,9 @@ const useStyles = themedStyles(colors => ({
     across: {flexDirection: 'row', alignItems: 'center', gap: 8},
     name: {flex: 1, gap: 2},
     step: {width: 56, alignSelf: 'stretch', borderRadius: RADIUS, backgroundColor: colors.primaryTint},
-    box: {flex: 1, borderWidth: 1, borderRadius: RADIUS, borderColor: colors.outline},
+    box: {flex: 1, borderWidth: 2, borderRadius: RADIUS, borderColor: colors.outline},
+    focused: {borderColor: colors.primary},
+    wrong: {borderColor: colors.tones.wrong.text},
     figure: {
         ...TYPE.huge,
         width: '100%',
@@ -105,7 +110,7 @@ const useStyles = themedStyles(colors => ({
         padding: 0,
         textAlign: 'center',
         color: colors.text,
-        outlineWidth: 0,
+        ...NO_FOCUS_RING,
     },
     unit: {marginTop: -4, marginBottom: 4, textAlign: 'center', pointerEvents: 'none'},
 }));

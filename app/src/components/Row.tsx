@@ -32,33 +32,37 @@ export function Row(props: RowProps): ReactElement {
     const content = (
         <>
             {!!icon && <Glyph name={icon} />}
-            <View style={styles.columns}>
-                <View style={styles.words}>
-                    <Text>{title}</Text>
-                    {!!subtitle && (
-                        <Text kind="note" color="muted">
-                            {subtitle}
-                        </Text>
-                    )}
-                    <Tags tags={tags} />
-                </View>
-                {!!figureWords && (
-                    <View style={styles.figures}>
-                        <Text kind="figure" color={figureTone} style={styles.right}>
-                            {!!expected && (
-                                <Text color="muted" struck>
-                                    {expected}
-                                </Text>
-                            )}
-                            {expected ? ` ${figure}` : figure}
-                        </Text>
-                        {!!caption && (
-                            <Text kind="note" color="muted" style={styles.right}>
-                                {caption}
+            <View style={styles.body}>
+                <View style={styles.columns}>
+                    <View style={styles.words}>
+                        <Text>{title}</Text>
+                        {!!subtitle && (
+                            <Text kind="note" color="muted">
+                                {subtitle}
                             </Text>
                         )}
                     </View>
-                )}
+                    {!!figureWords && (
+                        <View style={styles.figures}>
+                            {!!figure && (
+                                <Text kind="figure" color={figureTone} style={styles.right}>
+                                    {!!expected && (
+                                        <Text color="muted" struck>
+                                            {expected}
+                                        </Text>
+                                    )}
+                                    {expected ? ` ${figure}` : figure}
+                                </Text>
+                            )}
+                            {!!caption && (
+                                <Text kind="note" color="muted" style={styles.right}>
+                                    {caption}
+                                </Text>
+                            )}
+                        </View>
+                    )}
+                </View>
+                <Tags tags={tags} />
             </View>
         </>
     );
@@ -91,7 +95,8 @@ const useStyles = themedStyles(colors => ({
         paddingVertical: 10,
     },
     tight: {paddingRight: 8},
-    columns: {flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 8},
+    body: {flex: 1, gap: 2},
+    columns: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 8},
     words: {flexGrow: 1, flexShrink: 1, flexBasis: 130, gap: 2},
     figures: {marginLeft: 'auto', maxWidth: '100%'},
     right: {textAlign: 'right'},

@@ -83,7 +83,7 @@ export function Screen({
             {signedIn && !modal && <UnconfirmedWrites />}
             <View style={styles.content}>
                 {children}
-                {signedIn && <Toast />}
+                {signedIn && !modal && <Toast />}
             </View>
             {modal && bar ? <KeyboardFooter bottomInset={bottomInset}>{bar}</KeyboardFooter> : bar}
         </View>

@@ -1,7 +1,7 @@
 import {LIMITS} from '@feed-erp/domain';
 import type {ReactElement} from 'react';
 import {TextInput, View} from 'react-native';
-import {GUTTER, TARGET, themedStyles, TYPE, useColors} from '../styles/theme';
+import {GUTTER, NO_FOCUS_RING, TARGET, themedStyles, TYPE, useColors} from '../styles/theme';
 import {IconButton} from './Button';
 import {Glyph} from './Glyph';
 
@@ -53,6 +53,6 @@ const useStyles = themedStyles(colors => ({
         minHeight: TARGET,
         paddingHorizontal: 10,
         color: colors.text,
-        outlineWidth: 0,
+        ...NO_FOCUS_RING,
     },
 }));

@@ -13,12 +13,12 @@ export function Toast(): ReactElement | null {
     const styles = useStyles();
     const {toast} = useWorkspace();
     const inFront = useIsFocused();
-    const message = useStore(toast, state => (inFront ? state.message : undefined));
+    const message = useStore(toast, state => state.message);
     useEffect(() => {
         const timer = message ? setTimeout(() => toast.setState({message: undefined}), SHOWN_MS) : undefined;
         return () => clearTimeout(timer);
     }, [message, toast]);
-    return message ? (
+    return message && inFront ? (
         <View style={styles.toast} role="status" aria-live="polite">
             <Text style={styles.words}>{message}</Text>
         </View>

@@ -1,6 +1,7 @@
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useOffline} from '../hooks/useWorkspace';
+import {CONNECT_FIRST} from '../hooks/useWrite';
 import {Button, type ButtonProps} from './Button';
 import {Text} from './Text';
 
@@ -11,7 +12,7 @@ export function WriteButton({disabled, style, ...rest}: ButtonProps): ReactEleme
         <View style={[styles.stack, style]}>
             {offline && (
                 <Text kind="label" color="attention" style={styles.reason}>
-                    Connect to book, dispatch or confirm
+                    {CONNECT_FIRST}
                 </Text>
             )}
             <Button {...rest} disabled={disabled || offline} />

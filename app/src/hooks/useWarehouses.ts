@@ -8,13 +8,13 @@ export interface Warehouses {
     read: Read<Warehouse[]>;
     /** The active warehouses that this member works with: for a manager, only their own. */
     choices: {value: string; label: string}[];
-    /** The one last chosen on this device, or else the first. */
+    /** The one that the last order on this device was for, or else the likely one, or else the first. */
     currentId: string | undefined;
-    choose(id: string): void;
+
     nameOf(id: string | null | undefined): string | undefined;
 }
 
-export function useWarehouses(): Warehouses {
+export function useWarehouses(likelyId?: string): Warehouses {
     const {member, draft} = useWorkspace();
     const read = useAll('listWarehouses', {});
     const lastId = useStore(draft, state => state.warehouseId);
@@ -26,12 +26,13 @@ export function useWarehouses(): Warehouses {
             const choices = (all ?? [])
                 .filter(({id, active}) => active && (!ownId || id === ownId))
                 .map(({id, name}) => ({value: id, label: name}));
+            const isActive = (id: unknown): boolean => choices.some(({value}) => value === id);
             return {
                 choices,
-                currentId: ownId ?? (choices.find(({value}) => value === lastId) ?? choices[0])?.value,
-                choose: warehouseId => draft.setState({warehouseId}),
+                currentId: ownId ?? [lastId, likelyId].find(isActive) ?? choices[0]?.value,
+
                 nameOf: id => all?.find(warehouse => warehouse.id === id)?.name,
             } satisfies Omit<Warehouses, 'read'>;
-        }, [all, ownId, lastId, draft]),
+        }, [all, ownId, lastId, likelyId]),
     };
 }

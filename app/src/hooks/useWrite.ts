@@ -1,4 +1,4 @@
-import type {Input, Problem, Reply, WriteName} from '@feed-erp/domain';
+import {type Input, Problem, type Reply, type WriteName} from '@feed-erp/domain';
 import {useEffect, useRef, useState} from 'react';
 import {useStore} from 'zustand';
 import type {Outcome, PendingWrite} from '../services/pendingWrites';
@@ -20,6 +20,8 @@ interface WriteListeners<Name extends WriteName> {
     onRefused?(problem: Problem): void;
 }
 
+export const CONNECT_FIRST = 'Connect to book, dispatch or confirm';
+
 export function slotOf(name: WriteName, subject = ''): string {
     return `${name} ${subject}`;
 }
@@ -30,7 +32,7 @@ export function useWrite<Name extends WriteName>(
     subject: string | undefined,
     listeners: WriteListeners<Name> = {},
 ): Write<Name> {
-    const {writes, toast} = useWorkspace();
+    const {writes, toast, connection} = useWorkspace();
     const slot = slotOf(name, subject);
     const pending = useStore(writes.state, state => state[slot]);
     const [problem, setProblem] = useState<Problem>();
@@ -62,7 +64,13 @@ export function useWrite<Name extends WriteName>(
     return {
         pending,
         problem,
-        send: (input, label, typed) => report(writes.submit({slot, name, input, label, typed})),
+        // The signal can go while a summary is up, after the button that opened it was still enabled.
+        send: (input, label, typed) =>
+            report(
+                connection.getState().offline
+                    ? Promise.resolve({status: 'refused', problem: new Problem('unavailable', CONNECT_FIRST)})
+                    : writes.submit({slot, name, input, label, typed}),
+            ),
         settle: () => report(writes.settle(slot)),
         clearProblem: () => setProblem(undefined),
     };

@@ -1,8 +1,10 @@
+import {can} from '@feed-erp/domain';
 import {createBottomTabNavigator} from '@react-navigation/bottom-tabs';
 import {NavigationContainer} from '@react-navigation/native';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {type ComponentType, memo, type ReactElement, type ReactNode} from 'react';
 import {screenLayout} from '../components/ScreenBoundary';
+import {useAll} from '../hooks/useRead';
 import {useWorkspace} from '../hooks/useWorkspace';
 import {navigationTheme} from '../styles/libraryThemes';
 import {useColors} from '../styles/theme';
@@ -41,7 +43,13 @@ const TabStack = memo(({tab}: {tab: Tab}): ReactElement => {
 });
 
 function RoleTabs(): ReactElement {
-    const tabs = TABS[useWorkspace().member.role];
+    const {member} = useWorkspace();
+    const tabs = TABS[member.role];
+    // Read ahead, so that an order can be drafted where there is no signal.
+    const ahead = can(member, 'order.book') ? {} : null;
+    useAll('listProducts', ahead);
+    useAll('listWarehouses', ahead);
+
     return (
         <BottomTabs.Navigator screenOptions={BARE} tabBar={props => <TabBar {...props} tabs={tabs} />}>
             {tabs.map(tab => (

@@ -92,6 +92,8 @@ export const TYPE = {
 export const GUTTER = 16;
 export const TARGET = 48;
 export const RADIUS = 10;
+/** For an input inside a frame of its own, where a browser's square ring would cut across the frame. */
+export const NO_FOCUS_RING = {outlineStyle: 'solid', outlineWidth: 0} as const;
 
 export function useColors(): Colors {
     return useColorScheme() === 'dark' ? DARK : LIGHT;

@@ -24,7 +24,7 @@ export interface Formats {
 export function createFormats({currency, timeZone}: Pick<Company, 'currency' | 'timeZone'>): Formats {
     const local = (at: string | number): DateTime =>
         DateTime.fromMillis(new Date(at).getTime(), {zone: timeZone, locale: 'en-US'});
-    const time: Formats['time'] = at => local(at).toFormat('h:mm a');
+    const time: Formats['time'] = at => local(at).toFormat('h:mm\u00a0a');
     // Working a date out in a zone is slow, and a list asks for every row's day on every change.
     let last = {from: 0, until: 0, name: '', expires: 0};
 

@@ -1,5 +1,4 @@
-import {type Figure, isPositive, multiply, sum, type Unit, ZERO} from '@feed-erp/domain';
-import type {Formats} from './formats';
+import {type Figure, multiply, sum, type Unit} from '@feed-erp/domain';
 
 export interface Goods {
     unit: Unit;
@@ -19,10 +18,4 @@ export function weightOf({unit, bagWeightKg, quantity}: Goods): Figure | null {
 export function totalWeight(lines: readonly Goods[]): Figure | null {
     const weights = lines.map(weightOf);
     return weights.every(weight => weight !== null) ? sum(weights) : null;
-}
-
-/** "40 bags + 12.5 kg". */
-export function describeLoad(formats: Formats, bags: Figure, kg: Figure): string {
-    const parts = [isPositive(bags) && formats.measure(bags, 'bag'), isPositive(kg) && formats.measure(kg, 'kg')];
-    return parts.filter(Boolean).join(' + ') || formats.quantity(ZERO);
 }

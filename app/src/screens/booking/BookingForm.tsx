@@ -31,7 +31,12 @@ export function BookingForm(): ReactElement {
     const current = useStore(draft);
     const {customer, lines, discount} = current;
     const ask = useAsk();
-    const warehouseId = useWarehouses().currentId;
+    // A device that has booked nothing yet starts from the warehouse that last served this customer.
+    const lastOrder = useRead(
+        'listOrders',
+        customer && !current.warehouseId ? {customerId: customer.id, limit: 1} : null,
+    );
+    const warehouseId = useWarehouses(lastOrder.data?.items[0]?.warehouseId).currentId;
     const detail = useRead('getCustomer', customer && {id: customer.id}).data;
     const {write, errors, book} = useBooking(warehouseId);
     const offer = useOffer(warehouseId, detail, write.problem);
@@ -66,7 +71,11 @@ export function BookingForm(): ReactElement {
             button={{label: 'Book order', onPress: book}}>
             <BookingCustomer customer={customer} detail={detail} onChoose={chosen => change({customer: chosen})} />
             <WarehouseChoices value={warehouseId} onChange={id => change({warehouseId: id})} />
-            <BookingLines offer={offer} errors={errors} onChange={change} />
+            <BookingLines
+                offer={offer}
+                errors={errors}
+                onChange={changed => change({lines: changed, warehouseId: warehouseId ?? null})}
+            />
             {lines.length > 0 && (
                 <Block flush>
                     <TextBox

@@ -6,7 +6,7 @@ import {Block, SectionHeader} from '../../components/Layout';
 import {ProductPicker} from '../../components/ProductPicker';
 import {Row} from '../../components/Row';
 import {useWorkspace} from '../../hooks/useWorkspace';
-import type {Draft, DraftLine} from '../../services/draft';
+import type {DraftLine} from '../../services/draft';
 import {dotted} from '../../utils/formats';
 import {BookingLine} from './BookingLine';
 import type {Offer} from './useOffer';
@@ -14,7 +14,7 @@ import type {Offer} from './useOffer';
 interface Props {
     offer: Offer;
     errors: FieldError[];
-    onChange(changes: Partial<Draft>): void;
+    onChange(lines: DraftLine[]): void;
 }
 
 const USUAL_SHOWN = 4;
@@ -30,7 +30,7 @@ export function BookingLines({offer, errors, onChange}: Props): ReactElement {
 
     function add({id, name, unit, bagWeightKg, price}: Product): void {
         const line: DraftLine = {productId: id, productName: name, unit, bagWeightKg, unitPrice: price, quantity: ''};
-        onChange({lines: [...draft.getState().lines.filter(({productId}) => productId !== id), line]});
+        onChange([...lines, line]);
         setAddedId(id);
         setPicking(false);
     }
@@ -67,10 +67,8 @@ export function BookingLines({offer, errors, onChange}: Props): ReactElement {
                     available={offer.availableOf(line.productId)}
                     error={errors.find(({path}) => path === `lines.${index}.quantity`)?.message}
                     autoFocus={line.productId === addedId}
-                    onChange={quantity =>
-                        onChange({lines: lines.map(each => (each === line ? {...line, quantity} : each))})
-                    }
-                    onRemove={() => onChange({lines: lines.filter(each => each !== line)})}
+                    onChange={quantity => onChange(lines.map(each => (each === line ? {...line, quantity} : each)))}
+                    onRemove={() => onChange(lines.filter(each => each !== line))}
                 />
             ))}
             {usual.length > 0 && <SectionHeader title="Usually orders" />}

@@ -50,7 +50,9 @@ export function CustomerList({read, searching, add, onChoose}: Props): ReactElem
                     title={name}
                     subtitle={dotted(locality, phone)}
                     {...(outstanding &&
-                        isPositive(outstanding) && {figure: formats.money(outstanding), caption: 'outstanding'})}
+                        (isPositive(outstanding)
+                            ? {figure: formats.money(outstanding), caption: 'outstanding'}
+                            : {caption: 'nothing owed'}))}
                     onPress={() => onChoose({id, name, phone, locality})}
                 />
             )}

@@ -1,4 +1,4 @@
-import {OPEN_STATUSES, type Order} from '@feed-erp/domain';
+import {isPositive, OPEN_STATUSES, type Order} from '@feed-erp/domain';
 import {type ReactElement, useEffect, useState} from 'react';
 import {IconButton} from '../../components/Button';
 import {Choices} from '../../components/Choices';
@@ -12,7 +12,7 @@ import {useSettled} from '../../hooks/useSettled';
 import {useWorkspace} from '../../hooks/useWorkspace';
 import {useGo} from '../../navigation/routes';
 import {describeWait, dotted} from '../../utils/formats';
-import {describeLoad} from '../../utils/goods';
+
 import {ORDER_TAGS} from '../../utils/labels';
 import {OrderList} from '../orders/OrderList';
 
@@ -32,7 +32,8 @@ const LONG_WAIT_MS = 24 * 60 * MINUTE_MS;
 function QueueRow({order}: {order: Order}): ReactElement {
     const {formats} = useWorkspace();
     const go = useGo();
-    const {id, number, status, warehouseId} = order;
+    const {id, number, status, warehouseId, remainingBags, remainingKg} = order;
+    const [bags, kg] = [formats.measure(remainingBags, 'bag'), formats.measure(remainingKg, 'kg')];
     const waited = Date.now() - Date.parse(order.createdAt);
     return (
         <Row
@@ -42,8 +43,8 @@ function QueueRow({order}: {order: Order}): ReactElement {
                 {label: `Waiting ${describeWait(waited)}`, tone: waited < LONG_WAIT_MS ? 'plain' : 'wrong'},
                 status === 'partially_dispatched' && ORDER_TAGS[status],
             ]}
-            figure={describeLoad(formats, order.remainingBags, order.remainingKg)}
-            caption="to go"
+            figure={isPositive(remainingBags) ? bags : kg}
+            caption={isPositive(remainingBags) && isPositive(remainingKg) ? `+ ${kg} to go` : 'to go'}
             action={
                 <IconButton
                     label={`Details of ${number}`}

@@ -26,7 +26,7 @@ function MovementRow({movement}: {movement: StockMovement}): ReactElement {
         <Row
             icon={KINDS[type].icon}
             title={`${KINDS[type].lead} ${movement.note}`}
-            subtitle={dotted(movement.reference, movement.byName, formats.time(movement.at))}
+            subtitle={`${dotted(movement.reference, formats.time(movement.at))}\nby ${movement.byName}`}
             figure={isNegative(quantity) ? `−${formats.quantity(quantity.slice(1))}` : `+${formats.quantity(quantity)}`}
             figureTone={isNegative(quantity) ? undefined : 'good'}
             onPress={opensReceipt ? () => go.navigate('Receipt', {id: refId}) : openOrder}
