@@ -15,7 +15,7 @@ const GIVE_UP_MS = 600_000;
 
 /** A developer's own settings must not steer a test to their data. */
 export const CLEAN_ENV = Object.fromEntries(
-    Object.entries(process.env).filter(([name]) => !/^(FEED_|NODE_TEST_|npm_)/.test(name)),
+    Object.entries(process.env).filter(([name]) => !/^(FEED_|NODE_TEST_)/.test(name)),
 );
 
 const scratchRoot = mkdtempSync(join(tmpdir(), 'feed-erp-test-'));
@@ -62,7 +62,10 @@ export async function fails(args: string[], expected: string[], options?: Launch
 /** Starts `serve` or `demo` on a free port and waits for its banner. It is stopped when the test ends. */
 export async function start(t: TestContext, args: string[], options?: Launch) {
     const {child, output, ended} = launch([...args, '--port', '0'], options);
-    const stop = (signal: NodeJS.Signals = 'SIGTERM') => (child.kill(signal), ended);
+    const stop = (signal: NodeJS.Signals = 'SIGTERM') => {
+        child.kill(signal);
+        return ended;
+    };
     t.after(() => stop());
     await new Promise((resolve, reject) => {
         child.stdout.on('data', () => output.stdout.includes('is serving at') && resolve(undefined));
