@@ -43,6 +43,8 @@ command('move-to-postgres', 'copy the SQLite data into an empty PostgreSQL datab
 
 // Whatever this process creates, SQLite's own files included, is for its owner alone.
 process.umask(0o077);
+// A log on a full disk must not end the server just when it has a failure to report.
+process.stderr.on('error', () => undefined);
 
 await program.parseAsync().catch(error => {
     printError(error);

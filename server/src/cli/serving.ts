@@ -32,10 +32,12 @@ export async function demo(settings: Serving): Promise<void> {
         `Password: ${password}`,
     ];
     const stopping = stopSignal();
-    await withScratchFolder(tmpdir(), async scratch => {
-        const folder = dataFolder(scratch);
-        const store = await openUpgraded({folder});
-        await attempt('Cannot make the sample company', () => seedDemo(store, {password})).finally(() => store.close());
-        await serveUntil(stopping, {...settings, folder}, signIns);
-    });
+    await attempt(`Cannot run the demo in ${tmpdir()}`, () =>
+        withScratchFolder(tmpdir(), async scratch => {
+            const folder = dataFolder(scratch);
+            const store = await openUpgraded({folder});
+            await seedDemo(store, {password}).finally(() => store.close());
+            await serveUntil(stopping, {...settings, folder}, signIns);
+        }),
+    );
 }

@@ -48,7 +48,7 @@ test('SIGTERM under load answers or drops each write whole, and exits with 0', a
 
 test('a write that the disk refuses is reported, changes nothing, and can be sent again', async t => {
     const [data, ledger] = [scratch(), new Ledger()];
-    const cramped = await serve(t, data, [], withFileSizeLimit(2_000));
+    const cramped = await serve(t, data, [], withFileSizeLimit(2_000, {logIsFull: true}));
     const shop = await openShop(cramped);
 
     await ledger.trade(shop, cramped);

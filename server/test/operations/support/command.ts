@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import {spawn} from 'node:child_process';
 import {once} from 'node:events';
-import {mkdtempSync, readFileSync, rmSync} from 'node:fs';
+import {mkdtempSync, readFileSync, rmSync, writeFileSync} from 'node:fs';
 import {tmpdir} from 'node:os';
 import {join} from 'node:path';
 import type {TestContext} from 'node:test';
@@ -89,7 +89,14 @@ export function serve(t: TestContext, data: string, args: string[] = [], options
     return start(t, ['serve', '--data', data, '--rate-limit', '0', ...args], options);
 }
 
-/** The built command, unable to make any file larger than `kilobytes`. The shell counts in blocks of 512 bytes. */
-export function withFileSizeLimit(kilobytes: number): Launch {
-    return {command: ['sh', '-c', `ulimit -f ${kilobytes * 2} && exec "$@"`, 'sh', ...BUILT_COMMAND]};
+/**
+ * The built command, unable to make any file larger than `kilobytes`. With `logIsFull`, its errors go to a file
+ * that is already that large.
+ */
+export function withFileSizeLimit(kilobytes: number, {logIsFull = false} = {}): Launch {
+    const cwd = scratch();
+    writeFileSync(join(cwd, 'log'), Buffer.alloc(kilobytes * 1024));
+    // The shell counts in blocks of 512 bytes.
+    const script = `ulimit -f ${kilobytes * 2} && exec "$@" ${logIsFull ? '2>>log' : ''}`;
+    return {cwd, command: ['sh', '-c', script, 'sh', ...BUILT_COMMAND]};
 }
