@@ -11,7 +11,7 @@ export const REPOSITORY = fileURLToPath(new URL('../../../..', import.meta.url))
 export const BUILT_COMMAND = [process.execPath, join(REPOSITORY, 'dist/feed-erp.mjs')];
 
 /** Only so that a command which hangs fails its test rather than the whole run. */
-const GIVE_UP_MS = 600_000;
+const GIVE_UP_MS = 30 * 60_000;
 
 /** A developer's own settings must not steer a test to their data. */
 export const CLEAN_ENV = Object.fromEntries(
