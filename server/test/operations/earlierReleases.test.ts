@@ -4,6 +4,7 @@ import {readdirSync, readFileSync, writeFileSync} from 'node:fs';
 import {join} from 'node:path';
 import {test} from 'node:test';
 import {gunzipSync} from 'node:zlib';
+import Database from 'better-sqlite3';
 import {signIn} from './support/client';
 import {scratch, serve, succeeds} from './support/command';
 import {FIXTURE_PASSWORD, FIXTURES, restored} from './support/folders';
@@ -35,14 +36,27 @@ async function assertOpensWhole(t, data: string) {
     await admin.post('/orders', {clientRequestId: randomUUID(), customerId, warehouseId, lines});
 }
 
+function dataOf(release: string) {
+    const data = scratch();
+    const database = gunzipSync(readFileSync(join(FIXTURES, release, 'feed-erp.sqlite.gz')));
+    writeFileSync(join(data, 'feed-erp.sqlite'), database);
+    return data;
+}
+
+async function schemaOnceServed(t, data: string) {
+    await (await serve(t, data)).stop();
+    const database = new Database(join(data, 'feed-erp.sqlite'));
+    t.after(() => database.close());
+    return database.prepare('select name, sql from sqlite_schema order by name').all();
+}
+
 for (const release of readdirSync(FIXTURES).filter(name => /^\d/.test(name))) {
-    test(`the database of ${release} opens with its records, and takes a new order`, async t => {
-        const data = scratch();
-        const database = gunzipSync(readFileSync(join(FIXTURES, release, 'feed-erp.sqlite.gz')));
-        writeFileSync(join(data, 'feed-erp.sqlite'), database);
-        await assertOpensWhole(t, data);
-    });
+    test(`the database of ${release} opens with its records, and takes a new order`, t =>
+        assertOpensWhole(t, dataOf(release)));
 
     test(`so does the backup of ${release}`, async t =>
         assertOpensWhole(t, await restored(join(FIXTURES, release, 'backup.tar.gz'))));
+
+    test(`no migration of ${release} has been edited since "npm run fixtures"`, async t =>
+        assert.deepEqual(await schemaOnceServed(t, dataOf(release)), await schemaOnceServed(t, scratch())));
 }
