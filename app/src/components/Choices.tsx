@@ -16,46 +16,58 @@ interface Props<Value extends string> {
     value: Value | undefined;
     /** For inside something that already has the side gutters: the line still scrolls to the screen's edges. */
     flush?: boolean;
+    /** Runs on to further lines, rather than scrolling sideways. */
+    wrap?: boolean;
     onChange(value: NoInfer<Value>): void;
 }
 
-/** One of a few, each a single tap away, on a line that scrolls sideways. */
-export function Choices<Value extends string>({label, choices, value, flush, onChange}: Props<Value>): ReactElement {
+/** One of a few, each a single tap away. */
+export function Choices<Value extends string>(props: Props<Value>): ReactElement {
+    const {label, choices, value, flush, wrap, onChange} = props;
     const styles = useStyles();
     const {primary} = useColors();
+    const chips = choices.map(choice => {
+        const chosen = choice.value === value;
+        return (
+            <Tappable
+                key={choice.value}
+                role="radio"
+                aria-checked={chosen}
+                label={choice.label}
+                style={wrap && styles.within}
+                onPress={() => onChange(choice.value)}>
+                <View style={[styles.chip, chosen && styles.chosen]}>
+                    {chosen && <Glyph name="check" size={18} color={primary} />}
+                    <Text kind="label" color={chosen ? 'primary' : undefined} style={styles.label}>
+                        {choice.label}
+                    </Text>
+                </View>
+            </Tappable>
+        );
+    });
     return (
-        <View role="radiogroup" aria-label={label} style={flush && styles.flush}>
-            <ScrollView
-                horizontal
-                showsHorizontalScrollIndicator={false}
-                keyboardShouldPersistTaps="handled"
-                contentContainerStyle={styles.line}>
-                {choices.map(choice => {
-                    const chosen = choice.value === value;
-                    return (
-                        <Tappable
-                            key={choice.value}
-                            role="radio"
-                            aria-checked={chosen}
-                            label={choice.label}
-                            onPress={() => onChange(choice.value)}>
-                            <View style={[styles.chip, chosen && styles.chosen]}>
-                                {chosen && <Glyph name="check" size={18} color={primary} />}
-                                <Text kind="label" color={chosen ? 'primary' : undefined}>
-                                    {choice.label}
-                                </Text>
-                            </View>
-                        </Tappable>
-                    );
-                })}
-            </ScrollView>
+        <View role="radiogroup" aria-label={label} style={[flush && styles.flush, wrap && [styles.line, styles.wrap]]}>
+            {wrap ? (
+                chips
+            ) : (
+                <ScrollView
+                    horizontal
+                    showsHorizontalScrollIndicator={false}
+                    keyboardShouldPersistTaps="handled"
+                    contentContainerStyle={styles.line}>
+                    {chips}
+                </ScrollView>
+            )}
         </View>
     );
 }
 
 const useStyles = themedStyles(colors => ({
     flush: {marginHorizontal: -GUTTER},
-    line: {gap: 8, paddingHorizontal: GUTTER, paddingVertical: 2},
+    wrap: {flexDirection: 'row', flexWrap: 'wrap'},
+    within: {maxWidth: '100%'},
+    label: {flexShrink: 1},
+    line: {columnGap: 8, paddingHorizontal: GUTTER, paddingVertical: 2},
     chip: {
         flexDirection: 'row',
         alignItems: 'center',

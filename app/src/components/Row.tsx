@@ -1,5 +1,5 @@
 import type {ReactElement, ReactNode} from 'react';
-import {View} from 'react-native';
+import {PixelRatio, View} from 'react-native';
 import {GUTTER, hairline, themedStyles, type Tone} from '../styles/theme';
 import {Glyph} from './Glyph';
 import {shownTags, type TagList, Tags} from './Tag';
@@ -97,7 +97,8 @@ const useStyles = themedStyles(colors => ({
     tight: {paddingRight: 8},
     body: {flex: 1, gap: 2},
     columns: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 8},
-    words: {flexGrow: 1, flexShrink: 1, flexBasis: 130, gap: 2},
+    // With less room than this for the words, the figure drops under them.
+    words: {flexGrow: 1, flexShrink: 1, flexBasis: 130 * PixelRatio.getFontScale(), gap: 2},
     figures: {marginLeft: 'auto', maxWidth: '100%'},
     right: {textAlign: 'right'},
     action: {paddingRight: 4},

@@ -1,6 +1,6 @@
 import {LIMITS} from '@feed-erp/domain';
 import type {ReactElement} from 'react';
-import {TextInput, View} from 'react-native';
+import {TextInput, useWindowDimensions, View} from 'react-native';
 import {GUTTER, NO_FOCUS_RING, TARGET, themedStyles, TYPE, useColors} from '../styles/theme';
 import {IconButton} from './Button';
 import {Glyph} from './Glyph';
@@ -12,15 +12,19 @@ interface Props {
     onChange(text: string): void;
 }
 
+/** A placeholder cannot wrap, so on a narrower screen or with larger text it would be cut off. */
+const ROOM_FOR_THE_LABEL = 340;
+
 export function SearchBox({label, value, autoFocus, onChange}: Props): ReactElement {
     const styles = useStyles();
     const {muted} = useColors();
+    const {width, fontScale} = useWindowDimensions();
     return (
         <View style={styles.box}>
             <Glyph name="magnify" color={muted} />
             <TextInput
                 aria-label={label}
-                placeholder={label}
+                placeholder={width / fontScale < ROOM_FOR_THE_LABEL ? 'Search' : label}
                 placeholderTextColor={muted}
                 value={value}
                 onChangeText={onChange}

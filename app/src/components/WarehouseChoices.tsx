@@ -9,11 +9,11 @@ interface Props {
     onChange(id: string): void;
 }
 
-/** Shows only when there is more than one warehouse to choose from. */
+/** Shows only when there is more than one to choose from. Where one must be chosen, it is never scrolled out of sight. */
 export function WarehouseChoices({value, withAll, onChange}: Props): ReactElement | null {
     const {choices} = useWarehouses();
     const all = withAll ? [{value: '', label: 'All warehouses'}] : [];
     return choices.length > 1 ? (
-        <Choices label="Warehouse" choices={[...all, ...choices]} value={value} onChange={onChange} />
+        <Choices wrap={!withAll} label="Warehouse" choices={[...all, ...choices]} value={value} onChange={onChange} />
     ) : null;
 }

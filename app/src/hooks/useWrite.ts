@@ -1,5 +1,5 @@
 import {type Input, Problem, type Reply, type WriteName} from '@feed-erp/domain';
-import {useEffect, useRef, useState} from 'react';
+import {useCallback, useEffect, useRef, useState} from 'react';
 import {useStore} from 'zustand';
 import type {Outcome, PendingWrite} from '../services/pendingWrites';
 import {useLatest} from './useLatest';
@@ -39,27 +39,35 @@ export function useWrite<Name extends WriteName>(
     const latest = useLatest(listeners);
     const open = useRef(true);
 
+    const report = useCallback(
+        async (sent: Promise<Outcome>): Promise<void> => {
+            setProblem(undefined);
+            const outcome = await sent;
+            if (outcome.status === 'saved' && open.current) {
+                latest.current.onSaved?.(outcome.reply as Reply<Name>);
+            } else if (outcome.status === 'refused' && open.current) {
+                setProblem(outcome.problem);
+                latest.current.onRefused?.(outcome.problem);
+            } else if (outcome.status === 'refused') {
+                toast.setState({message: `Not saved: ${outcome.problem.message}`});
+                writes.release(slot);
+            }
+        },
+        [latest, toast, writes, slot],
+    );
+
     useEffect(() => {
         open.current = true;
+        // A form that is reopened before the reply comes must hear it, or it would offer to send the same again.
+        const underWay = writes.underWay(slot);
+        if (underWay) {
+            void report(underWay);
+        }
         return () => {
             open.current = false;
             writes.release(slot);
         };
-    }, [writes, slot]);
-
-    async function report(sent: Promise<Outcome>): Promise<void> {
-        setProblem(undefined);
-        const outcome = await sent;
-        if (outcome.status === 'saved' && open.current) {
-            latest.current.onSaved?.(outcome.reply as Reply<Name>);
-        } else if (outcome.status === 'refused' && open.current) {
-            setProblem(outcome.problem);
-            latest.current.onRefused?.(outcome.problem);
-        } else if (outcome.status === 'refused') {
-            writes.release(slot);
-            toast.setState({message: `Not saved: ${outcome.problem.message}`});
-        }
-    }
+    }, [writes, slot, report]);
 
     return {
         pending,

@@ -10,7 +10,7 @@ import {appVersion, deviceName} from '../../device/about';
 import {useAccount} from '../../hooks/useAccount';
 import {useWarehouses} from '../../hooks/useWarehouses';
 import {useWorkspace} from '../../hooks/useWorkspace';
-import {GUTTER} from '../../styles/theme';
+import {GUTTER, useColors} from '../../styles/theme';
 
 function initialsOf(name: string): string {
     return name
@@ -50,7 +50,13 @@ export default function ProfileScreen(): ReactElement {
         <Screen title="Profile">
             <ScrollView>
                 <View style={styles.identity}>
-                    <Avatar.Text size={64} label={initialsOf(member.name)} maxFontSizeMultiplier={1} aria-hidden />
+                    <Avatar.Text
+                        size={64}
+                        color={useColors().onPrimary}
+                        label={initialsOf(member.name)}
+                        maxFontSizeMultiplier={1}
+                        aria-hidden
+                    />
                     <View style={styles.name}>
                         <Heading name={member.name} reference={member.email} />
                     </View>

@@ -1,5 +1,5 @@
 import type {CustomerDetail, Figure, Problem, Product} from '@feed-erp/domain';
-import {useMemo} from 'react';
+import {useMemo, useState} from 'react';
 import {type Read, useAll} from '../../hooks/useRead';
 
 /** What can be sold to this customer from this warehouse, as it stands now. */
@@ -24,9 +24,13 @@ export function useOffer(warehouseId: string | undefined, customer?: CustomerDet
     }, [catalogue.data, byId, usualIds]);
 
     const available = useMemo(() => new Map(stock.data?.map(row => [row.productId, row.available])), [stock.data]);
-    // A refusal's figures are the newest there are, until the stock has been read again.
-    const refusedAt = useMemo(() => (refusal ? Date.now() : 0), [refusal]);
-    const shortages = refusedAt >= stock.asOf ? refusal?.facts.shortages : undefined;
+    // A refusal's figures are the newest there are until the stock has been read again, so they outlive its message.
+    const [told, setTold] = useState<{refusal: Problem; warehouseId?: string; at: number}>();
+    if (refusal && refusal !== told?.refusal) {
+        setTold({refusal, warehouseId, at: Date.now()});
+    }
+    const current = told && told.warehouseId === warehouseId && told.at >= stock.asOf;
+    const shortages = current ? told.refusal.facts.shortages : undefined;
 
     return {
         stock,

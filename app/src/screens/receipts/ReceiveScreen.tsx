@@ -2,7 +2,7 @@ import {type Receipt, type ReceiptLine, ZERO} from '@feed-erp/domain';
 import type {ReactElement} from 'react';
 import {Button} from '../../components/Button';
 import {FormScreen} from '../../components/FormScreen';
-import {SectionHeader} from '../../components/Layout';
+import {Block, SectionHeader} from '../../components/Layout';
 import {Loaded} from '../../components/Loaded';
 import {Notice} from '../../components/Notice';
 import {QuantityField} from '../../components/QuantityField';
@@ -81,21 +81,14 @@ function Form({receipt}: {receipt: Receipt}): ReactElement {
         }),
         blocked: final,
     });
-    const {pending} = form.write;
     return (
         <FormScreen
             title={TITLE}
             form={form}
             submitLabel="Review receipt"
-            actions={
-                !final &&
-                !pending && (
-                    <Button label="Reject" look="bare" danger onPress={() => go.replace('RejectReceipt', {id})} />
-                )
-            }
             footer={
                 final &&
-                !pending && (
+                !form.write.pending && (
                     <Notice tone="attention" text={`${receipt.decidedByName} has already ${status} this receipt.`} />
                 )
             }>
@@ -104,6 +97,11 @@ function Form({receipt}: {receipt: Receipt}): ReactElement {
             {lines.map((line, index) => (
                 <Line key={line.id} line={line} name={`lines.${index}.receivedQty`} />
             ))}
+            {!final && (
+                <Block>
+                    <Button label="Reject" look="outlined" danger onPress={() => go.replace('RejectReceipt', {id})} />
+                </Block>
+            )}
         </FormScreen>
     );
 }
