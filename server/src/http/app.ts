@@ -28,8 +28,7 @@ export interface AppOptions {
     now?: Clock;
 }
 
-export const DEFAULT_RATE_LIMIT = 600;
-
+const DEFAULT_RATE_LIMIT = 600;
 const REQUEST_TIMEOUT_MS = 60_000;
 /** A client sends only its token, and one that does not answer a close must not hold up a shutdown. */
 const SOCKET_OPTIONS = {maxPayload: 4096, closeTimeout: 1000};

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
 import type {Order} from '@feed-erp/domain';
+import {newId} from '../../src/db/ids';
 import {accepted, idsOf} from '../support/client';
 import {testCompany} from '../support/company';
 import {DAY, testServer} from '../support/server';
@@ -98,4 +99,30 @@ test('digits that are also in a phone number give that order first, then those o
     for (const limit of [1, 50]) {
         assert.deepEqual(idsOf(await co.sales.all('listOrders', {q: '12', limit})), idsOf([orders[11]!, ...others]));
     }
+});
+
+test('a common word is still found under thousands of newer orders from other customers', async () => {
+    const {db} = server.store;
+    const model = await db.selectFrom('orders').selectAll().where('id', '=', orders[1]!.id).executeTakeFirstOrThrow();
+    const line = await db
+        .selectFrom('orderLines')
+        .selectAll()
+        .where('orderId', '=', model.id)
+        .executeTakeFirstOrThrow();
+    // Copies of a cancelled order are far quicker to make than bookings, and move no stock or balance.
+    const unpaid = {...model, year: 2000n, paidAmount: 0n};
+    for (let batch = 0; batch < 12; batch += 1) {
+        const copies = Array.from({length: 500}, (_, index) => ({
+            ...unpaid,
+            id: newId(server.clock.now()),
+            serial: BigInt(batch * 500 + index + 1),
+        }));
+        await db.insertInto('orders').values(copies).execute();
+        await db
+            .insertInto('orderLines')
+            .values(copies.map(({id}) => ({...line, orderId: id})))
+            .execute();
+    }
+    await db.insertInto('orderCounters').values({companyId: model.companyId, year: 2000n, serial: 6000n}).execute();
+    assert.deepEqual(idsOf(await co.sales.all('listOrders', {q: 'idle'})), [orders[0]?.id]);
 });

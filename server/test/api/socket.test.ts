@@ -46,7 +46,6 @@ test('each kind of change has its events and its audience', async () => {
     const cases: [() => Promise<unknown>, unknown[][]][] = [
         [() => co.pay(order, 1), toAll(ORDER)],
         [() => co.dispatch(order, [[feed, 1]]), toAll(ORDER, STOCK)],
-        [() => co.close(order), toAll(ORDER, STOCK)],
         [() => co.adjust(feed, 1), toAll(STOCK)],
         [() => co.expect([[feed, 1]]), [[RECEIPT], [], [RECEIPT]]],
         [() => co.receive([[feed, 1]]), [[RECEIPT, STOCK], [STOCK], [RECEIPT, STOCK]]],
@@ -55,6 +54,7 @@ test('each kind of change has its events and its audience', async () => {
             () => co.sales.run('changeCustomer', {id: co.customerId, name: 'New'}),
             [[CUSTOMER, ORDER], [CUSTOMER, ORDER], [ORDER]],
         ],
+        [() => co.close(order), toAll(ORDER, STOCK)],
         [() => co.addProduct(0), toAll('product.changed')],
         [() => co.addWarehouse(), toAll(TEAM)],
         [() => co.admin.run('createInvite', {email: newEmail(), role: 'sales'}), [[TEAM], [], []]],
@@ -174,4 +174,13 @@ test('a socket that stops reading is dropped, and others carry on', async t => {
     t.mock.getter(serverEnd, 'bufferedAmount', () => 1024 * 1024);
     await drain(admin, reading);
     assert.equal(await stalled.closed, 1006);
+});
+
+test('a socket can be injected, with no network, under the request limit', async t => {
+    const limited = await testServer({rateLimit: 600}, t);
+    const {admin} = await testCompany(limited);
+    const socket = await limited.app.injectWS('/events');
+    socket.send(JSON.stringify({type: 'auth', token: admin.accessToken}));
+    assert.equal(String((await once(socket, 'message'))[0]), '{"type":"ready"}');
+    socket.terminate();
 });

@@ -17,7 +17,8 @@ export type Fields<Name extends EndpointName> = Partial<Input<Name>> | Record<st
 export interface Answer<Body = unknown> {
     status: number;
     headers: Record<string, unknown>;
-    body: Body & ProblemDetails;
+    /** The reply, or on a refusal the problem. */
+    body: Body & Omit<ProblemDetails, keyof Body>;
 }
 
 type ItemOf<Name extends EndpointName> = Reply<Name> extends {items: (infer Item)[]} ? Item : never;
@@ -38,7 +39,7 @@ export function clientOf(app: FastifyInstance, accessToken?: string, extra: Inje
         const body = response.body ? response.json() : undefined;
         const schema = response.statusCode < 300 ? (ENDPOINTS[name] as Endpoint).reply : problemDetails;
         assert.deepEqual(body, schema?.parse(body));
-        return {status: response.statusCode, headers: response.headers, body};
+        return {status: response.statusCode, headers: response.headers, body: body as never};
     }
 
     /** Insists on success. */

@@ -34,10 +34,11 @@ export function readCursor(cursor: string, keyCount: number): string[] {
 
 /** History is in the order of its ids, so its cursor is simply the last id. */
 export function readIdCursor(cursor: Paging['cursor']): string | undefined {
-    if (cursor && !recordId.safeParse(cursor).success) {
+    const {data, success} = recordId.optional().safeParse(cursor ?? undefined);
+    if (!success) {
         throw badCursor();
     }
-    return cursor ?? undefined;
+    return data;
 }
 
 export function nameCursor(row: NamedRow): string {

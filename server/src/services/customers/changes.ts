@@ -1,10 +1,10 @@
-import {type Customer, Problem, type ValidInput} from '@feed-erp/domain';
+import {type Customer, OPEN_STATUSES, Problem, type ValidInput} from '@feed-erp/domain';
 import {named, toHundredthsOrNull} from '../../db/values';
 import {announce} from '../core/announce';
 import {type Call, type Command, nothing, requireOwnership, type WriteCall} from '../core/call';
 import {withChanges} from '../core/changes';
 import {logChange} from './directory';
-import {findCustomer, toCustomer} from './records';
+import {findCustomer, latestOrderIds, toCustomer} from './records';
 
 async function save(call: WriteCall, id: string, fields: ValidInput<'createCustomer'>): Promise<Customer> {
     const {name, phone, locality, lat = null, lng = null, creditLimit} = fields;
@@ -26,8 +26,9 @@ async function findOwnCustomer(call: Call, id: string): Promise<Customer> {
     return customer;
 }
 
-function warehousesOrderedFrom({db}: Call, id: string): Promise<{warehouseId: string}[]> {
-    return db.selectFrom('orders').select('warehouseId').distinct().where('customerId', '=', id).execute();
+function warehousesWithOpenOrders({db}: Call, id: string): Promise<{warehouseId: string}[]> {
+    const open = db.selectFrom('orders').where('customerId', '=', id).where('status', 'in', OPEN_STATUSES);
+    return open.select('warehouseId').distinct().execute();
 }
 
 export const createCustomer: Command<'createCustomer'> = {
@@ -40,9 +41,9 @@ export const changeCustomer: Command<'changeCustomer'> = {
     async apply(call, change) {
         const before = await findOwnCustomer(call, change.id);
         const after = await save(call, before.id, withChanges(before, change));
-        // Managers hear nothing of customers, but their orders carry these three.
+        // Managers hear nothing of customers, but the orders in their queue carry these three.
         if ((['name', 'phone', 'locality'] as const).some(field => after[field] !== before[field])) {
-            for (const {warehouseId} of await warehousesOrderedFrom(call, before.id)) {
+            for (const {warehouseId} of await warehousesWithOpenOrders(call, before.id)) {
                 announce(call, {type: 'order.changed', warehouseId});
             }
         }
@@ -54,7 +55,7 @@ export const deleteCustomer: Command<'deleteCustomer'> = {
     recall: nothing,
     async apply(call, {id}) {
         const {name} = await findOwnCustomer(call, id);
-        if ((await warehousesOrderedFrom(call, id)).length > 0) {
+        if ((await latestOrderIds(call, id, 1)).length > 0) {
             throw new Problem('in_use', `${name} has orders, and so cannot be deleted.`);
         }
         await call.db.deleteFrom('customers').where('id', '=', id).execute();

@@ -1,9 +1,9 @@
 import {anyOf, unindexed} from '../../db/fragments';
 import type {Call, Query} from '../core/call';
 import {mapPage, nameCursor, pageByName, pageFrom, readCursor} from '../core/paging';
-import {firstOrders} from '../orders/ranges';
-import {findCustomer, toCustomer} from './records';
-import {compareByName, searchCustomers} from './search';
+import {findCustomer, latestOrderIds, toCustomer} from './records';
+import {searchCustomers} from './search';
+import {compareByName, take} from './searchIndex';
 
 const ORDERS_THAT_SET_HABITS = 20;
 
@@ -17,9 +17,9 @@ export const listCustomers: Query<'listCustomers'> = async (call, {q, ids, limit
     }
 
     const [sortKey = '', id = ''] = cursor ? readCursor(cursor, 2) : [];
-    const {matches} = await searchCustomers(call, q);
+    const matches = (await searchCustomers(call, q)).matches({sortKey, id});
     const wanted = ids && new Set(ids);
-    const rest = matches.filter(match => compareByName(match, {sortKey, id}) > 0 && (wanted?.has(match.id) ?? true));
+    const rest = take(matches, limit + 1, match => wanted?.has(match.id) ?? true);
     const {items, nextCursor} = pageFrom(rest, limit, nameCursor);
     const rows = await customers.where('id', 'in', anyOf(items.map(match => match.id))).execute();
     return {items: rows.sort(compareByName).map(toCustomer), nextCursor};
@@ -39,8 +39,6 @@ async function usualProductIds({db}: Call, orderIds: string[]): Promise<string[]
 
 export const getCustomer: Query<'getCustomer'> = async (call, {id}) => {
     const customer = await findCustomer(call, id);
-    const scope = {column: 'companyId', id: call.company.id} as const;
-    const latest = await firstOrders(call.db, {scope, customerId: id, direction: 'desc'}, ORDERS_THAT_SET_HABITS);
-    const orderIds = latest.map(order => order.id);
-    return {...customer, usualProductIds: await usualProductIds(call, orderIds), hasOrders: latest.length > 0};
+    const orderIds = await latestOrderIds(call, id, ORDERS_THAT_SET_HABITS);
+    return {...customer, usualProductIds: await usualProductIds(call, orderIds), hasOrders: orderIds.length > 0};
 };

@@ -2,6 +2,7 @@ import type {Customer} from '@feed-erp/domain';
 import type {Tables} from '../../db/tables';
 import {toFigure, toFigureOrNull} from '../../db/values';
 import {type Call, ours} from '../core/call';
+import {firstOrders} from '../orders/ranges';
 
 export function toCustomer({sortKey, revision, creditLimit, outstanding, ...plain}: Tables['customers']): Customer {
     return {...plain, creditLimit: toFigureOrNull(creditLimit), outstanding: toFigure(outstanding)};
@@ -10,4 +11,9 @@ export function toCustomer({sortKey, revision, creditLimit, outstanding, ...plai
 export async function findCustomer(call: Call, id: string): Promise<Customer> {
     const row = await call.db.selectFrom('customers').selectAll().where('id', '=', id).executeTakeFirst();
     return toCustomer(ours(call, 'customer', row));
+}
+
+export async function latestOrderIds({db, company}: Call, customerId: string, count: number): Promise<string[]> {
+    const scope = {column: 'companyId', id: company.id} as const;
+    return (await firstOrders(db, {scope, customerId, direction: 'desc'}, count)).map(order => order.id);
 }

@@ -1,28 +1,29 @@
-import {fold} from '@feed-erp/domain';
+import {fold, LIMITS} from '@feed-erp/domain';
 import type {Call} from '../core/call';
 import {searchCustomers} from '../customers/search';
+import {type Search, take} from '../customers/searchIndex';
 import {firstOrders, firstOrdersOf, following, numberedOrders, type OrderFilter, type OrderKey} from './ranges';
 
 /** `SO-2027-00012`, `so 2027 12`, `SO202700012`, `#00012` or `12`. */
 const ORDER_NUMBER = /^(?:so)?[\s#/-]*(?:(\d{4})(?:[\s/-]+|(?=\d{5})))?(\d{1,9})$/;
 /** From this share of the customers up, reading orders in turn fills a page sooner than gathering each customer's. */
 const COMMON_SHARE = 0.02;
-const READING_ROUNDS = 4;
+/** Small at first, for a word that most customers match. The sum is twice what fills a page at the common share. */
+const READING_BATCHES = [128, 256, 512, 512, 512, 1024, 1024, 1024];
 
 /** Gives up, with nothing, when the matching customers have ordered far less than their share. */
 async function readUntilFull(
     call: Call,
     filter: OrderFilter,
-    customerIds: Set<string>,
-    {limit, share}: {limit: number; share: number},
+    search: Search,
+    limit: number,
 ): Promise<OrderKey[] | undefined> {
-    // A power of two, so that few different statements are ever prepared.
-    const batchSize = 2 ** Math.floor(Math.log2(limit / share));
     const found: OrderKey[] = [];
     let lastId: string | undefined;
-    for (let round = 0; round < READING_ROUNDS; round += 1) {
+    for (const size of READING_BATCHES) {
+        const batchSize = size * Math.max(1, Math.round(limit / LIMITS.defaultPageSize));
         const batch = await firstOrders(call.db, following(filter, lastId), batchSize);
-        found.push(...batch.filter(order => customerIds.has(order.customerId)));
+        found.push(...batch.filter(order => search.finds(order.customerId)));
         if (found.length >= limit || batch.length < batchSize) {
             return found.slice(0, limit);
         }
@@ -31,15 +32,20 @@ async function readUntilFull(
     return undefined;
 }
 
-async function ordersByCustomer(call: Call, filter: OrderFilter, search: string, limit: number): Promise<OrderKey[]> {
-    const {matches, outOf} = await searchCustomers(call, search);
-    const customerIds = matches.map(match => match.id);
+async function ordersByCustomer(call: Call, filter: OrderFilter, typed: string, limit: number): Promise<OrderKey[]> {
+    const search = await searchCustomers(call, typed);
     if (filter.customerId) {
-        return customerIds.includes(filter.customerId) ? firstOrders(call.db, filter, limit) : [];
+        return search.finds(filter.customerId) ? firstOrders(call.db, filter, limit) : [];
     }
-    const share = matches.length / outOf;
-    const read = share >= COMMON_SHARE && (await readUntilFull(call, filter, new Set(customerIds), {limit, share}));
-    return read || firstOrdersOf(call.db, filter, customerIds, limit);
+    const commonFrom = Math.ceil(search.outOf * COMMON_SHARE);
+    const few = take(search.matches(), commonFrom);
+    const common = few.length === commonFrom;
+    const read = common && (await readUntilFull(call, filter, search, limit));
+    if (read) {
+        return read;
+    }
+    const customerIds = Array.from(common ? search.matches() : few, match => match.id);
+    return firstOrdersOf(call.db, filter, customerIds, limit);
 }
 
 async function ordersByNumber(call: Call, filter: OrderFilter, search: string): Promise<OrderKey[]> {
