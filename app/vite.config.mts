@@ -25,8 +25,7 @@ export default defineConfig(({mode}) => ({
         // Real files rather than data: addresses, which a strict Content-Security-Policy refuses.
         assetsInlineLimit: 0,
         modulePreload: false,
-        // One script, so that a screen first opened while offline still loads.
-        rolldownOptions: {output: {codeSplitting: false}},
+
         chunkSizeWarningLimit: 2500,
     },
 }));

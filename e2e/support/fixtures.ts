@@ -15,7 +15,6 @@ interface Fixtures {
 }
 
 export const test = base.extend<Fixtures>({
-    // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
     async server({}, provide) {
         const server = await startServer(['serve', '--data', scratch()]);
         await provide(server);

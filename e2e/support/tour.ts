@@ -39,6 +39,7 @@ async function sales(phone: Phone, look: Look): Promise<void> {
     await look('cancel-order');
     await phone.tap('Cancel');
     await phone.open('Orders');
+    await phone.button(/, SO-/).first().waitFor();
     await look('orders');
     await phone.page.context().setOffline(true);
     await phone.text('Offline – changes paused').waitFor();

@@ -24,7 +24,7 @@ export function Awaiting({read}: {read: Read<unknown>}): ReactElement {
     };
     return (
         <EmptyBox
-            title={offline ? 'Not saved on this device yet' : 'This could not be loaded'}
+            title={offline ? 'No copy on this device yet' : 'This could not be loaded'}
             hint={offline ? 'It will load by itself when the connection is back.' : read.error?.message}
             action={<Button label="Try again" look="outlined" onPress={retry} />}
         />

@@ -1,4 +1,4 @@
-import {type ReactElement, type ReactNode, Suspense} from 'react';
+import type {ReactElement, ReactNode} from 'react';
 import {ErrorBoundary, type FallbackProps} from 'react-error-boundary';
 import {Portal} from 'react-native-paper';
 import {messageOf} from '../services/api';
@@ -24,9 +24,7 @@ export function screenLayout({children}: {children: ReactNode}): ReactElement {
     return (
         <Portal.Host>
             <QuestionHost>
-                <ErrorBoundary FallbackComponent={Crashed}>
-                    <Suspense>{children}</Suspense>
-                </ErrorBoundary>
+                <ErrorBoundary FallbackComponent={Crashed}>{children}</ErrorBoundary>
             </QuestionHost>
         </Portal.Host>
     );

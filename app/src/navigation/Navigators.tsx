@@ -22,7 +22,9 @@ const MODAL = {presentation: 'fullScreenModal', animation: 'slide_from_bottom'} 
 const TITLE = {formatter: () => 'Feed ERP'};
 
 function screensOf(screens: object): ReactElement[] {
-    return Object.entries(screens).map(([name, screen]) => <Stack.Screen key={name} name={name} component={screen} />);
+    return Object.entries(screens).map(([name, screen]) => (
+        <Stack.Screen key={name} name={name} getComponent={screen} />
+    ));
 }
 
 function Root({children}: {children: ReactNode}): ReactElement {
@@ -36,7 +38,7 @@ function Root({children}: {children: ReactNode}): ReactElement {
 const TabStack = memo(({tab}: {tab: Tab}): ReactElement => {
     return (
         <Stack.Navigator screenOptions={BARE} screenLayout={screenLayout}>
-            <Stack.Screen name={TAB_HOME} component={STACK_SCREENS[tab.home] as ComponentType} />
+            <Stack.Screen name={TAB_HOME} getComponent={STACK_SCREENS[tab.home] as () => ComponentType} />
             {screensOf(STACK_SCREENS)}
         </Stack.Navigator>
     );

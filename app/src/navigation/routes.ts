@@ -20,7 +20,7 @@ export type StackRoutes = {
     Receipt: {id: string};
     Incoming: undefined;
     Customers: undefined;
-    Customer: {id: string};
+    Customer: {customer: DirectoryEntry};
     Orders: {filter: OrderFilter} | undefined;
     Order: {id: string};
     Payments: undefined;

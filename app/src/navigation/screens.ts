@@ -1,49 +1,89 @@
-import {type ComponentType, lazy} from 'react';
+import type {ComponentType} from 'react';
+import {AcceptInviteScreen} from '../screens/account/AcceptInviteScreen';
+import {CreateCompanyScreen} from '../screens/account/CreateCompanyScreen';
+import {ProfileScreen} from '../screens/account/ProfileScreen';
+import {SignInScreen} from '../screens/account/SignInScreen';
+import {NewOrderScreen} from '../screens/booking/NewOrderScreen';
+import {CatalogueScreen} from '../screens/catalogue/CatalogueScreen';
+import {ProductFormScreen} from '../screens/catalogue/ProductFormScreen';
+import {CustomerScreen} from '../screens/customers/CustomerScreen';
+import {CustomersScreen} from '../screens/customers/CustomersScreen';
+import {EditCustomerScreen} from '../screens/customers/EditCustomerScreen';
+import {NewCustomerScreen} from '../screens/customers/NewCustomerScreen';
+import {DashboardScreen} from '../screens/dashboard/DashboardScreen';
+import {LowStockScreen} from '../screens/dashboard/LowStockScreen';
+import {DispatchQueueScreen} from '../screens/dispatch/DispatchQueueScreen';
+import {DispatchSheetScreen} from '../screens/dispatch/DispatchSheetScreen';
+import {CancelOrderScreen} from '../screens/orders/CancelOrderScreen';
+import {CloseOrderScreen} from '../screens/orders/CloseOrderScreen';
+import {OrderScreen} from '../screens/orders/OrderScreen';
+import {OrdersScreen} from '../screens/orders/OrdersScreen';
+import {PaymentsScreen} from '../screens/payments/PaymentsScreen';
+import {RecordPaymentScreen} from '../screens/payments/RecordPaymentScreen';
+import {IncomingScreen} from '../screens/receipts/IncomingScreen';
+import {NewReceiptScreen} from '../screens/receipts/NewReceiptScreen';
+import {ReceiptScreen} from '../screens/receipts/ReceiptScreen';
+import {ReceiptsScreen} from '../screens/receipts/ReceiptsScreen';
+import {ReceiveScreen} from '../screens/receipts/ReceiveScreen';
+import {RejectReceiptScreen} from '../screens/receipts/RejectReceiptScreen';
+import {AdjustStockScreen} from '../screens/stock/AdjustStockScreen';
+import {StockHistoryScreen} from '../screens/stock/StockHistoryScreen';
+import {StockScreen} from '../screens/stock/StockScreen';
+import {EditMemberScreen} from '../screens/team/EditMemberScreen';
+import {InviteScreen} from '../screens/team/InviteScreen';
+import {MemberScreen} from '../screens/team/MemberScreen';
+import {NewInviteScreen} from '../screens/team/NewInviteScreen';
+import {TeamScreen} from '../screens/team/TeamScreen';
+import {WarehouseFormScreen} from '../screens/team/WarehouseFormScreen';
 import type {GuestRoutes, ModalRoutes, StackRoutes} from './routes';
 
-type Screens<Routes> = {[Name in keyof Routes]: ComponentType<{route: {params: Routes[Name]}}>};
+/**
+ * Metro loads a named import where it is first used, so each screen is loaded when it is first opened. `React.lazy`
+ * would do the same, but React holds a suspended screen back for 300 ms.
+ */
+type Screens<Routes> = {[Name in keyof Routes]: () => ComponentType<{route: {params: Routes[Name]}}>};
 
 export const STACK_SCREENS: Screens<StackRoutes> = {
-    Profile: lazy(() => import('../screens/account/ProfileScreen')),
-    Dashboard: lazy(() => import('../screens/dashboard/DashboardScreen')),
-    LowStock: lazy(() => import('../screens/dashboard/LowStockScreen')),
-    Catalogue: lazy(() => import('../screens/catalogue/CatalogueScreen')),
-    Team: lazy(() => import('../screens/team/TeamScreen')),
-    Member: lazy(() => import('../screens/team/MemberScreen')),
-    Invite: lazy(() => import('../screens/team/InviteScreen')),
-    Receipts: lazy(() => import('../screens/receipts/ReceiptsScreen')),
-    Receipt: lazy(() => import('../screens/receipts/ReceiptScreen')),
-    Incoming: lazy(() => import('../screens/receipts/IncomingScreen')),
-    Customers: lazy(() => import('../screens/customers/CustomersScreen')),
-    Customer: lazy(() => import('../screens/customers/CustomerScreen')),
-    Orders: lazy(() => import('../screens/orders/OrdersScreen')),
-    Order: lazy(() => import('../screens/orders/OrderScreen')),
-    Payments: lazy(() => import('../screens/payments/PaymentsScreen')),
-    Stock: lazy(() => import('../screens/stock/StockScreen')),
-    StockHistory: lazy(() => import('../screens/stock/StockHistoryScreen')),
-    DispatchQueue: lazy(() => import('../screens/dispatch/DispatchQueueScreen')),
+    Profile: () => ProfileScreen,
+    Dashboard: () => DashboardScreen,
+    LowStock: () => LowStockScreen,
+    Catalogue: () => CatalogueScreen,
+    Team: () => TeamScreen,
+    Member: () => MemberScreen,
+    Invite: () => InviteScreen,
+    Receipts: () => ReceiptsScreen,
+    Receipt: () => ReceiptScreen,
+    Incoming: () => IncomingScreen,
+    Customers: () => CustomersScreen,
+    Customer: () => CustomerScreen,
+    Orders: () => OrdersScreen,
+    Order: () => OrderScreen,
+    Payments: () => PaymentsScreen,
+    Stock: () => StockScreen,
+    StockHistory: () => StockHistoryScreen,
+    DispatchQueue: () => DispatchQueueScreen,
 };
 
 export const MODAL_SCREENS: Screens<ModalRoutes> = {
-    NewOrder: lazy(() => import('../screens/booking/NewOrderScreen')),
-    CancelOrder: lazy(() => import('../screens/orders/CancelOrderScreen')),
-    CloseOrder: lazy(() => import('../screens/orders/CloseOrderScreen')),
-    DispatchSheet: lazy(() => import('../screens/dispatch/DispatchSheetScreen')),
-    NewCustomer: lazy(() => import('../screens/customers/NewCustomerScreen')),
-    EditCustomer: lazy(() => import('../screens/customers/EditCustomerScreen')),
-    RecordPayment: lazy(() => import('../screens/payments/RecordPaymentScreen')),
-    AdjustStock: lazy(() => import('../screens/stock/AdjustStockScreen')),
-    NewReceipt: lazy(() => import('../screens/receipts/NewReceiptScreen')),
-    Receive: lazy(() => import('../screens/receipts/ReceiveScreen')),
-    RejectReceipt: lazy(() => import('../screens/receipts/RejectReceiptScreen')),
-    ProductForm: lazy(() => import('../screens/catalogue/ProductFormScreen')),
-    NewInvite: lazy(() => import('../screens/team/NewInviteScreen')),
-    EditMember: lazy(() => import('../screens/team/EditMemberScreen')),
-    WarehouseForm: lazy(() => import('../screens/team/WarehouseFormScreen')),
+    NewOrder: () => NewOrderScreen,
+    CancelOrder: () => CancelOrderScreen,
+    CloseOrder: () => CloseOrderScreen,
+    DispatchSheet: () => DispatchSheetScreen,
+    NewCustomer: () => NewCustomerScreen,
+    EditCustomer: () => EditCustomerScreen,
+    RecordPayment: () => RecordPaymentScreen,
+    AdjustStock: () => AdjustStockScreen,
+    NewReceipt: () => NewReceiptScreen,
+    Receive: () => ReceiveScreen,
+    RejectReceipt: () => RejectReceiptScreen,
+    ProductForm: () => ProductFormScreen,
+    NewInvite: () => NewInviteScreen,
+    EditMember: () => EditMemberScreen,
+    WarehouseForm: () => WarehouseFormScreen,
 };
 
 export const GUEST_SCREENS: Screens<GuestRoutes> = {
-    SignIn: lazy(() => import('../screens/account/SignInScreen')),
-    CreateCompany: lazy(() => import('../screens/account/CreateCompanyScreen')),
-    AcceptInvite: lazy(() => import('../screens/account/AcceptInviteScreen')),
+    SignIn: () => SignInScreen,
+    CreateCompany: () => CreateCompanyScreen,
+    AcceptInvite: () => AcceptInviteScreen,
 };

@@ -3,7 +3,7 @@ import type {ReactElement} from 'react';
 import {TextField} from '../../components/Fields';
 import {GuestForm} from './GuestForm';
 
-export default function AcceptInviteScreen(): ReactElement {
+export function AcceptInviteScreen(): ReactElement {
     return (
         <GuestForm title="Accept invite" way="redeemCode" values={{code: '', name: '', password: ''}}>
             {() => (

@@ -6,7 +6,7 @@ import {GuestForm} from './GuestForm';
 
 const BLANK = {companyName: '', currency: 'INR', warehouseName: '', name: '', email: '', password: ''};
 
-export default function CreateCompanyScreen(): ReactElement {
+export function CreateCompanyScreen(): ReactElement {
     return (
         <GuestForm title="Create company" way="createCompany" values={{...BLANK, timeZone: SystemZone.instance.name}}>
             {() => (

@@ -20,7 +20,7 @@ function initialsOf(name: string): string {
         .toUpperCase();
 }
 
-export default function ProfileScreen(): ReactElement {
+export function ProfileScreen(): ReactElement {
     const {member, company, writes, draft} = useWorkspace();
     const serverUrl = useAccount(state => state.serverUrl);
     const signOut = useAccount(state => state.signOut);

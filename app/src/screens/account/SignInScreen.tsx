@@ -11,7 +11,7 @@ import {useGo} from '../../navigation/routes';
 import {GuestForm} from './GuestForm';
 import {Logo} from './StartScreen';
 
-export default function SignInScreen(): ReactElement {
+export function SignInScreen(): ReactElement {
     const go = useGo();
     const ask = useAsk();
     const farewell = useAccount(state => state.farewell);

@@ -10,7 +10,7 @@ import {counted} from '../../utils/formats';
 import {BookingForm} from './BookingForm';
 
 /** Opens the draft. One that is under way for another customer is never replaced without asking. */
-export default function NewOrderScreen({route: {params}}: RouteProps<'NewOrder'>): ReactElement | null {
+export function NewOrderScreen({route: {params}}: RouteProps<'NewOrder'>): ReactElement | null {
     const {draft, writes} = useWorkspace();
     const wanted = params?.customer ?? null;
     const [earlier] = useState(draft.getState);

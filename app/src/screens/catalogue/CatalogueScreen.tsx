@@ -12,7 +12,7 @@ import {useGo} from '../../navigation/routes';
 import {dotted} from '../../utils/formats';
 import {ARCHIVED_TAG} from '../../utils/labels';
 
-export default function CatalogueScreen(): ReactElement {
+export function CatalogueScreen(): ReactElement {
     const {formats} = useWorkspace();
     const go = useGo();
     const [text, setText] = useState('');

@@ -11,7 +11,7 @@ import type {RouteProps} from '../../navigation/routes';
 
 const UNIT_CHOICES = choicesOf({bag: 'Bag', kg: 'Kg'});
 
-export default function ProductFormScreen({route: {params}}: RouteProps<'ProductForm'>): ReactElement {
+export function ProductFormScreen({route: {params}}: RouteProps<'ProductForm'>): ReactElement {
     const product = params?.product;
     const {symbol} = useWorkspace().formats;
     const form = useWriteForm({

@@ -4,9 +4,8 @@ import {ActionButton} from '../../components/ActionButton';
 import {Button, IconButton} from '../../components/Button';
 import {Choices} from '../../components/Choices';
 import {Block, Facts, Heading, Spread} from '../../components/Layout';
-import {Loaded} from '../../components/Loaded';
 import {Screen} from '../../components/Screen';
-import {type Read, usePages, useRead} from '../../hooks/useRead';
+import {usePages, useRead} from '../../hooks/useRead';
 import {useWorkspace} from '../../hooks/useWorkspace';
 import {type RouteProps, useGo} from '../../navigation/routes';
 import {describePoint, dotted} from '../../utils/formats';
@@ -18,46 +17,50 @@ const HISTORIES = [
     {value: 'payments', label: 'Payments'},
 ] as const;
 
-export default function CustomerScreen({route: {params}}: RouteProps<'Customer'>): ReactElement {
-    const read = useRead('getCustomer', {id: params.id});
+function Standing({customer, mayChange}: {customer: CustomerDetail; mayChange: boolean}): ReactElement {
+    const {id, name, outstanding, creditLimit, lat, lng} = customer;
+    const {formats} = useWorkspace();
+    const go = useGo();
     return (
-        <Loaded title="Customer" reads={[read]}>
-            {customer => <Details customer={customer} read={read} />}
-        </Loaded>
+        <Block flush>
+            <Facts
+                facts={[
+                    {label: 'Outstanding', value: formats.money(outstanding), strong: true},
+                    {label: 'Credit limit', value: creditLimit === null ? 'None' : formats.money(creditLimit)},
+                    lat !== null && lng !== null && {label: 'Location', value: describePoint(lat, lng)},
+                ]}
+            />
+            {mayChange && !customer.hasOrders && (
+                <ActionButton
+                    label="Delete customer"
+                    endpoint="deleteCustomer"
+                    input={{id}}
+                    describes={`deletion of ${name}`}
+                    warning={{title: `Delete ${name}?`, text: 'This cannot be undone.'}}
+                    onSaved={go.goBack}
+                />
+            )}
+        </Block>
     );
 }
 
-function Details({customer, read}: {customer: CustomerDetail; read: Read<unknown>}): ReactElement {
-    const {id, name, phone, locality, outstanding, creditLimit, lat, lng} = customer;
-    const {member, formats} = useWorkspace();
+/** Opens on what the list knew, so that New order is there at once, and without a signal too. */
+export function CustomerScreen({route: {params}}: RouteProps<'Customer'>): ReactElement {
+    const {id} = params.customer;
+    const {member} = useWorkspace();
     const go = useGo();
     const [history, setHistory] = useState<'orders' | 'payments'>('orders');
+    const read = useRead('getCustomer', {id});
     const orders = usePages('listOrders', {customerId: id});
     const payments = usePages('listPayments', {customerId: id});
-    const mayChange = can(member, 'customer.change', {ownerId: customer.createdBy});
+    const detail = read.data;
+    const {name, phone, locality} = detail ?? params.customer;
+    const mayChange = !!detail && can(member, 'customer.change', {ownerId: detail.createdBy});
 
     const header = (
         <>
             <Heading name={name} reference={dotted(locality, phone)} />
-            <Block flush>
-                <Facts
-                    facts={[
-                        {label: 'Outstanding', value: formats.money(outstanding), strong: true},
-                        {label: 'Credit limit', value: creditLimit === null ? 'None' : formats.money(creditLimit)},
-                        lat !== null && lng !== null && {label: 'Location', value: describePoint(lat, lng)},
-                    ]}
-                />
-                {mayChange && !customer.hasOrders && (
-                    <ActionButton
-                        label="Delete customer"
-                        endpoint="deleteCustomer"
-                        input={{id}}
-                        describes={`deletion of ${name}`}
-                        warning={{title: `Delete ${name}?`, text: 'This cannot be undone.'}}
-                        onSaved={go.goBack}
-                    />
-                )}
-            </Block>
+            {detail && <Standing customer={detail} mayChange={mayChange} />}
             <Choices label="History" choices={HISTORIES} value={history} onChange={setHistory} />
         </>
     );
@@ -80,7 +83,7 @@ function Details({customer, read}: {customer: CustomerDetail; read: Read<unknown
                     <Button
                         label="Record payment"
                         look="outlined"
-                        disabled={!isPositive(outstanding)}
+                        disabled={!detail || !isPositive(detail.outstanding)}
                         grow
                         onPress={() => go.navigate('RecordPayment', {customerId: id})}
                     />

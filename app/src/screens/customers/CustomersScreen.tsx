@@ -5,7 +5,7 @@ import {SearchBox} from '../../components/SearchBox';
 import {useGo} from '../../navigation/routes';
 import {CustomerList, useCustomers} from './CustomerList';
 
-export default function CustomersScreen(): ReactElement {
+export function CustomersScreen(): ReactElement {
     const go = useGo();
     const [text, setText] = useState('');
     const read = useCustomers(text);
@@ -17,7 +17,7 @@ export default function CustomersScreen(): ReactElement {
                 read={read}
                 searching={text !== ''}
                 add={<Button label="Add" icon="plus" onPress={add} />}
-                onChoose={({id}) => go.navigate('Customer', {id})}
+                onChoose={customer => go.navigate('Customer', {customer})}
             />
         </Screen>
     );

@@ -9,7 +9,7 @@ import {CustomerFields} from './CustomerFields';
 
 const TITLE = 'Edit customer';
 
-export default function EditCustomerScreen({route: {params}}: RouteProps<'EditCustomer'>): ReactElement {
+export function EditCustomerScreen({route: {params}}: RouteProps<'EditCustomer'>): ReactElement {
     return (
         <Loaded title={TITLE} form reads={[useRead('getCustomer', {id: params.id})]}>
             {customer => <Form customer={customer} />}

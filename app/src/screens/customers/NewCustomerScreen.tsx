@@ -6,13 +6,13 @@ import {CustomerFields, type CustomerValues} from './CustomerFields';
 
 const BLANK: CustomerValues = {name: '', phone: '', locality: '', creditLimit: '', lat: null, lng: null};
 
-export default function NewCustomerScreen(): ReactElement {
+export function NewCustomerScreen(): ReactElement {
     const show = useShowAfterForm();
     const form = useWriteForm({
         endpoint: 'createCustomer',
         values: BLANK,
         label: ({name}) => `new customer ${name}`,
-        onSaved: ({id}) => show('Customer', {id}),
+        onSaved: customer => show('Customer', {customer}),
     });
     return (
         <FormScreen title="Add customer" form={form} submitLabel="Save customer">

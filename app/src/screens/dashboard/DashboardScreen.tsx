@@ -10,7 +10,7 @@ import {useGo} from '../../navigation/routes';
 import {type Tab, TABS} from '../../navigation/tabs';
 import {NextStep} from './NextStep';
 
-export default function DashboardScreen(): ReactElement {
+export function DashboardScreen(): ReactElement {
     const {company, formats} = useWorkspace();
     const go = useGo();
     const read = useRead('getDashboard', {});

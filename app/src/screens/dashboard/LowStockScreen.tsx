@@ -7,7 +7,7 @@ import {stockKey, StockRowView} from '../stock/StockRowView';
 
 const EMPTY = {title: 'Nothing is low', hint: 'A product appears here when less than its reorder level is available.'};
 
-export default function LowStockScreen(): ReactElement {
+export function LowStockScreen(): ReactElement {
     const read = useRead('getDashboard', {});
     const {nameOf} = useWarehouses();
     return (

@@ -57,7 +57,7 @@ function QueueRow({order}: {order: Order}): ReactElement {
     );
 }
 
-export default function DispatchQueueScreen(): ReactElement {
+export function DispatchQueueScreen(): ReactElement {
     const [view, setView] = useState<keyof typeof QUERIES>('waiting');
     const [warehouseId, setWarehouseId] = useState('');
     const [text, setText] = useState('');

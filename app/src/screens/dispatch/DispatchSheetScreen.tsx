@@ -27,7 +27,7 @@ import {RecentVehicles, VehicleFields} from './VehicleFields';
 
 const TITLE = 'Dispatch';
 
-export default function DispatchSheetScreen({route: {params}}: RouteProps<'DispatchSheet'>): ReactElement {
+export function DispatchSheetScreen({route: {params}}: RouteProps<'DispatchSheet'>): ReactElement {
     const read = useRead('getOrder', {id: params.orderId});
     const stock = useAll('listStock', {warehouseId: params.warehouseId});
     return (

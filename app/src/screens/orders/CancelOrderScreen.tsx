@@ -11,7 +11,7 @@ import {OrderHeading} from './OrderHeading';
 
 const ACTION = 'Cancel order';
 
-export default function CancelOrderScreen({route: {params}}: RouteProps<'CancelOrder'>): ReactElement {
+export function CancelOrderScreen({route: {params}}: RouteProps<'CancelOrder'>): ReactElement {
     const {formats} = useWorkspace();
     return (
         <Loaded title={ACTION} form reads={[useRead('getOrder', {id: params.id})]}>

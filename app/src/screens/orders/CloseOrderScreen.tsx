@@ -11,7 +11,7 @@ import {OrderHeading} from './OrderHeading';
 
 const ACTION = 'Close remainder';
 
-export default function CloseOrderScreen({route: {params}}: RouteProps<'CloseOrder'>): ReactElement {
+export function CloseOrderScreen({route: {params}}: RouteProps<'CloseOrder'>): ReactElement {
     const {formats} = useWorkspace();
     return (
         <Loaded title={ACTION} form reads={[useRead('getOrder', {id: params.id})]}>

@@ -25,7 +25,7 @@ import {PaymentRow} from '../payments/PaymentList';
 import {OrderHeading} from './OrderHeading';
 import {Timeline} from './Timeline';
 
-export default function OrderScreen({route: {params}}: RouteProps<'Order'>): ReactElement {
+export function OrderScreen({route: {params}}: RouteProps<'Order'>): ReactElement {
     const read = useRead('getOrder', {id: params.id});
     return (
         <Loaded title="Order" reads={[read]}>

@@ -32,7 +32,7 @@ function queryOf(filter: OrderFilter): Input<'listOrders'> {
     }
 }
 
-export default function OrdersScreen({route: {params}}: RouteProps<'Orders'>): ReactElement {
+export function OrdersScreen({route: {params}}: RouteProps<'Orders'>): ReactElement {
     const go = useGo();
     const drafting = useStore(useWorkspace().draft, draft => draft.lines.length > 0);
     const [filter, setFilter] = useState(params?.filter ?? 'all');

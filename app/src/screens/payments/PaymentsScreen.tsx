@@ -3,7 +3,7 @@ import {Screen} from '../../components/Screen';
 import {usePages} from '../../hooks/useRead';
 import {PaymentList} from './PaymentList';
 
-export default function PaymentsScreen(): ReactElement {
+export function PaymentsScreen(): ReactElement {
     const read = usePages('listPayments', {});
     return (
         <Screen title="Payments" read={read}>

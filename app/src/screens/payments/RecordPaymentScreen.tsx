@@ -15,7 +15,7 @@ import {OrderHeading} from '../orders/OrderHeading';
 
 const TITLE = 'Record payment';
 
-export default function RecordPaymentScreen({route: {params}}: RouteProps<'RecordPayment'>): ReactElement {
+export function RecordPaymentScreen({route: {params}}: RouteProps<'RecordPayment'>): ReactElement {
     const [orderId, setOrderId] = useState(params.orderId);
     const read = useRead('getOrder', orderId ? {id: orderId} : null);
     return orderId ? (

@@ -11,7 +11,7 @@ const VIEWS = [
     {value: 'confirmed,rejected', label: 'Finished'},
 ] as const;
 
-export default function IncomingScreen(): ReactElement {
+export function IncomingScreen(): ReactElement {
     const go = useGo();
     const [status, setStatus] = useState<(typeof VIEWS)[number]['value']>('pending');
     const read = usePages('listReceipts', {status});

@@ -38,7 +38,7 @@ type Kind = (typeof KINDS)[keyof typeof KINDS];
 type Quantities = Partial<Record<Kind['field'], Figure>>;
 type Line = Quantities & {productId: string; productName: string; unit: Unit};
 
-export default function NewReceiptScreen({route: {params}}: RouteProps<'NewReceipt'>): ReactElement {
+export function NewReceiptScreen({route: {params}}: RouteProps<'NewReceipt'>): ReactElement {
     const kind = params.unplanned ? KINDS.unplanned : KINDS.expected;
     return (
         <Loaded title={kind.title} form reads={[useWarehouses().read]}>

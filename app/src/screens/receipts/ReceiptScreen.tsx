@@ -28,7 +28,7 @@ function Line({line: {productName, unit, expectedQty, receivedQty}}: {line: Rece
     );
 }
 
-export default function ReceiptScreen({route: {params}}: RouteProps<'Receipt'>): ReactElement {
+export function ReceiptScreen({route: {params}}: RouteProps<'Receipt'>): ReactElement {
     const {formats} = useWorkspace();
     const go = useGo();
     const read = useRead('getReceipt', {id: params.id});

@@ -5,7 +5,7 @@ import {usePages} from '../../hooks/useRead';
 import {useGo} from '../../navigation/routes';
 import {ReceiptList} from './ReceiptParts';
 
-export default function ReceiptsScreen(): ReactElement {
+export function ReceiptsScreen(): ReactElement {
     const go = useGo();
     const read = usePages('listReceipts', {});
     return (

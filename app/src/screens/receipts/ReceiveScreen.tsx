@@ -15,7 +15,7 @@ import {ReceiptHeading} from './ReceiptParts';
 
 const TITLE = 'Receive';
 
-export default function ReceiveScreen({route: {params}}: RouteProps<'Receive'>): ReactElement {
+export function ReceiveScreen({route: {params}}: RouteProps<'Receive'>): ReactElement {
     return (
         <Loaded title={TITLE} form reads={[useRead('getReceipt', {id: params.id})]}>
             {receipt => <Form receipt={receipt} />}

@@ -8,7 +8,7 @@ import {ReceiptHeading} from './ReceiptParts';
 
 const ACTION = 'Reject receipt';
 
-export default function RejectReceiptScreen({route: {params}}: RouteProps<'RejectReceipt'>): ReactElement {
+export function RejectReceiptScreen({route: {params}}: RouteProps<'RejectReceipt'>): ReactElement {
     return (
         <Loaded title={ACTION} form reads={[useRead('getReceipt', {id: params.id})]}>
             {receipt => (

@@ -19,7 +19,7 @@ const SIGNS = [
     {value: '+', label: 'Add'},
 ] as const;
 
-export default function AdjustStockScreen({route: {params}}: RouteProps<'AdjustStock'>): ReactElement {
+export function AdjustStockScreen({route: {params}}: RouteProps<'AdjustStock'>): ReactElement {
     return (
         <Loaded title={TITLE} form reads={[useStockRow(params.warehouseId, params.productId)]}>
             {row => <Form row={row} />}

@@ -34,7 +34,7 @@ function MovementRow({movement}: {movement: StockMovement}): ReactElement {
     );
 }
 
-export default function StockHistoryScreen({route: {params}}: RouteProps<'StockHistory'>): ReactElement {
+export function StockHistoryScreen({route: {params}}: RouteProps<'StockHistory'>): ReactElement {
     const {warehouseId, productId} = params;
     const {member} = useWorkspace();
     const go = useGo();

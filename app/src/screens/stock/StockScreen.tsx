@@ -12,7 +12,7 @@ import {stockKey, StockRowView} from './StockRowView';
 
 const nameOf = (row: StockRow): string => row.productName;
 
-export default function StockScreen(): ReactElement {
+export function StockScreen(): ReactElement {
     const warehouses = useWarehouses();
     // Looking at another warehouse's stock must not move an unfinished order there.
     const [chosenId, setChosenId] = useState<string>();

@@ -5,7 +5,7 @@ import {useWriteForm} from '../../hooks/useWriteForm';
 import type {RouteProps} from '../../navigation/routes';
 import {RoleFields} from './RoleFields';
 
-export default function EditMemberScreen({route: {params}}: RouteProps<'EditMember'>): ReactElement {
+export function EditMemberScreen({route: {params}}: RouteProps<'EditMember'>): ReactElement {
     const {id, name, email, role, warehouseId} = params.member;
     const form = useWriteForm({
         endpoint: 'changeMember',

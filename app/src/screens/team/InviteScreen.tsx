@@ -11,7 +11,7 @@ import {type RouteProps, useGo} from '../../navigation/routes';
 import {dotted} from '../../utils/formats';
 import {CodeCard} from './CodeCard';
 
-export default function InviteScreen({route: {params}}: RouteProps<'Invite'>): ReactElement {
+export function InviteScreen({route: {params}}: RouteProps<'Invite'>): ReactElement {
     const {id, email, role, warehouseId, code, expiresAt} = params.invite;
     const go = useGo();
     const read = useAll('listInvites', {});

@@ -12,7 +12,7 @@ import {type RouteProps, useGo} from '../../navigation/routes';
 import {DEACTIVATED_TAG} from '../../utils/labels';
 import {CodeCard} from './CodeCard';
 
-export default function MemberScreen({route: {params}}: RouteProps<'Member'>): ReactElement {
+export function MemberScreen({route: {params}}: RouteProps<'Member'>): ReactElement {
     const read = useAll('listMembers', {});
     return (
         <Loaded title="Member" reads={[{...read, data: read.data?.find(({id}) => id === params.id)}]}>

@@ -6,7 +6,7 @@ import {useWriteForm} from '../../hooks/useWriteForm';
 import {useShowAfterForm} from '../../navigation/useShowAfterForm';
 import {RoleFields} from './RoleFields';
 
-export default function NewInviteScreen(): ReactElement {
+export function NewInviteScreen(): ReactElement {
     const show = useShowAfterForm();
     const form = useWriteForm({
         endpoint: 'createInvite',

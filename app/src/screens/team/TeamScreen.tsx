@@ -12,7 +12,7 @@ import {useGo} from '../../navigation/routes';
 import {dotted} from '../../utils/formats';
 import {DEACTIVATED_TAG} from '../../utils/labels';
 
-export default function TeamScreen(): ReactElement {
+export function TeamScreen(): ReactElement {
     const go = useGo();
     const read = useAll('listMembers', {});
     const {read: warehousesRead, nameOf} = useWarehouses();

@@ -8,7 +8,7 @@ import type {RouteProps} from '../../navigation/routes';
 
 const ONLY_WHEN_IDLE = 'This works only when it has no stock, no open work and no active manager.';
 
-export default function WarehouseFormScreen({route: {params}}: RouteProps<'WarehouseForm'>): ReactElement {
+export function WarehouseFormScreen({route: {params}}: RouteProps<'WarehouseForm'>): ReactElement {
     const warehouse = params?.warehouse;
     const form = useWriteForm({
         endpoint: warehouse ? 'changeWarehouse' : 'createWarehouse',
