@@ -18,7 +18,7 @@ export interface Answer<Body = unknown> {
     status: number;
     headers: Record<string, unknown>;
     /** The reply, or on a refusal the problem. */
-    body: Body & Omit<ProblemDetails, keyof Body>;
+    body: Body & Omit<ProblemDetails, 'status' | 'type'> & {status?: unknown};
 }
 
 type ItemOf<Name extends EndpointName> = Reply<Name> extends {items: (infer Item)[]} ? Item : never;
