@@ -77,9 +77,12 @@ export function createAccount(transport: Transport): Account {
 
             async start() {
                 try {
-                    set({serverUrl: (await AsyncStorage.getItem(SERVER_KEY)) ?? defaultServerUrl});
-                    const secret = await readSecret();
-                    if (secret) {
+                    const [lastServerUrl, secret] = await Promise.all([AsyncStorage.getItem(SERVER_KEY), readSecret()]);
+                    set({serverUrl: lastServerUrl ?? defaultServerUrl});
+                    if (secret && lastServerUrl === null) {
+                        // The iOS keychain outlives the app, and a new install may be in someone else's hands.
+                        await clearSecret();
+                    } else if (secret) {
                         open(JSON.parse(secret) as Secret);
                     }
                 } catch {

@@ -81,8 +81,9 @@ export function openConnection(session: Session, {onReady, onChange}: Connection
                     ifCurrent(() => receive(JSON.parse(text) as ServerMessage))();
                 },
                 onClose(code) {
-                    if (socket === attempt && code === SOCKET.unauthenticatedCode && !renewed) {
-                        session.renew(token).then(
+                    if (socket === attempt && code === SOCKET.unauthenticatedCode && (attempt.ready || !renewed)) {
+                        // A socket outlives its token, so one that was up is closed for the sign-in as it now stands.
+                        session.renew(attempt.ready ? session.current().accessToken : token).then(
                             ifCurrent(() => connect(true)),
                             ifCurrent(drop),
                         );

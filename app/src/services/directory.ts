@@ -18,6 +18,14 @@ const PARTS = [...'0123456789abcdef'];
 const PART_PREFIX = 'directory|';
 const SINCE_KEY = 'directorySince';
 
+/** For a member whose new role may not read customers. */
+export async function eraseDirectory(shelf: Shelf): Promise<void> {
+    if ((await shelf.getItem(SINCE_KEY)) !== null) {
+        await shelf.removeItem(SINCE_KEY);
+        await Promise.all(PARTS.map(part => shelf.removeItem(PART_PREFIX + part)));
+    }
+}
+
 /** The device's copy of the customers' names, towns and phones, so that search is instant and works offline. */
 export function openDirectory(shelf: Shelf, call: Call): Directory {
     const state: Directory['state'] = createStore(() => ({}));
@@ -79,6 +87,14 @@ export function openDirectory(shelf: Shelf, call: Call): Directory {
     }
 
     // A copy that cannot be read is fetched again from the start.
-    const restored = restore().catch(() => undefined);
-    return {state, sync: () => restored.then(pull)};
+    let last: Promise<unknown> = restore().catch(() => undefined);
+    return {
+        state,
+        sync() {
+            // One at a time, or a slow reply would undo a newer one.
+            const synced = last.then(pull);
+            last = synced.catch(() => undefined);
+            return synced;
+        },
+    };
 }

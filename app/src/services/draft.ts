@@ -25,15 +25,19 @@ export interface Draft {
 
 export type DraftStore = StoreApi<Draft>;
 
+const KEY = 'draft';
+
 export const BLANK_DRAFT: Omit<Draft, 'warehouseId'> = {customer: null, lines: [], discount: ''};
 
 /** The order being written, saved to the device on every change. */
 export async function openDraft(shelf: Shelf): Promise<DraftStore> {
+    // Read here, as the library takes a failed read for no draft, and the next change would overwrite the real one.
+    const saved = await shelf.getItem(KEY);
     const draft = createStore(
         persist<Draft>(() => ({...BLANK_DRAFT, warehouseId: null}), {
-            name: 'draft',
+            name: KEY,
             version: 1,
-            storage: createJSONStorage(() => shelf),
+            storage: createJSONStorage(() => ({...shelf, getItem: () => saved})),
             skipHydration: true,
         }),
     );

@@ -28,6 +28,8 @@ export interface PendingWrite extends SavedWrite {
     obstacle?: string;
 }
 
+type Attempted = Omit<PendingWrite, 'sending'>;
+
 export type Outcome = {status: 'saved'; reply: unknown} | {status: 'refused'; problem: Problem} | {status: 'unknown'};
 
 export interface PendingWrites {
@@ -35,9 +37,13 @@ export interface PendingWrites {
     submit(request: WriteRequest): Promise<Outcome>;
     /** Sends an unconfirmed write again under its id, which the server saves once at most. */
     settle(slot: string): Promise<Outcome>;
+    /** The outcome to come of the slot's write, if it is being sent: for a form that opens in the meantime. */
+    underWay(slot: string): Promise<Outcome> | undefined;
     forget(slot: string): Promise<void>;
     /** The form has closed, so the slot's next write is a new one. */
     release(slot: string): void;
+    /** Leaves what is stored to whoever opens the shelf next. A reply that comes after this is ignored. */
+    close(): void;
 }
 
 const PREFIX = 'write|';
@@ -57,13 +63,20 @@ export async function openPendingWrites(
     );
     // A corrected form goes out under its refused id, in case a delayed copy of the first attempt lands after all.
     const refusedIds = new Map<string, string>();
+    const underWay = new Map<string, Promise<Outcome>>();
+    let closed = false;
 
     async function forget(slot: string): Promise<void> {
         await shelf.removeItem(PREFIX + slot);
         state.setState({[slot]: undefined});
     }
 
-    async function attempt(write: PendingWrite): Promise<Outcome> {
+    function leaveUnconfirmed(write: Attempted, obstacle?: string): Outcome {
+        state.setState({[write.slot]: {...write, sending: false, unconfirmed: true, obstacle}});
+        return UNKNOWN;
+    }
+
+    async function attempt(write: Attempted): Promise<Outcome> {
         const {slot, name, input, clientRequestId, unconfirmed} = write;
         let outcome: Outcome;
         try {
@@ -72,23 +85,48 @@ export async function openPendingWrites(
         } catch (error) {
             const answered = error instanceof Problem;
             if (!answered || error.status >= 500 || (unconfirmed && BEFORE_THE_ID.includes(error.status))) {
-                const obstacle = answered ? error.message : undefined;
-                state.setState({[slot]: {...write, sending: false, unconfirmed: true, obstacle}});
-                return UNKNOWN;
+                return leaveUnconfirmed(write, answered ? error.message : undefined);
             }
             outcome = {status: 'refused', problem: error};
             refusedIds.set(slot, clientRequestId);
         }
-        // In this order: a crash in between must never leave a booked order's draft without its id.
-        await onOutcome(write, outcome);
-        await forget(slot);
+        if (closed) {
+            // By now the stored draft and this slot may hold the member's next order.
+            return UNKNOWN;
+        }
+        try {
+            // In this order: a crash in between must never leave a booked order's draft without its id.
+            await onOutcome(write, outcome);
+            await forget(slot);
+        } catch (error) {
+            return leaveUnconfirmed(write, `This device could not store the answer: ${messageOf(error)}.`);
+        }
+        return outcome;
+    }
+
+    async function storeAndAttempt(saved: SavedWrite): Promise<Outcome> {
+        try {
+            await shelf.setItem(PREFIX + saved.slot, JSON.stringify(saved));
+        } catch (error) {
+            state.setState({[saved.slot]: undefined});
+            const detail = `Nothing was sent, as this device could not store it first: ${messageOf(error)}`;
+            return {status: 'refused', problem: new Problem('unavailable', detail)};
+        }
+        return attempt({...saved, unconfirmed: false});
+    }
+
+    function begin(write: Attempted, outcome: Promise<Outcome>): Promise<Outcome> {
+        underWay.set(write.slot, outcome);
+        state.setState({[write.slot]: {...write, sending: true}});
         return outcome;
     }
 
     return {
         state,
         forget,
+        underWay: slot => (state.getState()[slot]?.sending ? underWay.get(slot) : undefined),
         release: slot => refusedIds.delete(slot),
+        close: () => (closed = true),
 
         async submit(request) {
             const {slot} = request;
@@ -96,25 +134,12 @@ export async function openPendingWrites(
                 return UNKNOWN;
             }
             const saved: SavedWrite = {...request, format: 1, clientRequestId: refusedIds.get(slot) ?? uuid()};
-            const write = {...saved, sending: true, unconfirmed: false};
-            state.setState({[slot]: write});
-            try {
-                await shelf.setItem(PREFIX + slot, JSON.stringify(saved));
-            } catch (error) {
-                state.setState({[slot]: undefined});
-                const detail = `Nothing was sent, as this device could not store it first: ${messageOf(error)}`;
-                return {status: 'refused', problem: new Problem('unavailable', detail)};
-            }
-            return attempt(write);
+            return begin({...saved, unconfirmed: false}, storeAndAttempt(saved));
         },
 
         async settle(slot) {
             const write = state.getState()[slot];
-            if (!write || write.sending) {
-                return UNKNOWN;
-            }
-            state.setState({[slot]: {...write, sending: true}});
-            return attempt(write);
+            return !write || write.sending ? UNKNOWN : begin(write, attempt(write));
         },
     };
 }

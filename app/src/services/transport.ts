@@ -26,7 +26,7 @@ export interface Transport {
     listen(serverUrl: string, greeting: string, listeners: SocketListeners): () => void;
 }
 
-const REPLY_DEADLINE_MS = 15_000;
+export const REPLY_DEADLINE_MS = 15_000;
 
 export const httpTransport: Transport = {
     async send({serverUrl, method, path, token, body}) {

@@ -1,4 +1,4 @@
-import type {OrderDetail, WriteName} from '@feed-erp/domain';
+import {can, type OrderDetail, type WriteName} from '@feed-erp/domain';
 import type {QueryClient} from '@tanstack/react-query';
 import {AppState} from 'react-native';
 import {createStore, type StoreApi} from 'zustand';
@@ -6,7 +6,7 @@ import {watchNetwork} from '../device/network';
 import type {SignedIn} from './account';
 import {type Call, NoReply} from './api';
 import {type Connection, openConnection} from './connection';
-import {type Directory, openDirectory} from './directory';
+import {type Directory, eraseDirectory, openDirectory} from './directory';
 import {BLANK_DRAFT, type DraftStore, openDraft} from './draft';
 import {openPendingWrites, type PendingWrites} from './pendingWrites';
 import {openReadCache} from './readCache';
@@ -40,6 +40,10 @@ export async function openWorkspace({session, storage}: Omit<SignedIn, 'profile'
             throw error;
         }
     };
+
+    if (!can(session.current().member, 'customer.read')) {
+        await eraseDirectory(storage.cache);
+    }
 
     const toast: Workspace['toast'] = createStore(() => ({}));
     const [cache, draft] = await Promise.all([openReadCache(storage.cache, scope), openDraft(storage.work)]);
@@ -100,6 +104,7 @@ export async function openWorkspace({session, storage}: Omit<SignedIn, 'profile'
         close() {
             stopWatchingNetwork();
             foreground.remove();
+            writes.close();
             connection.close();
             refresher.close();
             cache.close();
