@@ -1,11 +1,22 @@
 /** Packages published as ES modules, Flow or TypeScript, which Jest has to compile. Each is a prefix of a name. */
-const uncompiled = ['react-native', '@react-native', '@react-navigation', 'jail-monkey', 'uuid', 'kysely'];
+const uncompiled = ['react-native', '@react-native', '@react-navigation', 'jail-monkey', 'uuid'];
 
-module.exports = {
+/** Each platform resolves its own `.ios` and `.android` files, in the app and in its libraries. */
+const on = (platform, files) => ({
+    displayName: platform,
     preset: '@react-native/jest-preset',
-    testMatch: ['<rootDir>/__tests__/**/*.test.{ts,tsx}'],
+    haste: {defaultPlatform: platform, platforms: ['android', 'ios', 'native']},
+    testEnvironment: '<rootDir>/jest/environment.js',
+    testMatch: [`<rootDir>/__tests__/${files}.test.{ts,tsx}`],
     setupFiles: ['<rootDir>/jest/setup.js'],
+    setupFilesAfterEnv: ['<rootDir>/jest/failOnConsole.js'],
     transform: {'\\.ttf$': '@react-native/jest-preset/jest/assetFileTransformer.js'},
     transformIgnorePatterns: [`/node_modules/(?!${uncompiled.join('|')})`],
     modulePathIgnorePatterns: ['<rootDir>/build/'],
+});
+
+module.exports = {
+    projects: [on('android', '**/*'), on('ios', 'screens/tour')],
+    // The first test of a run also waits for React Native to be compiled.
+    testTimeout: 180_000,
 };

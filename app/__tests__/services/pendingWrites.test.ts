@@ -1,0 +1,98 @@
+import {signedInAs, workspaceOf} from '../support/workspace';
+import {allOrders, bookedOrder, company, elapse, failStorageOnce, fake, inNewWorld, starter} from '../support/world';
+
+inNewWorld();
+
+const SLOT = 'bookOrder ';
+let account, workspace;
+
+const pending = () => workspace.writes.state.getState()[SLOT];
+const draftedQuantities = () => workspace.draft.getState().lines.map(line => line.quantity);
+
+async function book(quantity) {
+    const {customerId, warehouseId} = company;
+    const lines = [{productId: starter.id, quantity}];
+    await workspace.draft.setState({lines});
+    return workspace.writes.submit({
+        slot: SLOT,
+        name: 'bookOrder',
+        input: {customerId, warehouseId, lines},
+        label: 'order',
+    });
+}
+
+/** As a change of role does. Unlike a restart, it leaves the first workspace's calls running. */
+async function reopen() {
+    workspace.close();
+    workspace = await workspaceOf(account);
+}
+
+beforeEach(async () => {
+    account = await signedInAs(company.sales);
+    workspace = await workspaceOf(account);
+});
+
+test('two orders that are alike are two orders', async () => {
+    await book('10');
+    await book('10');
+    expect(await allOrders()).toHaveLength(2);
+});
+
+test('nothing is sent that the device could not store first', async () => {
+    failStorageOnce('setItem', /write\|/);
+    expect(await book('40')).toMatchObject({
+        status: 'refused',
+        problem: {message: expect.stringMatching(/^Nothing was sent/)},
+    });
+    expect(fake.sent('bookOrder')).toEqual([]);
+    expect((await book('40')).status).toBe('saved');
+});
+
+test.each([
+    ['setItem', /draft$/],
+    ['removeItem', /write\|/],
+])('when %s fails after the reply, the order can still be settled', async (method, keys) => {
+    const reply = fake.holdReply('bookOrder');
+    const booking = book('40');
+    await elapse(100);
+    failStorageOnce(method, keys);
+    reply();
+    expect(await booking).toEqual({status: 'unknown'});
+    expect(pending()).toMatchObject({sending: false, unconfirmed: true});
+
+    expect((await workspace.writes.settle(SLOT)).status).toBe('saved');
+    await reopen();
+    expect([pending(), draftedQuantities()]).toEqual([undefined, []]);
+    expect(await allOrders()).toHaveLength(1);
+});
+
+test('a corrected order is not doubled by a late copy of the first attempt', async () => {
+    const arrive = fake.holdRequest('bookOrder');
+    void book('60');
+    await elapse(17_000);
+    const blocking = await bookedOrder([starter, 40]);
+    expect((await workspace.writes.settle(SLOT)).status).toBe('refused');
+    await book('30');
+
+    await company.cancel(blocking);
+    arrive();
+    await elapse(100);
+    await company.assertStock(starter, 95, 30);
+});
+
+test('a reply that reaches a closed workspace leaves the next draft and its write alone', async () => {
+    const lateReply = fake.holdReply('bookOrder');
+    void book('40');
+    await elapse(100);
+    await reopen();
+    await workspace.writes.settle(SLOT);
+
+    fake.timeOut('bookOrder', 'after');
+    void book('7');
+    await elapse(100);
+    lateReply();
+    await elapse(100);
+    await reopen();
+    expect(draftedQuantities()).toEqual(['7']);
+    expect(pending()).toMatchObject({unconfirmed: true, input: {lines: [{quantity: '7'}]}});
+});
