@@ -1,17 +1,28 @@
-import {customerSearchKey, type DirectoryChanges, searchTerms} from '@feed-erp/domain';
+import {customerSearchKey, type DirectoryChanges, type DirectoryEntry, searchTerms} from '@feed-erp/domain';
 import {sortKeyOf} from '../../db/values';
 import type {NamedRow} from '../core/paging';
+import {Signatures} from './signatures';
 
 interface Entry extends NamedRow {
     searchKey: string;
 }
+
+/** In the order of their names. */
+interface Settled {
+    entries: readonly Entry[];
+    signatures: Signatures;
+    byId: ReadonlyMap<string, Entry>;
+}
+
+/** More changes than this are sorted in among the rest. */
+const MOST_RECENT = 256;
 
 /** One search over a company's customers. */
 export interface Search {
     /** Customers that match, by name. They are found as they are asked for, so a common word costs little. */
     matches(after?: NamedRow): Generator<NamedRow, void>;
     finds(customerId: string): boolean;
-    /** How many customers the company has. */
+    /** About how many customers the company has. */
     outOf: number;
 }
 
@@ -30,63 +41,76 @@ function firstPlace<Item>(list: readonly Item[], reached: (item: Item) => boolea
     return low;
 }
 
+function settle(unsorted: Entry[]): Settled {
+    const entries = unsorted.sort(compareByName);
+    return {
+        entries,
+        signatures: new Signatures(entries.map(entry => entry.searchKey)),
+        byId: new Map(entries.map(entry => [entry.id, entry])),
+    };
+}
+
+function toEntry(customer: DirectoryEntry): Entry {
+    return {id: customer.id, sortKey: sortKeyOf(customer.name), searchKey: customerSearchKey(customer)};
+}
+
+function fits(entry: Entry | undefined, terms: string[]): entry is Entry {
+    return entry !== undefined && terms.every(term => entry.searchKey.includes(term));
+}
+
 /** A company's customers as of one position in the directory. It is never changed, so snapshots can share it. */
 export class SearchIndex {
     readonly since: string | undefined;
-    private readonly entries: readonly Entry[];
-    private readonly byId = new Map<string, Entry>();
-    /** Every search key on a line of its own, as one string is scanned far faster than thousands. */
-    private readonly text: string;
-    /** Where each entry's line ends, which is where the next one starts. */
-    private readonly ends: number[] = [];
+    private readonly settled: Settled;
+    /** Overrides `settled`, so that one change does not cost a rebuild. A deleted customer has no entry. */
+    private readonly recent: ReadonlyMap<string, Entry | undefined>;
 
-    constructor(entries: readonly Entry[] = [], since?: string) {
+    constructor(since?: string, settled = settle([]), recent = new Map<string, Entry | undefined>()) {
         this.since = since;
-        this.entries = entries;
-        this.text = entries.map(entry => entry.searchKey).join('\n');
-        for (const entry of entries) {
-            this.byId.set(entry.id, entry);
-            this.ends.push((this.ends.at(-1) ?? 0) + entry.searchKey.length + 1);
-        }
+        this.settled = settled;
+        this.recent = recent;
     }
 
     with({items, removedIds, restart, since}: DirectoryChanges): SearchIndex {
-        const outdated = new Set([...removedIds, ...items.map(item => item.id)]);
-        const kept = restart ? [] : this.entries.filter(entry => !outdated.has(entry.id));
-        const added = items.map(item => ({
-            id: item.id,
-            sortKey: sortKeyOf(item.name),
-            searchKey: customerSearchKey(item),
-        }));
-        return new SearchIndex(kept.concat(added).sort(compareByName), since);
+        const before = restart ? new SearchIndex() : this;
+        const recent = new Map(before.recent);
+        removedIds.forEach(id => recent.set(id, undefined));
+        items.forEach(item => recent.set(item.id, toEntry(item)));
+        if (recent.size <= MOST_RECENT) {
+            return new SearchIndex(since, before.settled, recent);
+        }
+        const unchanged = before.settled.entries.filter(entry => !recent.has(entry.id));
+        return new SearchIndex(since, settle(unchanged.concat([...recent.values()].flatMap(entry => entry ?? []))));
     }
 
     search(typed: string): Search {
-        const terms = searchTerms(typed).sort((a, b) => b.length - a.length);
-        const fits = (entry: Entry): boolean => terms.every(term => entry.searchKey.includes(term));
+        const {settled, recent} = this;
+        const terms = searchTerms(typed);
         return {
-            matches: after => this.scan(terms[0] ?? '', fits, after),
-            finds: id => {
-                const entry = this.byId.get(id);
-                return entry !== undefined && fits(entry);
-            },
-            outOf: this.entries.length,
+            matches: after => this.scan(terms, after),
+            finds: id => fits((recent.has(id) ? recent : settled.byId).get(id), terms),
+            outOf: settled.entries.length + recent.size,
         };
     }
 
-    private *scan(term: string, fits: (entry: Entry) => boolean, after?: NamedRow): Generator<Entry, void> {
-        let place = after ? firstPlace(this.entries, entry => compareByName(entry, after) > 0) : 0;
-        for (; place < this.entries.length; place += 1) {
-            const hit = this.text.indexOf(term, this.ends[place - 1] ?? 0);
-            if (hit < 0) {
-                return;
-            }
-            place = firstPlace(this.ends, end => end > hit);
-            const entry = this.entries[place];
-            if (entry && fits(entry)) {
+    private *scan(terms: string[], after?: NamedRow): Generator<Entry, void> {
+        const {entries, signatures} = this.settled;
+        const follows = (entry: Entry): boolean => !after || compareByName(entry, after) > 0;
+        const newer = [...this.recent.values()]
+            .filter(entry => fits(entry, terms))
+            .filter(follows)
+            .sort(compareByName);
+        const next = signatures.candidates(terms);
+        for (let place = next(firstPlace(entries, follows)); place >= 0; place = next(place + 1)) {
+            const entry = entries[place];
+            if (fits(entry, terms) && !this.recent.has(entry.id)) {
+                while (newer[0] && compareByName(newer[0], entry) < 0) {
+                    yield newer.shift() as Entry;
+                }
                 yield entry;
             }
         }
+        yield* newer;
     }
 }
 
