@@ -1,4 +1,4 @@
-import {type RawBuilder, sql, type SqlBool} from 'kysely';
+import {type Expression, type RawBuilder, sql, type SqlBool} from 'kysely';
 
 export type Direction = 'asc' | 'desc';
 export type Condition = RawBuilder<SqlBool>;
@@ -8,10 +8,18 @@ export function rowLimit(count: number): RawBuilder<number> {
     return sql.lit(count);
 }
 
-/** The right side of an IN, as one parameter however many ids there are. Both engines list an object's keys so. */
+/** Any number of ids as one parameter, for `anyIn`. Both engines can list the keys of a JSON object. */
+export function idSet(ids: readonly string[]): string {
+    return `{${ids.map(id => `${JSON.stringify(id)}:0`).join()}}`;
+}
+
+/** The right side of an IN. */
+export function anyIn(set: string | Expression<string>): RawBuilder<string> {
+    return sql`(select key from json_each(${set}))`;
+}
+
 export function anyOf(ids: readonly string[]): RawBuilder<string> {
-    const keys = `{${ids.map(id => `${JSON.stringify(id)}:0`).join()}}`;
-    return sql`(select key from json_each(${keys}))`;
+    return anyIn(idSet(ids));
 }
 
 /** The same text, hidden from the planner so that it does not choose an index on it. */

@@ -41,8 +41,37 @@ class TransactionalDdlAdapter extends SqliteAdapter {
     }
 }
 
+type Statement = ReturnType<SqliteDatabase['prepare']>;
+
+/** better-sqlite3 makes an array of a row, and JavaScript then an object, sooner than it makes the object itself. */
+function withQuickRows(statement: Database.Statement): Statement {
+    if (!statement.reader) {
+        return statement;
+    }
+    const names = statement
+        .raw()
+        .columns()
+        .map(column => column.name);
+    const blank = Object.fromEntries(names.map(name => [name, null]));
+    const toRow = (values: unknown): object => {
+        const row: Record<string, unknown> = {...blank};
+        names.forEach((name, index) => (row[name] = (values as unknown[])[index]));
+        return row;
+    };
+    return {
+        reader: true,
+        run: parameters => statement.run(parameters),
+        all: parameters => statement.all(parameters).map(toRow),
+        *iterate(parameters) {
+            for (const values of statement.iterate(parameters)) {
+                yield toRow(values);
+            }
+        },
+    };
+}
+
 function withStatementCache(database: Database.Database): SqliteDatabase {
-    const statements = new LruMap<Database.Statement>(CACHED_STATEMENTS);
+    const statements = new LruMap<Statement>(CACHED_STATEMENTS);
     return {
         get inTransaction() {
             return database.inTransaction;
@@ -51,7 +80,7 @@ function withStatementCache(database: Database.Database): SqliteDatabase {
         prepare(sql) {
             let statement = statements.get(sql);
             if (!statement) {
-                statement = database.prepare(sql);
+                statement = withQuickRows(database.prepare(sql));
                 statements.set(sql, statement);
             }
             return statement;

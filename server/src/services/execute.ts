@@ -16,6 +16,7 @@ import {
     type WriteName,
 } from '@feed-erp/domain';
 import {newId} from '../db/ids';
+import {preparedInsert} from '../db/prepared';
 import type {Db, Store} from '../db/store';
 import {type Caller, identify, signInNeeded} from './accounts/identity';
 import {type Call, notFound, type Runtime, type WriteCall} from './core/call';
@@ -61,6 +62,8 @@ async function authorise({store, now}: Runtime, db: Db, caller: Caller, action: 
     return {store, db, now: moment, member, company, action};
 }
 
+const insertRequest = preparedInsert('requests', insert => insert.onConflict(conflict => conflict.doNothing()));
+
 /** Takes the request id for this call, or gives what the call that already took it made. A rollback frees it. */
 async function claim({db, member, madeId}: WriteCall, target: string, fields: unknown): Promise<string | undefined> {
     const clientRequestId = write.safeParse(fields).data?.clientRequestId;
@@ -68,12 +71,7 @@ async function claim({db, member, madeId}: WriteCall, target: string, fields: un
         return undefined;
     }
     const key = {memberId: member.id, clientRequestId, target};
-    const {numInsertedOrUpdatedRows} = await db
-        .insertInto('requests')
-        .values({...key, madeId})
-        .onConflict(conflict => conflict.doNothing())
-        .executeTakeFirstOrThrow();
-    if (numInsertedOrUpdatedRows) {
+    if (await insertRequest(db, [{...key, madeId}])) {
         return undefined;
     }
     const first = await db

@@ -5,6 +5,7 @@ import {join} from 'node:path';
 import {test, type TestContext} from 'node:test';
 import {sql} from 'kysely';
 import {migrate, type Migrations, migrationState} from '../../src/db/migrate';
+import {type Given, prepared, preparedInsert} from '../../src/db/prepared';
 import {openSqlite} from '../../src/db/sqlite';
 import type {Notice, Store} from '../../src/db/store';
 import {TABLE_NAMES} from '../../src/db/tables';
@@ -120,4 +121,23 @@ test('a write that SQLite has no room for is refused whole, and succeeds once th
     await co.assertStock(feed, 1000, booked);
     await sql`pragma max_page_count = 100000`.execute(store.db);
     assert.equal(Number((await accepted(co.book([[feed, 1]]))).number.slice(-5)), booked + 1);
+});
+
+test('a prepared query takes new values on every call, for any number of rows, on each database', async t => {
+    const insert = preparedInsert('secrets', query => query.onConflict(conflict => conflict.doNothing()));
+    const select = prepared((db, {name}: Given<{name: string}>) =>
+        db.selectFrom('secrets').select('value').where('name', '=', name).where('value', '<>', 'hidden'),
+    );
+    const memory = await closedAfter(t, openSqlite(':memory:'));
+    await migrate(memory);
+
+    for (const {db} of [memory, await closedAfter(t, freshStore())]) {
+        assert.equal(await insert(db, [{name: 'a', value: 'first'}]), 1);
+        assert.equal(await insert(db, [{value: 'hidden', name: 'b'}]), 1);
+        const rows = ['a', 'c', 'd'].map(name => ({name, value: `${name} again`}));
+        assert.equal(await insert(db, rows), 2);
+        const found = await Promise.all(['a', 'b', 'd'].map(name => select(db, {name})));
+        assert.deepEqual(found, [[{value: 'first'}], [], [{value: 'd again'}]]);
+        await assert.rejects(select(db, {} as never), /given no name/);
+    }
 });

@@ -1,4 +1,5 @@
 import {type Member, Problem, type Profile} from '@feed-erp/domain';
+import {type Given, prepared} from '../../db/prepared';
 import type {Db} from '../../db/store';
 import type {Tables} from '../../db/tables';
 
@@ -18,16 +19,19 @@ export function toMember(row: Omit<Tables['members'], 'passwordHash' | 'sortKey'
     return {id, companyId, authUserId, name, email, role, warehouseId, active: Boolean(row.active)};
 }
 
-/** Reads the member afresh, so that a change of role, a deactivation or a sign-out bites on the very next call. */
-export async function identify(db: Db, caller: Caller, now: Date): Promise<Profile & {signedInUntil: string | null}> {
-    const row = await db
+const selectIdentity = prepared((db, {memberId, signInId}: Given<{memberId: string; signInId: string}>) =>
+    db
         .selectFrom('members')
         .innerJoin('companies', 'companies.id', 'members.companyId')
-        .leftJoin('signIns', join => join.on('signIns.id', '=', caller.signInId ?? ''))
+        .leftJoin('signIns', join => join.on('signIns.id', '=', signInId))
         .selectAll('members')
         .select(['companies.name as companyName', 'currency', 'timeZone', 'createdAt', 'expiresAt'])
-        .where('members.id', '=', caller.memberId)
-        .executeTakeFirst();
+        .where('members.id', '=', memberId),
+);
+
+/** Reads the member afresh, so that a change of role, a deactivation or a sign-out bites on the very next call. */
+export async function identify(db: Db, caller: Caller, now: Date): Promise<Profile & {signedInUntil: string | null}> {
+    const [row] = await selectIdentity(db, {memberId: caller.memberId, signInId: caller.signInId ?? ''});
     if (row?.companyId !== caller.companyId) {
         throw signInNeeded();
     }

@@ -1,4 +1,5 @@
 import {Problem, reachOf, type Warehouse} from '@feed-erp/domain';
+import {type ById, prepared} from '../../db/prepared';
 import type {Tables} from '../../db/tables';
 import {named, toFlag} from '../../db/values';
 import {announce} from '../core/announce';
@@ -21,8 +22,10 @@ export function newWarehouseRow(id: string, companyId: string, name: string, act
     return {id, companyId, ...named(name), active: toFlag(active), openOrders: 0n, unpaidBalance: 0n};
 }
 
+const selectWarehouse = prepared((db, {id}: ById) => db.selectFrom('warehouses').selectAll().where('id', '=', id));
+
 export async function findWarehouse(call: Call, id: string): Promise<WarehouseRow> {
-    const row = await call.db.selectFrom('warehouses').selectAll().where('id', '=', id).executeTakeFirst();
+    const [row] = await selectWarehouse(call.db, {id});
     const warehouse = ours(call, 'warehouse', row);
     requireWarehouseReach(call, id);
     return warehouse;

@@ -1,4 +1,5 @@
 import type {Customer} from '@feed-erp/domain';
+import {type ById, prepared} from '../../db/prepared';
 import type {Tables} from '../../db/tables';
 import {toFigure, toFigureOrNull} from '../../db/values';
 import {type Call, ours} from '../core/call';
@@ -8,8 +9,10 @@ export function toCustomer({sortKey, revision, creditLimit, outstanding, ...plai
     return {...plain, creditLimit: toFigureOrNull(creditLimit), outstanding: toFigure(outstanding)};
 }
 
+const selectCustomer = prepared((db, {id}: ById) => db.selectFrom('customers').selectAll().where('id', '=', id));
+
 export async function findCustomer(call: Call, id: string): Promise<Customer> {
-    const row = await call.db.selectFrom('customers').selectAll().where('id', '=', id).executeTakeFirst();
+    const [row] = await selectCustomer(call.db, {id});
     return toCustomer(ours(call, 'customer', row));
 }
 

@@ -10,6 +10,7 @@ import {
     statusAfterDispatch,
 } from '@feed-erp/domain';
 import {newId} from '../../db/ids';
+import {preparedInsert} from '../../db/prepared';
 import {toFigure, toHundredths} from '../../db/values';
 import {authorship, type Call, type Command, notFound, requireWarehouseReach, type WriteCall} from '../core/call';
 import {type Held, refuseShortages, shiftStock, withHoldings} from '../stock/holdings';
@@ -32,12 +33,15 @@ function requireDispatchable(lines: Held<OutgoingLine>[]): void {
     );
 }
 
+const insertHeaders = preparedInsert('dispatches');
+const insertLines = preparedInsert('dispatchLines');
+
 async function insertDispatch({db}: WriteCall, {lines, ...header}: Dispatch): Promise<void> {
-    await db.insertInto('dispatches').values(header).execute();
-    await db
-        .insertInto('dispatchLines')
-        .values(lines.map(line => ({...line, orderId: header.orderId, quantity: toHundredths(line.quantity)})))
-        .execute();
+    await insertHeaders(db, [header]);
+    await insertLines(
+        db,
+        lines.map(line => ({...line, orderId: header.orderId, quantity: toHundredths(line.quantity)})),
+    );
 }
 
 async function recall(call: Call, id: string): Promise<Dispatch> {

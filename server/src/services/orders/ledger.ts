@@ -1,3 +1,4 @@
+import assert from 'node:assert';
 import {
     isOpen,
     isPositive,
@@ -10,14 +11,22 @@ import {
     type Unit,
 } from '@feed-erp/domain';
 import {newId} from '../../db/ids';
-import type {Tables} from '../../db/tables';
 import {toFlag, toHundredths} from '../../db/values';
 import {announce} from '../core/announce';
 import {authorship, type WriteCall} from '../core/call';
+import {
+    addToCustomer,
+    addToWarehouse,
+    type ChangeableColumns,
+    insertOrders,
+    insertTimelineEntries,
+    takeSerial,
+    updateOrder,
+    upsertLines,
+} from './ledgerWrites';
 import {numberOf} from './records';
 
-const FIGURES = ['subtotal', 'discount', 'total', 'paidAmount', 'remainingBags', 'remainingKg'] as const;
-type Changeable = (typeof FIGURES)[number] | 'status' | 'cancelReason';
+type Changeable = keyof ChangeableColumns & keyof Order;
 
 export type Happening = Pick<TimelineEntry, 'type' | 'note'>;
 
@@ -26,10 +35,14 @@ export function remaindersOf(lines: readonly OrderLine[]): Pick<Order, 'remainin
     return {remainingBags: left('bag'), remainingKg: left('kg')};
 }
 
-function changeableColumns(order: Order): Pick<Tables['orders'], Changeable | 'owing'> {
-    const figures = Object.fromEntries(FIGURES.map(field => [field, toHundredths(order[field])]));
+function changeableColumns(order: Order): ChangeableColumns {
     return {
-        ...(figures as Record<(typeof FIGURES)[number], bigint>),
+        subtotal: toHundredths(order.subtotal),
+        discount: toHundredths(order.discount),
+        total: toHundredths(order.total),
+        paidAmount: toHundredths(order.paidAmount),
+        remainingBags: toHundredths(order.remainingBags),
+        remainingKg: toHundredths(order.remainingKg),
         status: order.status,
         cancelReason: order.cancelReason,
         owing: toFlag(isPositive(order.balanceDue)),
@@ -43,26 +56,15 @@ async function post(call: WriteCall, before: Order | undefined, after: Order, ha
     const owed = toHundredths(after.balanceDue) - (before ? toHundredths(before.balanceDue) : 0n);
     const opened = toFlag(isOpen(after.status)) - toFlag(before !== undefined && isOpen(before.status));
     if (owed) {
-        await db
-            .updateTable('customers')
-            .set(column => ({outstanding: column('outstanding', '+', owed)}))
-            .where('id', '=', customerId)
-            .execute();
+        await addToCustomer(db, {id: customerId, owed});
     }
     if (owed || opened) {
-        await db
-            .updateTable('warehouses')
-            .set(column => ({
-                unpaidBalance: column('unpaidBalance', '+', owed),
-                openOrders: column('openOrders', '+', opened),
-            }))
-            .where('id', '=', warehouseId)
-            .execute();
+        await addToWarehouse(db, {id: warehouseId, owed, opened});
     }
-    await db
-        .insertInto('timelineEntries')
-        .values(happenings.map(happening => ({orderId: id, id: newId(now), ...happening, ...authorship(call)})))
-        .execute();
+    await insertTimelineEntries(
+        db,
+        happenings.map(({type, note}) => ({orderId: id, id: newId(now), type, note, ...authorship(call)})),
+    );
     announce(call, {type: 'order.changed', id, warehouseId});
 }
 
@@ -74,22 +76,11 @@ export async function openOrder(
     happenings: Happening[],
 ): Promise<Order> {
     const {id, companyId, customerId, warehouseId, salesMemberId, clientRequestId, createdAt} = draft;
-    const counter = await call.db
-        .insertInto('orderCounters')
-        .values({companyId, year: BigInt(year), serial: 1n})
-        .onConflict(conflict =>
-            conflict
-                .columns(['companyId', 'year'])
-                .doUpdateSet(column => ({serial: column('orderCounters.serial', '+', 1n)})),
-        )
-        .returning(['year', 'serial'])
-        .executeTakeFirstOrThrow();
+    const [counter] = await takeSerial(call.db, {companyId, year: BigInt(year)});
+    assert(counter);
     const order = {...draft, number: numberOf(counter), ...settlementOf(draft)};
     const fixed = {id, companyId, customerId, warehouseId, salesMemberId, clientRequestId, createdAt};
-    await call.db
-        .insertInto('orders')
-        .values({...fixed, ...counter, ...changeableColumns(order)})
-        .execute();
+    await insertOrders(call.db, [{...fixed, ...counter, ...changeableColumns(order)}]);
     await post(call, undefined, order, happenings);
     return order;
 }
@@ -103,7 +94,7 @@ export async function amendOrder(
 ): Promise<Order> {
     const changed = {...before, ...change};
     const after = {...changed, ...settlementOf(changed)};
-    await call.db.updateTable('orders').set(changeableColumns(after)).where('id', '=', before.id).execute();
+    await updateOrder(call.db, {id: before.id, ...changeableColumns(after)});
     await post(call, before, after, [happening]);
     return after;
 }
@@ -118,14 +109,5 @@ export async function saveLines({db}: WriteCall, {warehouseId}: Order, lines: Or
         unitPrice: toHundredths(unitPrice),
         dispatchedQty: toHundredths(dispatchedQty),
     }));
-    await db
-        .insertInto('orderLines')
-        .values(rows)
-        .onConflict(conflict =>
-            conflict.columns(['orderId', 'id']).doUpdateSet(({ref}) => ({
-                quantity: ref('excluded.quantity'),
-                dispatchedQty: ref('excluded.dispatchedQty'),
-            })),
-        )
-        .execute();
+    await upsertLines(db, rows);
 }

@@ -1,9 +1,10 @@
 import {add, exceeds, formatMoney, type Payment, PAYMENT_METHOD_NAMES, Problem} from '@feed-erp/domain';
 import type {SelectQueryBuilder} from 'kysely';
+import {type ById, prepared, preparedInsert} from '../../db/prepared';
 import type {Db} from '../../db/store';
 import type {Tables} from '../../db/tables';
 import {toFigure, toHundredths} from '../../db/values';
-import {authorship, type Call, type Command, type Query} from '../core/call';
+import {authorship, type Call, type Command, ours, type Query} from '../core/call';
 import {mapPage, pageNewestFirst} from '../core/paging';
 import {findCustomer} from '../customers/records';
 import {amendOrder} from './ledger';
@@ -28,8 +29,12 @@ function toPayment({companyId, year, serial, amount, ...plain}: PaymentRow): Pay
     return {...plain, amount: toFigure(amount), orderNumber: numberOf({year, serial})};
 }
 
-async function findPayment({db}: Call, id: string): Promise<Payment> {
-    return toPayment(await selectPayments(db).where('payments.id', '=', id).executeTakeFirstOrThrow());
+const selectPayment = prepared((db, {id}: ById) => selectPayments(db).where('payments.id', '=', id));
+const insertPayments = preparedInsert('payments');
+
+async function findPayment(call: Call, id: string): Promise<Payment> {
+    const [row] = await selectPayment(call.db, {id});
+    return toPayment(ours(call, 'payment', row));
 }
 
 export async function paymentsOfOrder({db}: Call, orderId: string): Promise<Payment[]> {
@@ -57,10 +62,7 @@ export const recordPayment: Command<'recordPayment'> = {
             throw new Problem('overpayment', `That is more than the ${due} due on ${number}.`, {balanceDue});
         }
         const fields = {amount: toHundredths(amount), method, reference: reference ?? ''};
-        await db
-            .insertInto('payments')
-            .values({id, companyId: company.id, orderId, customerId, ...fields, ...authorship(call)})
-            .execute();
+        await insertPayments(db, [{id, companyId: company.id, orderId, customerId, ...fields, ...authorship(call)}]);
         const note = noteOf(formatMoney(amount, company.currency), PAYMENT_METHOD_NAMES[method], reference);
         await amendOrder(call, order, {paidAmount: add(order.paidAmount, amount)}, {type: 'payment', note});
         return findPayment(call, id);

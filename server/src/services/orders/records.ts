@@ -1,5 +1,6 @@
 import {type Order, type OrderLine, orderNumber, settlementOf} from '@feed-erp/domain';
 import type {SelectQueryBuilder} from 'kysely';
+import {type ById, prepared} from '../../db/prepared';
 import type {Db} from '../../db/store';
 import type {Tables} from '../../db/tables';
 import {toFigure, toFigureOrNull} from '../../db/values';
@@ -46,20 +47,26 @@ export function toOrder(row: OrderRow): Order {
     };
 }
 
+const selectOrder = prepared((db, {id}: ById) => selectOrders(db).where('orders.id', '=', id));
+
 export async function findOrder(call: Call, id: string): Promise<Order> {
-    return toOrder(ours(call, 'order', await selectOrders(call.db).where('orders.id', '=', id).executeTakeFirst()));
+    const [row] = await selectOrder(call.db, {id});
+    return toOrder(ours(call, 'order', row));
 }
 
-/** In the order in which they were entered. */
-export async function linesOfOrder({db}: Call, orderId: string): Promise<OrderLine[]> {
-    const rows = await db
+const selectLines = prepared((db, {id}: ById) =>
+    db
         .selectFrom('orderLines')
         .innerJoin('products', 'products.id', 'orderLines.productId')
         .selectAll('orderLines')
         .select(['name as productName', 'unit', 'bagWeightKg'])
-        .where('orderId', '=', orderId)
-        .orderBy('orderLines.id')
-        .execute();
+        .where('orderId', '=', id)
+        .orderBy('orderLines.id'),
+);
+
+/** In the order in which they were entered. */
+export async function linesOfOrder({db}: Call, orderId: string): Promise<OrderLine[]> {
+    const rows = await selectLines(db, {id: orderId});
     return rows.map(({warehouseId, ...row}) => ({
         ...row,
         bagWeightKg: toFigureOrNull(row.bagWeightKg),

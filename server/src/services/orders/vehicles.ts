@@ -1,20 +1,26 @@
 import type {Dispatch, Vehicle} from '@feed-erp/domain';
 import {rowLimit} from '../../db/fragments';
+import {preparedInsert} from '../../db/prepared';
 import {sortKeyOf} from '../../db/values';
 import {scopeOf} from '../catalogue/warehouses';
 import type {Query, WriteCall} from '../core/call';
 
 const RECENT_VEHICLES = 6;
 
+const upsertVehicles = preparedInsert('vehicles', insert =>
+    insert.onConflict(conflict =>
+        conflict.columns(['warehouseId', 'key']).doUpdateSet(({ref}) => ({
+            dispatchId: ref('excluded.dispatchId'),
+            vehicleNo: ref('excluded.vehicleNo'),
+            driverName: ref('excluded.driverName'),
+        })),
+    ),
+);
+
 export async function rememberVehicle(call: WriteCall, warehouseId: string, dispatch: Dispatch): Promise<void> {
     const {id: dispatchId, vehicleNo, driverName} = dispatch;
     const key = sortKeyOf(vehicleNo).replace(/\s/g, '');
-    const latest = {dispatchId, vehicleNo, driverName};
-    await call.db
-        .insertInto('vehicles')
-        .values({warehouseId, key, companyId: call.company.id, ...latest})
-        .onConflict(conflict => conflict.columns(['warehouseId', 'key']).doUpdateSet(latest))
-        .execute();
+    await upsertVehicles(call.db, [{warehouseId, key, companyId: call.company.id, dispatchId, vehicleNo, driverName}]);
 }
 
 export const listVehicles: Query<'listVehicles'> = async (call, {warehouseId}) => {

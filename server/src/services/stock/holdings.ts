@@ -1,6 +1,7 @@
 import {describeAvailable, type Figure, Problem, type Shortage, ZERO} from '@feed-erp/domain';
-import {anyOf} from '../../db/fragments';
+import {anyIn, idSet} from '../../db/fragments';
 import {newId} from '../../db/ids';
+import {type Given, prepared, preparedInsert} from '../../db/prepared';
 import type {Hundredths, Tables} from '../../db/tables';
 import {toHundredths} from '../../db/values';
 import {announce} from '../core/announce';
@@ -19,21 +20,34 @@ interface Shift {
 
 type Cause = Pick<Tables['stockMovements'], 'type' | 'refId' | 'note' | 'reference' | 'orderId'>;
 
-/** Puts its product's holding on each line. No two lines may name one product. */
-export async function withHoldings<Line extends {productId: string}>(
-    call: Call,
-    warehouseId: string,
-    lines: readonly Line[],
-): Promise<Held<Line>[]> {
-    const rows = await call.db
+const selectHoldings = prepared((db, {warehouseId, productIds}: Given<{warehouseId: string; productIds: string}>) =>
+    db
         .selectFrom('products')
         .leftJoin('stockLevels', join =>
             join.onRef('productId', '=', 'products.id').on('warehouseId', '=', warehouseId),
         )
         .selectAll('products')
         .select(['stockLevels.id as levelId', 'onHand', 'reserved'])
-        .where('products.id', 'in', anyOf(lines.map(line => line.productId)))
-        .execute();
+        .where('products.id', 'in', anyIn(productIds)),
+);
+
+const upsertLevels = preparedInsert('stockLevels', insert =>
+    insert.onConflict(conflict =>
+        conflict
+            .columns(['productId', 'warehouseId'])
+            .doUpdateSet(({ref}) => ({onHand: ref('excluded.onHand'), reserved: ref('excluded.reserved')})),
+    ),
+);
+
+const insertMovements = preparedInsert('stockMovements');
+
+/** Puts its product's holding on each line. No two lines may name one product. */
+export async function withHoldings<Line extends {productId: string}>(
+    call: Call,
+    warehouseId: string,
+    lines: readonly Line[],
+): Promise<Held<Line>[]> {
+    const rows = await selectHoldings(call.db, {warehouseId, productIds: idSet(lines.map(line => line.productId))});
     const holdings = new Map(
         rows.map(row => [row.id, {...row, onHand: row.onHand ?? 0n, reserved: row.reserved ?? 0n}]),
     );
@@ -81,31 +95,16 @@ export async function shiftStock<Line>(
         onHand: holding.onHand + moved,
         reserved: holding.reserved + held,
     }));
-    await db
-        .insertInto('stockLevels')
-        .values(levels)
-        .onConflict(conflict =>
-            conflict
-                .columns(['productId', 'warehouseId'])
-                .doUpdateSet(({ref}) => ({onHand: ref('excluded.onHand'), reserved: ref('excluded.reserved')})),
-        )
-        .execute();
+    await upsertLevels(db, levels);
 
     const moves = shifts.filter(shift => shift.moved);
     if (cause && moves.length > 0) {
         const shared = {companyId: company.id, warehouseId, ...cause, ...authorship(call)};
         const movementId = (): string => (cause.type === 'adjustment' ? cause.refId : newId(now));
-        await db
-            .insertInto('stockMovements')
-            .values(
-                moves.map(({holding, moved}) => ({
-                    id: movementId(),
-                    productId: holding.id,
-                    quantity: moved,
-                    ...shared,
-                })),
-            )
-            .execute();
+        await insertMovements(
+            db,
+            moves.map(({holding, moved}) => ({id: movementId(), productId: holding.id, quantity: moved, ...shared})),
+        );
     }
     if (shifts.some(shift => shift.moved || shift.held)) {
         announce(call, {type: 'stock.changed', warehouseId});

@@ -1,0 +1,81 @@
+import {
+    type Compilable,
+    type CompiledQuery,
+    type Expression,
+    type InsertQueryBuilder,
+    type InsertResult,
+    type QueryResult,
+    sql,
+} from 'kysely';
+import {LruMap} from 'toad-cache';
+import type {Db} from './store';
+import type {Tables} from './tables';
+
+/** Stand-ins for the values. A builder never sees the values themselves, so none can end up in the kept SQL. */
+export type Given<Values> = {[Name in keyof Values]-?: Expression<Values[Name]>};
+
+export type ById = Given<{id: string}>;
+
+type Insert<Table extends keyof Tables> = InsertQueryBuilder<Tables, Table, InsertResult>;
+
+const KEPT_ROW_COUNTS = 16;
+
+class Slot {
+    constructor(
+        readonly row: number,
+        readonly name: string,
+    ) {}
+
+    valueIn(rows: readonly object[]): unknown {
+        const value = (rows[this.row] as Record<string, unknown>)[this.name];
+        if (value === undefined) {
+            throw new TypeError(`A prepared query was given no ${this.name}.`);
+        }
+        return value;
+    }
+}
+
+function standInsFor<Values extends object>(values: Values, row: number): Given<Values> {
+    return Object.fromEntries(Object.keys(values).map(name => [name, sql.val(new Slot(row, name))])) as never;
+}
+
+function preparedForRows<Values extends object, Row>(
+    build: (db: Db, given: Given<Values>[]) => Compilable<Row>,
+): (db: Db, rows: readonly Values[]) => Promise<QueryResult<Row>> {
+    const dialects = new WeakMap<object, LruMap<CompiledQuery<Row>>>();
+    return (db, rows) => {
+        const dialect = db.getExecutor().adapter;
+        let kept = dialects.get(dialect);
+        if (!kept) {
+            dialects.set(dialect, (kept = new LruMap(KEPT_ROW_COUNTS)));
+        }
+        let query = kept.get(rows.length);
+        if (!query) {
+            kept.set(rows.length, (query = build(db, rows.map(standInsFor)).compile()));
+        }
+        const parameters = query.parameters.map(each => (each instanceof Slot ? each.valueIn(rows) : each));
+        return db.executeQuery({...query, parameters});
+    };
+}
+
+/**
+ * A query that is built and compiled once, for paths as hot as a booking: Kysely takes longer to build a simple query
+ * than SQLite takes to run it. Every call must give the same names.
+ */
+export function prepared<Values extends object, Row>(
+    build: (db: Db, given: Given<Values>) => Compilable<Row>,
+): (db: Db, values: Values) => Promise<Row[]> {
+    const run = preparedForRows<Values, Row>((db, [given]) => build(db, given as Given<Values>));
+    return async (db, values) => (await run(db, [values])).rows;
+}
+
+/** The same for inserting whole rows, at least one. It gives how many were written. */
+export function preparedInsert<Table extends keyof Tables>(
+    table: Table,
+    refine: (insert: Insert<Table>) => Insert<Table> = insert => insert,
+): (db: Db, rows: readonly Tables[Table][]) => Promise<number> {
+    const run = preparedForRows<Tables[Table], unknown>((db, given) =>
+        refine(db.insertInto(table).values(given as never)),
+    );
+    return async (db, rows) => Number((await run(db, rows)).numAffectedRows);
+}
