@@ -18,7 +18,7 @@ function endpointOf({method, path}) {
 export function createFake(app) {
     const requests = [];
     const plans = [];
-    const sockets = new Set<{silent: boolean; cut(code?: number): void}>();
+    const sockets = new Set<{silent: boolean; drain(): Promise<void>; cut(code?: number): void}>();
     const working = new Set<Promise<unknown>>();
     const expired = new Set<string>();
     const tokensSeen = new Set<string>();
@@ -64,13 +64,21 @@ export function createFake(app) {
         },
 
         listen(_serverUrl, greeting, {onMessage, onClose}) {
-            let wire, heartbeat, answered;
+            let wire, heartbeat, answered, drained;
             track(new Promise(resolve => (answered = resolve)));
             const hear = text => sockets.has(socket) && !socket.silent && onMessage(text);
             const socket = {
                 silent: false,
+                /** Frames keep their order, so a pong comes after whatever the server had sent. */
+                async drain() {
+                    if (wire) {
+                        wire.ping();
+                        await new Promise(resolve => (drained = resolve));
+                    }
+                },
                 cut(code = 1006) {
                     answered();
+                    drained?.();
                     clearInterval(heartbeat);
                     wire?.terminate();
                     return sockets.delete(socket) && !socket.silent && onClose(code);
@@ -79,6 +87,7 @@ export function createFake(app) {
 
             async function connect() {
                 wire = await app.injectWS(SOCKET.path);
+                wire.on('pong', () => drained());
                 wire.on('close', code => socket.cut(code));
                 wire.on('message', data => {
                     const {type} = JSON.parse(String(data));
@@ -149,6 +158,7 @@ export function createFake(app) {
         async idle() {
             do {
                 await Promise.allSettled(working);
+                await Promise.all([...sockets].map(socket => socket.drain()));
                 await nextTurn();
             } while (working.size);
         },
