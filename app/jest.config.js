@@ -19,4 +19,6 @@ module.exports = {
     projects: [on('android', '**/*'), on('ios', 'screens/tour')],
     // The first test of a run also waits for React Native to be compiled.
     testTimeout: 180_000,
+    // Each file leaves a copy of React Native behind in its worker.
+    workerIdleMemoryLimit: '400MB',
 };
