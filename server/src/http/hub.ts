@@ -1,3 +1,4 @@
+import type {Writable} from 'node:stream';
 import {type Actor, can, type ChangeType, Problem, type ServerMessage, SOCKET} from '@feed-erp/domain';
 import type {FastifyBaseLogger} from 'fastify';
 import type {WebSocket} from 'ws';
@@ -13,6 +14,8 @@ const MOST_UNSENT_BYTES = 256 * 1024;
 
 export interface Listener {
     readonly socket: WebSocket;
+    /** The connection under the socket. An injected socket has none. */
+    readonly link: Writable | undefined;
     readonly caller: Caller;
     /** Hears nothing until its sign-in has been checked. */
     actor?: Actor;
@@ -32,6 +35,7 @@ export function send(socket: WebSocket, message: ServerMessage | string): void {
 /** This server's sockets, and who may hear what on each. */
 export class Hub {
     private readonly companies = new Map<string, Set<Listener>>();
+    private readonly held = new Set<Writable>();
     private readonly runtime: Runtime;
     private readonly log: FastifyBaseLogger;
 
@@ -41,8 +45,8 @@ export class Hub {
     }
 
     /** Lists the socket before checking its sign-in, so that a sign-out during the check is not missed. */
-    join(socket: WebSocket, caller: Caller): Listener {
-        const listener = {socket, caller};
+    join(socket: WebSocket, link: Listener['link'], caller: Caller): Listener {
+        const listener = {socket, link, caller};
         const listeners = this.companies.get(caller.companyId) ?? new Set();
         this.companies.set(caller.companyId, listeners.add(listener));
         socket.once('close', () => {
@@ -97,11 +101,30 @@ export class Hub {
     private broadcast(listeners: Iterable<Listener>, {event, action, alsoMemberId}: Notice & {kind: 'change'}): void {
         const message = JSON.stringify(event);
         const record = event.warehouseId ? {warehouseId: event.warehouseId} : undefined;
-        for (const {socket, actor} of listeners) {
+        for (const {socket, link, actor} of listeners) {
             if (actor && (actor.id === alsoMemberId || can(actor, action, record))) {
+                this.hold(link);
                 send(socket, message);
             }
         }
+    }
+
+    /**
+     * Keeps what is sent until this turn of the event loop ends. The writer gets its reply first, and each socket
+     * then gets all of the turn's events in one write to the network.
+     */
+    private hold(link: Listener['link']): void {
+        if (!link || this.held.has(link)) {
+            return;
+        }
+        if (this.held.size === 0) {
+            setImmediate(() => {
+                this.held.forEach(each => each.uncork());
+                this.held.clear();
+            });
+        }
+        this.held.add(link);
+        link.cork();
     }
 
     private verify(listener: Listener, onVerified: () => void): void {

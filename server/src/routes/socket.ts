@@ -1,3 +1,4 @@
+import type {Writable} from 'node:stream';
 import {SOCKET} from '@feed-erp/domain';
 import type {FastifyInstance} from 'fastify';
 import type {RawData, WebSocket} from 'ws';
@@ -37,21 +38,21 @@ export function routeSocket(app: FastifyInstance, runtime: Runtime): void {
     const unsubscribe = runtime.store.subscribe(notice => hub.hear(notice));
     app.addHook('onClose', async () => unsubscribe());
 
-    async function authenticate(socket: WebSocket, token: string): Promise<void> {
+    async function authenticate(socket: WebSocket, link: Writable | undefined, token: string): Promise<void> {
         const claims = (await tokensOf(runtime.store)).read('access', token, runtime.now());
         if (!claims || socket.readyState !== socket.OPEN) {
             return socket.close(SOCKET.unauthenticatedCode);
         }
-        const listener = hub.join(socket, claims);
+        const listener = hub.join(socket, link, claims);
         keepAlive(socket, () => hub.checkExpiry(listener));
     }
 
-    app.get(SOCKET.path, {websocket: true}, socket => {
+    app.get(SOCKET.path, {websocket: true}, (socket, request) => {
         const deadline = setTimeout(() => socket.close(SOCKET.unauthenticatedCode), SOCKET.authDeadlineMs);
         socket.once('close', () => clearTimeout(deadline));
         socket.once('message', message => {
             clearTimeout(deadline);
-            authenticate(socket, tokenIn(message)).catch(error => hub.drop(socket, error));
+            authenticate(socket, request.socket, tokenIn(message)).catch(error => hub.drop(socket, error));
         });
     });
 }
