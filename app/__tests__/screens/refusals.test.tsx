@@ -25,8 +25,7 @@ describe('403', () => {
         see('Total: ₹10,000');
     });
 
-    // A known fault: the customer's screen shows nothing when its read fails.
-    test.failing('a refused customer says why, and can be tried again', async () => {
+    test('a refused customer says why, and can be tried again', async () => {
         await launchAs(company.sales);
         fake.refuse('getCustomer', 'forbidden', 'Your role does not allow this.');
         await tap(/^Lake Dairy/);

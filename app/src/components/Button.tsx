@@ -1,6 +1,5 @@
 import type {ReactElement} from 'react';
-import {type StyleProp, StyleSheet, type ViewStyle} from 'react-native';
-import {ActivityIndicator} from 'react-native-paper';
+import {ActivityIndicator, type StyleProp, StyleSheet, type ViewStyle} from 'react-native';
 import {RADIUS, useColors} from '../styles/theme';
 import {Glyph} from './Glyph';
 import {Tappable} from './Tappable';
@@ -39,7 +38,7 @@ export function Button(props: ButtonProps): ReactElement {
             aria-busy={busy}
             onPress={() => onPress()}
             style={[styles.button, fill, grow && styles.grow, style]}>
-            {busy ? <ActivityIndicator size={20} color={ink} /> : icon && <Glyph name={icon} size={20} color={ink} />}
+            {busy ? <ActivityIndicator color={ink} /> : icon && <Glyph name={icon} size={20} color={ink} />}
             <Text kind="action" style={[styles.label, {color: ink}]}>
                 {label}
             </Text>

@@ -1,14 +1,14 @@
 import {type ReactElement, type ReactNode, useRef} from 'react';
-import {StyleSheet} from 'react-native';
-import {ActivityIndicator} from 'react-native-paper';
+import {ActivityIndicator, StyleSheet} from 'react-native';
 import type {Read} from '../hooks/useRead';
 import {useOffline, useWorkspace} from '../hooks/useWorkspace';
+import {useColors} from '../styles/theme';
 import {Button} from './Button';
 import {EmptyBox} from './Layout';
 import {Screen} from './Screen';
 
 export function Spinner(): ReactElement {
-    return <ActivityIndicator accessibilityLabel="Loading" style={styles.spinner} />;
+    return <ActivityIndicator aria-label="Loading" color={useColors().primary} style={styles.spinner} />;
 }
 
 /** What stands in for a read that has no data yet: it is loading, out of reach, or was refused. */

@@ -24,7 +24,7 @@ export function PickerPanel({title, searchLabel, onClose, children}: Props): Rea
         <Overlay label={title} onClose={onClose}>
             <View style={[styles.panel, {paddingBottom: bottom}]}>
                 <TopBar title={title} left={<IconButton label="Close the list" icon="close" onPress={onClose} />} />
-                <SearchBox label={searchLabel} value={text} onChange={setText} autoFocus />
+                <SearchBox label={searchLabel} onChange={setText} autoFocus />
                 {children(text)}
             </View>
         </Overlay>

@@ -1,5 +1,5 @@
 import {LIMITS} from '@feed-erp/domain';
-import type {ReactElement} from 'react';
+import {type ReactElement, startTransition, useState} from 'react';
 import {TextInput, useWindowDimensions, View} from 'react-native';
 import {GUTTER, NO_FOCUS_RING, TARGET, themedStyles, TYPE, useColors} from '../styles/theme';
 import {IconButton} from './Button';
@@ -7,7 +7,6 @@ import {Glyph} from './Glyph';
 
 interface Props {
     label: string;
-    value: string;
     autoFocus?: boolean;
     onChange(text: string): void;
 }
@@ -15,10 +14,18 @@ interface Props {
 /** A placeholder cannot wrap, so on a narrower screen or with larger text it would be cut off. */
 const ROOM_FOR_THE_LABEL = 340;
 
-export function SearchBox({label, value, autoFocus, onChange}: Props): ReactElement {
+export function SearchBox({label, autoFocus, onChange}: Props): ReactElement {
+    const [value, setValue] = useState('');
     const styles = useStyles();
     const {muted} = useColors();
     const {width, fontScale} = useWindowDimensions();
+
+    // The letter shows at once, and the list follows when there is time.
+    function type(text: string): void {
+        setValue(text);
+        startTransition(() => onChange(text));
+    }
+
     return (
         <View style={styles.box}>
             <Glyph name="magnify" color={muted} />
@@ -27,7 +34,7 @@ export function SearchBox({label, value, autoFocus, onChange}: Props): ReactElem
                 placeholder={width / fontScale < ROOM_FOR_THE_LABEL ? 'Search' : label}
                 placeholderTextColor={muted}
                 value={value}
-                onChangeText={onChange}
+                onChangeText={type}
                 maxLength={LIMITS.textLength}
                 autoFocus={autoFocus}
                 autoCorrect={false}
@@ -35,7 +42,7 @@ export function SearchBox({label, value, autoFocus, onChange}: Props): ReactElem
                 enterKeyHint="search"
                 style={styles.input}
             />
-            {value !== '' && <IconButton label="Clear the search" icon="close" onPress={() => onChange('')} />}
+            {value !== '' && <IconButton label="Clear the search" icon="close" onPress={() => type('')} />}
         </View>
     );
 }

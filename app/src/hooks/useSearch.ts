@@ -1,5 +1,5 @@
 import {fold} from '@feed-erp/domain';
-import {useDeferredValue, useMemo} from 'react';
+import {useMemo} from 'react';
 import {createSearch} from '../utils/search';
 
 /** The items that forgivingly match `text`, or all of them in their own order. `wordsOf` must not change. */
@@ -8,7 +8,7 @@ export function useSearch<Item>(
     wordsOf: (item: Item) => string,
     text: string,
 ): Item[] | undefined {
-    const wanted = useDeferredValue(text.trim());
+    const wanted = text.trim();
     const searching = wanted !== '';
     const search = useMemo(
         () => (searching && items ? createSearch(items.map(item => ({key: fold(wordsOf(item)), item}))) : undefined),

@@ -26,7 +26,7 @@ export function CatalogueScreen(): ReactElement {
             title="Catalogue"
             read={read}
             footer={<Button label="Add product" icon="plus" onPress={() => go.navigate('ProductForm')} />}>
-            <SearchBox label="Search name or SKU" value={text} onChange={setText} />
+            <SearchBox label="Search name or SKU" onChange={setText} />
             <ItemList read={{...read, data}} empty={empty}>
                 {product => (
                     <Row

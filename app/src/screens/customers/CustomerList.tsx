@@ -1,5 +1,5 @@
 import {type Customer, type DirectoryEntry, isPositive} from '@feed-erp/domain';
-import {type ReactElement, type ReactNode, useDeferredValue, useMemo} from 'react';
+import {type ReactElement, type ReactNode, useMemo} from 'react';
 import {useStore} from 'zustand';
 import {ItemList} from '../../components/ItemList';
 import {Row} from '../../components/Row';
@@ -18,7 +18,7 @@ export function useCustomers(text: string): Read<Listed[]> {
     const everyone = usePages('listCustomers', {});
     const synced = useCached('syncDirectory', {}, directory.sync);
     const search = useStore(directory.state, state => state.search);
-    const wanted = useDeferredValue(text.trim());
+    const wanted = text.trim();
     const matches = useMemo(() => (wanted ? search?.(wanted, MATCHES_SHOWN) : undefined), [search, wanted]);
     const ids = useSettled(matches?.map(({id}) => id).join());
     const balances = useAll('listCustomers', ids ? {ids} : null).data;

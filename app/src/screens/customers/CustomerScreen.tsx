@@ -1,9 +1,10 @@
-import {can, type CustomerDetail, isPositive} from '@feed-erp/domain';
+import {can, type CustomerDetail, isPositive, Problem} from '@feed-erp/domain';
 import {type ReactElement, useState} from 'react';
 import {ActionButton} from '../../components/ActionButton';
 import {Button, IconButton} from '../../components/Button';
 import {Choices} from '../../components/Choices';
 import {Block, Facts, Heading, Spread} from '../../components/Layout';
+import {Awaiting} from '../../components/Loaded';
 import {Screen} from '../../components/Screen';
 import {usePages, useRead} from '../../hooks/useRead';
 import {useWorkspace} from '../../hooks/useWorkspace';
@@ -61,6 +62,7 @@ export function CustomerScreen({route: {params}}: RouteProps<'Customer'>): React
         <>
             <Heading name={name} reference={dotted(locality, phone)} />
             {detail && <Standing customer={detail} mayChange={mayChange} />}
+            {!detail && read.error instanceof Problem && <Awaiting read={read} />}
             <Choices label="History" choices={HISTORIES} value={history} onChange={setHistory} />
         </>
     );

@@ -12,7 +12,7 @@ export function CustomersScreen(): ReactElement {
     const add = (): void => go.navigate('NewCustomer');
     return (
         <Screen title="Customers" read={read} actions={<IconButton label="Add customer" icon="plus" onPress={add} />}>
-            <SearchBox label="Search name, town or phone" value={text} onChange={setText} />
+            <SearchBox label="Search name, town or phone" onChange={setText} />
             <CustomerList
                 read={read}
                 searching={text !== ''}

@@ -74,7 +74,7 @@ export function DispatchQueueScreen(): ReactElement {
 
     return (
         <Screen title="Dispatch" read={read}>
-            <SearchBox label="Search number or customer" value={text} onChange={setText} />
+            <SearchBox label="Search number or customer" onChange={setText} />
             <Choices label="Orders" choices={VIEWS} value={view} onChange={setView} />
             <WarehouseChoices withAll value={warehouseId} onChange={setWarehouseId} />
             {view === 'sent' ? (

@@ -55,7 +55,7 @@ export function OrdersScreen({route: {params}}: RouteProps<'Orders'>): ReactElem
                     onPress={() => go.navigate('NewOrder')}
                 />
             }>
-            <SearchBox label="Search number or customer" value={text} onChange={setText} />
+            <SearchBox label="Search number or customer" onChange={setText} />
             <Choices label="Filter" choices={FILTERS} value={filter} onChange={setFilter} />
             <OrderList read={read} empty={empty} />
         </Screen>

@@ -26,7 +26,7 @@ export function StockScreen(): ReactElement {
         : {title: 'No products in catalogue', hint: 'The Administrator adds products in Catalogue.'};
     return (
         <Screen title="Stock" read={read}>
-            <SearchBox label="Search products" value={text} onChange={setText} />
+            <SearchBox label="Search products" onChange={setText} />
             <WarehouseChoices value={warehouseId} onChange={setChosenId} />
             <SectionHeader title={warehouses.nameOf(warehouseId) ?? 'Warehouse'} />
             <ItemList
