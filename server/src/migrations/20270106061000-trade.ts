@@ -197,9 +197,8 @@ create table stockMovements (
     at text not null,
     foreign key (productId, warehouseId) references stockLevels
 );
-create index movementsByCompany on stockMovements (companyId, id);
+-- Each index is more pages to sync on every dispatch, so the company's history is merged from its warehouses'.
 create index movementsByWarehouse on stockMovements (warehouseId, id);
-create index movementsByProduct on stockMovements (productId, id);
 create index movementsByLevel on stockMovements (productId, warehouseId, id);
 `;
 

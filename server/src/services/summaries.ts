@@ -1,17 +1,13 @@
 import {ORDER_STATUSES} from '@feed-erp/domain';
 import {toFigure} from '../db/values';
-import {type Scope, scopeOf} from './catalogue/warehouses';
+import {type Scope, scopeOf, selectWarehousesIn} from './catalogue/warehouses';
 import {todaysIds} from './core/calendar';
 import type {Call, Query} from './core/call';
 import {countOrders} from './orders/ranges';
 import {lowStock} from './stock/listing';
 
 async function runningFigures({db}: Call, scope: Scope): Promise<{awaitingDispatch: number; unpaidBalance: string}> {
-    const rows = await db
-        .selectFrom('warehouses')
-        .select(['openOrders', 'unpaidBalance'])
-        .where(scope.column === 'warehouseId' ? 'id' : 'companyId', '=', scope.id)
-        .execute();
+    const rows = await selectWarehousesIn(db, scope).execute();
     return {
         awaitingDispatch: rows.reduce((count, row) => count + Number(row.openOrders), 0),
         unpaidBalance: toFigure(rows.reduce((total, row) => total + row.unpaidBalance, 0n)),

@@ -1,5 +1,7 @@
 import {Problem, reachOf, type Warehouse} from '@feed-erp/domain';
+import type {SelectQueryBuilder} from 'kysely';
 import {type ById, prepared} from '../../db/prepared';
+import type {Db} from '../../db/store';
 import type {Tables} from '../../db/tables';
 import {named, toFlag} from '../../db/values';
 import {announce} from '../core/announce';
@@ -45,6 +47,13 @@ export async function scopeOf(call: Call, asked: string | null | undefined): Pro
     return id && (asked || reachOf(member.role, action) === 'warehouse')
         ? {column: 'warehouseId', id}
         : {column: 'companyId', id: company.id};
+}
+
+export function selectWarehousesIn(db: Db, scope: Scope): SelectQueryBuilder<Tables, 'warehouses', WarehouseRow> {
+    return db
+        .selectFrom('warehouses')
+        .selectAll()
+        .where(scope.column === 'warehouseId' ? 'id' : 'companyId', '=', scope.id);
 }
 
 async function recall(call: Call, id: string): Promise<Warehouse> {

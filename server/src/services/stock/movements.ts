@@ -1,12 +1,13 @@
 import {add, isNegative, type StockMovement} from '@feed-erp/domain';
 import type {SelectQueryBuilder} from 'kysely';
+import {anyOf, rowLimit} from '../../db/fragments';
 import type {Db} from '../../db/store';
 import type {Tables} from '../../db/tables';
 import {toFigure} from '../../db/values';
 import {findProduct} from '../catalogue/products';
-import {activeWarehouse, scopeOf} from '../catalogue/warehouses';
+import {activeWarehouse, scopeOf, selectWarehousesIn} from '../catalogue/warehouses';
 import type {Call, Command, Query} from '../core/call';
-import {mapPage, pageNewestFirst} from '../core/paging';
+import {pageFrom, readIdCursor} from '../core/paging';
 import {refuseShortages, shiftStock, withHoldings} from './holdings';
 
 type MovementRow = Tables['stockMovements'] & {byName: string};
@@ -27,17 +28,32 @@ async function findMovement({db}: Call, id: string): Promise<StockMovement> {
     return toMovement(await selectMovements(db).where('stockMovements.id', '=', id).executeTakeFirstOrThrow());
 }
 
-export const listMovements: Query<'listMovements'> = async (call, {warehouseId, productId, ...paging}) => {
-    const {column, id} = await scopeOf(call, warehouseId);
-    let movements = selectMovements(call.db);
+export const listMovements: Query<'listMovements'> = async (call, {warehouseId, productId, limit, cursor}) => {
+    const {db} = call;
+    const warehouses = await selectWarehousesIn(db, await scopeOf(call, warehouseId)).execute();
+    let latest = db
+        .selectFrom('stockMovements')
+        .select('id')
+        .orderBy('id', 'desc')
+        .limit(rowLimit(limit + 1));
     if (productId) {
-        movements = movements.where('productId', '=', (await findProduct(call, productId)).id);
+        latest = latest.where('productId', '=', (await findProduct(call, productId)).id);
     }
-    // A product is the company's own, and naming the company too would offer the planner a worse index.
-    if (!productId || column === 'warehouseId') {
-        movements = movements.where(`stockMovements.${column}`, '=', id);
+    const before = readIdCursor(cursor);
+    if (before) {
+        latest = latest.where('id', '<', before);
     }
-    return mapPage(await pageNewestFirst(movements, 'stockMovements', paging), toMovement);
+
+    const ids: string[] = [];
+    for (const {id} of warehouses) {
+        ids.push(...(await latest.where('warehouseId', '=', id).execute()).map(row => row.id));
+    }
+    const {items, nextCursor} = pageFrom(ids.sort().reverse(), limit, id => id);
+    const rows = await selectMovements(db)
+        .where('stockMovements.id', 'in', anyOf(items))
+        .orderBy('stockMovements.id', 'desc')
+        .execute();
+    return {items: rows.map(toMovement), nextCursor};
 };
 
 export const adjustStock: Command<'adjustStock'> = {
