@@ -1,6 +1,7 @@
 import {randomBytes} from 'node:crypto';
 import type {SignIn} from '@feed-erp/domain';
 import {createSigner, createVerifier} from 'fast-jwt';
+import {LruMap} from 'toad-cache';
 import type {Store} from '../../db/store';
 import {DAY_MS, MINUTE_MS} from '../core/calendar';
 import type {Caller} from './identity';
@@ -13,6 +14,8 @@ export interface Claims extends Required<Caller> {
     generation: number;
 }
 
+type Payload = Claims & {use: Use; exp: number};
+
 export interface Tokens {
     issue(claims: Claims, now: Date): Pick<SignIn, 'accessToken' | 'refreshToken'>;
     /** Nothing for a token that is forged, expired or meant for the other use. */
@@ -20,6 +23,7 @@ export interface Tokens {
 }
 
 const SECRET_NAME = 'tokens';
+const REMEMBERED_TOKENS = 1_000;
 
 async function loadSecret(store: Store): Promise<string> {
     const {value} = await store.write(SECRET_NAME, async db => {
@@ -37,6 +41,8 @@ function tokensSignedWith(key: string): Tokens {
     const sign = createSigner({key, algorithm: 'HS256', noTimestamp: true});
     // The library would judge expiry by the process's clock rather than the one passed in.
     const verify = createVerifier({key, algorithms: ['HS256'], ignoreExpiration: true});
+    // A good signature stays good. Use and expiry are still checked on every call, as is the sign-in.
+    const verified = new LruMap<Payload>(REMEMBERED_TOKENS);
     return {
         issue({companyId, memberId, signInId, generation}, now) {
             const token = (use: Use): string => {
@@ -47,7 +53,8 @@ function tokensSignedWith(key: string): Tokens {
         },
         read(use, token, now) {
             try {
-                const claims: Claims & {use: Use; exp: number} = verify(token);
+                const claims: Payload = verified.get(token) ?? verify(token);
+                verified.set(token, claims);
                 return claims.use === use && claims.exp * 1000 > now.getTime() ? claims : undefined;
             } catch {
                 return undefined;
