@@ -3,6 +3,7 @@ import {sql} from 'kysely';
 import {anyOf, type Condition, type Direction, mergedRanges, rowLimit, unindexed} from '../../db/fragments';
 import type {Db} from '../../db/store';
 import type {Scope} from '../catalogue/warehouses';
+import type {Call} from '../core/call';
 
 export interface OrderFilter {
     scope: Scope;
@@ -74,14 +75,22 @@ export async function firstOrders(db: Db, filter: OrderFilter, limit: number): P
     return (await merged.execute(db)).rows;
 }
 
-/** Reads an index entry for every order of these customers that passes the filter. */
-export function firstOrdersOf(db: Db, filter: OrderFilter, customerIds: string[], limit: number): Promise<OrderKey[]> {
+/**
+ * Searches each customer's ranges. SQLite leaves a range at its first entry that cannot make the page, if it can see
+ * that the order is the index's. PostgreSQL, shown the same, might walk every order by id instead.
+ */
+export function firstOrdersOf(
+    {db, store}: Call,
+    filter: OrderFilter,
+    customerIds: string[],
+    limit: number,
+): Promise<OrderKey[]> {
     return db
         .selectFrom('orders')
         .select(['id', 'customerId'])
         .where(ofCustomers(filter, sql`"customerId" in ${anyOf(customerIds)}`))
         .where(inAnyRange(filter))
-        .orderBy(unindexed('id'), filter.direction)
+        .orderBy(store.engine === 'sqlite' ? 'id' : unindexed('id'), filter.direction)
         .limit(rowLimit(limit))
         .execute();
 }

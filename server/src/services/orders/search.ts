@@ -45,7 +45,7 @@ async function ordersByCustomer(call: Call, filter: OrderFilter, typed: string, 
         return read;
     }
     const customerIds = Array.from(common ? search.matches() : few, match => match.id);
-    return firstOrdersOf(call.db, filter, customerIds, limit);
+    return firstOrdersOf(call, filter, customerIds, limit);
 }
 
 async function ordersByNumber(call: Call, filter: OrderFilter, search: string): Promise<OrderKey[]> {
