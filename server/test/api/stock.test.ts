@@ -151,3 +151,19 @@ test('the dashboard starts at zero and leaves cancelled orders out', async () =>
     await accepted(co.pay(order, 4000));
     assert.deepEqual(await figures(), {ordersToday: 2, awaitingDispatch: 1, unpaidBalance: '6500.00', lowStock: []});
 });
+
+test("the company's movements interleave its warehouses', newest first, across pages", async () => {
+    const co = await testCompany(server);
+    const [feed, other] = [await co.addProduct(0), await co.addProduct(0)];
+    await co.admin.run('createWarehouse', {name: 'Annexe'});
+    const warehouses = await co.admin.all('listWarehouses');
+    for (const [index, place] of [0, 1, 1, 1, 0, 0, 1].entries()) {
+        const where = {warehouseId: warehouses[place]?.id, productId: (index === 2 ? other : feed).id};
+        await co.admin.run('adjustStock', {...where, quantity: index + 1, reason: 'Count'});
+    }
+    const listed = async (filter: object) =>
+        (await co.admin.all('listMovements', {...filter, limit: 2})).map(move => Number(move.quantity));
+    assert.deepEqual(await listed({}), [7, 6, 5, 4, 3, 2, 1]);
+    assert.deepEqual(await listed({productId: feed.id}), [7, 6, 5, 4, 2, 1]);
+    assert.deepEqual(await listed({warehouseId: warehouses[1]?.id}), [7, 4, 3, 2]);
+});
