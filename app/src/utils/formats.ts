@@ -7,7 +7,9 @@ import {
     formatQuantity,
     type Unit,
 } from '@feed-erp/domain';
-import {DateTime} from 'luxon';
+import {DateTime, FixedOffsetZone, type Zone} from 'luxon';
+
+const LOCALE = 'en-US';
 
 /** Figures in the company's currency, and times in its zone. */
 export interface Formats {
@@ -21,27 +23,43 @@ export interface Formats {
     moment(at: string | number): string;
 }
 
-export function createFormats({currency, timeZone}: Pick<Company, 'currency' | 'timeZone'>): Formats {
-    const local = (at: string | number): DateTime =>
-        DateTime.fromMillis(new Date(at).getTime(), {zone: timeZone, locale: 'en-US'});
-    const time: Formats['time'] = at => local(at).toFormat('h:mm\u00a0a');
-    // Working a date out in a zone is slow, and a list asks for every row's day on every change.
-    let last = {from: 0, until: 0, name: '', expires: 0};
+interface Day {
+    from: number;
+    until: number;
+    /** A fixed offset, unless the clocks change on this day. */
+    zone: Zone;
+    name: string;
+    /** When "Today" becomes "Yesterday". */
+    namedUntil: number;
+}
 
-    const day: Formats['day'] = at => {
-        const ms = new Date(at).getTime();
-        if (ms < last.from || ms > last.until || Date.now() > last.expires) {
-            const [date, today] = [local(ms), local(Date.now())];
-            const relative = ['Today', 'Yesterday'].find((_, days) => date.hasSame(today.minus({days}), 'day'));
-            last = {
-                from: date.startOf('day').toMillis(),
-                until: date.endOf('day').toMillis(),
-                name: relative ?? date.toFormat('ccc d LLL yyyy'),
-                expires: today.endOf('day').toMillis(),
-            };
-        }
-        return last.name;
+function dayAround(ms: number, zone: string): Day {
+    const date = DateTime.fromMillis(ms, {zone, locale: LOCALE});
+    const today = DateTime.fromMillis(Date.now(), {zone});
+    const [from, until] = [date.startOf('day'), date.endOf('day')];
+    const relative = ['Today', 'Yesterday'].find((_, days) => date.toISODate() === today.minus({days}).toISODate());
+    return {
+        from: from.toMillis(),
+        until: until.toMillis(),
+        zone: from.offset === until.offset ? FixedOffsetZone.instance(from.offset) : date.zone,
+        name: relative ?? date.toFormat('ccc d LLL yyyy'),
+        namedUntil: today.endOf('day').toMillis(),
     };
+}
+
+export function createFormats({currency, timeZone}: Pick<Company, 'currency' | 'timeZone'>): Formats {
+    // Looking a moment up in a named zone is slow, and a list's rows mostly share their day with the row above.
+    let last: Day | undefined;
+    function dayOf(at: string | number): Day {
+        const ms = new Date(at).getTime();
+        if (!last || ms < last.from || ms > last.until || Date.now() > last.namedUntil) {
+            last = dayAround(ms, timeZone);
+        }
+        return last;
+    }
+    const day: Formats['day'] = at => dayOf(at).name;
+    const time: Formats['time'] = at =>
+        DateTime.fromJSDate(new Date(at), {zone: dayOf(at).zone}).toFormat('h:mm\u00a0a', {locale: LOCALE});
 
     return {
         symbol: currencySymbol(currency).trim(),

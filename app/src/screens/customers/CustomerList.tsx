@@ -10,7 +10,7 @@ import {dotted} from '../../utils/formats';
 
 type Listed = DirectoryEntry & Partial<Pick<Customer, 'outstanding'>>;
 
-const MATCHES_SHOWN = 30;
+const MATCHES_SHOWN = 20;
 
 /** Every customer by name, or the best matches for `text`: found on the device at once, with balances to follow. */
 export function useCustomers(text: string): Read<Listed[]> {
