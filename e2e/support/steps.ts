@@ -10,7 +10,7 @@ export function stockRow(phone: Phone, onHand: number, reserved: number, availab
 }
 
 export function savedOnDevice({page}: Phone): Promise<string> {
-    return page.evaluate(() => JSON.stringify(localStorage));
+    return page.evaluate(() => JSON.stringify(sessionStorage));
 }
 
 export async function createCompany(phone: Phone, email: string): Promise<void> {

@@ -1,4 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import {cacheStore} from '../device/cacheStore';
+import type {KeyValueStore} from '../device/keyValueStore';
 
 export interface Shelf {
     getItem(key: string): Promise<string | null>;
@@ -18,26 +20,26 @@ export interface MemberStorage {
     work: Shelf;
 }
 
-function openShelf(name: string): Shelf {
+function openShelf(store: KeyValueStore, name: string): Shelf {
     let wiped = false;
     const keysUnder = async (prefix: string): Promise<string[]> =>
-        (await AsyncStorage.getAllKeys()).filter(key => key.startsWith(name + prefix));
+        (await store.getAllKeys()).filter(key => key.startsWith(name + prefix));
     return {
-        getItem: key => AsyncStorage.getItem(name + key),
-        setItem: async (key, value) => (wiped ? undefined : AsyncStorage.setItem(name + key, value)),
-        removeItem: key => AsyncStorage.removeItem(name + key),
+        getItem: key => store.getItem(name + key),
+        setItem: async (key, value) => (wiped ? undefined : store.setItem(name + key, value)),
+        removeItem: key => store.removeItem(name + key),
         async getAll(prefix) {
-            const values = await Promise.all((await keysUnder(prefix)).map(key => AsyncStorage.getItem(key)));
+            const values = await Promise.all((await keysUnder(prefix)).map(key => store.getItem(key)));
             return values.filter(value => value !== null);
         },
         async wipe() {
             wiped = true;
-            await AsyncStorage.removeMany(await keysUnder(''));
+            await Promise.all((await keysUnder('')).map(key => store.removeItem(key)));
         },
     };
 }
 
 export function openMemberStorage(serverUrl: string, memberId: string): MemberStorage {
     const owner = `${serverUrl}|${memberId}`;
-    return {cache: openShelf(`${owner}|cache|`), work: openShelf(`${owner}|work|`)};
+    return {cache: openShelf(cacheStore, `${owner}|cache|`), work: openShelf(AsyncStorage, `${owner}|work|`)};
 }

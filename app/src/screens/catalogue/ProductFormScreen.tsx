@@ -40,7 +40,9 @@ export function ProductFormScreen({route: {params}}: RouteProps<'ProductForm'>):
                     enabled={!product?.used}
                     hint={product?.used ? 'Fixed, as the product has been used.' : undefined}
                 />
-                {unit === 'bag' && <TextField name="bagWeightKg" label="Bag weight (kg)" keypad="number" />}
+                {(unit === 'bag' || form.form.formState.errors.bagWeightKg) && (
+                    <TextField name="bagWeightKg" label="Bag weight (kg)" keypad="number" />
+                )}
                 <TextField name="price" label={`Price (${symbol} a ${unit})`} keypad="number" />
                 <TextField
                     name="reorderLevel"
