@@ -26,7 +26,7 @@ export function Notice({tone, title, text, strip, children}: Props): ReactElemen
     const shades = useColors().tones[tone];
     return (
         <View style={[styles.notice, strip ? styles.strip : styles.box, {backgroundColor: shades.tint}]}>
-            <View style={styles.message} role="alert" aria-live="polite" accessible>
+            <View style={[styles.message, !!text && styles.wordy]} role="alert" aria-live="polite" accessible>
                 <Glyph name={ICONS[tone]} size={20} color={shades.text} />
                 <View style={styles.words}>
                     {!!title && (
@@ -51,5 +51,6 @@ const styles = StyleSheet.create({
     strip: {paddingHorizontal: GUTTER, paddingVertical: 8},
     box: {paddingHorizontal: 12, paddingVertical: 8, borderRadius: RADIUS},
     message: {flexDirection: 'row', alignItems: 'center', gap: 8, flexGrow: 1, flexBasis: 150, minHeight: 28},
+    wordy: {flexBasis: 220},
     words: {flex: 1, gap: 2},
 });
