@@ -1,4 +1,16 @@
-import {add, atLeastZero, exceeds, type Figure, isPositive, multiply, share, subtract, sum, ZERO} from './decimal';
+import {
+    add,
+    atLeastZero,
+    exceeds,
+    type Figure,
+    isNegative,
+    isPositive,
+    multiply,
+    share,
+    subtract,
+    sum,
+    ZERO,
+} from './decimal';
 import type {OrderStatus, PaymentStatus} from './entities/orders';
 import {formatQuantity} from './format';
 import {LIMITS} from './limits';
@@ -75,12 +87,13 @@ export function statusAfterDispatch(lines: readonly ProgressLine[]): OrderStatus
 
 export function settlementOf(order: {status: OrderStatus; total: Figure; paidAmount: Figure}): Settlement {
     const {status, total, paidAmount} = order;
-    const owed = status === 'cancelled' ? ZERO : total;
+    const unpaid = subtract(total, paidAmount);
+    const due = status === 'cancelled' ? subtract(ZERO, paidAmount) : unpaid;
     const whileShort = isPositive(paidAmount) ? 'partial' : 'unpaid';
     return {
-        paymentStatus: exceeds(total, paidAmount) ? whileShort : 'paid',
-        balanceDue: atLeastZero(subtract(owed, paidAmount)),
-        refundDue: atLeastZero(subtract(paidAmount, owed)),
+        paymentStatus: isPositive(unpaid) ? whileShort : 'paid',
+        balanceDue: atLeastZero(due),
+        refundDue: isNegative(due) ? subtract(ZERO, due) : ZERO,
     };
 }
 
