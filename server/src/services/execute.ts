@@ -38,8 +38,10 @@ export interface Outcome {
     repeated: boolean;
 }
 
+const pathId = recordId.optional();
+
 function pathIdOf({id}: Invocation): string | undefined {
-    const {data, success} = recordId.optional().safeParse(id);
+    const {data, success} = pathId.safeParse(id);
     if (!success) {
         throw notFound('record');
     }
