@@ -1,4 +1,5 @@
 import type {ServerOptions} from 'node:https';
+import compress, {type FastifyCompressOptions} from '@fastify/compress';
 import swagger from '@fastify/swagger';
 import websocket from '@fastify/websocket';
 import {LIMITS} from '@feed-erp/domain';
@@ -32,6 +33,14 @@ const DEFAULT_RATE_LIMIT = 600;
 const REQUEST_TIMEOUT_MS = 60_000;
 /** A client sends only its token, and one that does not answer a close must not hold up a shutdown. */
 const SOCKET_OPTIONS = {maxPayload: 4096, closeTimeout: 1000};
+
+/** For a weak signal. Only lists reach the threshold, and the quickest level gets most of the gain. */
+const COMPRESSION: FastifyCompressOptions = {
+    encodings: ['gzip'],
+    threshold: 4096,
+    zlibOptions: {level: 1},
+    globalDecompression: false,
+};
 
 /** What is not JSON stays text, to be refused by validation once the role has been checked. */
 function readBody(body: string): unknown {
@@ -72,6 +81,7 @@ export function buildApp(options: AppOptions): FastifyInstance {
             reply.header('cache-control', 'no-store').header('x-content-type-options', 'nosniff');
             done();
         });
+        await api.register(compress, COMPRESSION);
         routeStatus(api, store);
         await api.register(async limited => {
             await admitRequests(limited, runtime, rateLimit);

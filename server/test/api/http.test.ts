@@ -3,7 +3,7 @@ import {mkdirSync, mkdtempSync, rmSync, writeFileSync} from 'node:fs';
 import {tmpdir} from 'node:os';
 import {join} from 'node:path';
 import {test} from 'node:test';
-import {brotliCompressSync} from 'node:zlib';
+import {brotliCompressSync, gunzipSync} from 'node:zlib';
 import {ENDPOINTS} from '@feed-erp/domain';
 import {sql} from 'kysely';
 import {accepted, refused} from '../support/client';
@@ -127,4 +127,13 @@ test('the browser build is served under a strict policy, cached by kind and prec
         assert.equal((await get(url)).json().code, 'not_found', url);
     }
     assert.equal((await get('/orders')).statusCode, 401);
+});
+
+test('a long list is compressed for a client that asks, and for no other', async () => {
+    await Promise.all(Array.from({length: 30}, () => co.addProduct(0)));
+    const get = (headers = {}) =>
+        server.app.inject({url: '/products', headers: {authorization: `Bearer ${co.admin.accessToken}`, ...headers}});
+    const [plain, packed] = [await get(), await get({'accept-encoding': 'gzip'})];
+    assert.equal(String(gunzipSync(packed.rawPayload)), plain.body);
+    assert.ok(packed.rawPayload.length < plain.rawPayload.length / 3);
 });
