@@ -1,4 +1,5 @@
-import {type ReactElement, useState} from 'react';
+import {useIsFocused} from '@react-navigation/native';
+import {memo, type ReactElement, useState} from 'react';
 import {FlatList} from 'react-native';
 import type {Read} from '../hooks/useRead';
 import {useWorkspace} from '../hooks/useWorkspace';
@@ -15,8 +16,7 @@ interface Props<Item> {
     children(item: Item): ReactElement;
 }
 
-/** A divided list with its loading, empty and error states. It pulls to refresh and loads more on scroll. */
-export function ItemList<Item>({read, empty, keyOf, dateOf, header, children}: Props<Item>): ReactElement {
+function Rows<Item>({read, empty, keyOf, dateOf, header, children}: Props<Item> & {inFront: boolean}): ReactElement {
     const {formats, reconnect} = useWorkspace();
     const [pulled, setPulled] = useState(false);
     const items = read.data;
@@ -53,8 +53,16 @@ export function ItemList<Item>({read, empty, keyOf, dateOf, header, children}: P
             onRefresh={refresh}
             keyboardShouldPersistTaps="handled"
             keyboardDismissMode="on-drag"
-            initialNumToRender={10}
+            initialNumToRender={header ? 4 : 8}
             windowSize={5}
         />
     );
+}
+
+// Leaving a screen renders it once more, and drawing its rows again would hold up the screen that is opening.
+const RowsInFront = memo(Rows, (_, next) => !next.inFront) as typeof Rows;
+
+/** A divided list with its loading, empty and error states. It pulls to refresh and loads more on scroll. */
+export function ItemList<Item>(props: Props<Item>): ReactElement {
+    return <RowsInFront {...props} inFront={useIsFocused()} />;
 }
