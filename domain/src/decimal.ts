@@ -34,8 +34,10 @@ export function share(figure: Figure, part: Figure, whole: Figure): Figure {
     return isPositive(whole) ? new Exact(figure).times(part).dividedBy(whole).toFixed(2) : ZERO;
 }
 
+/** Rounding to a float never reverses two figures, so only those that it makes equal need the exact comparison. */
 export function exceeds(a: Figure, b: Figure): boolean {
-    return new Exact(a).greaterThan(b);
+    const gap = Number(a) - Number(b);
+    return gap === 0 ? a !== b && new Exact(a).greaterThan(b) : gap > 0;
 }
 
 export function isNegative(figure: Figure): boolean {

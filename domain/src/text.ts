@@ -1,3 +1,5 @@
+/** Most text has none, and can skip the slow Unicode steps. */
+const BEYOND_ASCII = /[\u0080-\uffff]/;
 const DIGIT = /\p{Nd}/u;
 const FOREIGN_DIGITS = /(?![0-9])\p{Nd}/gu;
 /** Zero-width characters and direction marks, which come along when text is pasted from a chat. */
@@ -24,18 +26,24 @@ function digitValue(digit: string): string {
 
 /** Text without invisible marks, full-width forms or outer spaces, and with every script's digits as 0 to 9. */
 export function plainText(text: string): string {
+    if (!BEYOND_ASCII.test(text)) {
+        return text.trim();
+    }
     return text.normalize('NFKC').replace(INVISIBLE, '').replace(FOREIGN_DIGITS, digitValue).trim();
+}
+
+function withoutLatinAccents(text: string): string {
+    return text
+        .normalize('NFD')
+        .replace(LATIN_ACCENTS, '')
+        .replace(FUSED, letter => FUSED_LETTERS[letter] ?? letter)
+        .normalize('NFC');
 }
 
 /** The form in which text is searched and sorted: no letter case, no Latin accents, single spaces. */
 export function fold(text: string): string {
-    return plainText(text)
-        .toLowerCase()
-        .normalize('NFD')
-        .replace(LATIN_ACCENTS, '')
-        .replace(FUSED, letter => FUSED_LETTERS[letter] ?? letter)
-        .normalize('NFC')
-        .replace(/\s+/g, ' ');
+    const lower = plainText(text).toLowerCase();
+    return (BEYOND_ASCII.test(lower) ? withoutLatinAccents(lower) : lower).replace(/\s+/g, ' ');
 }
 
 export function digitsOf(text: string): string {

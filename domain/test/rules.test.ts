@@ -14,6 +14,25 @@ test('the largest quantity at the largest price is exact, and over the limit', (
     assert.equal(domain.totalsError(totals).path, 'lines');
 });
 
+test('figures that differ by a hundredth compare rightly, also past what a float tells apart', () => {
+    const rising = [
+        '-99999999999.99',
+        '-0.01',
+        '0.00',
+        '9.99',
+        '10.00',
+        '999999998999900000.00',
+        '999999998999900000.01',
+    ];
+    for (const [place, a] of rising.entries()) {
+        assert.deepEqual(
+            rising.map(b => domain.exceeds(a, b)),
+            rising.map((_, other) => place > other),
+        );
+    }
+    assert.equal(domain.exceeds('0.00', '0'), false);
+});
+
 test('closing shrinks the discount in proportion, half up', () => {
     const lines = [{quantity: '2.00', dispatchedQty: '1.00', unitPrice: '10.00'}];
     assert.deepEqual(domain.closedTotals(lines, {subtotal: '20.00', discount: '0.05', total: '19.95'}), {

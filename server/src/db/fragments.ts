@@ -1,4 +1,4 @@
-import {type Expression, type RawBuilder, sql, type SqlBool} from 'kysely';
+import {type AliasedRawBuilder, type Expression, type RawBuilder, sql, type SqlBool} from 'kysely';
 
 export type Direction = 'asc' | 'desc';
 export type Condition = RawBuilder<SqlBool>;
@@ -8,18 +8,19 @@ export function rowLimit(count: number): RawBuilder<number> {
     return sql.lit(count);
 }
 
-/** Any number of ids as one parameter, for `anyIn`. Both engines can list the keys of a JSON object. */
+/** Any number of ids as one parameter, for `wanted`. Both engines can list the keys of a JSON object. */
 export function idSet(ids: readonly string[]): string {
     return `{${ids.map(id => `${JSON.stringify(id)}:0`).join()}}`;
 }
 
 /** The right side of an IN. */
-export function anyIn(set: string | Expression<string>): RawBuilder<string> {
-    return sql`(select key from json_each(${set}))`;
+export function anyOf(ids: readonly string[]): RawBuilder<string> {
+    return sql`(select key from json_each(${idSet(ids)}))`;
 }
 
-export function anyOf(ids: readonly string[]): RawBuilder<string> {
-    return anyIn(idSet(ids));
+/** A table of the ids, to join. It spares SQLite the temporary index that it builds for an IN. */
+export function wanted(set: Expression<string>): AliasedRawBuilder<{key: string}, 'wanted'> {
+    return sql<{key: string}>`json_each(${set})`.as('wanted');
 }
 
 /** The same text, hidden from the planner so that it does not choose an index on it. */

@@ -25,8 +25,6 @@ export interface SqliteOptions {
 const CACHED_STATEMENTS = 400;
 /** At the default of 1,000, one dispatch in thirty would wait for the log to be copied into the database. */
 const PAGES_BETWEEN_CHECKPOINTS = 4_000;
-/** Holds the upper levels of every index at ten years' size. It is taken only as pages are read. */
-const CACHE_KILOBYTES = 64 * 1024;
 const OUTAGE = /^SQLITE_(FULL|IOERR|BUSY|READONLY|CANTOPEN|NOMEM)/;
 const BEGIN_READ = CompiledQuery.raw('begin');
 const BEGIN_WRITE = CompiledQuery.raw('begin immediate');
@@ -59,7 +57,9 @@ function withQuickRows(statement: Database.Statement): Statement {
     const blank = Object.fromEntries(names.map(name => [name, null]));
     const toRow = (values: unknown): object => {
         const row: Record<string, unknown> = {...blank};
-        names.forEach((name, index) => (row[name] = (values as unknown[])[index]));
+        for (let index = 0; index < names.length; index += 1) {
+            row[names[index] as string] = (values as unknown[])[index];
+        }
         return row;
     };
     return {
@@ -115,7 +115,6 @@ export function openSqlite(file: string, {mustExist = false, readOnly = false}: 
         // Under WAL the default syncs only at checkpoints, so a power cut would lose acknowledged writes.
         database.pragma('synchronous = FULL');
         database.pragma(`wal_autocheckpoint = ${PAGES_BETWEEN_CHECKPOINTS}`);
-        database.pragma(`cache_size = -${CACHE_KILOBYTES}`);
         database.pragma('foreign_keys = ON');
         database.pragma('temp_store = MEMORY');
     } catch (error) {

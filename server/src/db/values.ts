@@ -1,7 +1,10 @@
-import {type Figure, fold, LIMITS} from '@feed-erp/domain';
+import {type Figure, fold, LIMITS, ZERO} from '@feed-erp/domain';
 import type {Flag, Hundredths} from './tables';
 
 export function toFigure(hundredths: Hundredths): Figure {
+    if (hundredths === 0n) {
+        return ZERO;
+    }
     const digits = String(hundredths < 0n ? -hundredths : hundredths).padStart(3, '0');
     return `${hundredths < 0n ? '-' : ''}${digits.slice(0, -2)}.${digits.slice(-2)}`;
 }

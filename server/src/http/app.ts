@@ -61,6 +61,7 @@ export function buildApp(options: AppOptions): FastifyInstance {
         logger,
         trustProxy,
         logController: new LogController({disableRequestLogging: true}),
+        childLoggerFactory: shared => shared,
         bodyLimit: LIMITS.bodyBytes,
         requestTimeout: REQUEST_TIMEOUT_MS,
         return503OnClosing: false,
@@ -68,7 +69,8 @@ export function buildApp(options: AppOptions): FastifyInstance {
     });
 
     app.setValidatorCompiler(() => () => true);
-    app.setSerializerCompiler(() => reply => JSON.stringify(reply));
+    // Given text, Fastify, the compression and Node would each walk a long list again to learn its size in bytes.
+    app.setSerializerCompiler(() => reply => Buffer.from(JSON.stringify(reply)) as never);
     app.removeAllContentTypeParsers();
     app.addContentTypeParser('*', {parseAs: 'buffer'}, (_request, body, done) => done(null, readBody(String(body))));
     app.setErrorHandler(answerError);

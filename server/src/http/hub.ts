@@ -81,7 +81,10 @@ export class Hub {
             }
             return;
         }
-        const listeners = this.companies.get(notice.companyId) ?? [];
+        const listeners = this.companies.get(notice.companyId);
+        if (!listeners) {
+            return;
+        }
         if (notice.kind === 'change') {
             return this.broadcast(listeners, notice);
         }

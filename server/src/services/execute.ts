@@ -52,7 +52,7 @@ function pathIdOf({id}: Invocation): string | undefined {
 function inputOf({body, query}: Endpoint, invocation: Invocation): never {
     const schema = body ?? query;
     const fields = schema ? (validate(schema, invocation.fields) as object) : {};
-    return {...fields, id: pathIdOf(invocation)} as never;
+    return Object.assign(fields, {id: pathIdOf(invocation)}) as never;
 }
 
 async function authorise({store, now}: Runtime, db: Db, caller: Caller, action: Action): Promise<Call> {
@@ -73,7 +73,7 @@ async function claim({db, member, madeId}: WriteCall, target: string, fields: un
         return undefined;
     }
     const key = {memberId: member.id, clientRequestId, target};
-    if (await insertRequest(db, [{...key, madeId}])) {
+    if (await insertRequest(db, [{madeId, ...key}])) {
         return undefined;
     }
     const first = await db
@@ -92,7 +92,7 @@ function executeWrite(runtime: Runtime, name: WriteName, caller: Caller, invocat
     const endpoint = ENDPOINTS[name];
     return runtime.store.write(caller.companyId, async (db, publish) => {
         const authorised = await authorise(runtime, db, caller, endpoint.action);
-        const call = {...authorised, publish, madeId: newId(authorised.now)};
+        const call = {publish, madeId: newId(authorised.now), ...authorised};
         const id = pathIdOf(invocation);
         const madeBefore = await claim(call, id ? `${name} ${id}` : name, invocation.fields);
         return madeBefore

@@ -116,7 +116,7 @@ export const bookOrder: Command<'bookOrder'> = {
         };
         const order = await openOrder(call, localTime(call).year, draft, happenings);
         await saveLines(call, order, lines);
-        const timeline = happenings.map(happening => ({...happening, at: createdAt, byName: member.name}));
-        return {...order, lines, dispatches: [], payments: [], timeline};
+        const timeline = happenings.map(happening => ({at: createdAt, byName: member.name, ...happening}));
+        return Object.assign(order, {lines, dispatches: [], payments: [], timeline});
     },
 };

@@ -40,7 +40,7 @@ async function insertDispatch({db}: WriteCall, {lines, ...header}: Dispatch): Pr
     await insertHeaders(db, [header]);
     await insertLines(
         db,
-        lines.map(line => ({...line, orderId: header.orderId, quantity: toHundredths(line.quantity)})),
+        lines.map(line => ({orderId: header.orderId, ...line, quantity: toHundredths(line.quantity)})),
     );
 }
 
@@ -68,7 +68,7 @@ export const dispatchOrder: Command<'dispatchOrder'> = {
         const quantities = new Map(asked.map(line => [line.orderLineId, line.quantity]));
         const outgoing = ordered.flatMap(line => {
             const going = quantities.get(line.id);
-            return going ? {...line, going} : [];
+            return going ? {going, ...line} : [];
         });
         if (outgoing.length < asked.length) {
             throw notFound('order line');

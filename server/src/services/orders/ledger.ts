@@ -78,9 +78,11 @@ export async function openOrder(
     const {id, companyId, customerId, warehouseId, salesMemberId, clientRequestId, createdAt} = draft;
     const [counter] = await takeSerial(call.db, {companyId, year: BigInt(year)});
     assert(counter);
-    const order = {...draft, number: numberOf(counter), ...settlementOf(draft)};
-    const fixed = {id, companyId, customerId, warehouseId, salesMemberId, clientRequestId, createdAt};
-    await insertOrders(call.db, [{...fixed, ...counter, ...changeableColumns(order)}]);
+    const order = {number: numberOf(counter), ...draft, ...settlementOf(draft)};
+    const columns = changeableColumns(order);
+    await insertOrders(call.db, [
+        {id, companyId, customerId, warehouseId, salesMemberId, clientRequestId, createdAt, ...counter, ...columns},
+    ]);
     await post(call, undefined, order, happenings);
     return order;
 }

@@ -1,11 +1,10 @@
-import {anyOf} from '../../db/fragments';
 import {scopeOf} from '../catalogue/warehouses';
 import {todaysIds} from '../core/calendar';
 import type {Query} from '../core/call';
 import {pageFrom, readIdCursor} from '../core/paging';
 import {findCustomer} from '../customers/records';
 import {firstOrders, following, type OrderFilter} from './ranges';
-import {selectOrders, toOrder} from './records';
+import {ordersWithIds} from './records';
 import {searchOrders} from './search';
 
 export const listOrders: Query<'listOrders'> = async (call, query) => {
@@ -24,8 +23,11 @@ export const listOrders: Query<'listOrders'> = async (call, query) => {
         : await firstOrders(call.db, following(filter, afterId), limit + 1);
 
     const {items, nextCursor} = pageFrom(keys, limit, key => key.id);
-    const ids = items.map(key => key.id);
-    const rows = await selectOrders(call.db).where('orders.id', 'in', anyOf(ids)).execute();
-    const orders = new Map(rows.map(row => [row.id, toOrder(row)]));
-    return {items: ids.flatMap(id => orders.get(id) ?? []), nextCursor};
+    return {
+        items: await ordersWithIds(
+            call,
+            items.map(key => key.id),
+        ),
+        nextCursor,
+    };
 };

@@ -1,6 +1,7 @@
 import {type Order, type OrderLine, orderNumber, settlementOf} from '@feed-erp/domain';
 import type {SelectQueryBuilder} from 'kysely';
-import {type ById, prepared} from '../../db/prepared';
+import {idSet, wanted} from '../../db/fragments';
+import {type ById, type Given, prepared} from '../../db/prepared';
 import type {Db} from '../../db/store';
 import type {Tables} from '../../db/tables';
 import {toFigure, toFigureOrNull} from '../../db/values';
@@ -8,7 +9,7 @@ import {type Call, ours} from '../core/call';
 
 type OrderRow = Tables['orders'] & Pick<Order, 'customerName' | 'customerPhone' | 'customerLocality'>;
 
-export function selectOrders(db: Db): SelectQueryBuilder<Tables, 'orders' | 'customers', OrderRow> {
+function selectOrders(db: Db): SelectQueryBuilder<Tables, 'orders' | 'customers', OrderRow> {
     return db
         .selectFrom('orders')
         .innerJoin('customers', 'customers.id', 'orders.customerId')
@@ -20,9 +21,11 @@ export function numberOf({year, serial}: {year: bigint; serial: bigint}): string
     return orderNumber(Number(year), Number(serial));
 }
 
-export function toOrder(row: OrderRow): Order {
+function toOrder(row: OrderRow): Order {
     const {status} = row;
-    const [total, paidAmount] = [toFigure(row.total), toFigure(row.paidAmount)];
+    const total = toFigure(row.total);
+    const paidAmount = toFigure(row.paidAmount);
+    const {paymentStatus, balanceDue, refundDue} = settlementOf({status, total, paidAmount});
     return {
         id: row.id,
         companyId: row.companyId,
@@ -43,7 +46,9 @@ export function toOrder(row: OrderRow): Order {
         clientRequestId: row.clientRequestId,
         createdAt: row.createdAt,
         cancelReason: row.cancelReason,
-        ...settlementOf({status, total, paidAmount}),
+        paymentStatus,
+        balanceDue,
+        refundDue,
     };
 }
 
@@ -52,6 +57,17 @@ const selectOrder = prepared((db, {id}: ById) => selectOrders(db).where('orders.
 export async function findOrder(call: Call, id: string): Promise<Order> {
     const [row] = await selectOrder(call.db, {id});
     return toOrder(ours(call, 'order', row));
+}
+
+const selectWanted = prepared((db, {ids}: Given<{ids: string}>) =>
+    selectOrders(db).innerJoin(wanted(ids), 'wanted.key', 'orders.id'),
+);
+
+/** In the order of `ids`, which must be known to be the company's. */
+export async function ordersWithIds({db}: Call, ids: string[]): Promise<Order[]> {
+    const rows = await selectWanted(db, {ids: idSet(ids)});
+    const byId = new Map(rows.map(row => [row.id, row]));
+    return ids.map(id => toOrder(byId.get(id) as OrderRow));
 }
 
 const selectLines = prepared((db, {id}: ById) =>

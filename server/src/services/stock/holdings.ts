@@ -1,5 +1,5 @@
 import {describeAvailable, type Figure, Problem, type Shortage, ZERO} from '@feed-erp/domain';
-import {anyIn, idSet} from '../../db/fragments';
+import {idSet, wanted} from '../../db/fragments';
 import {newId} from '../../db/ids';
 import {type Given, prepared, preparedInsert} from '../../db/prepared';
 import type {Hundredths, Tables} from '../../db/tables';
@@ -22,13 +22,13 @@ type Cause = Pick<Tables['stockMovements'], 'type' | 'refId' | 'note' | 'referen
 
 const selectHoldings = prepared((db, {warehouseId, productIds}: Given<{warehouseId: string; productIds: string}>) =>
     db
-        .selectFrom('products')
+        .selectFrom(wanted(productIds))
+        .innerJoin('products', 'products.id', 'wanted.key')
         .leftJoin('stockLevels', join =>
             join.onRef('productId', '=', 'products.id').on('warehouseId', '=', warehouseId),
         )
         .selectAll('products')
-        .select(['stockLevels.id as levelId', 'onHand', 'reserved'])
-        .where('products.id', 'in', anyIn(productIds)),
+        .select(['stockLevels.id as levelId', 'onHand', 'reserved']),
 );
 
 const upsertLevels = preparedInsert('stockLevels', insert =>
@@ -51,7 +51,7 @@ export async function withHoldings<Line extends {productId: string}>(
     const holdings = new Map(
         rows.map(row => [row.id, {...row, onHand: row.onHand ?? 0n, reserved: row.reserved ?? 0n}]),
     );
-    return lines.map(line => ({...line, holding: ours(call, 'product', holdings.get(line.productId))}));
+    return lines.map(line => ({holding: ours(call, 'product', holdings.get(line.productId)), ...line}));
 }
 
 export function requireUnarchived(lines: Held<unknown>[]): void {
