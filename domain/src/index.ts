@@ -13,6 +13,7 @@ export * from './limits';
 export * from './orderRules';
 export * from './permissions';
 export * from './problems';
+export * from './requestFor';
 export * from './requests/accounts';
 export * from './requests/catalogue';
 export * from './requests/customers';

@@ -1,4 +1,4 @@
-import {type EndpointName, ENDPOINTS, type Input, Problem, problemDetails, type Reply} from '@feed-erp/domain';
+import {type EndpointName, type Input, Problem, problemDetails, type Reply, requestFor} from '@feed-erp/domain';
 import type {HttpReply, Transport} from './transport';
 
 /** The server was not heard from, so a write may or may not have been saved. */
@@ -23,11 +23,6 @@ export function messageOf(error: unknown): string {
     return error instanceof Error ? error.message : String(error);
 }
 
-function queryString(fields: object): string {
-    const pairs = Object.entries(fields).filter(([, value]) => value !== undefined && value !== null && value !== '');
-    return pairs.map(([key, value], index) => `${index ? '&' : '?'}${key}=${encodeURIComponent(value)}`).join('');
-}
-
 function readReply({status, text}: HttpReply): unknown {
     const body: unknown = status === 204 ? undefined : JSON.parse(text);
     if (status < 300) {
@@ -44,17 +39,8 @@ export async function callEndpoint<Name extends EndpointName>(
     input: Input<Name>,
     token?: string,
 ): Promise<Reply<Name>> {
-    const {method, path} = ENDPOINTS[name];
-    const {id = '', ...fields} = input as {id?: string};
-    const hasBody = method === 'POST' || method === 'PATCH';
     try {
-        const reply = await transport.send({
-            serverUrl,
-            method,
-            path: path.replace(':id', id) + (hasBody ? '' : queryString(fields)),
-            token,
-            body: hasBody ? fields : undefined,
-        });
+        const reply = await transport.send({serverUrl, token, ...requestFor(name, input as object)});
         return readReply(reply) as Reply<Name>;
     } catch (error) {
         // A gateway's error page or a Wi-Fi portal is not our server's answer either.

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
 import {type EndpointName, ENDPOINTS} from '@feed-erp/domain';
-import {type Client, clientOf, refused, requestFor} from '../support/client';
+import {type Client, clientOf, refused} from '../support/client';
 import {testCompany} from '../support/company';
 import {type MemberEndpoint, validInputs} from '../support/scene';
 import {testServer} from '../support/server';
@@ -118,10 +118,9 @@ test("no list shows another company's records, or to a manager another warehouse
 });
 
 test('the role is checked before the body is read', async () => {
-    const {url, method} = requestFor('bookOrder', {});
     const statusFor = async (token: string) => {
         const headers = {authorization: `Bearer ${token}`, 'content-type': 'application/json'};
-        return (await server.app.inject({url, method, headers, payload: '{"lines": ['})).statusCode;
+        return (await server.app.inject({url: '/orders', method: 'POST', headers, payload: '{"lines": ['})).statusCode;
     };
     assert.deepEqual(
         await Promise.all(['', co.manager.accessToken, co.sales.accessToken].map(statusFor)),

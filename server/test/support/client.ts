@@ -7,6 +7,7 @@ import {
     problemDetails,
     type ProblemDetails,
     type Reply,
+    requestFor,
     type SignIn,
 } from '@feed-erp/domain';
 import type {FastifyInstance, InjectOptions} from 'fastify';
@@ -23,19 +24,12 @@ export interface Answer<Body = unknown> {
 
 type ItemOf<Name extends EndpointName> = Reply<Name> extends {items: (infer Item)[]} ? Item : never;
 
-export function requestFor(name: EndpointName, input: object): InjectOptions {
-    const {method, path, body}: Endpoint = ENDPOINTS[name];
-    const {id, ...fields} = input as Record<string, unknown>;
-    const given = Object.entries(fields).filter(([, value]) => value !== undefined && value !== null);
-    const query = Object.fromEntries(given.map(([key, value]) => [key, String(value)]));
-    return {method, url: path.replace(':id', encodeURIComponent(String(id))), ...(body ? {payload: fields} : {query})};
-}
-
 /** Calls endpoints by name, and holds every reply to its published schema, with no field over. */
 export function clientOf(app: FastifyInstance, accessToken?: string, extra: InjectOptions = {}) {
     async function send<Name extends EndpointName>(name: Name, input: Fields<Name> = {}): Promise<Answer<Reply<Name>>> {
         const headers = {...extra.headers, ...(accessToken && {authorization: `Bearer ${accessToken}`})};
-        const response = await app.inject({...requestFor(name, input), ...extra, headers});
+        const {method, path, body: payload} = requestFor(name, input);
+        const response = await app.inject({method, url: path, payload, ...extra, headers});
         const body = response.body ? response.json() : undefined;
         const schema = response.statusCode < 300 ? (ENDPOINTS[name] as Endpoint).reply : problemDetails;
         assert.deepEqual(body, schema?.parse(body));
