@@ -1,4 +1,5 @@
-import {button, field, fill, launchAs, meanwhile, openTab, see, seeNo, tap, title} from '../support/phone';
+import {act, fireEvent} from '@testing-library/react-native';
+import {button, field, fill, launchAs, meanwhile, openTab, see, seeNo, tap, title, wait} from '../support/phone';
 import {launchIntoDispatch, launchIntoDraft, launchIntoPayment} from '../support/steps';
 import {allOrders, bookedOrder, company, fake, inNewWorld, mash, starter} from '../support/world';
 
@@ -74,6 +75,20 @@ describe('409 on booking', () => {
         await tap('Book anyway');
         see('Credit warning confirmed by Sales Executive');
         expect(await allOrders()).toHaveLength(2);
+    });
+
+    test('a double tap on the new total does not also confirm the credit warning', async () => {
+        await company.admin.run('changeCustomer', {id: company.customerId, creditLimit: 10_000});
+        await launchIntoDraft();
+        await meanwhile(() => company.admin.run('changeProduct', {id: starter.id, price: 260}));
+        await tap('Book order');
+        await act(async () => fireEvent.press(button('Book at the new total')));
+        await wait(150);
+        expect(button('Book anyway')).toBeDisabled();
+
+        await wait();
+        await tap('Book anyway');
+        expect(await allOrders()).toMatchObject([{total: '10400.00'}]);
     });
 
     test('after a change of price, it books only at a total that was shown', async () => {

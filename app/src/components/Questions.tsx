@@ -1,4 +1,4 @@
-import {createContext, type ReactElement, type ReactNode, useCallback, useContext, useState} from 'react';
+import {createContext, type ReactElement, type ReactNode, useCallback, useContext, useEffect, useState} from 'react';
 import {Keyboard, ScrollView, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {GUTTER, themedStyles} from '../styles/theme';
@@ -26,6 +26,9 @@ export function useAsk(): Ask {
     return useContext(AskContext);
 }
 
+/** A question that follows another has its button in the same place, where a double tap would agree to it unread. */
+const DOUBLE_TAP_MS = 400;
+
 /** Lets the screen inside ask a question, which rises from the bottom. */
 export function QuestionHost({children}: {children: ReactNode}): ReactElement {
     const styles = useStyles();
@@ -36,7 +39,14 @@ export function QuestionHost({children}: {children: ReactNode}): ReactElement {
         return new Promise(resolve => setOpen({...question, resolve}));
     }, []);
 
+    const [justAgreed, setJustAgreed] = useState(false);
+    useEffect(() => {
+        const timer = justAgreed ? setTimeout(() => setJustAgreed(false), DOUBLE_TAP_MS) : undefined;
+        return () => clearTimeout(timer);
+    }, [justAgreed]);
+
     function answer(agreed: boolean): void {
+        setJustAgreed(agreed);
         setOpen(undefined);
         open?.resolve(agreed);
     }
@@ -61,7 +71,12 @@ export function QuestionHost({children}: {children: ReactNode}): ReactElement {
                         {/* The way back lies where the form's button was, so a double tap agrees to nothing. */}
                         <View style={styles.buttons}>
                             {!!open.confirm && (
-                                <Button label={open.confirm} danger={open.danger} onPress={() => answer(true)} />
+                                <Button
+                                    label={open.confirm}
+                                    danger={open.danger}
+                                    disabled={justAgreed}
+                                    onPress={() => answer(true)}
+                                />
                             )}
                             <Button label={open.dismiss ?? 'Go back'} look="outlined" onPress={() => answer(false)} />
                         </View>
