@@ -160,8 +160,13 @@ test('the Admin runs the team', async () => {
 
     await tap('Invite');
     await fill({'E-mail': 'invited@example.test'});
+    await pick('Role', 'warehouse');
+    await pick('Warehouse', company.warehouseId);
+    await pick('Role', 'sales');
     await tap('Create invite');
-    see((await company.admin.all('listInvites'))[0].code);
+    const [invite] = await company.admin.all('listInvites');
+    expect(invite).toMatchObject({role: 'sales', warehouseId: null});
+    see(invite.code);
 
     await tap('Back', 'Sales Executive, Sales Executive', 'Change role or warehouse');
     await pick('Role', 'warehouse');

@@ -98,13 +98,15 @@ interface SelectProps extends FrameProps {
     name: string;
     choices: readonly Choice[];
     enabled?: boolean;
+    /** What was chosen leaves the form when the field does. */
+    shouldUnregister?: boolean;
 }
 
 /** The platform's own picker, bound to the field `name` of the form around it. */
-export function SelectField({name, label, hint, choices, enabled}: SelectProps): ReactElement {
+export function SelectField({name, label, hint, choices, enabled, shouldUnregister}: SelectProps): ReactElement {
     const styles = useStyles();
     const {muted} = useColors();
-    const {field, fieldState} = useController({name});
+    const {field, fieldState} = useController({name, shouldUnregister});
     const unchosen = choices.some(({value}) => value === field.value) ? [] : [{value: '', label: 'Choose…'}];
     return (
         <Frame label={label} hint={hint} error={fieldState.error?.message}>

@@ -10,7 +10,7 @@ export function RoleFields(): ReactElement {
     return (
         <>
             <SelectField name="role" label="Role" choices={choicesOf(ROLE_NAMES)} />
-            {managing && <SelectField name="warehouseId" label="Warehouse" choices={choices} />}
+            {managing && <SelectField name="warehouseId" label="Warehouse" choices={choices} shouldUnregister />}
         </>
     );
 }
