@@ -66,18 +66,48 @@ test.each([
     expect(await allOrders()).toHaveLength(1);
 });
 
-test('a corrected order is not doubled by a late copy of the first attempt', async () => {
-    const arrive = fake.holdRequest('bookOrder');
-    void book('60');
-    await elapse(17_000);
-    const blocking = await bookedOrder([starter, 40]);
-    expect((await workspace.writes.settle(SLOT)).status).toBe('refused');
-    await book('30');
+describe('an order that was refused when sent again, while its first copy is still on its way', () => {
+    let letLateCopyIn;
+    beforeEach(async () => {
+        const arrive = fake.holdRequest('bookOrder');
+        void book('60');
+        await elapse(17_000);
+        const blocking = await bookedOrder([starter, 40]);
+        expect((await workspace.writes.settle(SLOT)).status).toBe('refused');
+        letLateCopyIn = async () => {
+            await company.cancel(blocking);
+            arrive();
+            await elapse(100);
+        };
+    });
 
-    await company.cancel(blocking);
-    arrive();
-    await elapse(100);
-    await company.assertStock(starter, 95, 30);
+    describe.each([
+        ['in the same form', async () => undefined],
+        ['after the form was closed', async () => workspace.writes.release(SLOT)],
+        ['after a restart', reopen],
+    ])('and is entered again %s', (_when, pause) => {
+        beforeEach(() => pause());
+
+        test('is not doubled when the copy lands afterwards', async () => {
+            expect((await book('30')).status).toBe('saved');
+            await letLateCopyIn();
+            await company.assertStock(starter, 95, 30);
+        });
+
+        test('is neither doubled nor lost when the copy lands first', async () => {
+            await letLateCopyIn();
+            expect((await book('30')).status).toBe('saved');
+            await company.assertStock(starter, 95, 30);
+        });
+    });
+});
+
+test('an order is not doubled when the phone sent it twice, and heard only that the second was refused', async () => {
+    fake.refuse('bookOrder', 'rate_limited');
+    expect((await book('40')).status).toBe('refused');
+    await company.sales.run('bookOrder', fake.sent('bookOrder')[0].body);
+    await book('40');
+    await company.assertStock(starter, 95, 40);
 });
 
 test('a reply that reaches a closed workspace leaves the next draft and its write alone', async () => {

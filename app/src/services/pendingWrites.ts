@@ -61,7 +61,7 @@ export async function openPendingWrites(
     const state: PendingWrites['state'] = createStore(() =>
         Object.fromEntries(restored.map(write => [write.slot, {...write, sending: false, unconfirmed: true}])),
     );
-    // A corrected form goes out under its refused id, in case a delayed copy of the first attempt lands after all.
+    // Android can send a request twice by itself. In case the other copy is saved, a corrected form keeps the id.
     const refusedIds = new Map<string, string>();
     const underWay = new Map<string, Promise<Outcome>>();
     let closed = false;
@@ -72,6 +72,7 @@ export async function openPendingWrites(
     }
 
     function leaveUnconfirmed(write: Attempted, obstacle?: string): Outcome {
+        refusedIds.delete(write.slot);
         state.setState({[write.slot]: {...write, sending: false, unconfirmed: true, obstacle}});
         return UNKNOWN;
     }
@@ -80,7 +81,9 @@ export async function openPendingWrites(
         const {slot, name, input, clientRequestId, unconfirmed} = write;
         let outcome: Outcome;
         try {
-            outcome = {status: 'saved', reply: await call(name, {...input, clientRequestId} as Input<WriteName>)};
+            // The copy whose reply was missed may still be in the network. Once this one is refused, so will it be.
+            const request = {...input, clientRequestId, ...(unconfirmed && {lastAttempt: true})};
+            outcome = {status: 'saved', reply: await call(name, request as Input<WriteName>)};
             refusedIds.delete(slot);
         } catch (error) {
             const answered = error instanceof Problem;
@@ -88,7 +91,9 @@ export async function openPendingWrites(
                 return leaveUnconfirmed(write, answered ? error.message : undefined);
             }
             outcome = {status: 'refused', problem: error};
-            refusedIds.set(slot, clientRequestId);
+            if (!unconfirmed) {
+                refusedIds.set(slot, clientRequestId);
+            }
         }
         if (closed) {
             // By now the stored draft and this slot may hold the member's next order.

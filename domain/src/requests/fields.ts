@@ -126,6 +126,7 @@ export function merging<Key extends string, Field extends string>(
 /** What every write after sign-in may carry. */
 export const write = z.object({
     clientRequestId: recordId.optional().describe('A UUID. A repeat changes nothing and returns the same record'),
+    lastAttempt: flag.optional().describe('If this is refused, so is every later request with its clientRequestId'),
 });
 
 export const reasonGiven = write.extend({reason: text});

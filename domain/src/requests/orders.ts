@@ -38,7 +38,7 @@ export const orderForm = z.object({
     confirmCredit: flag.optional(),
 });
 
-export const newOrder = orderForm.extend({clientRequestId: write.shape.clientRequestId.unwrap()});
+export const newOrder = orderForm.extend({...write.shape, clientRequestId: write.shape.clientRequestId.unwrap()});
 
 export const newDispatch = write.extend({
     orderId: recordId,

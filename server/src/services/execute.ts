@@ -12,14 +12,13 @@ import {
     recordId,
     type Reply,
     ROLE_NAMES,
-    write,
     type WriteName,
 } from '@feed-erp/domain';
 import {newId} from '../db/ids';
-import {preparedInsert} from '../db/prepared';
 import type {Db, Store} from '../db/store';
 import {type Caller, identify, signInNeeded} from './accounts/identity';
-import {type Call, notFound, type Runtime, type WriteCall} from './core/call';
+import {type Call, notFound, nothing, type Runtime, type WriteCall} from './core/call';
+import {claim, isLastAttempt, NOTHING_MADE} from './core/requestIds';
 import {validate} from './core/validation';
 import {COMMANDS, GUEST_SERVICES, QUERIES} from './registry';
 
@@ -64,41 +63,39 @@ async function authorise({store, now}: Runtime, db: Db, caller: Caller, action: 
     return {store, db, now: moment, member, company, action};
 }
 
-const insertRequest = preparedInsert('requests', insert => insert.onConflict(conflict => conflict.doNothing()));
-
-/** Takes the request id for this call, or gives what the call that already took it made. A rollback frees it. */
-async function claim({db, member, madeId}: WriteCall, target: string, fields: unknown): Promise<string | undefined> {
-    const clientRequestId = write.safeParse(fields).data?.clientRequestId;
-    if (!clientRequestId) {
-        return undefined;
-    }
-    const key = {memberId: member.id, clientRequestId, target};
-    if (await insertRequest(db, [{madeId, ...key}])) {
-        return undefined;
-    }
-    const first = await db
-        .selectFrom('requests')
-        .select('madeId')
-        .where(where => where.and(key))
-        .executeTakeFirstOrThrow();
-    return first.madeId;
-}
-
 /**
  * The one path for every write by a member: lock the company, load the member, authorise, claim the request id,
  * validate, apply, commit, and only then tell the sockets.
  */
-function executeWrite(runtime: Runtime, name: WriteName, caller: Caller, invocation: Invocation): Promise<Outcome> {
+async function executeWrite(
+    runtime: Runtime,
+    name: WriteName,
+    caller: Caller,
+    invocation: Invocation,
+): Promise<Outcome> {
     const endpoint = ENDPOINTS[name];
-    return runtime.store.write(caller.companyId, async (db, publish) => {
-        const authorised = await authorise(runtime, db, caller, endpoint.action);
-        const call = {publish, madeId: newId(authorised.now), ...authorised};
-        const id = pathIdOf(invocation);
-        const madeBefore = await claim(call, id ? `${name} ${id}` : name, invocation.fields);
-        return madeBefore
-            ? {reply: await COMMANDS[name].recall(call, id ?? madeBefore, madeBefore), repeated: true}
-            : {reply: await COMMANDS[name].apply(call, inputOf(endpoint, invocation)), repeated: false};
-    });
+    const once = (idToMake: (now: Date) => string, apply: (call: WriteCall) => Promise<unknown>): Promise<Outcome> =>
+        runtime.store.write(caller.companyId, async (db, publish) => {
+            const authorised = await authorise(runtime, db, caller, endpoint.action);
+            const call = {publish, madeId: idToMake(authorised.now), ...authorised};
+            const id = pathIdOf(invocation);
+            const madeBefore = await claim(call, id ? `${name} ${id}` : name, invocation.fields);
+            return madeBefore
+                ? {reply: await COMMANDS[name].recall(call, id ?? madeBefore, madeBefore), repeated: true}
+                : {reply: await apply(call), repeated: false};
+        });
+    try {
+        return await once(newId, call => COMMANDS[name].apply(call, inputOf(endpoint, invocation)));
+    } catch (error) {
+        if (error instanceof Problem && error.status < 500 && isLastAttempt(invocation.fields)) {
+            // Uses the id up, unless a delayed copy has been accepted since the rollback: then this repeats that.
+            const outcome = await once(() => NOTHING_MADE, nothing);
+            if (outcome.repeated) {
+                return outcome;
+            }
+        }
+        throw error;
+    }
 }
 
 export async function execute(runtime: Runtime, name: EndpointName, invocation: Invocation): Promise<Outcome> {

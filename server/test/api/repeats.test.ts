@@ -52,3 +52,38 @@ test('a repeat is still subject to the permissions of the moment', async () => {
     await co.admin.run('changeMember', {id: manager.member.id, warehouseId: await co.addWarehouse()});
     await refused(co.dispatch(order, [[feed, 1]], {clientRequestId}, manager), 'forbidden');
 });
+
+test('a refusal leaves the request id free, unless it was the last attempt', async () => {
+    const feed = await co.addProduct(10);
+    const [ordinary, last] = [randomUUID(), randomUUID()];
+    await refused(co.book([[feed, 11]], {clientRequestId: ordinary, lastAttempt: false}), 'insufficient_stock');
+    await refused(co.book([[feed, 11]], {clientRequestId: last, lastAttempt: true}), 'insufficient_stock');
+    await accepted(co.adjust(feed, 100));
+
+    for (const lastAttempt of [undefined, true]) {
+        await refused(co.book([[feed, 11]], {clientRequestId: last, lastAttempt}), 'wrong_state');
+    }
+    await co.assertStock(feed, 110, 0);
+    await accepted(co.book([[feed, 11]], {clientRequestId: ordinary}));
+});
+
+test('a last attempt that can be accepted is, once', async () => {
+    const [feed, request] = [await co.addProduct(10), {clientRequestId: randomUUID(), lastAttempt: true}];
+    const order = await accepted(co.book([[feed, 10]], request));
+    assert.equal((await accepted(co.book([[feed, 10]], request), 200)).id, order.id);
+});
+
+test('when a last attempt races an acceptable copy, both are told the same', async () => {
+    const feed = await co.addProduct(100);
+    let booked = 0;
+    for (let round = 0; round < 20; round += 1) {
+        const clientRequestId = randomUUID();
+        const [last, copy] = await Promise.all([
+            co.book([[feed, 101]], {clientRequestId, lastAttempt: true}),
+            co.book([[feed, 1]], {clientRequestId}),
+        ]);
+        assert.deepEqual([last.status, copy.status], copy.status === 201 ? [200, 201] : [409, 409]);
+        booked += Number(copy.status === 201);
+    }
+    await co.assertStock(feed, 100, booked);
+});

@@ -9,6 +9,7 @@ const LABELS: Record<string, string> = {
     lng: 'Longitude',
     vehicleNo: 'Vehicle number',
     clientRequestId: 'clientRequestId',
+    lastAttempt: 'lastAttempt',
 };
 
 /** `lines.0.receivedQty` reads as `Received quantity on line 1`. */
