@@ -33,6 +33,26 @@ test('a read comes back with its time, however old it is', async () => {
     expect((await reopen()).getQueryState(['listStock', {}])).toMatchObject({data: ['row'], dataUpdatedAt: at});
 });
 
+test('a read that is only beginning saves nothing, and many that end together are saved once', async () => {
+    await put(['listStock', {}], ['row']);
+    await jest.advanceTimersByTimeAsync(2_000);
+    const setItem = jest.spyOn(shelf, 'setItem');
+    void cache.client.prefetchQuery({
+        queryKey: ['listStock', {}],
+        queryFn: () => new Promise(() => undefined),
+        staleTime: 0,
+    });
+    await jest.advanceTimersByTimeAsync(2_000);
+    expect(setItem).not.toHaveBeenCalled();
+
+    for (const id of ['a', 'b', 'c']) {
+        await put(['getOrder', {id}], {id});
+    }
+    await jest.advanceTimersByTimeAsync(3_000);
+    expect(setItem).toHaveBeenCalledTimes(1);
+    setItem.mockRestore();
+});
+
 test('what another role saved is dropped', async () => {
     await put(['listPayments', {}], ['payment']);
     expect((await reopen('warehouse')).getQueryData(['listPayments', {}])).toBeUndefined();

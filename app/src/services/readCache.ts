@@ -1,12 +1,19 @@
 import {createAsyncStoragePersister} from '@tanstack/query-async-storage-persister';
 import {type InfiniteData, type Query, QueryClient} from '@tanstack/react-query';
-import {type PersistedClient, persistQueryClient} from '@tanstack/react-query-persist-client';
+import {
+    type PersistedClient,
+    type PersistQueryClientOptions,
+    persistQueryClientRestore,
+    persistQueryClientSave,
+} from '@tanstack/react-query-persist-client';
 import type {Shelf} from './memberStorage';
 
 /** Reads of one kind (one endpoint, with the same filters named) that are kept, so that browsing never evicts a tab. */
 const READS_PER_KIND = 15;
 /** Android cannot read back a row of more than about 2 MB, and a character can take three bytes. */
 export const SAVED_CHARACTERS = 600_000;
+/** The library would save at once when a read begins, which holds up the screen that is opening. */
+const SAVE_AFTER_MS = 1_000;
 /** Changes when the shape of a cached reply does, which discards what an earlier release saved. */
 const CACHE_FORMAT = 1;
 
@@ -68,25 +75,32 @@ export async function openReadCache(shelf: Shelf, scope: string): Promise<ReadCa
             },
         },
     });
-    const [stopSaving, restored] = persistQueryClient({
+    const persistence: PersistQueryClientOptions = {
         queryClient: client,
         persister: createAsyncStoragePersister({storage: shelf, key: 'reads', serialize}),
         buster: `${CACHE_FORMAT} ${scope}`,
         maxAge: Infinity,
         dehydrateOptions: {shouldDehydrateQuery: read => read.state.data !== undefined},
-    });
+    };
     // The library has discarded a cache that it could not read, and the app starts without one.
-    await restored.catch(() => undefined);
-    const stopEvicting = client.getQueryCache().subscribe(({type, query}) => {
-        if (type === 'added') {
-            evictOldest(client, query as Query);
+    await persistQueryClientRestore(persistence).catch(() => undefined);
+    let saving: ReturnType<typeof setTimeout> | undefined;
+    function save(): void {
+        saving = undefined;
+        void persistQueryClientSave(persistence);
+    }
+    const unsubscribe = client.getQueryCache().subscribe(event => {
+        if (event.type === 'added') {
+            evictOldest(client, event.query as Query);
+        } else if (event.type === 'updated' && event.action.type === 'success') {
+            saving ??= setTimeout(save, SAVE_AFTER_MS);
         }
     });
     return {
         client,
         close() {
-            stopSaving();
-            stopEvicting();
+            clearTimeout(saving);
+            unsubscribe();
             client.clear();
         },
     };
