@@ -36,6 +36,13 @@ export function WorkspaceProvider({signedIn: {session, storage, profile}, scope,
         () => workspace && {...workspace, ...profile, formats: createFormats(profile.company)},
         [workspace, profile],
     );
+    const formats = value?.formats;
+    useEffect(() => {
+        // The first date is slow, as it loads the time zone's rules. Better now than when a list is opening.
+        const timer = setTimeout(() => formats?.moment(Date.now()));
+        return () => clearTimeout(timer);
+    }, [formats]);
+
     if (!value) {
         return <StartScreen failure={failure} onRetry={() => setFailure(undefined)} />;
     }

@@ -28,36 +28,41 @@ interface Day {
     until: number;
     /** A fixed offset, unless the clocks change on this day. */
     zone: Zone;
-    name: string;
-    /** When "Today" becomes "Yesterday". */
-    namedUntil: number;
+    date: string;
 }
+
+const REMEMBERED_DAYS = 100;
 
 function dayAround(ms: number, zone: string): Day {
     const date = DateTime.fromMillis(ms, {zone, locale: LOCALE});
-    const today = DateTime.fromMillis(Date.now(), {zone});
     const [from, until] = [date.startOf('day'), date.endOf('day')];
-    const relative = ['Today', 'Yesterday'].find((_, days) => date.toISODate() === today.minus({days}).toISODate());
     return {
         from: from.toMillis(),
         until: until.toMillis(),
         zone: from.offset === until.offset ? FixedOffsetZone.instance(from.offset) : date.zone,
-        name: relative ?? date.toFormat('ccc d LLL yyyy'),
-        namedUntil: today.endOf('day').toMillis(),
+        date: date.toFormat('ccc d LLL yyyy'),
     };
 }
 
 export function createFormats({currency, timeZone}: Pick<Company, 'currency' | 'timeZone'>): Formats {
-    // Looking a moment up in a named zone is slow, and a list's rows mostly share their day with the row above.
-    let last: Day | undefined;
+    // Looking a moment up in a named zone is slow, and a list asks about the same few days again and again.
+    let known: Day[] = [];
     function dayOf(at: string | number): Day {
         const ms = new Date(at).getTime();
-        if (!last || ms < last.from || ms > last.until || Date.now() > last.namedUntil) {
-            last = dayAround(ms, timeZone);
+        let found = known.find(({from, until}) => from <= ms && ms <= until);
+        if (!found) {
+            found = dayAround(ms, timeZone);
+            known = [found, ...known.slice(0, REMEMBERED_DAYS)];
         }
-        return last;
+        return found;
     }
-    const day: Formats['day'] = at => dayOf(at).name;
+    const day: Formats['day'] = at => {
+        const [{from, until, date}, today] = [dayOf(at), dayOf(Date.now())];
+        if (from === today.from) {
+            return 'Today';
+        }
+        return until + 1 === today.from ? 'Yesterday' : date;
+    };
     const time: Formats['time'] = at =>
         DateTime.fromJSDate(new Date(at), {zone: dayOf(at).zone}).toFormat('h:mm\u00a0a', {locale: LOCALE});
 
