@@ -1,5 +1,5 @@
 import {type ReactElement, useEffect, useMemo, useState} from 'react';
-import {StatusBar} from 'react-native';
+import {StatusBar, useColorScheme} from 'react-native';
 import {PaperProvider} from 'react-native-paper';
 import {initialWindowMetrics, SafeAreaProvider} from 'react-native-safe-area-context';
 import {WorkspaceProvider} from './components/WorkspaceProvider';
@@ -10,7 +10,7 @@ import {StartScreen} from './screens/account/StartScreen';
 import {createAccount} from './services/account';
 import {httpTransport, type Transport} from './services/transport';
 import {paperTheme} from './styles/libraryThemes';
-import {useColors} from './styles/theme';
+import {ColorsContext, DARK, LIGHT} from './styles/theme';
 
 function ByRole(): ReactElement {
     const starting = useAccount(state => state.starting);
@@ -29,7 +29,7 @@ function ByRole(): ReactElement {
 }
 
 export function App({transport = httpTransport}: {transport?: Transport}): ReactElement {
-    const colors = useColors();
+    const colors = useColorScheme() === 'dark' ? DARK : LIGHT;
     const theme = useMemo(() => paperTheme(colors), [colors]);
     const [account] = useState(() => createAccount(transport));
     useEffect(() => {
@@ -38,12 +38,14 @@ export function App({transport = httpTransport}: {transport?: Transport}): React
     return (
         <SafeAreaProvider initialMetrics={initialWindowMetrics}>
             <KeyboardRoot>
-                <PaperProvider theme={theme}>
-                    <StatusBar barStyle={colors.dark ? 'light-content' : 'dark-content'} />
-                    <AccountContext.Provider value={account}>
-                        <ByRole />
-                    </AccountContext.Provider>
-                </PaperProvider>
+                <ColorsContext.Provider value={colors}>
+                    <PaperProvider theme={theme}>
+                        <StatusBar barStyle={colors.dark ? 'light-content' : 'dark-content'} />
+                        <AccountContext.Provider value={account}>
+                            <ByRole />
+                        </AccountContext.Provider>
+                    </PaperProvider>
+                </ColorsContext.Provider>
             </KeyboardRoot>
         </SafeAreaProvider>
     );

@@ -1,6 +1,5 @@
-import type {ReactElement} from 'react';
-import {View} from 'react-native';
-import {Icon} from 'react-native-paper';
+import {memo, type ReactElement} from 'react';
+import Icon from 'react-native-vector-icons/MaterialCommunityIcons';
 import {useColors} from '../styles/theme';
 
 interface Props {
@@ -10,11 +9,7 @@ interface Props {
 }
 
 /** An icon that only decorates, so screen readers pass over it. */
-export function Glyph({name, size = 24, color}: Props): ReactElement {
+export const Glyph = memo(({name, size = 24, color}: Props): ReactElement => {
     const {outline} = useColors();
-    return (
-        <View aria-hidden>
-            <Icon source={name} size={size} color={color ?? outline} allowFontScaling={false} />
-        </View>
-    );
-}
+    return <Icon aria-hidden name={name} size={size} color={color ?? outline} style={{lineHeight: size}} />;
+});

@@ -1,8 +1,8 @@
-import {useIsFocused} from '@react-navigation/native';
 import {memo, type ReactElement, useState} from 'react';
 import {FlatList} from 'react-native';
 import type {Read} from '../hooks/useRead';
 import {useWorkspace} from '../hooks/useWorkspace';
+import {useInFront} from '../navigation/InFront';
 import {EmptyBox, type EmptyProps, SectionHeader} from './Layout';
 import {Awaiting, Spinner} from './Loaded';
 
@@ -15,6 +15,18 @@ interface Props<Item> {
     header?: ReactElement;
     children(item: Item): ReactElement;
 }
+
+function Cell<Item>({item, day, draw}: {item: Item; day?: string; draw(item: Item): ReactElement}): ReactElement {
+    return (
+        <>
+            {day !== undefined && <SectionHeader title={day} />}
+            {draw(item)}
+        </>
+    );
+}
+
+// The list renders every row again each time that it adds a few.
+const KeptCell = memo(Cell) as typeof Cell;
 
 function Rows<Item>({read, empty, keyOf, dateOf, header, children}: Props<Item> & {inFront: boolean}): ReactElement {
     const {formats, reconnect} = useWorkspace();
@@ -32,12 +44,7 @@ function Rows<Item>({read, empty, keyOf, dateOf, header, children}: Props<Item> 
         const previous = items?.[index - 1];
         const dayAbove = dateOf && previous && formats.day(dateOf(previous));
         const day = dateOf && formats.day(dateOf(item));
-        return (
-            <>
-                {day !== undefined && day !== dayAbove && <SectionHeader title={day} />}
-                {children(item)}
-            </>
-        );
+        return <KeptCell item={item} day={day === dayAbove ? undefined : day} draw={children} />;
     }
 
     return (
@@ -59,10 +66,10 @@ function Rows<Item>({read, empty, keyOf, dateOf, header, children}: Props<Item> 
     );
 }
 
-// Leaving a screen renders it once more, and drawing its rows again would hold up the screen that is opening.
+// Leaving a screen renders it once more, and its rows are out of sight by then.
 const RowsInFront = memo(Rows, (_, next) => !next.inFront) as typeof Rows;
 
 /** A divided list with its loading, empty and error states. It pulls to refresh and loads more on scroll. */
 export function ItemList<Item>(props: Props<Item>): ReactElement {
-    return <RowsInFront {...props} inFront={useIsFocused()} />;
+    return <RowsInFront {...props} inFront={useInFront()} />;
 }

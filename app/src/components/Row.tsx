@@ -66,27 +66,32 @@ export function Row(props: RowProps): ReactElement {
             </View>
         </>
     );
-    return (
-        <View style={styles.row}>
-            {onPress ? (
-                <Tappable label={label} onPress={() => onPress()} style={[styles.main, styles.tight]}>
-                    {content}
-                    {!action && <Glyph name={cue ?? 'chevron-right'} />}
-                </Tappable>
-            ) : (
-                <View accessible role="group" aria-label={label} style={styles.main}>
-                    {content}
-                </View>
-            )}
-            {!!action && <View style={styles.action}>{action}</View>}
+    const place = action ? styles.besideAction : styles.divided;
+    const main = onPress ? (
+        <Tappable label={label} onPress={() => onPress()} style={[styles.main, styles.tight, place]}>
+            {content}
+            {!action && <Glyph name={cue ?? 'chevron-right'} />}
+        </Tappable>
+    ) : (
+        <View accessible role="group" aria-label={label} style={[styles.main, place]}>
+            {content}
         </View>
+    );
+    return action ? (
+        <View style={[styles.withAction, styles.divided]}>
+            {main}
+            {action}
+        </View>
+    ) : (
+        main
     );
 }
 
 const useStyles = themedStyles(colors => ({
-    row: {flexDirection: 'row', alignItems: 'center', ...hairline(colors)},
+    divided: hairline(colors),
+    withAction: {flexDirection: 'row', alignItems: 'center', paddingRight: 4},
+    besideAction: {flex: 1},
     main: {
-        flex: 1,
         flexDirection: 'row',
         alignItems: 'center',
         gap: 10,
@@ -101,5 +106,4 @@ const useStyles = themedStyles(colors => ({
     words: {flexGrow: 1, flexShrink: 1, flexBasis: 130 * PixelRatio.getFontScale(), gap: 2},
     figures: {marginLeft: 'auto', maxWidth: '100%'},
     right: {textAlign: 'right'},
-    action: {paddingRight: 4},
 }));

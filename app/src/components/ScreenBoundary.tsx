@@ -1,6 +1,7 @@
 import type {ReactElement, ReactNode} from 'react';
 import {ErrorBoundary, type FallbackProps} from 'react-error-boundary';
 import {Portal} from 'react-native-paper';
+import {InFrontProvider} from '../navigation/InFront';
 import {messageOf} from '../services/api';
 import {Button} from './Button';
 import {EmptyBox} from './Layout';
@@ -24,7 +25,9 @@ export function screenLayout({children}: {children: ReactNode}): ReactElement {
     return (
         <Portal.Host>
             <QuestionHost>
-                <ErrorBoundary FallbackComponent={Crashed}>{children}</ErrorBoundary>
+                <InFrontProvider>
+                    <ErrorBoundary FallbackComponent={Crashed}>{children}</ErrorBoundary>
+                </InFrontProvider>
             </QuestionHost>
         </Portal.Host>
     );

@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {type Tone, useColors} from '../styles/theme';
+import {byTone, themedStyles, type Tone} from '../styles/theme';
 import {Text} from './Text';
 
 export interface TagProps {
@@ -16,18 +16,20 @@ export function shownTags(tags: TagList = []): TagProps[] {
 }
 
 export function Tags({tags}: {tags?: TagList}): ReactElement | null {
-    const {tones} = useColors();
+    const tints = useTints();
     const shown = shownTags(tags);
     return shown.length ? (
         <View style={styles.tags}>
             {shown.map(({label, tone}) => (
-                <Text key={label} kind="tag" color={tone} style={[styles.tag, {backgroundColor: tones[tone].tint}]}>
+                <Text key={label} kind="tag" color={tone} style={[styles.tag, tints[tone]]}>
                     {label}
                 </Text>
             ))}
         </View>
     ) : null;
 }
+
+const useTints = themedStyles(colors => byTone(colors, ({tint}) => ({backgroundColor: tint})));
 
 const styles = StyleSheet.create({
     tags: {flexDirection: 'row', flexWrap: 'wrap', gap: 6, marginTop: 4},

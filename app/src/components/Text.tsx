@@ -1,6 +1,6 @@
-import type {ReactElement} from 'react';
-import {Text as NativeText, type TextProps} from 'react-native';
-import {type Tone, TYPE, useColors} from '../styles/theme';
+import {memo, type ReactElement} from 'react';
+import {Text as NativeText, StyleSheet, type TextProps} from 'react-native';
+import {byTone, themedStyles, type Tone, TYPE} from '../styles/theme';
 
 interface Props extends TextProps {
     kind?: keyof typeof TYPE;
@@ -9,11 +9,16 @@ interface Props extends TextProps {
     struck?: boolean;
 }
 
-const STRUCK = {textDecorationLine: 'line-through'} as const;
+export const Text = memo(({kind = 'body', color, struck, style, ...rest}: Props): ReactElement => {
+    const ink = useInks()[color ?? 'text'];
+    return <NativeText {...rest} style={[styles[kind], ink, struck && styles.struck, style]} />;
+});
 
-export function Text({kind = 'body', color, struck, style, ...rest}: Props): ReactElement {
-    const colors = useColors();
-    const name = color ?? 'text';
-    const shade = name === 'text' || name === 'muted' || name === 'primary' ? colors[name] : colors.tones[name].text;
-    return <NativeText {...rest} style={[TYPE[kind], {color: shade}, struck && STRUCK, style]} />;
-}
+const styles = StyleSheet.create({...TYPE, struck: {textDecorationLine: 'line-through'}});
+
+const useInks = themedStyles(colors => ({
+    text: {color: colors.text},
+    muted: {color: colors.muted},
+    primary: {color: colors.primary},
+    ...byTone(colors, ({text}) => ({color: text})),
+}));

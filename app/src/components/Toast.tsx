@@ -1,8 +1,8 @@
-import {useIsFocused} from '@react-navigation/native';
 import {type ReactElement, useEffect} from 'react';
 import {View} from 'react-native';
 import {useStore} from 'zustand';
 import {useWorkspace} from '../hooks/useWorkspace';
+import {useInFront} from '../navigation/InFront';
 import {GUTTER, RADIUS, themedStyles} from '../styles/theme';
 import {Text} from './Text';
 
@@ -12,7 +12,7 @@ const SHOWN_MS = 4_000;
 export function Toast(): ReactElement | null {
     const styles = useStyles();
     const {toast} = useWorkspace();
-    const inFront = useIsFocused();
+    const inFront = useInFront();
     const message = useStore(toast, state => state.message);
     useEffect(() => {
         const timer = message ? setTimeout(() => toast.setState({message: undefined}), SHOWN_MS) : undefined;

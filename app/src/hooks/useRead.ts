@@ -1,7 +1,7 @@
 import {type Input, LIMITS, type Page, type ReadName, type Reply} from '@feed-erp/domain';
-import {useIsFocused} from '@react-navigation/native';
 import {keepPreviousData, useInfiniteQuery, useQuery, type UseQueryResult} from '@tanstack/react-query';
 import {useMemo} from 'react';
+import {useInFront} from '../navigation/InFront';
 import {useWorkspace} from './useWorkspace';
 
 export interface Read<Data> {
@@ -32,7 +32,7 @@ function asRead<Data>(result: Result, data: Data | undefined): Read<Data> {
  * in front refetches; the others catch up when they return. A null `input` reads nothing.
  */
 export function useCached<Data>(name: ReadName, input: object | null, fetch: () => Promise<Data>): Read<Data> {
-    const subscribed = useIsFocused();
+    const subscribed = useInFront();
     const result = useQuery({queryKey: [name, input], queryFn: fetch, enabled: input !== null, subscribed});
     return asRead(result, result.data);
 }
@@ -67,7 +67,7 @@ export function usePages<Name extends ListName>(name: Name, input: Input<Name> &
         initialPageParam: null as string | null,
         getNextPageParam: page => page.nextCursor,
         placeholderData: input.q ? keepPreviousData : undefined,
-        subscribed: useIsFocused(),
+        subscribed: useInFront(),
     });
     const {data, hasNextPage, isFetching, fetchNextPage} = result;
     const items = useMemo(() => data?.pages.flatMap(page => page.items), [data]);

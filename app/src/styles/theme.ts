@@ -1,4 +1,5 @@
-import {StyleSheet, useColorScheme} from 'react-native';
+import {createContext, useContext} from 'react';
+import {StyleSheet} from 'react-native';
 
 export type Tone = 'good' | 'attention' | 'wrong' | 'info' | 'plain';
 
@@ -95,8 +96,11 @@ export const RADIUS = 10;
 /** For an input inside a frame of its own, where a browser's square ring would cut across the frame. */
 export const NO_FOCUS_RING = {outlineStyle: 'solid', outlineWidth: 0} as const;
 
+/** One listener to the system's colour scheme serves the hundreds of texts on a screen. */
+export const ColorsContext = createContext(LIGHT);
+
 export function useColors(): Colors {
-    return useColorScheme() === 'dark' ? DARK : LIGHT;
+    return useContext(ColorsContext);
 }
 
 /** Makes a hook that gives the style sheet for the current colour scheme. */
@@ -107,6 +111,15 @@ export function themedStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
     return function useStyles() {
         return useColors().dark ? dark : light;
     };
+}
+
+/** A style for each tone, under the tone's name. */
+export function byTone<Style>(
+    {tones}: Colors,
+    describe: (shades: Colors['tones'][Tone]) => Style,
+): Record<Tone, Style> {
+    const styles = Object.entries(tones).map(([tone, shades]) => [tone, describe(shades)]);
+    return Object.fromEntries(styles) as Record<Tone, Style>;
 }
 
 export function hairline(colors: Colors): {borderBottomWidth: number; borderColor: string} {
