@@ -12,6 +12,9 @@ async function sales(phone: Phone, look: Look): Promise<void> {
     await phone.fill({'Search name, town or phone': 'kisaan'});
     await phone.tap(phone.row('Kisan Pashu Aahar'));
     await look('customer');
+    await phone.tap('Edit customer');
+    await look('edit-customer');
+    await phone.tap('Cancel');
     await phone.tap('Record payment');
     await look('payment-orders');
     await phone.tap(phone.row('SO-').first());
