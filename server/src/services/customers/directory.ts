@@ -51,7 +51,8 @@ export async function changesSince(
         .select(['change.revision', 'stamp', 'removed', 'customerId as id', 'name', 'phone', 'locality'])
         .where('change.companyId', '=', call.company.id)
         .where('change.revision', '>', from ?? 0n)
-        .where(({eb, or, ref}) => or([eb('removed', '=', 1n), eb('customers.revision', '=', ref('change.revision'))]))
+        // Each customer's latest change. Given `=`, PostgreSQL expects few rows to pass, and reads them all to sort them.
+        .where(({eb, or, ref}) => or([eb('removed', '=', 1n), eb('customers.revision', '<=', ref('change.revision'))]))
         .orderBy('change.revision')
         .limit(rowLimit(limit + 1))
         .execute();
