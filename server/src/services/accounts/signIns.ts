@@ -1,5 +1,6 @@
 import {Problem, type SignIn} from '@feed-erp/domain';
 import {newId} from '../../db/ids';
+import {type Given, prepared, preparedInsert} from '../../db/prepared';
 import type {Db, Publish} from '../../db/store';
 import {later} from '../core/calendar';
 import type {GuestCall, Service} from '../core/call';
@@ -7,6 +8,11 @@ import {type Caller, identify, signInNeeded} from './identity';
 import {passwordMatches} from './passwords';
 import {guess, tallyOf} from './strikes';
 import {TOKEN_LIFE_MS, tokensOf} from './tokens';
+
+const deleteExpired = prepared((db, {memberId, at}: Given<{memberId: string; at: string}>) =>
+    db.deleteFrom('signIns').where('memberId', '=', memberId).where('expiresAt', '<=', at),
+);
+const insertSignIns = preparedInsert('signIns');
 
 /** Runs `admit` under `lock` and signs in the member that it names, in one transaction. */
 export async function signInAfter(
@@ -20,15 +26,10 @@ export async function signInAfter(
         const {companyId, memberId} = await admit(db, publish, moment);
         const {member, company} = await identify(db, {companyId, memberId}, moment);
         const signInId = newId(moment);
-        await db
-            .deleteFrom('signIns')
-            .where('memberId', '=', memberId)
-            .where('expiresAt', '<=', moment.toISOString())
-            .execute();
-        await db
-            .insertInto('signIns')
-            .values({id: signInId, memberId, generation: 0n, expiresAt: later(moment, TOKEN_LIFE_MS.refresh)})
-            .execute();
+        await deleteExpired(db, {memberId, at: moment.toISOString()});
+        await insertSignIns(db, [
+            {id: signInId, memberId, generation: 0n, expiresAt: later(moment, TOKEN_LIFE_MS.refresh)},
+        ]);
         return {member, company, ...tokens.issue({companyId, memberId, signInId, generation: 0}, moment)};
     });
 }
@@ -40,13 +41,13 @@ export async function endSignIns(db: Db, publish: Publish, {companyId, memberId,
     publish({kind: 'signedOut', companyId, memberId, signInId});
 }
 
+const selectAccount = prepared((db, {email}: Given<{email: string}>) =>
+    db.selectFrom('members').select(['companyId', 'id as memberId', 'passwordHash']).where('email', '=', email),
+);
+
 export const signIn: Service<'signIn', GuestCall> = async (call, {email, password}) => {
-    const lookUp = (db: Db): Promise<(Caller & {passwordHash: string}) | undefined> =>
-        db
-            .selectFrom('members')
-            .select(['companyId', 'id as memberId', 'passwordHash'])
-            .where('email', '=', email)
-            .executeTakeFirst();
+    const lookUp = async (db: Db): Promise<(Caller & {passwordHash: string}) | undefined> =>
+        (await selectAccount(db, {email}))[0];
     const wrong = (): Problem => new Problem('unauthenticated', 'The e-mail or password is wrong.');
 
     const account = await guess(call, tallyOf(call, 'password', email), async () => {

@@ -1,6 +1,7 @@
 import {createHash} from 'node:crypto';
 import {Problem} from '@feed-erp/domain';
 import {newId} from '../../db/ids';
+import {type Given, prepared} from '../../db/prepared';
 import type {Db} from '../../db/store';
 import {later, MINUTE_MS} from '../core/calendar';
 import type {GuestCall} from '../core/call';
@@ -29,6 +30,15 @@ export interface Tally {
     add(db: Db): Promise<void>;
 }
 
+const selectStrikes = prepared((db, {key, at}: Given<{key: string; at: string}>) =>
+    db
+        .selectFrom('strikes')
+        .select('expiresAt')
+        .where('key', '=', key)
+        .where('expiresAt', '>', at)
+        .orderBy('expiresAt', 'desc'),
+);
+
 export function tallyOf({now, address}: GuestCall, kind: keyof typeof LIMITS, subject = ''): Tally {
     const {most, windowMs, counted} = LIMITS[kind];
     const key = createHash('sha256')
@@ -38,13 +48,7 @@ export function tallyOf({now, address}: GuestCall, kind: keyof typeof LIMITS, su
         key,
         async requireRoom(db) {
             const moment = now();
-            const strikes = await db
-                .selectFrom('strikes')
-                .select('expiresAt')
-                .where('key', '=', key)
-                .where('expiresAt', '>', moment.toISOString())
-                .orderBy('expiresAt', 'desc')
-                .execute();
+            const strikes = await selectStrikes(db, {key, at: moment.toISOString()});
             const blocking = strikes[most - 1];
             if (blocking) {
                 throw new RateLimited(counted, Date.parse(blocking.expiresAt) - moment.getTime());
