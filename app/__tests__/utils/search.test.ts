@@ -37,6 +37,19 @@ test.each([
     expect(search(text)).toEqual(found);
 });
 
+test('a misspelling is corrected even when it spells a word of another item', () => {
+    const among = createSearch(
+        ['belapur broilers shiramwada', 'belpur dairy kolhalli', 'ganesh dairy shiramwada'].map(key => ({
+            key,
+            item: key,
+        })),
+    );
+    expect(among('belpur')).toEqual(['belpur dairy kolhalli']);
+    expect(among('belpur broilers')).toEqual(['belapur broilers shiramwada']);
+    expect(among('shiramwada belpur')).toEqual(['belapur broilers shiramwada']);
+    expect(among('ganesh kolhalli')).toEqual([]);
+});
+
 test('the start of a name comes before the start of a word, and that before the middle', () => {
     expect(search('lake')).toEqual(['Lake Dairy', 'Green Lake Traders', 'Blakeney Stores']);
     expect(search('lake', 2)).toEqual(['Lake Dairy', 'Green Lake Traders']);
