@@ -50,18 +50,13 @@ function withQuickRows(statement: Database.Statement): Statement {
     if (!statement.reader) {
         return statement;
     }
-    const names = statement
+    const fields = statement
         .raw()
         .columns()
-        .map(column => column.name);
-    const blank = Object.fromEntries(names.map(name => [name, null]));
-    const toRow = (values: unknown): object => {
-        const row: Record<string, unknown> = {...blank};
-        for (let index = 0; index < names.length; index += 1) {
-            row[names[index] as string] = (values as unknown[])[index];
-        }
-        return row;
-    };
+        .map(({name}, index) => `${JSON.stringify(name)}: values[${index}]`);
+    // A literal is several times as quick as filling an object in a loop. The names are those of our own queries.
+    // eslint-disable-next-line no-new-func
+    const toRow = new Function('values', `return {${fields.join()}}`) as (values: unknown) => object;
     return {
         reader: true,
         run: parameters => statement.run(parameters),
