@@ -13,6 +13,8 @@ interface Props<Item> {
     /** Groups history under day headers. */
     dateOf?(item: Item): string;
     header?: ReactElement;
+    /** How many rows fill a phone's screen, where they are tall. The rest are drawn after the first paint. */
+    firstRows?: number;
     children(item: Item): ReactElement;
 }
 
@@ -28,7 +30,8 @@ function Cell<Item>({item, day, draw}: {item: Item; day?: string; draw(item: Ite
 // The list renders every row again each time that it adds a few.
 const KeptCell = memo(Cell) as typeof Cell;
 
-function Rows<Item>({read, empty, keyOf, dateOf, header, children}: Props<Item> & {inFront: boolean}): ReactElement {
+function Rows<Item>(props: Props<Item> & {inFront: boolean}): ReactElement {
+    const {read, empty, keyOf, dateOf, header, firstRows = 8, children} = props;
     const {formats, reconnect} = useWorkspace();
     const [pulled, setPulled] = useState(false);
     const items = read.data;
@@ -60,7 +63,7 @@ function Rows<Item>({read, empty, keyOf, dateOf, header, children}: Props<Item> 
             onRefresh={refresh}
             keyboardShouldPersistTaps="handled"
             keyboardDismissMode="on-drag"
-            initialNumToRender={header ? 4 : 8}
+            initialNumToRender={header ? 4 : firstRows}
             windowSize={5}
         />
     );

@@ -80,7 +80,7 @@ export function DispatchQueueScreen(): ReactElement {
             {view === 'sent' ? (
                 <OrderList read={read} empty={empty} />
             ) : (
-                <ItemList read={read} empty={empty}>
+                <ItemList read={read} empty={empty} firstRows={7}>
                     {order => <QueueRow order={order} />}
                 </ItemList>
             )}

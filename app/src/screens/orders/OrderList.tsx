@@ -30,7 +30,7 @@ export function OrderList({ofOneCustomer, ...list}: Props): ReactElement {
     const {formats} = useWorkspace();
     const go = useGo();
     return (
-        <ItemList {...list} dateOf={order => order.createdAt}>
+        <ItemList {...list} firstRows={6} dateOf={order => order.createdAt}>
             {order => (
                 <Row
                     title={ofOneCustomer ? order.number : order.customerName}
