@@ -17,7 +17,7 @@ import {
 import {newId} from '../db/ids';
 import type {Db, Store} from '../db/store';
 import {type Caller, identify, signInNeeded} from './accounts/identity';
-import {type Call, notFound, nothing, type Runtime, type WriteCall} from './core/call';
+import {type Call, notFound, type Runtime, type WriteCall} from './core/call';
 import {claim, isLastAttempt, NOTHING_MADE} from './core/requestIds';
 import {validate} from './core/validation';
 import {COMMANDS, GUEST_SERVICES, QUERIES} from './registry';
@@ -89,7 +89,10 @@ async function executeWrite(
     } catch (error) {
         if (error instanceof Problem && error.status < 500 && isLastAttempt(invocation.fields)) {
             // Uses the id up, unless a delayed copy has been accepted since the rollback: then this repeats that.
-            const outcome = await once(() => NOTHING_MADE, nothing);
+            const outcome = await once(
+                () => NOTHING_MADE,
+                async () => undefined,
+            );
             if (outcome.repeated) {
                 return outcome;
             }

@@ -54,7 +54,7 @@ export interface Command<Name extends WriteName> {
     recall(call: Call, id: string, madeId: string): Promise<Reply<Name>>;
 }
 
-/** What a delete has to say to a repeat, and all that using a request id up has to do. */
+/** What a delete has to say to a repeat. */
 export async function nothing(): Promise<void> {}
 
 export function notFound(what: string): Problem {

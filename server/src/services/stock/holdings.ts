@@ -51,7 +51,7 @@ export async function withHoldings<Line extends {productId: string}>(
     const holdings = new Map(
         rows.map(row => [row.id, {...row, onHand: row.onHand ?? 0n, reserved: row.reserved ?? 0n}]),
     );
-    return lines.map(line => ({holding: ours(call, 'product', holdings.get(line.productId)), ...line}));
+    return lines.map(line => Object.assign({}, line, {holding: ours(call, 'product', holdings.get(line.productId))}));
 }
 
 export function requireUnarchived(lines: Held<unknown>[]): void {
