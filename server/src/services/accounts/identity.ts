@@ -19,6 +19,15 @@ export function toMember(row: Omit<Tables['members'], 'passwordHash' | 'sortKey'
     return {id, companyId, authUserId, name, email, role, warehouseId, active: Boolean(row.active)};
 }
 
+const selectAccount = prepared((db, {email}: Given<{email: string}>) =>
+    db.selectFrom('members').select(['companyId', 'id as memberId', 'passwordHash']).where('email', '=', email),
+);
+
+/** An e-mail has one account on a server, whatever its company. */
+export async function findAccount(db: Db, email: string): Promise<(Caller & {passwordHash: string}) | undefined> {
+    return (await selectAccount(db, {email}))[0];
+}
+
 const selectIdentity = prepared((db, {memberId, signInId}: Given<{memberId: string; signInId: string}>) =>
     db
         .selectFrom('members')

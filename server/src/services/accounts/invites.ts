@@ -4,6 +4,7 @@ import {announceToAdmins} from '../core/announce';
 import {type Call, type Command, nothing, ours, type Query} from '../core/call';
 import {mapPage, pageNewestFirst} from '../core/paging';
 import {type AccessCode, issueCode} from './accessCodes';
+import {findAccount} from './identity';
 import {emailTaken} from './members';
 
 function toInvite({memberId, ...invite}: AccessCode): Invite {
@@ -39,7 +40,7 @@ export const createInvite: Command<'createInvite'> = {
         if (warehouseId) {
             await activeWarehouse(call, warehouseId);
         }
-        if (await db.selectFrom('members').select('id').where('email', '=', email).executeTakeFirst()) {
+        if (await findAccount(db, email)) {
             throw emailTaken();
         }
         announceToAdmins(call, id);

@@ -4,7 +4,7 @@ import type {Db, Store} from '../../db/store';
 import type {Clock, Command} from '../core/call';
 import {validate} from '../core/validation';
 import {issueCode, withdrawResetCodes} from './accessCodes';
-import {identify} from './identity';
+import {findAccount, identify} from './identity';
 import {findMember} from './members';
 
 /** Only the latest code works. */
@@ -32,9 +32,7 @@ export async function issueResetCodeByEmail(
     now: Clock = () => new Date(),
 ): Promise<ResetCode> {
     const {email} = validate(credentials.pick({email: true}), {email: typedEmail});
-    const account = await store.read(db =>
-        db.selectFrom('members').select(['companyId', 'id as memberId']).where('email', '=', email).executeTakeFirst(),
-    );
+    const account = await store.read(db => findAccount(db, email));
     if (!account) {
         throw new Problem('not_found', `No member has the e-mail ${email}.`);
     }

@@ -4,7 +4,7 @@ import {type Given, prepared, preparedInsert} from '../../db/prepared';
 import type {Db, Publish} from '../../db/store';
 import {later} from '../core/calendar';
 import type {GuestCall, Service} from '../core/call';
-import {type Caller, identify, signInNeeded} from './identity';
+import {type Caller, findAccount, identify, signInNeeded} from './identity';
 import {passwordMatches} from './passwords';
 import {guess, tallyOf} from './strikes';
 import {TOKEN_LIFE_MS, tokensOf} from './tokens';
@@ -41,17 +41,11 @@ export async function endSignIns(db: Db, publish: Publish, {companyId, memberId,
     publish({kind: 'signedOut', companyId, memberId, signInId});
 }
 
-const selectAccount = prepared((db, {email}: Given<{email: string}>) =>
-    db.selectFrom('members').select(['companyId', 'id as memberId', 'passwordHash']).where('email', '=', email),
-);
-
 export const signIn: Service<'signIn', GuestCall> = async (call, {email, password}) => {
-    const lookUp = async (db: Db): Promise<(Caller & {passwordHash: string}) | undefined> =>
-        (await selectAccount(db, {email}))[0];
     const wrong = (): Problem => new Problem('unauthenticated', 'The e-mail or password is wrong.');
 
     const account = await guess(call, tallyOf(call, 'password', email), async () => {
-        const found = await call.store.read(lookUp);
+        const found = await call.store.read(db => findAccount(db, email));
         return (await passwordMatches(found?.passwordHash, password)) ? found : undefined;
     });
     if (!account) {
@@ -59,7 +53,7 @@ export const signIn: Service<'signIn', GuestCall> = async (call, {email, passwor
     }
     return signInAfter(call, account.companyId, async db => {
         // A reset code may have been redeemed while the old password was being checked.
-        if ((await lookUp(db))?.passwordHash !== account.passwordHash) {
+        if ((await findAccount(db, email))?.passwordHash !== account.passwordHash) {
             throw wrong();
         }
         return account;
