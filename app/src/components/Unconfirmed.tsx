@@ -48,7 +48,6 @@ export function UnconfirmedWrites(): ReactElement | null {
     async function settle({slot, label}: PendingWrite): Promise<void> {
         const outcome = await writes.settle(slot);
         if (outcome.status === 'refused') {
-            writes.release(slot);
             await ask({title: `Not saved: ${label}`, text: outcome.problem.message, dismiss: 'Close'});
         }
     }

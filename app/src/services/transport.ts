@@ -1,11 +1,8 @@
-import {SOCKET} from '@feed-erp/domain';
+import {type EndpointRequest, SOCKET} from '@feed-erp/domain';
 
-export interface HttpRequest {
+export interface HttpRequest extends EndpointRequest {
     serverUrl: string;
-    method: string;
-    path: string;
     token?: string;
-    body?: object;
 }
 
 export interface HttpReply {
