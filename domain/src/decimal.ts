@@ -14,8 +14,11 @@ export function add(a: Figure, b: Figure): Figure {
 
 export function subtract(a: Figure, b: Figure): Figure {
     // Most orders are paid in full or not at all, and a list works out hundreds of balances.
-    if (a === b || b === ZERO) {
-        return a === b ? ZERO : a;
+    if (a === b) {
+        return ZERO;
+    }
+    if (b === ZERO) {
+        return a;
     }
     return new Exact(a).minus(b).toFixed(2);
 }
