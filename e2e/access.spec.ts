@@ -2,7 +2,7 @@ import AxeBuilder from '@axe-core/playwright';
 import {expect, test} from './support/fixtures';
 import {enlargeText, layoutFaults} from './support/layout';
 import {startDemo} from './support/server';
-import {settled, tour} from './support/tour';
+import {untilStill, tour} from './support/tour';
 
 const SETTINGS = [
     {name: 'in light', colorScheme: 'light', scale: 1},
@@ -18,7 +18,7 @@ for (const {name, colorScheme, scale} of SETTINGS) {
             for (const role of ['sales', 'warehouse', 'admin'] as const) {
                 const phone = await openApp(demo.url, {viewport: {width: 320, height: 640}, colorScheme});
                 await tour(phone, role, demo.password, async screen => {
-                    await settled(phone);
+                    await untilStill(phone);
                     await enlargeText(phone.page, scale);
                     const {violations} = await new AxeBuilder({page: phone.page})
                         .exclude('[aria-hidden="true"]')

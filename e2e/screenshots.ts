@@ -4,7 +4,7 @@ import {type Browser, chromium} from '@playwright/test';
 import {LAUNCH, PHONE} from './support/browser';
 import {Phone} from './support/phone';
 import {startDemo} from './support/server';
-import {settled, tour} from './support/tour';
+import {untilStill, tour} from './support/tour';
 
 /** Each picture is a row of screens from the tour, with their captions. */
 const PICTURES: Record<string, Record<string, string>> = {
@@ -38,7 +38,7 @@ async function photograph(browser: Browser): Promise<Map<string, Buffer>> {
             await phone.page.goto(demo.url);
             await tour(phone, role, demo.password, async screen => {
                 if (wanted.includes(screen)) {
-                    await settled(phone);
+                    await untilStill(phone);
                     await phone.page.getByRole('status').waitFor({state: 'hidden'});
                     // Lets the pressed look of the last tap fade.
                     await phone.page.waitForTimeout(500);

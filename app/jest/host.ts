@@ -2,7 +2,7 @@ import {generateKeyPairSync} from 'node:crypto';
 import {Agent, fetch, type RequestInit, WebSocket} from 'undici';
 import {migrate} from '../../server/src/db/migrate';
 import {openSqlite} from '../../server/src/db/sqlite';
-import {type AppOptions, buildApp} from '../../server/src/http/app';
+import {type AppOptions, buildApp} from '../../server/src/app';
 import {checkBooks} from '../../server/src/services/books';
 import {issueAuthority, issueServer} from '../../server/src/tls/issue';
 import {clientOf} from '../../server/test/support/client';

@@ -2,7 +2,7 @@ import {type ReactElement, useEffect, useMemo, useState} from 'react';
 import {StatusBar, useColorScheme} from 'react-native';
 import {PaperProvider} from 'react-native-paper';
 import {initialWindowMetrics, SafeAreaProvider} from 'react-native-safe-area-context';
-import {WorkspaceProvider} from './components/WorkspaceProvider';
+import {WorkspaceProvider} from './containers/WorkspaceProvider';
 import {KeyboardRoot} from './device/keyboard';
 import {AccountContext, useAccount} from './hooks/useAccount';
 import {GuestNavigator, MemberNavigator} from './navigation/Navigators';

@@ -1,15 +1,21 @@
 import Decimal from 'decimal.js';
+import type {z} from 'zod';
 
-/** Money or a quantity, written with two places: `"40.00"`. */
-export type Figure = string;
+/** Money or a quantity, written with two places: `"40.00"`. Branded, so that typed text cannot pass for one. */
+export type Figure = string & z.$brand<'Figure'>;
 
-export const ZERO: Figure = '0.00';
+export const ZERO = '0.00' as Figure;
+export const ONE = '1.00' as Figure;
 
 // The largest quantity times the largest price has 22 digits, past the library's default of 20.
 const Exact = Decimal.clone({precision: 40, rounding: Decimal.ROUND_HALF_UP});
 
+function rounded(exact: Decimal): Figure {
+    return exact.toFixed(2) as Figure;
+}
+
 export function add(a: Figure, b: Figure): Figure {
-    return new Exact(a).plus(b).toFixed(2);
+    return rounded(new Exact(a).plus(b));
 }
 
 export function subtract(a: Figure, b: Figure): Figure {
@@ -20,21 +26,21 @@ export function subtract(a: Figure, b: Figure): Figure {
     if (b === ZERO) {
         return a;
     }
-    return new Exact(a).minus(b).toFixed(2);
+    return rounded(new Exact(a).minus(b));
 }
 
 export function sum(figures: readonly Figure[]): Figure {
-    return Exact.sum(0, ...figures).toFixed(2);
+    return rounded(Exact.sum(0, ...figures));
 }
 
 /** Rounds half up. */
 export function multiply(a: Figure, b: Figure): Figure {
-    return new Exact(a).times(b).toFixed(2);
+    return rounded(new Exact(a).times(b));
 }
 
 /** `figure × part ÷ whole`, rounded half up once. A share of nothing is 0. */
 export function share(figure: Figure, part: Figure, whole: Figure): Figure {
-    return isPositive(whole) ? new Exact(figure).times(part).dividedBy(whole).toFixed(2) : ZERO;
+    return isPositive(whole) ? rounded(new Exact(figure).times(part).dividedBy(whole)) : ZERO;
 }
 
 /** Rounding to a float never reverses two figures, so only those that it makes equal need the exact comparison. */
@@ -57,4 +63,12 @@ export function least(a: Figure, b: Figure): Figure {
 
 export function atLeastZero(figure: Figure): Figure {
     return isNegative(figure) ? ZERO : figure;
+}
+
+export function negate(figure: Figure): Figure {
+    return subtract(ZERO, figure);
+}
+
+export function absolute(figure: Figure): Figure {
+    return isNegative(figure) ? negate(figure) : figure;
 }

@@ -28,9 +28,9 @@ export function formatQuantity(quantity: Figure, currency?: string): string {
     return groupDigits(quantity, currency).replace(/\.00$|(\.\d)0$/, '$1');
 }
 
-/** The figure as a person would type it into a field: `1200.5`. */
-export function formatForTyping(figure: Figure): string {
-    return formatQuantity(figure).replace(/,/g, '');
+/** The figure as a person would type it into a field: `1200.5`, or nothing. */
+export function formatForTyping(figure: Figure | null | undefined): string {
+    return figure ? formatQuantity(figure).replace(/,/g, '') : '';
 }
 
 export function unitName(unit: Unit, quantity?: Figure): string {

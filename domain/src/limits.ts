@@ -1,9 +1,11 @@
+import type {Figure} from './decimal';
+
 export const LIMITS = {
     bodyBytes: 256 * 1024,
     lines: 200,
     textLength: 200,
-    quantity: '9999999.99',
-    amount: '99999999999.99',
+    quantity: '9999999.99' as Figure,
+    amount: '99999999999.99' as Figure,
     defaultPageSize: 50,
     pageSize: 500,
     passwordMinLength: 8,

@@ -1,16 +1,4 @@
-import {
-    add,
-    atLeastZero,
-    exceeds,
-    type Figure,
-    isNegative,
-    isPositive,
-    multiply,
-    share,
-    subtract,
-    sum,
-    ZERO,
-} from './decimal';
+import {add, atLeastZero, exceeds, type Figure, isPositive, multiply, negate, share, subtract, sum} from './decimal';
 import type {OrderStatus, PaymentStatus} from './entities/orders';
 import {formatQuantity} from './format';
 import {LIMITS} from './limits';
@@ -22,7 +10,7 @@ export interface Totals {
     total: Figure;
 }
 
-export interface Settlement {
+export interface OrderBalance {
     paymentStatus: PaymentStatus;
     balanceDue: Figure;
     refundDue: Figure;
@@ -85,20 +73,20 @@ export function statusAfterDispatch(lines: readonly ProgressLine[]): OrderStatus
     return lines.some(line => isPositive(remainingOf(line))) ? 'partially_dispatched' : 'dispatched';
 }
 
-export function settlementOf(order: {status: OrderStatus; total: Figure; paidAmount: Figure}): Settlement {
+export function balanceOf(order: {status: OrderStatus; total: Figure; paidAmount: Figure}): OrderBalance {
     const {status, total, paidAmount} = order;
     const unpaid = subtract(total, paidAmount);
-    const due = status === 'cancelled' ? subtract(ZERO, paidAmount) : unpaid;
+    const due = status === 'cancelled' ? negate(paidAmount) : unpaid;
     const whileShort = isPositive(paidAmount) ? 'partial' : 'unpaid';
     return {
         paymentStatus: isPositive(unpaid) ? whileShort : 'paid',
         balanceDue: atLeastZero(due),
-        refundDue: isNegative(due) ? subtract(ZERO, due) : ZERO,
+        refundDue: atLeastZero(negate(due)),
     };
 }
 
 /** No limit never warns, and neither does reaching the limit exactly. */
-export function passesCreditLimit(creditLimit: Figure | null, outstanding: Figure, total: Figure): boolean {
+export function exceedsCreditLimit(creditLimit: Figure | null, outstanding: Figure, total: Figure): boolean {
     return creditLimit !== null && exceeds(add(outstanding, total), creditLimit);
 }
 

@@ -1,6 +1,7 @@
+import type {Figure} from './decimal';
 import {plainText} from './text';
 
-export type TypedNumber = {value: string; fault?: undefined} | {value?: undefined; fault: string};
+export type TypedNumber = {value: Figure; fault?: undefined} | {value?: undefined; fault: string};
 
 const PLAIN = /^(\d+)(?:\.(\d{1,2}))?$/;
 const CURRENCY_BEFORE = /^(?:\p{Sc}|rs\.?|inr|रु\.?|रू\.?)\s*/iu;
@@ -13,7 +14,7 @@ const ENDS_IN_FRACTION = /^(.*)([.,])(\d*)$/;
 
 function twoPlaces(whole: string, fraction = '', negative = false): TypedNumber {
     const size = `${whole.replace(/\D/g, '').replace(/^0+/, '') || '0'}.${fraction.padEnd(2, '0')}`;
-    return {value: negative && size !== '0.00' ? `-${size}` : size};
+    return {value: (negative && size !== '0.00' ? `-${size}` : size) as Figure};
 }
 
 function readDigits(digits: string, negative: boolean): TypedNumber {

@@ -43,8 +43,8 @@ test('closing shrinks the discount in proportion, half up', () => {
 });
 
 test('a free order is paid, and money on a cancelled order is a refund', () => {
-    assert.equal(domain.settlementOf({status: 'booked', total: '0.00', paidAmount: '0.00'}).paymentStatus, 'paid');
-    assert.deepEqual(domain.settlementOf({status: 'cancelled', total: '100.00', paidAmount: '40.00'}), {
+    assert.equal(domain.balanceOf({status: 'booked', total: '0.00', paidAmount: '0.00'}).paymentStatus, 'paid');
+    assert.deepEqual(domain.balanceOf({status: 'cancelled', total: '100.00', paidAmount: '40.00'}), {
         paymentStatus: 'partial',
         balanceDue: '0.00',
         refundDue: '40.00',

@@ -142,7 +142,7 @@ export async function tour(phone: Phone, role: Role, password: string, look: Loo
 }
 
 /** Waits until nothing is loading, and the fonts are in. */
-export async function settled({page}: Phone): Promise<void> {
+export async function untilStill({page}: Phone): Promise<void> {
     await page.getByRole('heading').first().waitFor();
     await page.getByRole('progressbar').first().waitFor({state: 'hidden'});
     await page.evaluate(() => document.fonts.ready);

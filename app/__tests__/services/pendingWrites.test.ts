@@ -60,7 +60,7 @@ test.each([
     expect(await booking).toEqual({status: 'unknown'});
     expect(pending()).toMatchObject({sending: false, unconfirmed: true});
 
-    expect((await workspace.writes.settle(SLOT)).status).toBe('saved');
+    expect((await workspace.writes.resend(SLOT)).status).toBe('saved');
     await reopen();
     expect([pending(), draftedQuantities()]).toEqual([undefined, []]);
     expect(await allOrders()).toHaveLength(1);
@@ -73,7 +73,7 @@ describe('an order that was refused when sent again, while its first copy is sti
         void book('60');
         await elapse(17_000);
         const blocking = await bookedOrder([starter, 40]);
-        expect((await workspace.writes.settle(SLOT)).status).toBe('refused');
+        expect((await workspace.writes.resend(SLOT)).status).toBe('refused');
         letLateCopyIn = async () => {
             await company.cancel(blocking);
             arrive();
@@ -115,7 +115,7 @@ test('a reply that reaches a closed workspace leaves the next draft and its writ
     void book('40');
     await elapse(100);
     await reopen();
-    await workspace.writes.settle(SLOT);
+    await workspace.writes.resend(SLOT);
 
     fake.timeOut('bookOrder', 'after');
     void book('7');

@@ -7,7 +7,7 @@ export const fixOptions = {enableHighAccuracy: true, timeout: 20_000, maximumAge
 const deadlineMs = 60_000;
 
 /** Ends an attempt that fails, or outlasts the deadline, as "unavailable". */
-export function settleCapture(attempt: Promise<Capture>): Promise<Capture> {
+export function withinDeadline(attempt: Promise<Capture>): Promise<Capture> {
     return new Promise(resolve => {
         const giveUp = (): void => resolve({outcome: 'unavailable'});
         const timer = setTimeout(giveUp, deadlineMs);

@@ -1,7 +1,7 @@
 import {Platform} from 'react-native';
 import Geolocation from 'react-native-geolocation-service';
 import {PERMISSIONS, requestMultiple, RESULTS, type Permission} from 'react-native-permissions';
-import {fixOptions, settleCapture, type Capture} from './capture';
+import {fixOptions, withinDeadline, type Capture} from './capture';
 
 export type {Capture};
 
@@ -29,5 +29,5 @@ async function askAndLocate(): Promise<Capture> {
 
 /** Asks for permission and reads the device's position once. Always resolves. */
 export function captureLocation(): Promise<Capture> {
-    return settleCapture(askAndLocate());
+    return withinDeadline(askAndLocate());
 }

@@ -1,9 +1,9 @@
-import {fixOptions, settleCapture, type Capture} from './capture';
+import {fixOptions, withinDeadline, type Capture} from './capture';
 
 export type {Capture};
 
 export function captureLocation(): Promise<Capture> {
-    return settleCapture(
+    return withinDeadline(
         new Promise(resolve => {
             navigator.geolocation.getCurrentPosition(
                 ({coords}) => resolve({outcome: 'captured', lat: coords.latitude, lng: coords.longitude}),

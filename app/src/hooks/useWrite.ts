@@ -11,7 +11,7 @@ export interface Write<Name extends WriteName> {
     /** The last refusal. */
     problem?: Problem;
     send(input: Omit<Input<Name>, 'clientRequestId'>, label: string, typed?: object): Promise<void>;
-    settle(): Promise<void>;
+    resend(): Promise<void>;
     clearProblem(): void;
 }
 
@@ -79,7 +79,7 @@ export function useWrite<Name extends WriteName>(
                     ? Promise.resolve({status: 'refused', problem: new Problem('unavailable', CONNECT_FIRST)})
                     : writes.submit({slot, name, input, label, typed}),
             ),
-        settle: () => report(writes.settle(slot)),
+        resend: () => report(writes.resend(slot)),
         clearProblem: () => setProblem(undefined),
     };
 }

@@ -52,8 +52,8 @@ export function useWriteForm<Name extends WriteName, Values extends FieldValues>
     const leave = useLeaveGuard(isDirty && !write.pending);
     const close = (): void => leave(navigation.goBack);
 
-    const held = write.pending?.unconfirmed ? write.pending.typed : undefined;
-    useEffect(() => held && reset(held as Values, {keepDefaultValues: true}), [held, reset]);
+    const sentValues = write.pending?.unconfirmed ? write.pending.typed : undefined;
+    useEffect(() => sentValues && reset(sentValues as Values, {keepDefaultValues: true}), [sentValues, reset]);
 
     async function send(valid: object): Promise<void> {
         // An edit carries only what was changed, so that it cannot undo a colleague's edit of another field.

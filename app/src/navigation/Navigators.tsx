@@ -3,7 +3,7 @@ import {createBottomTabNavigator} from '@react-navigation/bottom-tabs';
 import {NavigationContainer} from '@react-navigation/native';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {type ComponentType, memo, type ReactElement, type ReactNode} from 'react';
-import {screenLayout} from '../components/ScreenBoundary';
+import {screenLayout} from '../containers/ScreenBoundary';
 import {useAll} from '../hooks/useRead';
 import {useWorkspace} from '../hooks/useWorkspace';
 import {navigationTheme} from '../styles/libraryThemes';

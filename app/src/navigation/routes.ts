@@ -56,6 +56,6 @@ export interface RouteProps<Name extends keyof Routes> {
     route: {params: Routes[Name]};
 }
 
-export function useGo(): NativeStackNavigationProp<Routes> {
+export function useAppNavigation(): NativeStackNavigationProp<Routes> {
     return useNavigation();
 }

@@ -10,7 +10,7 @@ import {type MemberStorage, openMemberStorage} from './memberStorage';
 import {createSession, type Session} from './session';
 import type {Transport} from './transport';
 
-export type WayIn = 'signIn' | 'createCompany' | 'redeemCode';
+export type SignInEndpoint = 'signIn' | 'createCompany' | 'redeemCode';
 
 export interface SignedIn {
     session: Session;
@@ -23,10 +23,10 @@ export interface AccountState {
     signedIn?: SignedIn;
     serverUrl: string;
     /** Why the last sign-in ended, if the member did not end it. */
-    farewell?: string;
+    signOutReason?: string;
     rootWarning: boolean;
     start(): Promise<void>;
-    enter<Name extends WayIn>(serverUrl: string, way: Name, input: Input<Name>): Promise<void>;
+    enter<Name extends SignInEndpoint>(serverUrl: string, endpoint: Name, input: Input<Name>): Promise<void>;
     signOut(): Promise<void>;
     dismissRootWarning(): void;
 }
@@ -60,14 +60,14 @@ export function createAccount(transport: Transport): Account {
                 },
                 onEnd({code, message}) {
                     if (isCurrent()) {
-                        const farewell =
+                        const signOutReason =
                             code === 'member_inactive' ? message : 'Your sign-in has ended. Sign in again.';
-                        set({signedIn: undefined, farewell});
+                        set({signedIn: undefined, signOutReason});
                         void Promise.all([clearSecret(), storage.cache.wipe()]);
                     }
                 },
             });
-            set({signedIn: {session, storage, profile: profileOf(signIn)}, serverUrl, farewell: undefined});
+            set({signedIn: {session, storage, profile: profileOf(signIn)}, serverUrl, signOutReason: undefined});
         }
 
         return {
@@ -86,13 +86,16 @@ export function createAccount(transport: Transport): Account {
                         open(JSON.parse(secret) as Secret);
                     }
                 } catch {
-                    set({farewell: 'The saved sign-in could not be read. Sign in again.'});
+                    set({signOutReason: 'The saved sign-in could not be read. Sign in again.'});
                 }
                 set({starting: false});
             },
 
-            async enter(serverUrl, way, input) {
-                const secret = {serverUrl, signIn: (await callEndpoint({transport, serverUrl}, way, input)) as SignIn};
+            async enter(serverUrl, endpoint, input) {
+                const secret = {
+                    serverUrl,
+                    signIn: (await callEndpoint({transport, serverUrl}, endpoint, input)) as SignIn,
+                };
                 await Promise.all([keep(secret), AsyncStorage.setItem(SERVER_KEY, serverUrl)]);
                 open(secret);
             },

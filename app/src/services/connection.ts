@@ -9,7 +9,7 @@ export interface Connection {
     /** Gives the socket up as dead, and tries again after a pause. */
     drop(): void;
     /** Gives a function that drops this socket, and does nothing once another has taken its place. */
-    witness(): () => void;
+    guardSocket(): () => void;
     close(): void;
 }
 
@@ -102,7 +102,7 @@ export function openConnection(session: Session, {onReady, onChange}: Connection
         state,
         wake: () => (socket?.ready ? undefined : connect()),
         drop,
-        witness() {
+        guardSocket() {
             const seen = socket;
             return () => (seen?.ready && seen === socket ? drop() : undefined);
         },

@@ -2,7 +2,7 @@ import {customerSearchKey, type DirectoryEntry} from '@feed-erp/domain';
 import {createStore, type StoreApi} from 'zustand';
 import {createSearch, type Keyed, type Search} from '../utils/search';
 import type {Call} from './api';
-import type {Shelf} from './memberStorage';
+import type {StorageArea} from './memberStorage';
 
 export interface Directory {
     /** `search` is missing until there is a copy to search. */
@@ -19,15 +19,15 @@ const PART_PREFIX = 'directory|';
 const SINCE_KEY = 'directorySince';
 
 /** For a member whose new role may not read customers. */
-export async function eraseDirectory(shelf: Shelf): Promise<void> {
-    if ((await shelf.getItem(SINCE_KEY)) !== null) {
-        await shelf.removeItem(SINCE_KEY);
-        await Promise.all(PARTS.map(part => shelf.removeItem(PART_PREFIX + part)));
+export async function eraseDirectory(area: StorageArea): Promise<void> {
+    if ((await area.getItem(SINCE_KEY)) !== null) {
+        await area.removeItem(SINCE_KEY);
+        await Promise.all(PARTS.map(part => area.removeItem(PART_PREFIX + part)));
     }
 }
 
 /** The device's copy of the customers' names, towns and phones, so that search is instant and works offline. */
-export function openDirectory(shelf: Shelf, call: Call): Directory {
+export function openDirectory(area: StorageArea, call: Call): Directory {
     const state: Directory['state'] = createStore(() => ({}));
     const entries = new Map<string, Keyed<DirectoryEntry>>();
     const unsaved = new Set<string>();
@@ -36,9 +36,9 @@ export function openDirectory(shelf: Shelf, call: Call): Directory {
     const publish = (): void => state.setState({search: createSearch([...entries.values()])});
 
     async function restore(): Promise<void> {
-        const saved = await shelf.getItem(SINCE_KEY);
+        const saved = await area.getItem(SINCE_KEY);
         if (saved !== null) {
-            for (const part of await shelf.getAll(PART_PREFIX)) {
+            for (const part of await area.getAll(PART_PREFIX)) {
                 for (const [id, name, phone, locality, key] of JSON.parse(part) as Row[]) {
                     entries.set(id, {key, item: {id, name, phone, locality}});
                 }
@@ -53,11 +53,11 @@ export function openDirectory(shelf: Shelf, call: Call): Directory {
             const rows = [...entries.values()]
                 .filter(({item}) => item.id.endsWith(part))
                 .map(({key, item}): Row => [item.id, item.name, item.phone, item.locality, key]);
-            await shelf.setItem(PART_PREFIX + part, JSON.stringify(rows));
+            await area.setItem(PART_PREFIX + part, JSON.stringify(rows));
             unsaved.delete(part);
         }
         // Last, so that an interrupted save only means fetching the same changes again.
-        await shelf.setItem(SINCE_KEY, upTo);
+        await area.setItem(SINCE_KEY, upTo);
     }
 
     async function pull(): Promise<number> {

@@ -1,7 +1,7 @@
 import type {DirectoryEntry, Figure, Unit} from '@feed-erp/domain';
 import {createStore, type StoreApi} from 'zustand';
 import {createJSONStorage, persist} from 'zustand/middleware';
-import type {Shelf} from './memberStorage';
+import type {StorageArea} from './memberStorage';
 
 export interface DraftLine {
     productId: string;
@@ -30,14 +30,14 @@ const KEY = 'draft';
 export const BLANK_DRAFT: Omit<Draft, 'warehouseId'> = {customer: null, lines: [], discount: ''};
 
 /** The order being written, saved to the device on every change. */
-export async function openDraft(shelf: Shelf): Promise<DraftStore> {
+export async function openDraft(area: StorageArea): Promise<DraftStore> {
     // Read here, as the library takes a failed read for no draft, and the next change would overwrite the real one.
-    const saved = await shelf.getItem(KEY);
+    const saved = await area.getItem(KEY);
     const draft = createStore(
         persist<Draft>(() => ({...BLANK_DRAFT, warehouseId: null}), {
             name: KEY,
             version: 1,
-            storage: createJSONStorage(() => ({...shelf, getItem: () => saved})),
+            storage: createJSONStorage(() => ({...area, getItem: () => saved})),
             skipHydration: true,
         }),
     );

@@ -2,25 +2,25 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import {cacheStore} from '../device/cacheStore';
 import type {KeyValueStore} from '../device/keyValueStore';
 
-export interface Shelf {
+export interface StorageArea {
     getItem(key: string): Promise<string | null>;
     setItem(key: string, value: string): Promise<void>;
     removeItem(key: string): Promise<void>;
     /** The values of every key that starts with `prefix`. */
     getAll(prefix: string): Promise<string[]>;
-    /** Empties the shelf for good: a save that was still on its way is dropped. */
+    /** Empties the area for good: a save that was still on its way is dropped. */
     wipe(): Promise<void>;
 }
 
 /** What the device keeps for one member on one server. */
 export interface MemberStorage {
     /** Copies of what the server holds. */
-    cache: Shelf;
+    cache: StorageArea;
     /** What exists nowhere else: the draft, and writes that are not confirmed. */
-    work: Shelf;
+    work: StorageArea;
 }
 
-function openShelf(store: KeyValueStore, name: string): Shelf {
+function openArea(store: KeyValueStore, name: string): StorageArea {
     let wiped = false;
     const keysUnder = async (prefix: string): Promise<string[]> =>
         (await store.getAllKeys()).filter(key => key.startsWith(name + prefix));
@@ -41,5 +41,5 @@ function openShelf(store: KeyValueStore, name: string): Shelf {
 
 export function openMemberStorage(serverUrl: string, memberId: string): MemberStorage {
     const owner = `${serverUrl}|${memberId}`;
-    return {cache: openShelf(cacheStore, `${owner}|cache|`), work: openShelf(AsyncStorage, `${owner}|work|`)};
+    return {cache: openArea(cacheStore, `${owner}|cache|`), work: openArea(AsyncStorage, `${owner}|work|`)};
 }

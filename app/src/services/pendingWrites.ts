@@ -2,7 +2,7 @@ import {type Input, Problem, type WriteName} from '@feed-erp/domain';
 import {v4 as uuid} from 'uuid';
 import {createStore, type StoreApi} from 'zustand';
 import {type Call, messageOf} from './api';
-import type {Shelf} from './memberStorage';
+import type {StorageArea} from './memberStorage';
 
 export interface WriteRequest {
     /** What is being written, such as `dispatch <order id>`. A slot holds one write at a time. */
@@ -36,13 +36,13 @@ export interface PendingWrites {
     state: StoreApi<Partial<Record<string, PendingWrite>>>;
     submit(request: WriteRequest): Promise<Outcome>;
     /** Sends an unconfirmed write again under its id, which the server saves once at most. */
-    settle(slot: string): Promise<Outcome>;
+    resend(slot: string): Promise<Outcome>;
     /** The outcome to come of the slot's write, if it is being sent: for a form that opens in the meantime. */
     underWay(slot: string): Promise<Outcome> | undefined;
     forget(slot: string): Promise<void>;
     /** The form has closed, so the slot's next write is a new one. */
     release(slot: string): void;
-    /** Leaves what is stored to whoever opens the shelf next. A reply that comes after this is ignored. */
+    /** Leaves what is stored to whoever opens the area next. A reply that comes after this is ignored. */
     close(): void;
 }
 
@@ -53,11 +53,11 @@ const BEFORE_THE_ID = [401, 403, 429];
 
 /** Every write is stored with its request id before it is sent, and stays stored until its outcome is known. */
 export async function openPendingWrites(
-    shelf: Shelf,
+    area: StorageArea,
     call: Call,
     onOutcome: (write: WriteRequest, outcome: Outcome) => Promise<void>,
 ): Promise<PendingWrites> {
-    const restored = (await shelf.getAll(PREFIX)).map(text => JSON.parse(text) as SavedWrite);
+    const restored = (await area.getAll(PREFIX)).map(text => JSON.parse(text) as SavedWrite);
     const state: PendingWrites['state'] = createStore(() =>
         Object.fromEntries(restored.map(write => [write.slot, {...write, sending: false, unconfirmed: true}])),
     );
@@ -67,7 +67,7 @@ export async function openPendingWrites(
     let closed = false;
 
     async function forget(slot: string): Promise<void> {
-        await shelf.removeItem(PREFIX + slot);
+        await area.removeItem(PREFIX + slot);
         state.setState({[slot]: undefined});
     }
 
@@ -111,7 +111,7 @@ export async function openPendingWrites(
 
     async function storeAndAttempt(saved: SavedWrite): Promise<Outcome> {
         try {
-            await shelf.setItem(PREFIX + saved.slot, JSON.stringify(saved));
+            await area.setItem(PREFIX + saved.slot, JSON.stringify(saved));
         } catch (error) {
             state.setState({[saved.slot]: undefined});
             const detail = `Nothing was sent, as this device could not store it first: ${messageOf(error)}`;
@@ -142,7 +142,7 @@ export async function openPendingWrites(
             return begin({...saved, unconfirmed: false}, storeAndAttempt(saved));
         },
 
-        async settle(slot) {
+        async resend(slot) {
             const write = state.getState()[slot];
             return !write || write.sending ? UNKNOWN : begin(write, attempt(write));
         },

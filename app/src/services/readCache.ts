@@ -6,7 +6,7 @@ import {
     persistQueryClientRestore,
     persistQueryClientSave,
 } from '@tanstack/react-query-persist-client';
-import type {Shelf} from './memberStorage';
+import type {StorageArea} from './memberStorage';
 
 /** Reads of one kind (one endpoint, with the same filters named) that are kept, so that browsing never evicts a tab. */
 const READS_PER_KIND = 15;
@@ -62,7 +62,7 @@ export interface ReadCache {
 }
 
 /** The cache of reads, restored from the device. What was saved under another `scope` (role, warehouse) is dropped. */
-export async function openReadCache(shelf: Shelf, scope: string): Promise<ReadCache> {
+export async function openReadCache(area: StorageArea, scope: string): Promise<ReadCache> {
     const client = new QueryClient({
         defaultOptions: {
             queries: {
@@ -77,7 +77,7 @@ export async function openReadCache(shelf: Shelf, scope: string): Promise<ReadCa
     });
     const persistence: PersistQueryClientOptions = {
         queryClient: client,
-        persister: createAsyncStoragePersister({storage: shelf, key: 'reads', serialize}),
+        persister: createAsyncStoragePersister({storage: area, key: 'reads', serialize}),
         buster: `${CACHE_FORMAT} ${scope}`,
         maxAge: Infinity,
         dehydrateOptions: {shouldDehydrateQuery: read => read.state.data !== undefined},

@@ -30,7 +30,7 @@ const ANSWER_WITH_THE_ORDER: readonly WriteName[] = ['bookOrder', 'cancelOrder',
 
 export async function openWorkspace({session, storage}: Omit<SignedIn, 'profile'>, scope: string): Promise<Workspace> {
     const call: Call = async (name, input) => {
-        const dropSocket = connection.witness();
+        const dropSocket = connection.guardSocket();
         try {
             return await session.call(name, input);
         } catch (error) {

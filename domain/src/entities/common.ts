@@ -1,7 +1,7 @@
 import {z} from 'zod';
 
 export const id = z.string();
-export const figure = z.string().describe('A decimal with two places');
+export const figure = z.string().brand<'Figure'>().describe('A decimal with two places');
 export const instant = z.string().describe('ISO 8601, in UTC');
 
 export interface Page<Item> {

@@ -1,5 +1,5 @@
 import {z} from 'zod';
-import {add, exceeds, type Figure, isNegative, isPositive} from '../decimal';
+import {absolute, add, exceeds, type Figure, isNegative, isPositive} from '../decimal';
 import {formatQuantity} from '../format';
 import {LIMITS} from '../limits';
 import {plainText} from '../text';
@@ -78,7 +78,7 @@ function decimal(largest: Figure, range: keyof typeof RANGES): z.ZodType<Figure,
         if (!RANGES[range].holds(value)) {
             return refuse(RANGES[range].fault);
         }
-        return exceeds(value.replace('-', ''), largest) ? refuse(tooLarge) : value;
+        return exceeds(absolute(value), largest) ? refuse(tooLarge) : value;
     });
 }
 
@@ -107,7 +107,7 @@ export function linesOf<Line extends z.ZodType>(line: Line): z.ZodType<z.output<
 export function merging<Key extends string, Field extends string>(
     key: Key,
     field: Field,
-): <Line extends Record<Key | Field, string>>(lines: Line[], context: z.core.$RefinementCtx) => Line[] {
+): <Line extends Record<Key, string> & Record<Field, Figure>>(lines: Line[], context: z.core.$RefinementCtx) => Line[] {
     return (lines, context) => {
         const merged = new Map<string, (typeof lines)[number]>();
         lines.forEach((line, index) => {

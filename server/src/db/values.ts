@@ -6,7 +6,7 @@ export function toFigure(hundredths: Hundredths): Figure {
         return ZERO;
     }
     const digits = String(hundredths < 0n ? -hundredths : hundredths).padStart(3, '0');
-    return `${hundredths < 0n ? '-' : ''}${digits.slice(0, -2)}.${digits.slice(-2)}`;
+    return `${hundredths < 0n ? '-' : ''}${digits.slice(0, -2)}.${digits.slice(-2)}` as Figure;
 }
 
 export function toHundredths(figure: Figure): Hundredths {

@@ -35,7 +35,7 @@ export function send(socket: WebSocket, message: ServerMessage | string): void {
 /** This server's sockets, and who may hear what on each. */
 export class Hub {
     private readonly companies = new Map<string, Set<Listener>>();
-    private readonly held = new Set<Writable>();
+    private readonly corked = new Set<Writable>();
     private readonly runtime: Runtime;
     private readonly log: FastifyBaseLogger;
 
@@ -106,7 +106,7 @@ export class Hub {
         const record = event.warehouseId ? {warehouseId: event.warehouseId} : undefined;
         for (const {socket, link, actor} of listeners) {
             if (actor && (actor.id === alsoMemberId || can(actor, action, record))) {
-                this.hold(link);
+                this.cork(link);
                 send(socket, message);
             }
         }
@@ -116,17 +116,17 @@ export class Hub {
      * Keeps what is sent until this turn of the event loop ends. The writer gets its reply first, and each socket
      * then gets all of the turn's events in one write to the network.
      */
-    private hold(link: Listener['link']): void {
-        if (!link || this.held.has(link)) {
+    private cork(link: Listener['link']): void {
+        if (!link || this.corked.has(link)) {
             return;
         }
-        if (this.held.size === 0) {
+        if (this.corked.size === 0) {
             setImmediate(() => {
-                this.held.forEach(each => each.uncork());
-                this.held.clear();
+                this.corked.forEach(each => each.uncork());
+                this.corked.clear();
             });
         }
-        this.held.add(link);
+        this.corked.add(link);
         link.cork();
     }
 

@@ -2,7 +2,7 @@ import type {X509Certificate} from 'node:crypto';
 import type {Server} from 'node:https';
 import {type AddressInfo, isIPv6, type Socket} from 'node:net';
 import type {FastifyInstance} from 'fastify';
-import {buildApp} from '../http/app';
+import {buildApp} from '../app';
 import type {Identity} from '../tls/identity';
 import {localIdentity} from '../tls/localIdentity';
 import {addressesOf, certificateNames} from '../tls/names';

@@ -18,7 +18,7 @@ import {newId} from '../db/ids';
 import type {Db, Store} from '../db/store';
 import {type Caller, identify, signInNeeded} from './accounts/identity';
 import {type Call, notFound, type Runtime, type WriteCall} from './core/call';
-import {claim, isLastAttempt, NOTHING_MADE} from './core/requestIds';
+import {claim, isLastAttempt, NOTHING_SAVED} from './core/requestIds';
 import {validate} from './core/validation';
 import {COMMANDS, GUEST_SERVICES, QUERIES} from './registry';
 
@@ -77,11 +77,11 @@ async function executeWrite(
     const once = (idToMake: (now: Date) => string, apply: (call: WriteCall) => Promise<unknown>): Promise<Outcome> =>
         runtime.store.write(caller.companyId, async (db, publish) => {
             const authorised = await authorise(runtime, db, caller, endpoint.action);
-            const call = {publish, madeId: idToMake(authorised.now), ...authorised};
+            const call = {publish, newRecordId: idToMake(authorised.now), ...authorised};
             const id = pathIdOf(invocation);
-            const madeBefore = await claim(call, id ? `${name} ${id}` : name, invocation.fields);
-            return madeBefore
-                ? {reply: await COMMANDS[name].recall(call, id ?? madeBefore, madeBefore), repeated: true}
+            const firstRecordId = await claim(call, id ? `${name} ${id}` : name, invocation.fields);
+            return firstRecordId
+                ? {reply: await COMMANDS[name].replay(call, id ?? firstRecordId, firstRecordId), repeated: true}
                 : {reply: await apply(call), repeated: false};
         });
     try {
@@ -90,7 +90,7 @@ async function executeWrite(
         if (error instanceof Problem && error.status < 500 && isLastAttempt(invocation.fields)) {
             // Uses the id up, unless a delayed copy has been accepted since the rollback: then this repeats that.
             const outcome = await once(
-                () => NOTHING_MADE,
+                () => NOTHING_SAVED,
                 async () => undefined,
             );
             if (outcome.repeated) {

@@ -16,7 +16,7 @@ import {getOrder} from './orders/detail';
 import {dispatchOrder} from './orders/dispatching';
 import {cancelOrder, closeOrder} from './orders/ending';
 import {listOrders} from './orders/listing';
-import {listPayments, recordPayment} from './orders/payments';
+import {listPayments, recordPayment} from './payments/payments';
 import {listVehicles} from './orders/vehicles';
 import {listStock} from './stock/listing';
 import {adjustStock, listMovements} from './stock/movements';

@@ -1,4 +1,4 @@
-import {ORDER_STATUSES} from '@feed-erp/domain';
+import {type Figure, ORDER_STATUSES} from '@feed-erp/domain';
 import {toFigure} from '../db/values';
 import {type Scope, scopeOf, selectWarehousesIn} from './catalogue/warehouses';
 import {todaysIds} from './core/calendar';
@@ -6,7 +6,7 @@ import type {Call, Query} from './core/call';
 import {countOrders} from './orders/ranges';
 import {lowStock} from './stock/listing';
 
-async function runningFigures({db}: Call, scope: Scope): Promise<{awaitingDispatch: number; unpaidBalance: string}> {
+async function runningFigures({db}: Call, scope: Scope): Promise<{awaitingDispatch: number; unpaidBalance: Figure}> {
     const rows = await selectWarehousesIn(db, scope).execute();
     return {
         awaitingDispatch: rows.reduce((count, row) => count + Number(row.openOrders), 0),

@@ -23,7 +23,7 @@ describe('backup', () => {
         await succeeds(['backup', file, '--data', data]);
         enough.abort();
         await trading;
-        assert.deepEqual(ledger.unsettled, []);
+        assert.deepEqual(ledger.unconfirmed, []);
         assert.equal(statSync(file).mode.toString(8), '100600');
         assert.deepEqual(readdirSync(dirname(file)), ['feed.backup']);
 

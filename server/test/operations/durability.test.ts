@@ -21,11 +21,11 @@ test('kill -9 under load loses nothing acknowledged and leaves nothing half writ
         await sleep(randomInt(5));
         await server.stop('SIGKILL');
         await trading;
-        assert.deepEqual(new Set(ledger.unsettled.map(write => write.status)), new Set([undefined]));
+        assert.deepEqual(new Set(ledger.unconfirmed.map(write => write.status)), new Set([undefined]));
 
         await succeeds(['check', '--data', data, ...engine]);
         server = await serve(t, data, engine);
-        lostReplies += await ledger.settle(shop.at(server));
+        lostReplies += await ledger.resend(shop.at(server));
     }
 
     await ledger.assertMatches(shop.at(server));
@@ -54,12 +54,12 @@ test('a write that the disk refuses is reported, changes nothing, and can be sen
     await ledger.trade(shop, cramped);
 
     assert.ok(ledger.acknowledged.length > 0);
-    assert.deepEqual(new Set(ledger.unsettled.map(write => write.status)), new Set([503]));
+    assert.deepEqual(new Set(ledger.unconfirmed.map(write => write.status)), new Set([503]));
     await ledger.assertMatches(shop.at(cramped));
 
     await cramped.stop('SIGKILL');
     await succeeds(['check', '--data', data]);
     const roomy = shop.at(await serve(t, data));
-    assert.equal(await ledger.settle(roomy), 0);
+    assert.equal(await ledger.resend(roomy), 0);
     await ledger.assertMatches(roomy);
 });

@@ -16,7 +16,7 @@ async function tradeAWhile(ledger: Ledger, shop, servers, writes: number) {
     await Promise.race([ledger.afterMore(writes), trading]);
     enough.abort();
     await trading;
-    assert.deepEqual(ledger.unsettled, []);
+    assert.deepEqual(ledger.unconfirmed, []);
 }
 
 test('two servers started together on one PostgreSQL share sign-ins, events and stock', needsPostgres, async t => {
@@ -47,13 +47,13 @@ test('a server recovers by itself from a restart and a crash of PostgreSQL under
         await Promise.race([ledger.afterMore(40), trading]);
         cluster.stop(mode);
         await trading;
-        assert.deepEqual(new Set(ledger.unsettled.map(write => write.status)), new Set([503]));
+        assert.deepEqual(new Set(ledger.unconfirmed.map(write => write.status)), new Set([503]));
         assert.equal((await clientOf(server).send('GET', '/health')).status, 503);
 
         cluster.start();
         // An event with no id has a phone fetch whatever it missed.
         await socket.hears({type: 'order.changed', id: undefined});
-        await ledger.settle(shop.at(server));
+        await ledger.resend(shop.at(server));
         const booked = await ledger.write(shop.at(server), '/orders', shop.booking());
         await socket.hears({type: 'order.changed', id: booked!.body.id});
     }

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import {after} from 'node:test';
 import type {Store} from '../../src/db/store';
-import {type AppOptions, buildApp} from '../../src/http/app';
+import {type AppOptions, buildApp} from '../../src/app';
 import {checkBooks} from '../../src/services/books';
 import {clientOf} from './client';
 import {freshStore} from './store';

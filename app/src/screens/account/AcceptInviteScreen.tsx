@@ -5,7 +5,7 @@ import {GuestForm} from './GuestForm';
 
 export function AcceptInviteScreen(): ReactElement {
     return (
-        <GuestForm title="Accept invite" way="redeemCode" values={{code: '', name: '', password: ''}}>
+        <GuestForm title="Accept invite" endpoint="redeemCode" values={{code: '', name: '', password: ''}}>
             {() => (
                 <>
                     <TextField

@@ -8,7 +8,10 @@ const BLANK = {companyName: '', currency: 'INR', warehouseName: '', name: '', em
 
 export function CreateCompanyScreen(): ReactElement {
     return (
-        <GuestForm title="Create company" way="createCompany" values={{...BLANK, timeZone: SystemZone.instance.name}}>
+        <GuestForm
+            title="Create company"
+            endpoint="createCompany"
+            values={{...BLANK, timeZone: SystemZone.instance.name}}>
             {() => (
                 <>
                     <TextField name="companyName" label="Company name" autoFocus />

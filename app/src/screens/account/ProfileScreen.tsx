@@ -5,7 +5,7 @@ import {Avatar} from 'react-native-paper';
 import {Button} from '../../components/Button';
 import {Block, Facts, Heading, SectionHeader} from '../../components/Layout';
 import {useAsk} from '../../components/Questions';
-import {Screen} from '../../components/Screen';
+import {Screen} from '../../containers/Screen';
 import {appVersion, deviceName} from '../../device/about';
 import {useAccount} from '../../hooks/useAccount';
 import {useWarehouses} from '../../hooks/useWarehouses';

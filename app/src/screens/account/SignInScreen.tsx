@@ -7,41 +7,51 @@ import {Notice} from '../../components/Notice';
 import {useAsk} from '../../components/Questions';
 import {Text} from '../../components/Text';
 import {useAccount} from '../../hooks/useAccount';
-import {useGo} from '../../navigation/routes';
+import {useAppNavigation} from '../../navigation/routes';
 import {GuestForm} from './GuestForm';
 import {Logo} from './StartScreen';
 
 export function SignInScreen(): ReactElement {
-    const go = useGo();
+    const navigation = useAppNavigation();
     const ask = useAsk();
-    const farewell = useAccount(state => state.farewell);
+    const signOutReason = useAccount(state => state.signOutReason);
 
     async function explainReset(): Promise<void> {
         const text = 'Ask your Administrator for a reset code, then enter it with a new password.';
         if (await ask({title: 'Forgot your password?', text, confirm: 'I have a code'})) {
-            go.navigate('AcceptInvite');
+            navigation.navigate('AcceptInvite');
         }
     }
 
     const otherWays = (
         <>
             <Spread>
-                <Button label="Accept invite" look="outlined" grow onPress={() => go.navigate('AcceptInvite')} />
-                <Button label="Create company" look="outlined" grow onPress={() => go.navigate('CreateCompany')} />
+                <Button
+                    label="Accept invite"
+                    look="outlined"
+                    grow
+                    onPress={() => navigation.navigate('AcceptInvite')}
+                />
+                <Button
+                    label="Create company"
+                    look="outlined"
+                    grow
+                    onPress={() => navigation.navigate('CreateCompany')}
+                />
             </Spread>
             <Button label="Forgot password" look="bare" onPress={explainReset} />
         </>
     );
 
     return (
-        <GuestForm title="Sign in" way="signIn" values={{email: '', password: ''}} after={otherWays}>
+        <GuestForm title="Sign in" endpoint="signIn" values={{email: '', password: ''}} after={otherWays}>
             {submit => (
                 <>
                     <Logo />
                     <Text kind="party" style={styles.centred}>
                         Feed ERP
                     </Text>
-                    {!!farewell && <Notice tone="attention" text={farewell} />}
+                    {!!signOutReason && <Notice tone="attention" text={signOutReason} />}
                     <TextField name="email" label="E-mail" keypad="email" />
                     <TextField name="password" label="Password" keypad="password" onSubmitEditing={submit} />
                 </>

@@ -3,7 +3,7 @@ import {Image, View} from 'react-native';
 import logo from '../../../assets/images/logo.png';
 import {Button} from '../../components/Button';
 import {EmptyBox} from '../../components/Layout';
-import {Spinner} from '../../components/Loaded';
+import {Spinner} from '../../containers/Loaded';
 import {themedStyles} from '../../styles/theme';
 
 export function Logo(): ReactElement {

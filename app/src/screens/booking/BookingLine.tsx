@@ -12,7 +12,7 @@ import type {ReactElement} from 'react';
 import {Button} from '../../components/Button';
 import {Spread} from '../../components/Layout';
 import {Notice} from '../../components/Notice';
-import {QuantityBox} from '../../components/QuantityBox';
+import {QuantityBox} from '../../containers/QuantityBox';
 import {Text} from '../../components/Text';
 import {useWorkspace} from '../../hooks/useWorkspace';
 import type {DraftLine} from '../../services/draft';

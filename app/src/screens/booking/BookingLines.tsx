@@ -3,7 +3,7 @@ import {type ReactElement, useState} from 'react';
 import {useStore} from 'zustand';
 import {Button} from '../../components/Button';
 import {Block, SectionHeader} from '../../components/Layout';
-import {ProductPicker} from '../../components/ProductPicker';
+import {ProductPicker} from '../../containers/ProductPicker';
 import {Row} from '../../components/Row';
 import {useWorkspace} from '../../hooks/useWorkspace';
 import type {DraftLine} from '../../services/draft';

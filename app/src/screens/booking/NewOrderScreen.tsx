@@ -1,7 +1,7 @@
 import {type ReactElement, useLayoutEffect, useState} from 'react';
 import {Button} from '../../components/Button';
 import {EmptyBox} from '../../components/Layout';
-import {Screen} from '../../components/Screen';
+import {Screen} from '../../containers/Screen';
 import {useWorkspace} from '../../hooks/useWorkspace';
 import {slotOf} from '../../hooks/useWrite';
 import type {RouteProps} from '../../navigation/routes';

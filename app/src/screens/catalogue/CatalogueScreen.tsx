@@ -1,20 +1,20 @@
 import {type ReactElement, useState} from 'react';
 import {Button} from '../../components/Button';
-import {ItemList} from '../../components/ItemList';
-import {productWords} from '../../components/ProductPicker';
+import {ItemList} from '../../containers/ItemList';
+import {productWords} from '../../containers/ProductPicker';
 import {Row} from '../../components/Row';
-import {Screen} from '../../components/Screen';
+import {Screen} from '../../containers/Screen';
 import {SearchBox} from '../../components/SearchBox';
 import {useAll} from '../../hooks/useRead';
 import {useSearch} from '../../hooks/useSearch';
 import {useWorkspace} from '../../hooks/useWorkspace';
-import {useGo} from '../../navigation/routes';
+import {useAppNavigation} from '../../navigation/routes';
 import {dotted} from '../../utils/formats';
 import {ARCHIVED_TAG} from '../../utils/labels';
 
 export function CatalogueScreen(): ReactElement {
     const {formats} = useWorkspace();
-    const go = useGo();
+    const navigation = useAppNavigation();
     const [text, setText] = useState('');
     const read = useAll('listProducts', {});
     const data = useSearch(read.data, productWords, text);
@@ -25,7 +25,7 @@ export function CatalogueScreen(): ReactElement {
         <Screen
             title="Catalogue"
             read={read}
-            footer={<Button label="Add product" icon="plus" onPress={() => go.navigate('ProductForm')} />}>
+            footer={<Button label="Add product" icon="plus" onPress={() => navigation.navigate('ProductForm')} />}>
             <SearchBox label="Search name or SKU" onChange={setText} />
             <ItemList read={{...read, data}} empty={empty}>
                 {product => (
@@ -38,7 +38,7 @@ export function CatalogueScreen(): ReactElement {
                         tags={[product.archived && ARCHIVED_TAG]}
                         figure={formats.money(product.price)}
                         caption={`a ${product.unit}`}
-                        onPress={() => go.navigate('ProductForm', {product})}
+                        onPress={() => navigation.navigate('ProductForm', {product})}
                     />
                 )}
             </ItemList>

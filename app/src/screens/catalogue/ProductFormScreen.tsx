@@ -1,9 +1,9 @@
-import {formatForTyping, unitName} from '@feed-erp/domain';
+import {formatForTyping, unitName, ZERO} from '@feed-erp/domain';
 import type {ReactElement} from 'react';
 import {useWatch} from 'react-hook-form';
-import {ActionButton} from '../../components/ActionButton';
+import {ActionButton} from '../../containers/ActionButton';
 import {choicesOf, SelectField, TextField} from '../../components/Fields';
-import {FormScreen} from '../../components/FormScreen';
+import {FormScreen} from '../../containers/FormScreen';
 import {Block} from '../../components/Layout';
 import {useWorkspace} from '../../hooks/useWorkspace';
 import {useWriteForm} from '../../hooks/useWriteForm';
@@ -21,9 +21,9 @@ export function ProductFormScreen({route: {params}}: RouteProps<'ProductForm'>):
             name: product?.name ?? '',
             sku: product?.sku ?? '',
             unit: product?.unit ?? 'bag',
-            bagWeightKg: formatForTyping(product?.bagWeightKg ?? ''),
-            price: formatForTyping(product?.price ?? ''),
-            reorderLevel: formatForTyping(product?.reorderLevel ?? '0.00'),
+            bagWeightKg: formatForTyping(product?.bagWeightKg),
+            price: formatForTyping(product?.price),
+            reorderLevel: formatForTyping(product?.reorderLevel ?? ZERO),
         },
         label: ({name}) => (product ? `changes to ${name}` : `new product ${name}`),
     });

@@ -1,10 +1,10 @@
 import {type Customer, type DirectoryEntry, isPositive} from '@feed-erp/domain';
 import {type ReactElement, type ReactNode, useMemo} from 'react';
 import {useStore} from 'zustand';
-import {ItemList} from '../../components/ItemList';
+import {ItemList} from '../../containers/ItemList';
 import {Row} from '../../components/Row';
 import {type Read, useAll, useCached, usePages} from '../../hooks/useRead';
-import {useSettled} from '../../hooks/useSettled';
+import {useDebounced} from '../../hooks/useDebounced';
 import {useWorkspace} from '../../hooks/useWorkspace';
 import {dotted} from '../../utils/formats';
 
@@ -20,7 +20,7 @@ export function useCustomers(text: string): Read<Listed[]> {
     const search = useStore(directory.state, state => state.search);
     const wanted = text.trim();
     const matches = useMemo(() => (wanted ? search?.(wanted, MATCHES_SHOWN) : undefined), [search, wanted]);
-    const ids = useSettled(matches?.map(({id}) => id).join());
+    const ids = useDebounced(matches?.map(({id}) => id).join());
     const balances = useAll('listCustomers', ids ? {ids} : null).data;
     const data = useMemo(
         () => matches?.map(match => balances?.find(({id}) => id === match.id) ?? match),

@@ -1,14 +1,14 @@
 import {can, type CustomerDetail, isPositive, Problem} from '@feed-erp/domain';
 import {type ReactElement, useState} from 'react';
-import {ActionButton} from '../../components/ActionButton';
+import {ActionButton} from '../../containers/ActionButton';
 import {Button, IconButton} from '../../components/Button';
 import {Choices} from '../../components/Choices';
 import {Block, Facts, Heading, Spread} from '../../components/Layout';
-import {Awaiting} from '../../components/Loaded';
-import {Screen} from '../../components/Screen';
+import {Awaiting} from '../../containers/Loaded';
+import {Screen} from '../../containers/Screen';
 import {usePages, useRead} from '../../hooks/useRead';
 import {useWorkspace} from '../../hooks/useWorkspace';
-import {type RouteProps, useGo} from '../../navigation/routes';
+import {type RouteProps, useAppNavigation} from '../../navigation/routes';
 import {describePoint, dotted} from '../../utils/formats';
 import {OrderList} from '../orders/OrderList';
 import {PaymentList} from '../payments/PaymentList';
@@ -21,7 +21,7 @@ const HISTORIES = [
 function Standing({customer, mayChange}: {customer: CustomerDetail; mayChange: boolean}): ReactElement {
     const {id, name, outstanding, creditLimit, lat, lng} = customer;
     const {formats} = useWorkspace();
-    const go = useGo();
+    const navigation = useAppNavigation();
     return (
         <Block flush>
             <Facts
@@ -38,7 +38,7 @@ function Standing({customer, mayChange}: {customer: CustomerDetail; mayChange: b
                     input={{id}}
                     describes={`deletion of ${name}`}
                     warning={{title: `Delete ${name}?`, text: 'This cannot be undone.'}}
-                    onSaved={go.goBack}
+                    onSaved={navigation.goBack}
                 />
             )}
         </Block>
@@ -49,7 +49,7 @@ function Standing({customer, mayChange}: {customer: CustomerDetail; mayChange: b
 export function CustomerScreen({route: {params}}: RouteProps<'Customer'>): ReactElement {
     const {id} = params.customer;
     const {member} = useWorkspace();
-    const go = useGo();
+    const navigation = useAppNavigation();
     const [history, setHistory] = useState<'orders' | 'payments'>('orders');
     const read = useRead('getCustomer', {id});
     const orders = usePages('listOrders', {customerId: id});
@@ -76,7 +76,7 @@ export function CustomerScreen({route: {params}}: RouteProps<'Customer'>): React
                     <IconButton
                         label="Edit customer"
                         icon="pencil-outline"
-                        onPress={() => go.navigate('EditCustomer', {id})}
+                        onPress={() => navigation.navigate('EditCustomer', {id})}
                     />
                 )
             }
@@ -87,12 +87,12 @@ export function CustomerScreen({route: {params}}: RouteProps<'Customer'>): React
                         look="outlined"
                         disabled={!detail || !isPositive(detail.outstanding)}
                         grow
-                        onPress={() => go.navigate('RecordPayment', {customerId: id})}
+                        onPress={() => navigation.navigate('RecordPayment', {customerId: id})}
                     />
                     <Button
                         label="New order"
                         grow
-                        onPress={() => go.navigate('NewOrder', {customer: {id, name, phone, locality}})}
+                        onPress={() => navigation.navigate('NewOrder', {customer: {id, name, phone, locality}})}
                     />
                 </Spread>
             }>

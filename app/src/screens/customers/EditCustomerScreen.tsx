@@ -1,7 +1,7 @@
 import {type Customer, formatForTyping} from '@feed-erp/domain';
 import type {ReactElement} from 'react';
-import {FormScreen} from '../../components/FormScreen';
-import {Loaded} from '../../components/Loaded';
+import {FormScreen} from '../../containers/FormScreen';
+import {Loaded} from '../../containers/Loaded';
 import {useRead} from '../../hooks/useRead';
 import {useWriteForm} from '../../hooks/useWriteForm';
 import type {RouteProps} from '../../navigation/routes';
@@ -21,7 +21,7 @@ function Form({customer: {id, name, phone, locality, creditLimit, lat, lng}}: {c
     const form = useWriteForm({
         endpoint: 'changeCustomer',
         subject: id,
-        values: {name, phone, locality, creditLimit: formatForTyping(creditLimit ?? ''), lat, lng},
+        values: {name, phone, locality, creditLimit: formatForTyping(creditLimit), lat, lng},
         label: () => `changes to ${name}`,
     });
     return (

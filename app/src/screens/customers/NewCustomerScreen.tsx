@@ -1,5 +1,5 @@
 import type {ReactElement} from 'react';
-import {FormScreen} from '../../components/FormScreen';
+import {FormScreen} from '../../containers/FormScreen';
 import {useWriteForm} from '../../hooks/useWriteForm';
 import {useShowAfterForm} from '../../navigation/useShowAfterForm';
 import {CustomerFields, type CustomerValues} from './CustomerFields';

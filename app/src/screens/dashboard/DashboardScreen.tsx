@@ -1,22 +1,22 @@
 import type {ReactElement} from 'react';
 import {ScrollView} from 'react-native';
 import {SectionHeader} from '../../components/Layout';
-import {Awaiting} from '../../components/Loaded';
+import {Awaiting} from '../../containers/Loaded';
 import {Row} from '../../components/Row';
-import {Screen} from '../../components/Screen';
+import {Screen} from '../../containers/Screen';
 import {useRead} from '../../hooks/useRead';
 import {useWorkspace} from '../../hooks/useWorkspace';
-import {useGo} from '../../navigation/routes';
+import {useAppNavigation} from '../../navigation/routes';
 import {type Tab, TABS} from '../../navigation/tabs';
 import {NextStep} from './NextStep';
 
 export function DashboardScreen(): ReactElement {
     const {company, formats} = useWorkspace();
-    const go = useGo();
+    const navigation = useAppNavigation();
     const read = useRead('getDashboard', {});
     const figures = read.data;
     const link = ({label, icon, home}: Tab): ReactElement => (
-        <Row key={home} icon={icon} title={label} onPress={() => go.navigate(home)} />
+        <Row key={home} icon={icon} title={label} onPress={() => navigation.navigate(home)} />
     );
     return (
         <Screen title="Dashboard" read={read}>
@@ -28,23 +28,23 @@ export function DashboardScreen(): ReactElement {
                         <Row
                             title="Booked today"
                             figure={String(figures.ordersToday)}
-                            onPress={() => go.navigate('Orders', {filter: 'today'})}
+                            onPress={() => navigation.navigate('Orders', {filter: 'today'})}
                         />
                         <Row
                             title="Waiting for dispatch"
                             figure={String(figures.awaitingDispatch)}
-                            onPress={() => go.navigate('DispatchQueue')}
+                            onPress={() => navigation.navigate('DispatchQueue')}
                         />
                         <Row
                             title="Unpaid balance"
                             figure={formats.money(figures.unpaidBalance)}
-                            onPress={() => go.navigate('Orders', {filter: 'unpaid'})}
+                            onPress={() => navigation.navigate('Orders', {filter: 'unpaid'})}
                         />
                         <Row
                             title="Low stock"
                             figure={String(figures.lowStock.length)}
                             figureTone={figures.lowStock.length ? 'wrong' : undefined}
-                            onPress={() => go.navigate('LowStock')}
+                            onPress={() => navigation.navigate('LowStock')}
                         />
                     </>
                 ) : (

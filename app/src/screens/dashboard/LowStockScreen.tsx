@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
-import {ItemList} from '../../components/ItemList';
-import {Screen} from '../../components/Screen';
+import {ItemList} from '../../containers/ItemList';
+import {Screen} from '../../containers/Screen';
 import {useRead} from '../../hooks/useRead';
 import {useWarehouses} from '../../hooks/useWarehouses';
 import {stockKey, StockRowView} from '../stock/StockRowView';

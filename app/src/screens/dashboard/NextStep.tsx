@@ -2,11 +2,11 @@ import type {ReactElement} from 'react';
 import {Button} from '../../components/Button';
 import {EmptyBox} from '../../components/Layout';
 import {useRead} from '../../hooks/useRead';
-import {useGo} from '../../navigation/routes';
+import {useAppNavigation} from '../../navigation/routes';
 
 /** For a company that has booked nothing yet: the first thing still missing on the way to an order. */
 export function NextStep(): ReactElement | null {
-    const go = useGo();
+    const navigation = useAppNavigation();
     const isNew = useRead('listOrders', {limit: 1}).data?.items.length === 0;
     const first = isNew ? {limit: 1} : null;
     const steps = [
@@ -15,28 +15,28 @@ export function NextStep(): ReactElement | null {
             title: 'Next: add your products',
             hint: 'Each feed that you sell, with its price.',
             label: 'Add product',
-            onPress: () => go.navigate('ProductForm'),
+            onPress: () => navigation.navigate('ProductForm'),
         },
         {
             found: useRead('listReceipts', first && {...first, status: 'confirmed'}).data,
             title: 'Next: enter your stock',
             hint: 'What is in the warehouse now goes in as an unplanned receipt.',
             label: 'Enter stock',
-            onPress: () => go.navigate('NewReceipt', {unplanned: true}),
+            onPress: () => navigation.navigate('NewReceipt', {unplanned: true}),
         },
         {
             found: useRead('listCustomers', first).data,
             title: 'Next: add a customer',
             hint: 'Or invite a Sales Executive from Team, who adds their own.',
             label: 'Add customer',
-            onPress: () => go.navigate('NewCustomer'),
+            onPress: () => navigation.navigate('NewCustomer'),
         },
         {
             found: undefined,
             title: 'Next: book the first order',
             hint: 'Your staff join with a code that you make in Team.',
             label: 'New order',
-            onPress: () => go.navigate('NewOrder'),
+            onPress: () => navigation.navigate('NewOrder'),
         },
     ];
     const step = steps.find(({found}) => !found?.items.length);

@@ -2,7 +2,7 @@ import {exceeds, isPositive, subtract} from '@feed-erp/domain';
 import type {ReactElement} from 'react';
 import {Button} from '../../components/Button';
 import {Notice} from '../../components/Notice';
-import {QuantityField} from '../../components/QuantityField';
+import {QuantityField} from '../../containers/QuantityField';
 import {Text} from '../../components/Text';
 import {useWorkspace} from '../../hooks/useWorkspace';
 import {dotted} from '../../utils/formats';

@@ -2,15 +2,15 @@ import {isPositive, OPEN_STATUSES, type Order} from '@feed-erp/domain';
 import {type ReactElement, useEffect, useState} from 'react';
 import {IconButton} from '../../components/Button';
 import {Choices} from '../../components/Choices';
-import {ItemList} from '../../components/ItemList';
+import {ItemList} from '../../containers/ItemList';
 import {Row} from '../../components/Row';
-import {Screen} from '../../components/Screen';
+import {Screen} from '../../containers/Screen';
 import {SearchBox} from '../../components/SearchBox';
-import {WarehouseChoices} from '../../components/WarehouseChoices';
+import {WarehouseChoices} from '../../containers/WarehouseChoices';
 import {usePages} from '../../hooks/useRead';
-import {useSettled} from '../../hooks/useSettled';
+import {useDebounced} from '../../hooks/useDebounced';
 import {useWorkspace} from '../../hooks/useWorkspace';
-import {useGo} from '../../navigation/routes';
+import {useAppNavigation} from '../../navigation/routes';
 import {describeWait, dotted} from '../../utils/formats';
 
 import {ORDER_TAGS} from '../../utils/labels';
@@ -31,7 +31,7 @@ const LONG_WAIT_MS = 24 * 60 * MINUTE_MS;
 
 function QueueRow({order}: {order: Order}): ReactElement {
     const {formats} = useWorkspace();
-    const go = useGo();
+    const navigation = useAppNavigation();
     const {id, number, status, warehouseId, remainingBags, remainingKg} = order;
     const [bags, kg] = [formats.measure(remainingBags, 'bag'), formats.measure(remainingKg, 'kg')];
     const waited = Date.now() - Date.parse(order.createdAt);
@@ -49,10 +49,10 @@ function QueueRow({order}: {order: Order}): ReactElement {
                 <IconButton
                     label={`Details of ${number}`}
                     icon="information-outline"
-                    onPress={() => go.navigate('Order', {id})}
+                    onPress={() => navigation.navigate('Order', {id})}
                 />
             }
-            onPress={() => go.navigate('DispatchSheet', {orderId: id, warehouseId})}
+            onPress={() => navigation.navigate('DispatchSheet', {orderId: id, warehouseId})}
         />
     );
 }
@@ -61,7 +61,7 @@ export function DispatchQueueScreen(): ReactElement {
     const [view, setView] = useState<keyof typeof QUERIES>('waiting');
     const [warehouseId, setWarehouseId] = useState('');
     const [text, setText] = useState('');
-    const q = useSettled(text.trim()) || undefined;
+    const q = useDebounced(text.trim()) || undefined;
     const read = usePages('listOrders', {...QUERIES[view], warehouseId, q});
     const empty = EMPTY[q ? 'search' : view];
 

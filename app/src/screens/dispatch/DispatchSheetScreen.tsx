@@ -10,9 +10,9 @@ import {
 import {type ReactElement, useState} from 'react';
 import {useWatch} from 'react-hook-form';
 import {Button} from '../../components/Button';
-import {FormScreen} from '../../components/FormScreen';
+import {FormScreen} from '../../containers/FormScreen';
 import {SectionHeader} from '../../components/Layout';
-import {Loaded} from '../../components/Loaded';
+import {Loaded} from '../../containers/Loaded';
 import {Notice} from '../../components/Notice';
 import {type Read, useAll, useRead} from '../../hooks/useRead';
 import {useWorkspace} from '../../hooks/useWorkspace';

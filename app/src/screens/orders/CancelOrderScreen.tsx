@@ -1,8 +1,8 @@
 import {isPositive} from '@feed-erp/domain';
 import type {ReactElement} from 'react';
-import {Loaded} from '../../components/Loaded';
+import {Loaded} from '../../containers/Loaded';
 import {Notice} from '../../components/Notice';
-import {ReasonForm} from '../../components/ReasonForm';
+import {ReasonForm} from '../../containers/ReasonForm';
 import {Text} from '../../components/Text';
 import {useRead} from '../../hooks/useRead';
 import {useWorkspace} from '../../hooks/useWorkspace';

@@ -1,8 +1,8 @@
 import {closedTotals, isPositive, remainingOf} from '@feed-erp/domain';
 import type {ReactElement} from 'react';
 import {Facts} from '../../components/Layout';
-import {Loaded} from '../../components/Loaded';
-import {ReasonForm} from '../../components/ReasonForm';
+import {Loaded} from '../../containers/Loaded';
+import {ReasonForm} from '../../containers/ReasonForm';
 import {Text} from '../../components/Text';
 import {useRead} from '../../hooks/useRead';
 import {useWorkspace} from '../../hooks/useWorkspace';

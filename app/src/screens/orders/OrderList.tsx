@@ -1,12 +1,12 @@
 import {isPositive, type Order} from '@feed-erp/domain';
 import type {ReactElement} from 'react';
-import {ItemList} from '../../components/ItemList';
+import {ItemList} from '../../containers/ItemList';
 import type {EmptyProps} from '../../components/Layout';
 import {Row} from '../../components/Row';
 import type {TagList} from '../../components/Tag';
 import type {Read} from '../../hooks/useRead';
 import {useWorkspace} from '../../hooks/useWorkspace';
-import {useGo} from '../../navigation/routes';
+import {useAppNavigation} from '../../navigation/routes';
 import {dotted} from '../../utils/formats';
 import {ORDER_TAGS, PAYMENT_TAGS} from '../../utils/labels';
 
@@ -28,7 +28,7 @@ interface Props {
 
 export function OrderList({ofOneCustomer, ...list}: Props): ReactElement {
     const {formats} = useWorkspace();
-    const go = useGo();
+    const navigation = useAppNavigation();
     return (
         <ItemList {...list} firstRows={6} dateOf={order => order.createdAt}>
             {order => (
@@ -42,7 +42,7 @@ export function OrderList({ofOneCustomer, ...list}: Props): ReactElement {
                             ? `${formats.money(order.balanceDue)} due`
                             : undefined
                     }
-                    onPress={() => go.navigate('Order', {id: order.id})}
+                    onPress={() => navigation.navigate('Order', {id: order.id})}
                 />
             )}
         </ItemList>

@@ -13,13 +13,13 @@ import type {ReactElement} from 'react';
 import {ScrollView} from 'react-native';
 import {Button} from '../../components/Button';
 import {Block, Facts, SectionHeader, Spread} from '../../components/Layout';
-import {Loaded} from '../../components/Loaded';
+import {Loaded} from '../../containers/Loaded';
 import {Row} from '../../components/Row';
-import {Screen} from '../../components/Screen';
+import {Screen} from '../../containers/Screen';
 import {type Read, useRead} from '../../hooks/useRead';
 import {useWarehouses} from '../../hooks/useWarehouses';
 import {useWorkspace} from '../../hooks/useWorkspace';
-import {type RouteProps, useGo} from '../../navigation/routes';
+import {type RouteProps, useAppNavigation} from '../../navigation/routes';
 import {dotted} from '../../utils/formats';
 import {PaymentRow} from '../payments/PaymentList';
 import {OrderHeading} from './OrderHeading';
@@ -52,7 +52,7 @@ function Details({order, read}: {order: OrderDetail; read: Read<unknown>}): Reac
     const {id, status, customerId, warehouseId} = order;
     const {member, formats} = useWorkspace();
     const warehouse = useWarehouses().nameOf(warehouseId);
-    const go = useGo();
+    const navigation = useAppNavigation();
     const record = {ownerId: order.salesMemberId, warehouseId};
     const mayCancel = isCancellable(status) && can(member, 'order.cancel', record);
     const mayClose = isClosable(status) && can(member, 'order.close');
@@ -66,7 +66,7 @@ function Details({order, read}: {order: OrderDetail; read: Read<unknown>}): Reac
                     label="Record payment"
                     look={mayDispatch ? 'outlined' : 'filled'}
                     grow
-                    onPress={() => go.navigate('RecordPayment', {customerId, orderId: id})}
+                    onPress={() => navigation.navigate('RecordPayment', {customerId, orderId: id})}
                 />
             )}
             {mayDispatch && (
@@ -74,7 +74,7 @@ function Details({order, read}: {order: OrderDetail; read: Read<unknown>}): Reac
                     label="Dispatch"
                     icon="truck"
                     grow
-                    onPress={() => go.navigate('DispatchSheet', {orderId: id, warehouseId})}
+                    onPress={() => navigation.navigate('DispatchSheet', {orderId: id, warehouseId})}
                 />
             )}
         </Spread>
@@ -112,7 +112,7 @@ function Details({order, read}: {order: OrderDetail; read: Read<unknown>}): Reac
                             label="Cancel order"
                             look="outlined"
                             danger
-                            onPress={() => go.navigate('CancelOrder', {id})}
+                            onPress={() => navigation.navigate('CancelOrder', {id})}
                         />
                     )}
                     {mayClose && (
@@ -120,7 +120,7 @@ function Details({order, read}: {order: OrderDetail; read: Read<unknown>}): Reac
                             label="Close remainder"
                             look="outlined"
                             danger
-                            onPress={() => go.navigate('CloseOrder', {id})}
+                            onPress={() => navigation.navigate('CloseOrder', {id})}
                         />
                     )}
                 </Block>

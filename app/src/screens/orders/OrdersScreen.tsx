@@ -3,12 +3,12 @@ import {type ReactElement, useState} from 'react';
 import {useStore} from 'zustand';
 import {Button} from '../../components/Button';
 import {type Choice, Choices} from '../../components/Choices';
-import {Screen} from '../../components/Screen';
+import {Screen} from '../../containers/Screen';
 import {SearchBox} from '../../components/SearchBox';
 import {usePages} from '../../hooks/useRead';
-import {useSettled} from '../../hooks/useSettled';
+import {useDebounced} from '../../hooks/useDebounced';
 import {useWorkspace} from '../../hooks/useWorkspace';
-import {type OrderFilter, type RouteProps, useGo} from '../../navigation/routes';
+import {type OrderFilter, type RouteProps, useAppNavigation} from '../../navigation/routes';
 import {ORDER_TAGS} from '../../utils/labels';
 import {OrderList} from './OrderList';
 
@@ -33,11 +33,11 @@ function queryOf(filter: OrderFilter): Input<'listOrders'> {
 }
 
 export function OrdersScreen({route: {params}}: RouteProps<'Orders'>): ReactElement {
-    const go = useGo();
+    const navigation = useAppNavigation();
     const drafting = useStore(useWorkspace().draft, draft => draft.lines.length > 0);
     const [filter, setFilter] = useState(params?.filter ?? 'all');
     const [text, setText] = useState('');
-    const q = useSettled(text.trim()) || undefined;
+    const q = useDebounced(text.trim()) || undefined;
     const read = usePages('listOrders', {...queryOf(filter), q});
     const empty =
         q || filter !== 'all'
@@ -47,12 +47,12 @@ export function OrdersScreen({route: {params}}: RouteProps<'Orders'>): ReactElem
         <Screen
             title="Orders"
             read={read}
-            actions={<Button label="Stock" look="bare" onPress={() => go.navigate('Stock')} />}
+            actions={<Button label="Stock" look="bare" onPress={() => navigation.navigate('Stock')} />}
             footer={
                 <Button
                     label={drafting ? 'Continue draft order' : 'New order'}
                     icon={drafting ? 'pencil' : 'plus'}
-                    onPress={() => go.navigate('NewOrder')}
+                    onPress={() => navigation.navigate('NewOrder')}
                 />
             }>
             <SearchBox label="Search number or customer" onChange={setText} />

@@ -1,10 +1,10 @@
 import {type Payment, PAYMENT_METHOD_NAMES} from '@feed-erp/domain';
 import type {ReactElement} from 'react';
-import {ItemList} from '../../components/ItemList';
+import {ItemList} from '../../containers/ItemList';
 import {Row, type RowProps} from '../../components/Row';
 import type {Read} from '../../hooks/useRead';
 import {useWorkspace} from '../../hooks/useWorkspace';
-import {useGo} from '../../navigation/routes';
+import {useAppNavigation} from '../../navigation/routes';
 import {dotted} from '../../utils/formats';
 
 export function PaymentRow({payment, subtitle, ...row}: RowProps & {payment: Payment}): ReactElement {
@@ -28,7 +28,7 @@ interface Props {
 const EMPTY = {title: 'No payments yet', hint: 'Open an order or a customer, and tap Record payment.'};
 
 export function PaymentList({ofOneCustomer, ...list}: Props): ReactElement {
-    const go = useGo();
+    const navigation = useAppNavigation();
     return (
         <ItemList {...list} empty={EMPTY} dateOf={payment => payment.at}>
             {payment => (
@@ -36,7 +36,7 @@ export function PaymentList({ofOneCustomer, ...list}: Props): ReactElement {
                     payment={payment}
                     title={ofOneCustomer ? payment.orderNumber : payment.customerName}
                     subtitle={ofOneCustomer ? payment.byName : payment.orderNumber}
-                    onPress={() => go.navigate('Order', {id: payment.orderId})}
+                    onPress={() => navigation.navigate('Order', {id: payment.orderId})}
                 />
             )}
         </ItemList>

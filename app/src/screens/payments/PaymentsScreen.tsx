@@ -1,5 +1,5 @@
 import type {ReactElement} from 'react';
-import {Screen} from '../../components/Screen';
+import {Screen} from '../../containers/Screen';
 import {usePages} from '../../hooks/useRead';
 import {PaymentList} from './PaymentList';
 

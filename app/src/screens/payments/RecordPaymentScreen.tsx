@@ -1,12 +1,12 @@
 import {formatForTyping, type Order, PAYMENT_METHOD_NAMES} from '@feed-erp/domain';
 import {type ReactElement, useState} from 'react';
 import {choicesOf, SelectField, TextField} from '../../components/Fields';
-import {FormScreen} from '../../components/FormScreen';
-import {ItemList} from '../../components/ItemList';
+import {FormScreen} from '../../containers/FormScreen';
+import {ItemList} from '../../containers/ItemList';
 import {Block, Facts, SectionHeader} from '../../components/Layout';
-import {Loaded} from '../../components/Loaded';
+import {Loaded} from '../../containers/Loaded';
 import {Row} from '../../components/Row';
-import {Screen} from '../../components/Screen';
+import {Screen} from '../../containers/Screen';
 import {usePages, useRead} from '../../hooks/useRead';
 import {useWorkspace} from '../../hooks/useWorkspace';
 import {useWriteForm} from '../../hooks/useWriteForm';

@@ -1,9 +1,9 @@
 import {type ReactElement, useState} from 'react';
 import {Button} from '../../components/Button';
 import {Choices} from '../../components/Choices';
-import {Screen} from '../../components/Screen';
+import {Screen} from '../../containers/Screen';
 import {usePages} from '../../hooks/useRead';
-import {useGo} from '../../navigation/routes';
+import {useAppNavigation} from '../../navigation/routes';
 import {ReceiptList} from './ReceiptParts';
 
 const VIEWS = [
@@ -12,7 +12,7 @@ const VIEWS = [
 ] as const;
 
 export function IncomingScreen(): ReactElement {
-    const go = useGo();
+    const navigation = useAppNavigation();
     const [status, setStatus] = useState<(typeof VIEWS)[number]['value']>('pending');
     const read = usePages('listReceipts', {status});
     const title = status === 'pending' ? 'No deliveries expected' : 'No deliveries finished yet';
@@ -25,14 +25,16 @@ export function IncomingScreen(): ReactElement {
                     label="Unplanned receipt"
                     icon="plus"
                     look="outlined"
-                    onPress={() => go.navigate('NewReceipt', {unplanned: true})}
+                    onPress={() => navigation.navigate('NewReceipt', {unplanned: true})}
                 />
             }>
             <Choices label="Receipts" choices={VIEWS} value={status} onChange={setStatus} />
             <ReceiptList
                 read={read}
                 empty={{title, hint: 'If stock comes without notice, tap Unplanned receipt.'}}
-                onOpen={receipt => go.navigate(receipt.status === 'pending' ? 'Receive' : 'Receipt', {id: receipt.id})}
+                onOpen={receipt =>
+                    navigation.navigate(receipt.status === 'pending' ? 'Receive' : 'Receipt', {id: receipt.id})
+                }
             />
         </Screen>
     );

@@ -1,6 +1,6 @@
 import type {Receipt} from '@feed-erp/domain';
 import type {ReactElement} from 'react';
-import {ItemList} from '../../components/ItemList';
+import {ItemList} from '../../containers/ItemList';
 import {type EmptyProps, Heading} from '../../components/Layout';
 import {Row} from '../../components/Row';
 import type {Read} from '../../hooks/useRead';

@@ -3,13 +3,13 @@ import type {ReactElement} from 'react';
 import {ScrollView} from 'react-native';
 import {Button} from '../../components/Button';
 import {Block, SectionHeader} from '../../components/Layout';
-import {Loaded} from '../../components/Loaded';
+import {Loaded} from '../../containers/Loaded';
 import {Notice} from '../../components/Notice';
 import {Row} from '../../components/Row';
-import {Screen} from '../../components/Screen';
+import {Screen} from '../../containers/Screen';
 import {useRead} from '../../hooks/useRead';
 import {useWorkspace} from '../../hooks/useWorkspace';
-import {type RouteProps, useGo} from '../../navigation/routes';
+import {type RouteProps, useAppNavigation} from '../../navigation/routes';
 import {dotted} from '../../utils/formats';
 import {RECEIPT_TAGS} from '../../utils/labels';
 import {ReceiptHeading} from './ReceiptParts';
@@ -30,7 +30,7 @@ function Line({line: {productName, unit, expectedQty, receivedQty}}: {line: Rece
 
 export function ReceiptScreen({route: {params}}: RouteProps<'Receipt'>): ReactElement {
     const {formats} = useWorkspace();
-    const go = useGo();
+    const navigation = useAppNavigation();
     const read = useRead('getReceipt', {id: params.id});
     return (
         <Loaded title="Receipt" reads={[read]}>
@@ -43,7 +43,7 @@ export function ReceiptScreen({route: {params}}: RouteProps<'Receipt'>): ReactEl
                         read={read}
                         footer={
                             status === 'pending' && (
-                                <Button label="Receive" onPress={() => go.navigate('Receive', {id})} />
+                                <Button label="Receive" onPress={() => navigation.navigate('Receive', {id})} />
                             )
                         }>
                         <ScrollView>

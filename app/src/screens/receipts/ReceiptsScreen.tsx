@@ -1,19 +1,23 @@
 import type {ReactElement} from 'react';
 import {Button} from '../../components/Button';
-import {Screen} from '../../components/Screen';
+import {Screen} from '../../containers/Screen';
 import {usePages} from '../../hooks/useRead';
-import {useGo} from '../../navigation/routes';
+import {useAppNavigation} from '../../navigation/routes';
 import {ReceiptList} from './ReceiptParts';
 
 export function ReceiptsScreen(): ReactElement {
-    const go = useGo();
+    const navigation = useAppNavigation();
     const read = usePages('listReceipts', {});
     return (
         <Screen
             title="Receipts"
             read={read}
             footer={
-                <Button label="New receipt" icon="plus" onPress={() => go.navigate('NewReceipt', {unplanned: false})} />
+                <Button
+                    label="New receipt"
+                    icon="plus"
+                    onPress={() => navigation.navigate('NewReceipt', {unplanned: false})}
+                />
             }>
             <ReceiptList
                 read={read}
@@ -21,7 +25,7 @@ export function ReceiptsScreen(): ReactElement {
                     title: 'No receipts yet',
                     hint: 'Record the stock that you expect, and the warehouse confirms it when it comes.',
                 }}
-                onOpen={({id}) => go.navigate('Receipt', {id})}
+                onOpen={({id}) => navigation.navigate('Receipt', {id})}
             />
         </Screen>
     );

@@ -1,16 +1,16 @@
 import {type Receipt, type ReceiptLine, ZERO} from '@feed-erp/domain';
 import type {ReactElement} from 'react';
 import {Button} from '../../components/Button';
-import {FormScreen} from '../../components/FormScreen';
+import {FormScreen} from '../../containers/FormScreen';
 import {Block, SectionHeader} from '../../components/Layout';
-import {Loaded} from '../../components/Loaded';
+import {Loaded} from '../../containers/Loaded';
 import {Notice} from '../../components/Notice';
-import {QuantityField} from '../../components/QuantityField';
+import {QuantityField} from '../../containers/QuantityField';
 import {Text} from '../../components/Text';
 import {useRead} from '../../hooks/useRead';
 import {useWorkspace} from '../../hooks/useWorkspace';
 import {useWriteForm} from '../../hooks/useWriteForm';
-import {type RouteProps, useGo} from '../../navigation/routes';
+import {type RouteProps, useAppNavigation} from '../../navigation/routes';
 import {ReceiptHeading} from './ReceiptParts';
 
 const TITLE = 'Receive';
@@ -61,7 +61,7 @@ function Line({line: {productName, unit, expectedQty}, name}: {line: ReceiptLine
 function Form({receipt}: {receipt: Receipt}): ReactElement {
     const {id, status, lines} = receipt;
     const {quantity, measure} = useWorkspace().formats;
-    const go = useGo();
+    const navigation = useAppNavigation();
     const final = status !== 'pending';
     const form = useWriteForm({
         endpoint: 'confirmReceipt',
@@ -99,7 +99,12 @@ function Form({receipt}: {receipt: Receipt}): ReactElement {
             ))}
             {!final && (
                 <Block>
-                    <Button label="Reject" look="outlined" danger onPress={() => go.replace('RejectReceipt', {id})} />
+                    <Button
+                        label="Reject"
+                        look="outlined"
+                        danger
+                        onPress={() => navigation.replace('RejectReceipt', {id})}
+                    />
                 </Block>
             )}
         </FormScreen>

@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
-import {Loaded} from '../../components/Loaded';
-import {ReasonForm} from '../../components/ReasonForm';
+import {Loaded} from '../../containers/Loaded';
+import {ReasonForm} from '../../containers/ReasonForm';
 import {Text} from '../../components/Text';
 import {useRead} from '../../hooks/useRead';
 import type {RouteProps} from '../../navigation/routes';

@@ -1,12 +1,12 @@
-import {add, isNegative, type StockRow} from '@feed-erp/domain';
+import {absolute, add, isNegative, type StockRow} from '@feed-erp/domain';
 import type {ReactElement} from 'react';
 import {useController} from 'react-hook-form';
 import {Choices} from '../../components/Choices';
 import {TextField} from '../../components/Fields';
-import {FormScreen} from '../../components/FormScreen';
+import {FormScreen} from '../../containers/FormScreen';
 import {Block} from '../../components/Layout';
-import {Loaded} from '../../components/Loaded';
-import {QuantityBox} from '../../components/QuantityBox';
+import {Loaded} from '../../containers/Loaded';
+import {QuantityBox} from '../../containers/QuantityBox';
 import {useWorkspace} from '../../hooks/useWorkspace';
 import {useWriteForm} from '../../hooks/useWriteForm';
 import type {RouteProps} from '../../navigation/routes';
@@ -38,7 +38,7 @@ function Form({row}: {row: StockRow}): ReactElement {
         review: ({quantity, reason}) => ({
             title: `Adjust ${productName}?`,
             facts: [
-                {label: isNegative(quantity) ? 'Remove' : 'Add', value: measure(quantity.replace('-', ''), unit)},
+                {label: isNegative(quantity) ? 'Remove' : 'Add', value: measure(absolute(quantity), unit)},
                 {label: 'Reason', value: reason},
                 {label: 'On hand after', value: measure(add(onHand, quantity), unit), strong: true},
             ],

@@ -1,12 +1,12 @@
-import {can, isNegative, type StockMovement} from '@feed-erp/domain';
+import {absolute, can, isNegative, type StockMovement} from '@feed-erp/domain';
 import type {ReactElement} from 'react';
 import {Button} from '../../components/Button';
-import {ItemList} from '../../components/ItemList';
+import {ItemList} from '../../containers/ItemList';
 import {Row} from '../../components/Row';
-import {Screen} from '../../components/Screen';
+import {Screen} from '../../containers/Screen';
 import {usePages} from '../../hooks/useRead';
 import {useWorkspace} from '../../hooks/useWorkspace';
-import {type RouteProps, useGo} from '../../navigation/routes';
+import {type RouteProps, useAppNavigation} from '../../navigation/routes';
 import {dotted} from '../../utils/formats';
 import {StockSummary, useStockRow} from './StockSummary';
 
@@ -19,17 +19,19 @@ const KINDS: Record<StockMovement['type'], {icon: string; lead: string}> = {
 function MovementRow({movement}: {movement: StockMovement}): ReactElement {
     const {type, quantity, orderId, refId} = movement;
     const {member, formats} = useWorkspace();
-    const go = useGo();
-    const openOrder = orderId ? () => go.navigate('Order', {id: orderId}) : undefined;
+    const navigation = useAppNavigation();
+    const openOrder = orderId ? () => navigation.navigate('Order', {id: orderId}) : undefined;
     const opensReceipt = type === 'receipt' && can(member, 'receipt.read');
     return (
         <Row
             icon={KINDS[type].icon}
             title={`${KINDS[type].lead} ${movement.note}`}
             subtitle={`${dotted(movement.reference, formats.time(movement.at))}\nby ${movement.byName}`}
-            figure={isNegative(quantity) ? `−${formats.quantity(quantity.slice(1))}` : `+${formats.quantity(quantity)}`}
+            figure={
+                isNegative(quantity) ? `−${formats.quantity(absolute(quantity))}` : `+${formats.quantity(quantity)}`
+            }
             figureTone={isNegative(quantity) ? undefined : 'good'}
-            onPress={opensReceipt ? () => go.navigate('Receipt', {id: refId}) : openOrder}
+            onPress={opensReceipt ? () => navigation.navigate('Receipt', {id: refId}) : openOrder}
         />
     );
 }
@@ -37,7 +39,7 @@ function MovementRow({movement}: {movement: StockMovement}): ReactElement {
 export function StockHistoryScreen({route: {params}}: RouteProps<'StockHistory'>): ReactElement {
     const {warehouseId, productId} = params;
     const {member} = useWorkspace();
-    const go = useGo();
+    const navigation = useAppNavigation();
     const row = useStockRow(warehouseId, productId).data;
     const read = usePages('listMovements', {warehouseId, productId});
     return (
@@ -47,7 +49,11 @@ export function StockHistoryScreen({route: {params}}: RouteProps<'StockHistory'>
             footer={
                 row &&
                 can(member, 'stock.adjust') && (
-                    <Button label="Adjust stock" look="outlined" onPress={() => go.navigate('AdjustStock', params)} />
+                    <Button
+                        label="Adjust stock"
+                        look="outlined"
+                        onPress={() => navigation.navigate('AdjustStock', params)}
+                    />
                 )
             }>
             <ItemList

@@ -1,16 +1,16 @@
-import {isNegative, type StockRow, unitName} from '@feed-erp/domain';
+import {absolute, isNegative, type StockRow, unitName} from '@feed-erp/domain';
 import type {ReactElement} from 'react';
 import {Row} from '../../components/Row';
 import type {TagList} from '../../components/Tag';
 import {useWorkspace} from '../../hooks/useWorkspace';
-import {useGo} from '../../navigation/routes';
+import {useAppNavigation} from '../../navigation/routes';
 import {dotted, type Formats} from '../../utils/formats';
 import {ARCHIVED_TAG} from '../../utils/labels';
 
 export function stockTags({available, low, archived}: StockRow, formats: Formats): TagList {
     const short = isNegative(available);
     return [
-        short && {label: `Short by ${formats.quantity(available.slice(1))}`, tone: 'wrong'},
+        short && {label: `Short by ${formats.quantity(absolute(available))}`, tone: 'wrong'},
         low && !short && {label: 'Low stock', tone: 'attention'},
         archived && ARCHIVED_TAG,
     ];
@@ -22,7 +22,7 @@ export function stockKey({warehouseId, productId}: StockRow): string {
 
 export function StockRowView({row, warehouse}: {row: StockRow; warehouse?: string}): ReactElement {
     const {formats} = useWorkspace();
-    const go = useGo();
+    const navigation = useAppNavigation();
     const {warehouseId, productId, available} = row;
     return (
         <Row
@@ -36,7 +36,7 @@ export function StockRowView({row, warehouse}: {row: StockRow; warehouse?: strin
             figure={formats.quantity(available)}
             figureTone={isNegative(available) ? 'wrong' : undefined}
             caption={`${unitName(row.unit, available)} available`}
-            onPress={() => go.navigate('StockHistory', {warehouseId, productId})}
+            onPress={() => navigation.navigate('StockHistory', {warehouseId, productId})}
         />
     );
 }

@@ -1,10 +1,10 @@
 import type {StockRow} from '@feed-erp/domain';
 import {type ReactElement, useState} from 'react';
-import {ItemList} from '../../components/ItemList';
+import {ItemList} from '../../containers/ItemList';
 import {SectionHeader} from '../../components/Layout';
-import {Screen} from '../../components/Screen';
+import {Screen} from '../../containers/Screen';
 import {SearchBox} from '../../components/SearchBox';
-import {WarehouseChoices} from '../../components/WarehouseChoices';
+import {WarehouseChoices} from '../../containers/WarehouseChoices';
 import {useAll} from '../../hooks/useRead';
 import {useSearch} from '../../hooks/useSearch';
 import {useWarehouses} from '../../hooks/useWarehouses';

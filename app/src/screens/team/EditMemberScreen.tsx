@@ -1,5 +1,5 @@
 import type {ReactElement} from 'react';
-import {FormScreen} from '../../components/FormScreen';
+import {FormScreen} from '../../containers/FormScreen';
 import {Block, Heading} from '../../components/Layout';
 import {useWriteForm} from '../../hooks/useWriteForm';
 import type {RouteProps} from '../../navigation/routes';

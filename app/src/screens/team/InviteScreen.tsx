@@ -1,19 +1,19 @@
 import {ROLE_NAMES} from '@feed-erp/domain';
 import type {ReactElement} from 'react';
 import {ScrollView} from 'react-native';
-import {ActionButton} from '../../components/ActionButton';
+import {ActionButton} from '../../containers/ActionButton';
 import {Block, Heading} from '../../components/Layout';
 import {Notice} from '../../components/Notice';
-import {Screen} from '../../components/Screen';
+import {Screen} from '../../containers/Screen';
 import {useAll} from '../../hooks/useRead';
 import {useWarehouses} from '../../hooks/useWarehouses';
-import {type RouteProps, useGo} from '../../navigation/routes';
+import {type RouteProps, useAppNavigation} from '../../navigation/routes';
 import {dotted} from '../../utils/formats';
 import {CodeCard} from './CodeCard';
 
 export function InviteScreen({route: {params}}: RouteProps<'Invite'>): ReactElement {
     const {id, email, role, warehouseId, code, expiresAt} = params.invite;
-    const go = useGo();
+    const navigation = useAppNavigation();
     const read = useAll('listInvites', {});
     const spent = read.data && !read.outdated && !read.error && !read.data.some(invite => invite.id === id);
     return (
@@ -33,7 +33,7 @@ export function InviteScreen({route: {params}}: RouteProps<'Invite'>): ReactElem
                         describes={`revoking of the invite for ${email}`}
                         warning={{title: 'Revoke this invite?', text: 'Its code stops working.'}}
                         disabled={spent}
-                        onSaved={go.goBack}
+                        onSaved={navigation.goBack}
                     />
                 </Block>
             </ScrollView>

@@ -1,14 +1,14 @@
 import {type Member, type ResetCode, ROLE_NAMES} from '@feed-erp/domain';
 import {type ReactElement, useState} from 'react';
 import {ScrollView} from 'react-native';
-import {ActionButton} from '../../components/ActionButton';
+import {ActionButton} from '../../containers/ActionButton';
 import {Button} from '../../components/Button';
 import {Block, Facts, Heading} from '../../components/Layout';
-import {Loaded} from '../../components/Loaded';
-import {Screen} from '../../components/Screen';
+import {Loaded} from '../../containers/Loaded';
+import {Screen} from '../../containers/Screen';
 import {useAll} from '../../hooks/useRead';
 import {useWarehouses} from '../../hooks/useWarehouses';
-import {type RouteProps, useGo} from '../../navigation/routes';
+import {type RouteProps, useAppNavigation} from '../../navigation/routes';
 import {DEACTIVATED_TAG} from '../../utils/labels';
 import {CodeCard} from './CodeCard';
 
@@ -27,7 +27,7 @@ export function MemberScreen({route: {params}}: RouteProps<'Member'>): ReactElem
 
 function Details({member}: {member: Member}): ReactElement {
     const {id, name, email, role, active} = member;
-    const go = useGo();
+    const navigation = useAppNavigation();
     const warehouse = useWarehouses().nameOf(member.warehouseId);
     const [reset, setReset] = useState<ResetCode>();
     return (
@@ -43,7 +43,7 @@ function Details({member}: {member: Member}): ReactElement {
                 <Button
                     label="Change role or warehouse"
                     look="outlined"
-                    onPress={() => go.navigate('EditMember', {member})}
+                    onPress={() => navigation.navigate('EditMember', {member})}
                 />
                 {active && (
                     <ActionButton

@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
 import {TextField} from '../../components/Fields';
-import {FormScreen} from '../../components/FormScreen';
+import {FormScreen} from '../../containers/FormScreen';
 import {Block} from '../../components/Layout';
 import {useWriteForm} from '../../hooks/useWriteForm';
 import {useShowAfterForm} from '../../navigation/useShowAfterForm';

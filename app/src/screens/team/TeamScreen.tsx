@@ -3,17 +3,17 @@ import type {ReactElement} from 'react';
 import {ScrollView} from 'react-native';
 import {Button} from '../../components/Button';
 import {Block, SectionHeader} from '../../components/Layout';
-import {Loaded} from '../../components/Loaded';
+import {Loaded} from '../../containers/Loaded';
 import {Row} from '../../components/Row';
-import {Screen} from '../../components/Screen';
+import {Screen} from '../../containers/Screen';
 import {useAll} from '../../hooks/useRead';
 import {useWarehouses} from '../../hooks/useWarehouses';
-import {useGo} from '../../navigation/routes';
+import {useAppNavigation} from '../../navigation/routes';
 import {dotted} from '../../utils/formats';
 import {DEACTIVATED_TAG} from '../../utils/labels';
 
 export function TeamScreen(): ReactElement {
-    const go = useGo();
+    const navigation = useAppNavigation();
     const read = useAll('listMembers', {});
     const {read: warehousesRead, nameOf} = useWarehouses();
     return (
@@ -22,7 +22,7 @@ export function TeamScreen(): ReactElement {
                 <Screen
                     title="Team"
                     read={read}
-                    footer={<Button label="Invite" icon="plus" onPress={() => go.navigate('NewInvite')} />}>
+                    footer={<Button label="Invite" icon="plus" onPress={() => navigation.navigate('NewInvite')} />}>
                     <ScrollView>
                         <SectionHeader title="Members" />
                         {members.map(({id, name, role, warehouseId, active}) => (
@@ -32,7 +32,7 @@ export function TeamScreen(): ReactElement {
                                 title={name}
                                 subtitle={dotted(ROLE_NAMES[role], nameOf(warehouseId))}
                                 tags={[!active && DEACTIVATED_TAG]}
-                                onPress={() => go.navigate('Member', {id})}
+                                onPress={() => navigation.navigate('Member', {id})}
                             />
                         ))}
                         {invites.length > 0 && <SectionHeader title="Invited" />}
@@ -42,7 +42,7 @@ export function TeamScreen(): ReactElement {
                                 icon="email-outline"
                                 title={invite.email}
                                 subtitle={dotted(ROLE_NAMES[invite.role], nameOf(invite.warehouseId))}
-                                onPress={() => go.navigate('Invite', {invite})}
+                                onPress={() => navigation.navigate('Invite', {invite})}
                             />
                         ))}
                         <SectionHeader title="Warehouses" />
@@ -52,14 +52,14 @@ export function TeamScreen(): ReactElement {
                                 icon="warehouse"
                                 title={warehouse.name}
                                 tags={[!warehouse.active && DEACTIVATED_TAG]}
-                                onPress={() => go.navigate('WarehouseForm', {warehouse})}
+                                onPress={() => navigation.navigate('WarehouseForm', {warehouse})}
                             />
                         ))}
                         <Block>
                             <Button
                                 label="Add warehouse"
                                 look="outlined"
-                                onPress={() => go.navigate('WarehouseForm')}
+                                onPress={() => navigation.navigate('WarehouseForm')}
                             />
                         </Block>
                     </ScrollView>

@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
-import {ActionButton} from '../../components/ActionButton';
+import {ActionButton} from '../../containers/ActionButton';
 import {TextField} from '../../components/Fields';
-import {FormScreen} from '../../components/FormScreen';
+import {FormScreen} from '../../containers/FormScreen';
 import {Block} from '../../components/Layout';
 import {useWriteForm} from '../../hooks/useWriteForm';
 import type {RouteProps} from '../../navigation/routes';

@@ -5,19 +5,19 @@ import type {GuestCall, Service} from '../core/call';
 import {addMember} from './members';
 import {hashPassword} from './passwords';
 import {signInAfter} from './signIns';
-import {tallyOf} from './strikes';
+import {strikeCounter} from './strikes';
 
 export const createCompany: Service<'createCompany', GuestCall> = async (call, input) => {
-    const tally = tallyOf(call, 'company');
+    const strikes = strikeCounter(call, 'company');
     if (call.limitNewCompanies) {
-        await call.store.read(tally.requireRoom);
+        await call.store.read(strikes.requireRoom);
     }
     const passwordHash = await hashPassword(input.password);
 
-    return signInAfter(call, tally.key, async (db, _publish, now) => {
+    return signInAfter(call, strikes.key, async (db, _publish, now) => {
         if (call.limitNewCompanies) {
-            await tally.requireRoom(db);
-            await tally.add(db);
+            await strikes.requireRoom(db);
+            await strikes.add(db);
         }
         const companyId = newId(now);
         await db

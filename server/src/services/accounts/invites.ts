@@ -1,7 +1,7 @@
 import {type Invite, Problem} from '@feed-erp/domain';
 import {activeWarehouse} from '../catalogue/warehouses';
 import {announceToAdmins} from '../core/announce';
-import {type Call, type Command, nothing, ours, type Query} from '../core/call';
+import {type Call, type Command, nothing, requireInCompany, type Query} from '../core/call';
 import {mapPage, pageNewestFirst} from '../core/paging';
 import {type AccessCode, issueCode} from './accessCodes';
 import {findAccount} from './identity';
@@ -18,7 +18,7 @@ async function findInvite(call: Call, id: string): Promise<Invite> {
         .where('id', '=', id)
         .where('memberId', 'is', null)
         .executeTakeFirst();
-    return toInvite(ours(call, 'invite', row));
+    return toInvite(requireInCompany(call, 'invite', row));
 }
 
 export const listInvites: Query<'listInvites'> = async ({db, company, now}, paging) => {
@@ -34,9 +34,9 @@ export const listInvites: Query<'listInvites'> = async ({db, company, now}, pagi
 };
 
 export const createInvite: Command<'createInvite'> = {
-    recall: findInvite,
+    replay: findInvite,
     async apply(call, {email, role, warehouseId = null}) {
-        const {db, now, company, madeId: id} = call;
+        const {db, now, company, newRecordId: id} = call;
         if (warehouseId) {
             await activeWarehouse(call, warehouseId);
         }
@@ -51,7 +51,7 @@ export const createInvite: Command<'createInvite'> = {
 };
 
 export const revokeInvite: Command<'revokeInvite'> = {
-    recall: nothing,
+    replay: nothing,
     async apply(call, {id}) {
         if ((await findInvite(call, id)).usedAt) {
             throw new Problem('wrong_state', 'This invite has been accepted. Deactivate the member instead.');

@@ -5,7 +5,7 @@ import type {Tables} from '../../db/tables';
 import {toFlag} from '../../db/values';
 import {activeWarehouse, findWarehouse} from '../catalogue/warehouses';
 import {announceToAdmins} from '../core/announce';
-import {type Call, type Command, ours, type Query} from '../core/call';
+import {type Call, type Command, requireInCompany, type Query} from '../core/call';
 import {mapPage, pageByName} from '../core/paging';
 import {duplicate, invalid} from '../core/validation';
 import {withdrawResetCodes} from './accessCodes';
@@ -36,7 +36,7 @@ export async function addMember(
 
 export async function findMember(call: Call, id: string): Promise<Member> {
     const row = await call.db.selectFrom('members').selectAll().where('id', '=', id).executeTakeFirst();
-    return toMember(ours(call, 'member', row));
+    return toMember(requireInCompany(call, 'member', row));
 }
 
 export const listMembers: Query<'listMembers'> = async ({db, company}, paging) => {
@@ -61,7 +61,7 @@ async function requireAnotherAdmin({db}: Call, {id, companyId}: Member): Promise
 }
 
 export const changeMember: Command<'changeMember'> = {
-    recall: findMember,
+    replay: findMember,
     async apply(call, {id, ...change}) {
         const before = await findMember(call, id);
         const {role = before.role, active = before.active} = change;

@@ -7,7 +7,7 @@ import {type AccessCode, findUsableCode} from './accessCodes';
 import {addMember} from './members';
 import {hashPassword} from './passwords';
 import {endSignIns, signInAfter} from './signIns';
-import {guess, tallyOf} from './strikes';
+import {guess, strikeCounter} from './strikes';
 
 function wrongCode(): Problem {
     return new Problem('not_found', 'That code is wrong, used or expired. Ask your Administrator for a new one.');
@@ -21,7 +21,7 @@ async function requirePostOpen(db: Db, {role, warehouseId}: AccessCode): Promise
 }
 
 export const redeemCode: Service<'redeemCode', GuestCall> = async (call, {code, password, name}) => {
-    const found = await guess(call, tallyOf(call, 'code'), () =>
+    const found = await guess(call, strikeCounter(call, 'code'), () =>
         call.store.read(db => findUsableCode(db, call.now(), code)),
     );
     if (!found) {

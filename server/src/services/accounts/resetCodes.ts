@@ -20,9 +20,13 @@ async function issueFor(db: Db, now: Date, id: string, member: Member): Promise<
 }
 
 export const issueResetCode: Command<'issueResetCode'> = {
-    apply: async (call, {id}) => issueFor(call.db, call.now, call.madeId, await findMember(call, id)),
-    recall: ({db}, _memberId, madeId) =>
-        db.selectFrom('accessCodes').select(['code', 'expiresAt']).where('id', '=', madeId).executeTakeFirstOrThrow(),
+    apply: async (call, {id}) => issueFor(call.db, call.now, call.newRecordId, await findMember(call, id)),
+    replay: ({db}, _memberId, newRecordId) =>
+        db
+            .selectFrom('accessCodes')
+            .select(['code', 'expiresAt'])
+            .where('id', '=', newRecordId)
+            .executeTakeFirstOrThrow(),
 };
 
 /** For whoever runs the server, when no Administrator can sign in. Throws a Problem for an unknown e-mail. */

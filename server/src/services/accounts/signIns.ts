@@ -6,7 +6,7 @@ import {later} from '../core/calendar';
 import type {GuestCall, Service} from '../core/call';
 import {type Caller, findAccount, identify, signInNeeded} from './identity';
 import {passwordMatches} from './passwords';
-import {guess, tallyOf} from './strikes';
+import {guess, strikeCounter} from './strikes';
 import {TOKEN_LIFE_MS, tokensOf} from './tokens';
 
 const deleteExpired = prepared((db, {memberId, at}: Given<{memberId: string; at: string}>) =>
@@ -44,7 +44,7 @@ export async function endSignIns(db: Db, publish: Publish, {companyId, memberId,
 export const signIn: Service<'signIn', GuestCall> = async (call, {email, password}) => {
     const wrong = (): Problem => new Problem('unauthenticated', 'The e-mail or password is wrong.');
 
-    const account = await guess(call, tallyOf(call, 'password', email), async () => {
+    const account = await guess(call, strikeCounter(call, 'password', email), async () => {
         const found = await call.store.read(db => findAccount(db, email));
         return (await passwordMatches(found?.passwordHash, password)) ? found : undefined;
     });

@@ -23,7 +23,7 @@ export class RateLimited extends Problem {
 }
 
 /** Counts in the database, so that the limit holds across servers and restarts. */
-export interface Tally {
+export interface StrikeCounter {
     /** The lock to hold between `requireRoom` and `add`. */
     key: string;
     requireRoom(db: Db): Promise<void>;
@@ -39,7 +39,7 @@ const selectStrikes = prepared((db, {key, at}: Given<{key: string; at: string}>)
         .orderBy('expiresAt', 'desc'),
 );
 
-export function tallyOf({now, address}: GuestCall, kind: keyof typeof LIMITS, subject = ''): Tally {
+export function strikeCounter({now, address}: GuestCall, kind: keyof typeof LIMITS, subject = ''): StrikeCounter {
     const {most, windowMs, counted} = LIMITS[kind];
     const key = createHash('sha256')
         .update(JSON.stringify([kind, address, subject]))
@@ -71,15 +71,15 @@ export function tallyOf({now, address}: GuestCall, kind: keyof typeof LIMITS, su
  */
 export async function guess<Found>(
     {store}: GuestCall,
-    tally: Tally,
+    strikes: StrikeCounter,
     attempt: () => Promise<Found | undefined>,
 ): Promise<Found | undefined> {
-    await store.read(tally.requireRoom);
+    await store.read(strikes.requireRoom);
     const found = await attempt();
-    await store.write(tally.key, async db => {
-        await tally.requireRoom(db);
+    await store.write(strikes.key, async db => {
+        await strikes.requireRoom(db);
         if (!found) {
-            await tally.add(db);
+            await strikes.add(db);
         }
     });
     return found;

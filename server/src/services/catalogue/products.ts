@@ -4,7 +4,7 @@ import type {Db} from '../../db/store';
 import type {Tables} from '../../db/tables';
 import {named, toFigure, toFigureOrNull, toFlag, toHundredths, toHundredthsOrNull} from '../../db/values';
 import {announce} from '../core/announce';
-import {type Call, type Command, nothing, ours, type Query, type WriteCall} from '../core/call';
+import {type Call, type Command, nothing, requireInCompany, type Query, type WriteCall} from '../core/call';
 import {withChanges} from '../core/changes';
 import {mapPage, pageByName} from '../core/paging';
 import {duplicate} from '../core/validation';
@@ -33,7 +33,9 @@ function toProduct(row: ProductRow): Product {
 }
 
 export async function findProduct(call: Call, id: string): Promise<Product> {
-    return toProduct(ours(call, 'product', await selectProducts(call.db).where('id', '=', id).executeTakeFirst()));
+    return toProduct(
+        requireInCompany(call, 'product', await selectProducts(call.db).where('id', '=', id).executeTakeFirst()),
+    );
 }
 
 async function save(call: WriteCall, id: string, fields: ValidInput<'createProduct'>): Promise<Product> {
@@ -72,12 +74,12 @@ export const listProducts: Query<'listProducts'> = async ({db, company}, paging)
     mapPage(await pageByName(selectProducts(db).where('companyId', '=', company.id), paging), toProduct);
 
 export const createProduct: Command<'createProduct'> = {
-    recall: findProduct,
-    apply: (call, fields) => save(call, call.madeId, fields),
+    replay: findProduct,
+    apply: (call, fields) => save(call, call.newRecordId, fields),
 };
 
 export const changeProduct: Command<'changeProduct'> = {
-    recall: findProduct,
+    replay: findProduct,
     async apply(call, change) {
         const before = await findProduct(call, change.id);
         const after = withChanges(before, change);
@@ -89,7 +91,7 @@ export const changeProduct: Command<'changeProduct'> = {
 };
 
 export const deleteProduct: Command<'deleteProduct'> = {
-    recall: nothing,
+    replay: nothing,
     async apply(call, {id}) {
         const {name, used} = await findProduct(call, id);
         if (used) {

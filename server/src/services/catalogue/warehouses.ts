@@ -5,7 +5,7 @@ import type {Db} from '../../db/store';
 import type {Tables} from '../../db/tables';
 import {named, toFlag} from '../../db/values';
 import {announce} from '../core/announce';
-import {type Call, type Command, ours, type Query, requireWarehouseReach} from '../core/call';
+import {type Call, type Command, requireInCompany, type Query, requireWarehouseReach} from '../core/call';
 import {mapPage, pageByName} from '../core/paging';
 
 type WarehouseRow = Tables['warehouses'];
@@ -28,7 +28,7 @@ const selectWarehouse = prepared((db, {id}: ById) => db.selectFrom('warehouses')
 
 export async function findWarehouse(call: Call, id: string): Promise<WarehouseRow> {
     const [row] = await selectWarehouse(call.db, {id});
-    const warehouse = ours(call, 'warehouse', row);
+    const warehouse = requireInCompany(call, 'warehouse', row);
     requireWarehouseReach(call, id);
     return warehouse;
 }
@@ -56,7 +56,7 @@ export function selectWarehousesIn(db: Db, scope: Scope): SelectQueryBuilder<Tab
         .where(scope.column === 'warehouseId' ? 'id' : 'companyId', '=', scope.id);
 }
 
-async function recall(call: Call, id: string): Promise<Warehouse> {
+async function replay(call: Call, id: string): Promise<Warehouse> {
     return toWarehouse(await findWarehouse(call, id));
 }
 
@@ -86,9 +86,9 @@ export const listWarehouses: Query<'listWarehouses'> = async ({db, company}, pag
 };
 
 export const createWarehouse: Command<'createWarehouse'> = {
-    recall,
+    replay,
     async apply(call, {name, active}) {
-        const row = newWarehouseRow(call.madeId, call.company.id, name, active);
+        const row = newWarehouseRow(call.newRecordId, call.company.id, name, active);
         await call.db.insertInto('warehouses').values(row).execute();
         announce(call, {type: 'team.changed', id: row.id});
         return toWarehouse(row);
@@ -96,7 +96,7 @@ export const createWarehouse: Command<'createWarehouse'> = {
 };
 
 export const changeWarehouse: Command<'changeWarehouse'> = {
-    recall,
+    replay,
     async apply(call, {id, ...given}) {
         const before = await findWarehouse(call, id);
         const {name = before.name, active = Boolean(before.active)} = given;

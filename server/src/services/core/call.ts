@@ -38,7 +38,7 @@ export interface Call extends Profile {
 export interface WriteCall extends Call {
     publish: Publish;
     /** The id for the record that this call makes, if it makes one. */
-    madeId: string;
+    newRecordId: string;
 }
 
 export type Service<Name extends EndpointName, Context> = (
@@ -50,8 +50,8 @@ export type Query<Name extends ReadName> = Service<Name, Call>;
 
 export interface Command<Name extends WriteName> {
     apply: Service<Name, WriteCall>;
-    /** Answers a repeat. `id` is the path's id, or where the path has none, `madeId` of the first call. */
-    recall(call: Call, id: string, madeId: string): Promise<Reply<Name>>;
+    /** Answers a repeat. `id` is the path's id, or where the path has none, `newRecordId` of the first call. */
+    replay(call: Call, id: string, newRecordId: string): Promise<Reply<Name>>;
 }
 
 /** What a delete has to say to a repeat. */
@@ -62,7 +62,7 @@ export function notFound(what: string): Problem {
 }
 
 /** Another company's record is not found, so that its id gives nothing away. */
-export function ours<Row extends {companyId: string}>(call: Call, what: string, row: Row | undefined): Row {
+export function requireInCompany<Row extends {companyId: string}>(call: Call, what: string, row: Row | undefined): Row {
     if (row?.companyId !== call.company.id) {
         throw notFound(what);
     }

@@ -32,12 +32,12 @@ function warehousesWithOpenOrders({db}: Call, id: string): Promise<{warehouseId:
 }
 
 export const createCustomer: Command<'createCustomer'> = {
-    recall: findCustomer,
-    apply: (call, fields) => save(call, call.madeId, fields),
+    replay: findCustomer,
+    apply: (call, fields) => save(call, call.newRecordId, fields),
 };
 
 export const changeCustomer: Command<'changeCustomer'> = {
-    recall: findCustomer,
+    replay: findCustomer,
     async apply(call, change) {
         const before = await findOwnCustomer(call, change.id);
         const after = await save(call, before.id, withChanges(before, change));
@@ -52,7 +52,7 @@ export const changeCustomer: Command<'changeCustomer'> = {
 };
 
 export const deleteCustomer: Command<'deleteCustomer'> = {
-    recall: nothing,
+    replay: nothing,
     async apply(call, {id}) {
         const {name} = await findOwnCustomer(call, id);
         if ((await latestOrderIds(call, id, 1)).length > 0) {

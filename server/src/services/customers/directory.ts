@@ -9,7 +9,7 @@ const POSITION = /^(\d{1,15})\.([\da-f-]{36})$/;
 
 /** Gives the change its revision. The company's write lock puts revisions in commit order, with no gaps. */
 export async function logChange(call: WriteCall, customerId: string, {removed}: {removed: boolean}): Promise<bigint> {
-    const {db, company, madeId} = call;
+    const {db, company, newRecordId} = call;
     const {latest} = await db
         .selectFrom('customerChanges')
         .select(({fn}) => fn.max<bigint | null>('revision').as('latest'))
@@ -18,7 +18,7 @@ export async function logChange(call: WriteCall, customerId: string, {removed}: 
     const revision = (latest ?? 0n) + 1n;
     await db
         .insertInto('customerChanges')
-        .values({companyId: company.id, revision, stamp: madeId, customerId, removed: toFlag(removed)})
+        .values({companyId: company.id, revision, stamp: newRecordId, customerId, removed: toFlag(removed)})
         .execute();
     announce(call, {type: 'customer.changed', id: customerId});
     return revision;

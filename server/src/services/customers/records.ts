@@ -2,7 +2,7 @@ import type {Customer} from '@feed-erp/domain';
 import {type ById, prepared} from '../../db/prepared';
 import type {Tables} from '../../db/tables';
 import {toFigure, toFigureOrNull} from '../../db/values';
-import {type Call, ours} from '../core/call';
+import {type Call, requireInCompany} from '../core/call';
 import {firstOrders} from '../orders/ranges';
 
 export function toCustomer({sortKey, revision, creditLimit, outstanding, ...plain}: Tables['customers']): Customer {
@@ -13,7 +13,7 @@ const selectCustomer = prepared((db, {id}: ById) => db.selectFrom('customers').s
 
 export async function findCustomer(call: Call, id: string): Promise<Customer> {
     const [row] = await selectCustomer(call.db, {id});
-    return toCustomer(ours(call, 'customer', row));
+    return toCustomer(requireInCompany(call, 'customer', row));
 }
 
 export async function latestOrderIds({db, company}: Call, customerId: string, count: number): Promise<string[]> {

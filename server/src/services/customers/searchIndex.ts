@@ -8,7 +8,7 @@ interface Entry extends NamedRow {
 }
 
 /** In the order of their names. */
-interface Settled {
+interface Sorted {
     entries: readonly Entry[];
     signatures: Signatures;
     byId: ReadonlyMap<string, Entry>;
@@ -41,7 +41,7 @@ function firstPlace<Item>(list: readonly Item[], reached: (item: Item) => boolea
     return low;
 }
 
-function settle(unsorted: Entry[]): Settled {
+function sortEntries(unsorted: Entry[]): Sorted {
     const entries = unsorted.sort(compareByName);
     return {
         entries,
@@ -61,13 +61,13 @@ function fits(entry: Entry | undefined, terms: string[]): entry is Entry {
 /** A company's customers as of one position in the directory. It is never changed, so snapshots can share it. */
 export class SearchIndex {
     readonly since: string | undefined;
-    private readonly settled: Settled;
-    /** Overrides `settled`, so that one change does not cost a rebuild. A deleted customer has no entry. */
+    private readonly sorted: Sorted;
+    /** Overrides `sorted`, so that one change does not cost a rebuild. A deleted customer has no entry. */
     private readonly recent: ReadonlyMap<string, Entry | undefined>;
 
-    constructor(since?: string, settled = settle([]), recent = new Map<string, Entry | undefined>()) {
+    constructor(since?: string, sorted = sortEntries([]), recent = new Map<string, Entry | undefined>()) {
         this.since = since;
-        this.settled = settled;
+        this.sorted = sorted;
         this.recent = recent;
     }
 
@@ -77,24 +77,27 @@ export class SearchIndex {
         removedIds.forEach(id => recent.set(id, undefined));
         items.forEach(item => recent.set(item.id, toEntry(item)));
         if (recent.size <= MOST_RECENT) {
-            return new SearchIndex(since, before.settled, recent);
+            return new SearchIndex(since, before.sorted, recent);
         }
-        const unchanged = before.settled.entries.filter(entry => !recent.has(entry.id));
-        return new SearchIndex(since, settle(unchanged.concat([...recent.values()].flatMap(entry => entry ?? []))));
+        const unchanged = before.sorted.entries.filter(entry => !recent.has(entry.id));
+        return new SearchIndex(
+            since,
+            sortEntries(unchanged.concat([...recent.values()].flatMap(entry => entry ?? []))),
+        );
     }
 
     search(typed: string): Search {
-        const {settled, recent} = this;
+        const {sorted, recent} = this;
         const terms = searchTerms(typed);
         return {
             matches: after => this.scan(terms, after),
-            finds: id => fits((recent.has(id) ? recent : settled.byId).get(id), terms),
-            outOf: settled.entries.length + recent.size,
+            finds: id => fits((recent.has(id) ? recent : sorted.byId).get(id), terms),
+            outOf: sorted.entries.length + recent.size,
         };
     }
 
     private *scan(terms: string[], after?: NamedRow): Generator<Entry, void> {
-        const {entries, signatures} = this.settled;
+        const {entries, signatures} = this.sorted;
         const follows = (entry: Entry): boolean => !after || compareByName(entry, after) > 0;
         const newer = [...this.recent.values()]
             .filter(entry => fits(entry, terms))

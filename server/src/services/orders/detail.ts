@@ -2,7 +2,7 @@ import {can, type Dispatch, type OrderDetail, type TimelineEntry} from '@feed-er
 import {anyOf} from '../../db/fragments';
 import {toFigure} from '../../db/values';
 import {type Call, type Query, requireWarehouseReach} from '../core/call';
-import {paymentsOfOrder} from './payments';
+import {paymentsOfOrder} from '../payments/payments';
 import {findOrder, linesOfOrder} from './records';
 
 const ABOUT_MONEY: readonly TimelineEntry['type'][] = ['payment', 'credit_confirmed'];

@@ -4,29 +4,31 @@ import {
     dispatchable,
     exceeds,
     type Figure,
+    negate,
     type OrderLine,
     Problem,
     remainingOf,
     statusAfterDispatch,
+    ZERO,
 } from '@feed-erp/domain';
 import {newId} from '../../db/ids';
 import {preparedInsert} from '../../db/prepared';
 import {toFigure, toHundredths} from '../../db/values';
 import {authorship, type Call, type Command, notFound, requireWarehouseReach, type WriteCall} from '../core/call';
-import {type Held, refuseShortages, shiftStock, withHoldings} from '../stock/holdings';
+import {type WithStock, refuseShortages, shiftStock, withStock} from '../stock/levels';
 import {findDispatches} from './detail';
-import {amendOrder, remaindersOf, saveLines} from './ledger';
+import {saveOrderChange, remaindersOf, saveLines} from './ledger';
 import {findOrder, linesOfOrder} from './records';
 import {rememberVehicle} from './vehicles';
 import {describeGoods, noteOf} from './wording';
 
 type OutgoingLine = OrderLine & {going: Figure};
 
-function requireDispatchable(lines: Held<OutgoingLine>[]): void {
+function requireDispatchable(lines: WithStock<OutgoingLine>[]): void {
     refuseShortages(
         lines.flatMap(line => {
-            const {productId, productName, going, holding} = line;
-            const [remaining, onHand] = [remainingOf(line), toFigure(holding.onHand)];
+            const {productId, productName, going, stock} = line;
+            const [remaining, onHand] = [remainingOf(line), toFigure(stock.onHand)];
             const available = dispatchable(remaining, onHand);
             return exceeds(going, available) ? {productId, productName, available, onHand, remaining} : [];
         }),
@@ -44,7 +46,7 @@ async function insertDispatch({db}: WriteCall, {lines, ...header}: Dispatch): Pr
     );
 }
 
-async function recall(call: Call, id: string): Promise<Dispatch> {
+async function replay(call: Call, id: string): Promise<Dispatch> {
     const [dispatch] = await findDispatches(call, 'id', id);
     if (!dispatch) {
         throw notFound('dispatch');
@@ -54,9 +56,9 @@ async function recall(call: Call, id: string): Promise<Dispatch> {
 }
 
 export const dispatchOrder: Command<'dispatchOrder'> = {
-    recall,
+    replay,
     async apply(call, {orderId, vehicleNo, driverName, lines: asked}) {
-        const {madeId: id, now, company} = call;
+        const {newRecordId: id, now, company} = call;
         const order = await findOrder(call, orderId);
         const {warehouseId} = order;
         requireWarehouseReach(call, warehouseId);
@@ -73,10 +75,15 @@ export const dispatchOrder: Command<'dispatchOrder'> = {
         if (outgoing.length < asked.length) {
             throw notFound('order line');
         }
-        const held = await withHoldings(call, warehouseId, outgoing);
-        requireDispatchable(held);
+        const stocked = await withStock(call, warehouseId, outgoing);
+        requireDispatchable(stocked);
 
-        const lines = held.map(line => ({id: newId(now), dispatchId: id, orderLineId: line.id, quantity: line.going}));
+        const lines = stocked.map(line => ({
+            id: newId(now),
+            dispatchId: id,
+            orderLineId: line.id,
+            quantity: line.going,
+        }));
         const dispatch = {id, orderId, vehicleNo, driverName, ...authorship(call), lines};
         await insertDispatch(call, dispatch);
         await rememberVehicle(call, warehouseId, dispatch);
@@ -87,17 +94,17 @@ export const dispatchOrder: Command<'dispatchOrder'> = {
             reference: order.number,
             orderId,
         } as const;
-        await shiftStock(call, warehouseId, held, ({going}) => ({release: going, move: `-${going}`}), cause);
+        await shiftStock(call, warehouseId, stocked, ({going}) => ({release: going, move: negate(going)}), cause);
 
         const advanced = ordered.map(line => ({
             ...line,
-            dispatchedQty: add(line.dispatchedQty, quantities.get(line.id) ?? '0'),
+            dispatchedQty: add(line.dispatchedQty, quantities.get(line.id) ?? ZERO),
         }));
         await saveLines(call, order, advanced);
-        const goods = held.map(line => ({...line, quantity: line.going}));
+        const goods = stocked.map(line => ({...line, quantity: line.going}));
         const note = noteOf(describeGoods(goods, company.currency), `Vehicle ${vehicleNo}`, `Driver ${driverName}`);
         const progress = {status: statusAfterDispatch(advanced), ...remaindersOf(advanced)};
-        await amendOrder(call, order, progress, {type: 'dispatched', note});
+        await saveOrderChange(call, order, progress, {type: 'dispatched', note});
         return dispatch;
     },
 };

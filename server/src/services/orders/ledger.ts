@@ -1,11 +1,12 @@
 import assert from 'node:assert';
 import {
+    balanceOf,
+    type Figure,
     isOpen,
     isPositive,
     type Order,
     type OrderLine,
     remainingOf,
-    settlementOf,
     sum,
     type TimelineEntry,
     type Unit,
@@ -28,10 +29,10 @@ import {numberOf} from './records';
 
 type Changeable = keyof ChangeableColumns & keyof Order;
 
-export type Happening = Pick<TimelineEntry, 'type' | 'note'>;
+export type TimelineNote = Pick<TimelineEntry, 'type' | 'note'>;
 
 export function remaindersOf(lines: readonly OrderLine[]): Pick<Order, 'remainingBags' | 'remainingKg'> {
-    const left = (unit: Unit): string => sum(lines.filter(line => line.unit === unit).map(remainingOf));
+    const left = (unit: Unit): Figure => sum(lines.filter(line => line.unit === unit).map(remainingOf));
     return {remainingBags: left('bag'), remainingKg: left('kg')};
 }
 
@@ -50,7 +51,12 @@ function changeableColumns(order: Order): ChangeableColumns {
 }
 
 /** Keeps the running figures, the timeline and the sockets in step with a change to an order. */
-async function post(call: WriteCall, before: Order | undefined, after: Order, happenings: Happening[]): Promise<void> {
+async function post(
+    call: WriteCall,
+    before: Order | undefined,
+    after: Order,
+    timelineNotes: TimelineNote[],
+): Promise<void> {
     const {db, now} = call;
     const {id, customerId, warehouseId} = after;
     const owed = toHundredths(after.balanceDue) - (before ? toHundredths(before.balanceDue) : 0n);
@@ -63,7 +69,7 @@ async function post(call: WriteCall, before: Order | undefined, after: Order, ha
     }
     await insertTimelineEntries(
         db,
-        happenings.map(({type, note}) => ({orderId: id, id: newId(now), type, note, ...authorship(call)})),
+        timelineNotes.map(({type, note}) => ({orderId: id, id: newId(now), type, note, ...authorship(call)})),
     );
     announce(call, {type: 'order.changed', id, warehouseId});
 }
@@ -72,32 +78,32 @@ async function post(call: WriteCall, before: Order | undefined, after: Order, ha
 export async function openOrder(
     call: WriteCall,
     year: number,
-    draft: Omit<Order, 'number' | keyof ReturnType<typeof settlementOf>>,
-    happenings: Happening[],
+    draft: Omit<Order, 'number' | keyof ReturnType<typeof balanceOf>>,
+    timelineNotes: TimelineNote[],
 ): Promise<Order> {
     const {id, companyId, customerId, warehouseId, salesMemberId, clientRequestId, createdAt} = draft;
     const [counter] = await takeSerial(call.db, {companyId, year: BigInt(year)});
     assert(counter);
-    const order = {number: numberOf(counter), ...draft, ...settlementOf(draft)};
+    const order = {number: numberOf(counter), ...draft, ...balanceOf(draft)};
     const columns = changeableColumns(order);
     await insertOrders(call.db, [
         {id, companyId, customerId, warehouseId, salesMemberId, clientRequestId, createdAt, ...counter, ...columns},
     ]);
-    await post(call, undefined, order, happenings);
+    await post(call, undefined, order, timelineNotes);
     return order;
 }
 
 /** Every change to a booked order goes through here. */
-export async function amendOrder(
+export async function saveOrderChange(
     call: WriteCall,
     before: Order,
     change: Partial<Pick<Order, Changeable>>,
-    happening: Happening,
+    timelineNote: TimelineNote,
 ): Promise<Order> {
     const changed = {...before, ...change};
-    const after = {...changed, ...settlementOf(changed)};
+    const after = {...changed, ...balanceOf(changed)};
     await updateOrder(call.db, {id: before.id, ...changeableColumns(after)});
-    await post(call, before, after, [happening]);
+    await post(call, before, after, [timelineNote]);
     return after;
 }
 

@@ -1,11 +1,11 @@
-import {type Order, type OrderLine, orderNumber, settlementOf} from '@feed-erp/domain';
+import {type Order, type OrderLine, orderNumber, balanceOf} from '@feed-erp/domain';
 import type {SelectQueryBuilder} from 'kysely';
 import {idSet, wanted} from '../../db/fragments';
 import {type ById, type Given, prepared} from '../../db/prepared';
 import type {Db} from '../../db/store';
 import type {Tables} from '../../db/tables';
 import {toFigure, toFigureOrNull} from '../../db/values';
-import {type Call, ours} from '../core/call';
+import {type Call, requireInCompany} from '../core/call';
 
 type OrderRow = Tables['orders'] & Pick<Order, 'customerName' | 'customerPhone' | 'customerLocality'>;
 
@@ -25,7 +25,7 @@ function toOrder(row: OrderRow): Order {
     const {status} = row;
     const total = toFigure(row.total);
     const paidAmount = toFigure(row.paidAmount);
-    const {paymentStatus, balanceDue, refundDue} = settlementOf({status, total, paidAmount});
+    const {paymentStatus, balanceDue, refundDue} = balanceOf({status, total, paidAmount});
     return {
         id: row.id,
         companyId: row.companyId,
@@ -56,7 +56,7 @@ const selectOrder = prepared((db, {id}: ById) => selectOrders(db).where('orders.
 
 export async function findOrder(call: Call, id: string): Promise<Order> {
     const [row] = await selectOrder(call.db, {id});
-    return toOrder(ours(call, 'order', row));
+    return toOrder(requireInCompany(call, 'order', row));
 }
 
 const selectWanted = prepared((db, {ids}: Given<{ids: string}>) =>

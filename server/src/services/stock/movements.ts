@@ -8,7 +8,7 @@ import {findProduct} from '../catalogue/products';
 import {activeWarehouse, scopeOf, selectWarehousesIn} from '../catalogue/warehouses';
 import type {Call, Command, Query} from '../core/call';
 import {pageFrom, readIdCursor} from '../core/paging';
-import {refuseShortages, shiftStock, withHoldings} from './holdings';
+import {refuseShortages, shiftStock, withStock} from './levels';
 
 type MovementRow = Tables['stockMovements'] & {byName: string};
 
@@ -57,17 +57,23 @@ export const listMovements: Query<'listMovements'> = async (call, {warehouseId, 
 };
 
 export const adjustStock: Command<'adjustStock'> = {
-    recall: findMovement,
+    replay: findMovement,
     async apply(call, {warehouseId, productId, quantity, reason}) {
         await activeWarehouse(call, warehouseId);
-        const lines = await withHoldings(call, warehouseId, [{productId}]);
+        const lines = await withStock(call, warehouseId, [{productId}]);
         refuseShortages(
             lines
-                .map(({holding}) => ({productId, productName: holding.name, available: toFigure(holding.onHand)}))
+                .map(({stock}) => ({productId, productName: stock.name, available: toFigure(stock.onHand)}))
                 .filter(({available}) => isNegative(add(available, quantity))),
         );
-        const cause = {type: 'adjustment', refId: call.madeId, note: reason, reference: null, orderId: null} as const;
+        const cause = {
+            type: 'adjustment',
+            refId: call.newRecordId,
+            note: reason,
+            reference: null,
+            orderId: null,
+        } as const;
         await shiftStock(call, warehouseId, lines, () => ({move: quantity}), cause);
-        return findMovement(call, call.madeId);
+        return findMovement(call, call.newRecordId);
     },
 };

@@ -44,14 +44,14 @@ export function dispatchOf(order, quantity) {
 /** Writes that the server has acknowledged, by path, and those that it never answered or refused. */
 export class Ledger {
     acknowledged: {path: string; id: string; orderId: string}[] = [];
-    unsettled: {path: string; body: object; status?: number}[] = [];
+    unconfirmed: {path: string; body: object; status?: number}[] = [];
     private waiting?: {count: number; resolve: () => void};
 
     /** Gives the record, or nothing if the write was not acknowledged. */
     async write(client: Client, path: string, body: object) {
         const reply = await client.send('POST', path, body).catch(() => undefined);
         if (!reply || reply.status >= 300) {
-            this.unsettled.push({path, body, status: reply?.status});
+            this.unconfirmed.push({path, body, status: reply?.status});
             return undefined;
         }
         this.acknowledged.push({path, id: reply.body.id, orderId: reply.body.orderId ?? reply.body.id});
@@ -86,12 +86,12 @@ export class Ledger {
         await Promise.all(Array.from({length: clients}, keepGoing));
     }
 
-    /** Sends each unsettled write again, as a phone would, and counts those that had gone through the first time. */
-    async settle(client: Client) {
+    /** Sends each unconfirmed write again, as a phone would, and counts those that had gone through the first time. */
+    async resend(client: Client) {
         let alreadyDone = 0;
-        for (const {path, body} of this.unsettled.splice(0)) {
+        for (const {path, body} of this.unconfirmed.splice(0)) {
             const reply = await this.write(client, path, body);
-            assert.ok(reply, `the repeat of ${path} answered ${this.unsettled.at(-1)?.status}`);
+            assert.ok(reply, `the repeat of ${path} answered ${this.unconfirmed.at(-1)?.status}`);
             alreadyDone += Number(reply.status === 200);
         }
         return alreadyDone;

@@ -3,11 +3,11 @@ import {useEffect, useState} from 'react';
 const PAUSE_MS = 250;
 
 /** The value once it has stopped changing, so that typing does not send a request for every letter. */
-export function useSettled<Value>(value: Value): Value {
-    const [settled, setSettled] = useState(value);
+export function useDebounced<Value>(value: Value): Value {
+    const [debounced, setDebounced] = useState(value);
     useEffect(() => {
-        const timer = setTimeout(() => setSettled(value), PAUSE_MS);
+        const timer = setTimeout(() => setDebounced(value), PAUSE_MS);
         return () => clearTimeout(timer);
     }, [value]);
-    return settled;
+    return debounced;
 }

@@ -3,7 +3,7 @@ import {FlatList} from 'react-native';
 import type {Read} from '../hooks/useRead';
 import {useWorkspace} from '../hooks/useWorkspace';
 import {useInFront} from '../navigation/InFront';
-import {EmptyBox, type EmptyProps, SectionHeader} from './Layout';
+import {EmptyBox, type EmptyProps, SectionHeader} from '../components/Layout';
 import {Awaiting, Spinner} from './Loaded';
 
 interface Props<Item> {

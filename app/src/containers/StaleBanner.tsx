@@ -3,10 +3,10 @@ import {View} from 'react-native';
 import type {Read} from '../hooks/useRead';
 import {useOffline, useWorkspace} from '../hooks/useWorkspace';
 import {GUTTER, themedStyles, useColors} from '../styles/theme';
-import {Button} from './Button';
-import {Glyph} from './Glyph';
-import {Notice} from './Notice';
-import {Text} from './Text';
+import {Button} from '../components/Button';
+import {Glyph} from '../components/Glyph';
+import {Notice} from '../components/Notice';
+import {Text} from '../components/Text';
 
 /** Says when the screen is not live, and how old its figures are. */
 export function StaleBanner({read}: {read?: Read<unknown>}): ReactElement | null {

@@ -5,8 +5,8 @@ import {Keyboard, ScrollView, StyleSheet, View} from 'react-native';
 import {FormScroll} from '../device/keyboard';
 import type {Write} from '../hooks/useWrite';
 import type {WriteForm} from '../hooks/useWriteForm';
-import type {ButtonProps} from './Button';
-import {Notice} from './Notice';
+import type {ButtonProps} from '../components/Button';
+import {Notice} from '../components/Notice';
 import {Screen, type ScreenProps} from './Screen';
 import {Unconfirmed} from './Unconfirmed';
 import {WriteButton} from './WriteButton';
@@ -15,17 +15,17 @@ interface FrameProps extends Omit<ScreenProps, 'onFooterHeight'> {
     /** Why the last attempt failed. It shows beside the button, which is always in sight. */
     failure?: string;
     /** Nothing can be changed, as what was sent may have been saved. */
-    held?: boolean;
+    locked?: boolean;
 }
 
 /** A scrolling form over a fixed footer, both clear of the keyboard. */
-export function FormFrame({failure, held, footer, children, ...screen}: FrameProps): ReactElement {
+export function FormFrame({failure, locked, footer, children, ...screen}: FrameProps): ReactElement {
     const [footerHeight, setFooterHeight] = useState(0);
     useEffect(() => {
-        if (held) {
+        if (locked) {
             Keyboard.dismiss();
         }
-    }, [held]);
+    }, [locked]);
     return (
         <Screen
             modal
@@ -42,7 +42,7 @@ export function FormFrame({failure, held, footer, children, ...screen}: FramePro
                 </>
             }>
             <FormScroll bottomOffset={footerHeight}>
-                <View style={held && styles.held} aria-disabled={held}>
+                <View style={locked && styles.locked} aria-disabled={locked}>
                     {children}
                 </View>
             </FormScroll>
@@ -51,21 +51,21 @@ export function FormFrame({failure, held, footer, children, ...screen}: FramePro
 }
 
 interface WriteFrameProps extends FrameProps {
-    write: Pick<Write<WriteName>, 'pending' | 'problem' | 'settle'>;
+    write: Pick<Write<WriteName>, 'pending' | 'problem' | 'resend'>;
     button: ButtonProps;
 }
 
-/** A form around one write. While the write's outcome is unknown, the form is held and offers only to settle it. */
+/** A form around one write. While the write's outcome is unknown, the form is locked and offers only to resend it. */
 export function WriteFrame({write, button, failure, footer, ...frame}: WriteFrameProps): ReactElement {
-    const {pending, problem, settle} = write;
+    const {pending, problem, resend} = write;
     return (
         <FormFrame
             {...frame}
-            held={!!pending}
+            locked={!!pending}
             failure={pending ? undefined : (problem?.message ?? failure)}
             footer={
                 pending?.unconfirmed ? (
-                    <Unconfirmed write={pending} onSettle={settle} />
+                    <Unconfirmed write={pending} onResend={resend} />
                 ) : (
                     <>
                         {footer}
@@ -77,7 +77,7 @@ export function WriteFrame({write, button, failure, footer, ...frame}: WriteFram
     );
 }
 
-interface Props<Name extends WriteName, Values extends FieldValues> extends Omit<FrameProps, 'failure' | 'held'> {
+interface Props<Name extends WriteName, Values extends FieldValues> extends Omit<FrameProps, 'failure' | 'locked'> {
     form: WriteForm<Name, Values>;
     submitLabel: string;
     danger?: boolean;
@@ -102,5 +102,5 @@ export function FormScreen<Name extends WriteName, Values extends FieldValues>(
 
 const styles = StyleSheet.create({
     failure: {maxHeight: 130},
-    held: {opacity: 0.6, pointerEvents: 'none'},
+    locked: {opacity: 0.6, pointerEvents: 'none'},
 });

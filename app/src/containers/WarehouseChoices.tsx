@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
 import {useWarehouses} from '../hooks/useWarehouses';
-import {Choices} from './Choices';
+import {Choices} from '../components/Choices';
 
 interface Props {
     value: string | undefined;

@@ -7,13 +7,13 @@ import {KeyboardFooter} from '../device/keyboard';
 import {useAccount} from '../hooks/useAccount';
 import type {Read} from '../hooks/useRead';
 import {WorkspaceContext} from '../hooks/useWorkspace';
-import {TAB_HOME, useGo} from '../navigation/routes';
+import {TAB_HOME, useAppNavigation} from '../navigation/routes';
 import {GUTTER, themedStyles} from '../styles/theme';
-import {Button, IconButton} from './Button';
-import {Notice} from './Notice';
+import {Button, IconButton} from '../components/Button';
+import {Notice} from '../components/Notice';
 import {StaleBanner} from './StaleBanner';
 import {Toast} from './Toast';
-import {TopBar} from './TopBar';
+import {TopBar} from '../components/TopBar';
 import {UnconfirmedWrites} from './Unconfirmed';
 
 export interface ScreenProps {
@@ -45,7 +45,7 @@ export function Screen({
     children,
 }: ScreenProps): ReactElement {
     const styles = useStyles();
-    const go = useGo();
+    const navigation = useAppNavigation();
     const isTabHome = useRoute().name === TAB_HOME;
     const signedIn = useContext(WorkspaceContext) !== null;
     const aboveTabs = useContext(BottomTabBarHeightContext) !== undefined;
@@ -53,11 +53,13 @@ export function Screen({
     const bottomInset = aboveTabs ? 0 : bottom;
 
     const back = modal ? (
-        <Button label="Cancel" look="bare" onPress={go.goBack} />
+        <Button label="Cancel" look="bare" onPress={navigation.goBack} />
     ) : (
-        <IconButton label="Back" icon="arrow-left" onPress={go.goBack} />
+        <IconButton label="Back" icon="arrow-left" onPress={navigation.goBack} />
     );
-    const profile = <IconButton label="Profile" icon="account-circle-outline" onPress={() => go.navigate('Profile')} />;
+    const profile = (
+        <IconButton label="Profile" icon="account-circle-outline" onPress={() => navigation.navigate('Profile')} />
+    );
     const bar = !!footer && (
         <View
             style={[styles.footer, {paddingBottom: bottomInset + FOOTER_PADDING}]}

@@ -2,18 +2,18 @@ import type {ReactElement} from 'react';
 import {useStore} from 'zustand';
 import {useOffline, useWorkspace} from '../hooks/useWorkspace';
 import type {PendingWrite} from '../services/pendingWrites';
-import {Button} from './Button';
-import {Notice} from './Notice';
-import {useAsk} from './Questions';
+import {Button} from '../components/Button';
+import {Notice} from '../components/Notice';
+import {useAsk} from '../components/Questions';
 
 interface Props {
     write: PendingWrite;
     strip?: boolean;
-    onSettle(): void;
+    onResend(): void;
 }
 
 /** A write whose reply never came, and the one tap that settles it. */
-export function Unconfirmed({write, strip, onSettle}: Props): ReactElement {
+export function Unconfirmed({write, strip, onResend}: Props): ReactElement {
     const {writes} = useWorkspace();
     const offline = useOffline();
     const ask = useAsk();
@@ -33,7 +33,7 @@ export function Unconfirmed({write, strip, onSettle}: Props): ReactElement {
             title={`Not confirmed: ${write.label}`}
             text={`${write.obstacle ?? advice} Sending again never makes a second one.`}>
             {!!write.obstacle && <Button label="Give up" look="bare" onPress={giveUp} />}
-            <Button label="Send again" disabled={offline} busy={write.sending} onPress={onSettle} />
+            <Button label="Send again" disabled={offline} busy={write.sending} onPress={onResend} />
         </Notice>
     );
 }
@@ -45,12 +45,12 @@ export function UnconfirmedWrites(): ReactElement | null {
     // One at a time, so that several never crowd the screen out.
     const write = useStore(writes.state, state => Object.values(state).find(pending => pending?.unconfirmed));
 
-    async function settle({slot, label}: PendingWrite): Promise<void> {
-        const outcome = await writes.settle(slot);
+    async function resend({slot, label}: PendingWrite): Promise<void> {
+        const outcome = await writes.resend(slot);
         if (outcome.status === 'refused') {
             await ask({title: `Not saved: ${label}`, text: outcome.problem.message, dismiss: 'Close'});
         }
     }
 
-    return write ? <Unconfirmed strip write={write} onSettle={() => settle(write)} /> : null;
+    return write ? <Unconfirmed strip write={write} onResend={() => resend(write)} /> : null;
 }

@@ -3,6 +3,8 @@ import {
     atLeastZero,
     type Figure,
     formatForTyping,
+    negate,
+    ONE,
     readTypedNumber,
     type Unit,
     unitName,
@@ -11,9 +13,9 @@ import {
 import {type ReactElement, type ReactNode, useState} from 'react';
 import {TextInput, useWindowDimensions, View} from 'react-native';
 import {GUTTER, hairline, NO_FOCUS_RING, RADIUS, themedStyles, TYPE} from '../styles/theme';
-import {IconButton} from './Button';
-import {FieldError} from './Fields';
-import {Text} from './Text';
+import {IconButton} from '../components/Button';
+import {FieldError} from '../components/Fields';
+import {Text} from '../components/Text';
 
 export interface QuantityBoxProps {
     productName: string;
@@ -63,7 +65,7 @@ export function QuantityBox(props: QuantityBoxProps): ReactElement {
                     label={`One less of ${productName}`}
                     icon="minus"
                     style={styles.step}
-                    onPress={() => step('-1')}
+                    onPress={() => step(negate(ONE))}
                 />
                 <View style={[styles.box, focused && styles.focused, !!error && styles.wrong]}>
                     <TextInput
@@ -86,7 +88,7 @@ export function QuantityBox(props: QuantityBoxProps): ReactElement {
                     label={`One more of ${productName}`}
                     icon="plus"
                     style={styles.step}
-                    onPress={() => step('1')}
+                    onPress={() => step(ONE)}
                 />
             </View>
             <FieldError error={error} />

@@ -3,8 +3,8 @@ import {ActivityIndicator, StyleSheet} from 'react-native';
 import type {Read} from '../hooks/useRead';
 import {useOffline, useWorkspace} from '../hooks/useWorkspace';
 import {useColors} from '../styles/theme';
-import {Button} from './Button';
-import {EmptyBox} from './Layout';
+import {Button} from '../components/Button';
+import {EmptyBox} from '../components/Layout';
 import {Screen} from './Screen';
 
 export function Spinner(): ReactElement {

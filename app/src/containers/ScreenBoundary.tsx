@@ -3,9 +3,9 @@ import {ErrorBoundary, type FallbackProps} from 'react-error-boundary';
 import {Portal} from 'react-native-paper';
 import {InFrontProvider} from '../navigation/InFront';
 import {messageOf} from '../services/api';
-import {Button} from './Button';
-import {EmptyBox} from './Layout';
-import {QuestionHost} from './Questions';
+import {Button} from '../components/Button';
+import {EmptyBox} from '../components/Layout';
+import {QuestionHost} from '../components/Questions';
 import {Screen} from './Screen';
 
 function Crashed({error, resetErrorBoundary}: FallbackProps): ReactElement {

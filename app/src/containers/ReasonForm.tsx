@@ -1,8 +1,8 @@
 import type {ReactElement, ReactNode} from 'react';
 import {useWriteForm} from '../hooks/useWriteForm';
-import {TextField} from './Fields';
+import {TextField} from '../components/Fields';
 import {FormScreen} from './FormScreen';
-import {Block} from './Layout';
+import {Block} from '../components/Layout';
 
 interface Props {
     /** The screen's title and its button. */

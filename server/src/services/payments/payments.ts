@@ -4,12 +4,12 @@ import {type ById, prepared, preparedInsert} from '../../db/prepared';
 import type {Db} from '../../db/store';
 import type {Tables} from '../../db/tables';
 import {toFigure, toHundredths} from '../../db/values';
-import {authorship, type Call, type Command, ours, type Query} from '../core/call';
+import {authorship, type Call, type Command, requireInCompany, type Query} from '../core/call';
 import {mapPage, pageNewestFirst} from '../core/paging';
 import {findCustomer} from '../customers/records';
-import {amendOrder} from './ledger';
-import {findOrder, numberOf} from './records';
-import {noteOf} from './wording';
+import {saveOrderChange} from '../orders/ledger';
+import {findOrder, numberOf} from '../orders/records';
+import {noteOf} from '../orders/wording';
 
 type PaymentRow = Tables['payments'] & {byName: string; customerName: string; year: bigint; serial: bigint};
 
@@ -34,7 +34,7 @@ const insertPayments = preparedInsert('payments');
 
 async function findPayment(call: Call, id: string): Promise<Payment> {
     const [row] = await selectPayment(call.db, {id});
-    return toPayment(ours(call, 'payment', row));
+    return toPayment(requireInCompany(call, 'payment', row));
 }
 
 export async function paymentsOfOrder({db}: Call, orderId: string): Promise<Payment[]> {
@@ -49,9 +49,9 @@ export const listPayments: Query<'listPayments'> = async (call, {customerId, ...
 };
 
 export const recordPayment: Command<'recordPayment'> = {
-    recall: findPayment,
+    replay: findPayment,
     async apply(call, {orderId, amount, method, reference}) {
-        const {db, company, madeId: id} = call;
+        const {db, company, newRecordId: id} = call;
         const order = await findOrder(call, orderId);
         const {number, balanceDue, customerId} = order;
         if (order.status === 'cancelled') {
@@ -64,7 +64,7 @@ export const recordPayment: Command<'recordPayment'> = {
         const fields = {amount: toHundredths(amount), method, reference: reference ?? ''};
         await insertPayments(db, [{id, companyId: company.id, orderId, customerId, ...fields, ...authorship(call)}]);
         const note = noteOf(formatMoney(amount, company.currency), PAYMENT_METHOD_NAMES[method], reference);
-        await amendOrder(call, order, {paidAmount: add(order.paidAmount, amount)}, {type: 'payment', note});
+        await saveOrderChange(call, order, {paidAmount: add(order.paidAmount, amount)}, {type: 'payment', note});
         return findPayment(call, id);
     },
 };

@@ -1,7 +1,7 @@
 import type {Input, Reply, WriteName} from '@feed-erp/domain';
 import type {ReactElement} from 'react';
 import {useWrite} from '../hooks/useWrite';
-import {type Question, useAsk} from './Questions';
+import {type Question, useAsk} from '../components/Questions';
 import {WriteButton} from './WriteButton';
 
 interface Props<Name extends WriteName> {
@@ -20,7 +20,7 @@ interface Props<Name extends WriteName> {
 export function ActionButton<Name extends WriteName>(props: Props<Name>): ReactElement {
     const {label, endpoint, input, describes, warning, disabled, onSaved} = props;
     const ask = useAsk();
-    const {pending, send, settle} = useWrite(endpoint, `${input.id} ${describes}`, {
+    const {pending, send, resend} = useWrite(endpoint, `${input.id} ${describes}`, {
         onSaved,
         onRefused: ({message}) => ask({title: `Not saved: ${describes}`, text: message, dismiss: 'Close'}),
     });
@@ -38,7 +38,7 @@ export function ActionButton<Name extends WriteName>(props: Props<Name>): ReactE
             danger={!!warning}
             disabled={disabled && !pending}
             busy={pending?.sending}
-            onPress={pending ? settle : act}
+            onPress={pending ? resend : act}
         />
     );
 }

@@ -4,15 +4,15 @@ import swagger from '@fastify/swagger';
 import websocket from '@fastify/websocket';
 import {LIMITS} from '@feed-erp/domain';
 import fastify, {type FastifyInstance, type FastifyServerOptions, LogController} from 'fastify';
-import type {Store} from '../db/store';
-import {routeEndpoints} from '../routes/endpoints';
-import {routeSocket} from '../routes/socket';
-import {routeStatus} from '../routes/status';
-import {routeWeb} from '../routes/web';
-import type {Clock} from '../services/core/call';
-import {admitRequests} from './admission';
-import {answerError, noSuchRoute} from './errors';
-import {OPENAPI} from './openapi';
+import type {Store} from './db/store';
+import {routeEndpoints} from './routes/endpoints';
+import {routeSocket} from './routes/socket';
+import {routeStatus} from './routes/status';
+import {routeWeb} from './routes/web';
+import type {Clock} from './services/core/call';
+import {admitRequests} from './http/admission';
+import {answerError, noSuchRoute} from './http/errors';
+import {OPENAPI} from './http/openapi';
 
 export interface AppOptions {
     /** Already migrated. Closing the app leaves it open. */

@@ -5,11 +5,11 @@ import {type Given, prepared, preparedInsert} from '../../db/prepared';
 import type {Hundredths, Tables} from '../../db/tables';
 import {toHundredths} from '../../db/values';
 import {announce} from '../core/announce';
-import {authorship, type Call, ours, type WriteCall} from '../core/call';
+import {authorship, type Call, requireInCompany, type WriteCall} from '../core/call';
 
 /** A product, and what one warehouse has of it. */
-type Holding = Tables['products'] & {levelId: string | null; onHand: Hundredths; reserved: Hundredths};
-export type Held<Line> = Line & {holding: Holding};
+type ProductStock = Tables['products'] & {levelId: string | null; onHand: Hundredths; reserved: Hundredths};
+export type WithStock<Line> = Line & {stock: ProductStock};
 
 interface Shift {
     /** Signed: what comes in or goes out. */
@@ -20,7 +20,7 @@ interface Shift {
 
 type Cause = Pick<Tables['stockMovements'], 'type' | 'refId' | 'note' | 'reference' | 'orderId'>;
 
-const selectHoldings = prepared((db, {warehouseId, productIds}: Given<{warehouseId: string; productIds: string}>) =>
+const selectStock = prepared((db, {warehouseId, productIds}: Given<{warehouseId: string; productIds: string}>) =>
     db
         .selectFrom(wanted(productIds))
         .innerJoin('products', 'products.id', 'wanted.key')
@@ -41,21 +41,21 @@ const upsertLevels = preparedInsert('stockLevels', insert =>
 
 const insertMovements = preparedInsert('stockMovements');
 
-/** Puts its product's holding on each line. No two lines may name one product. */
-export async function withHoldings<Line extends {productId: string}>(
+/** Puts its product's stock on each line. No two lines may name one product. */
+export async function withStock<Line extends {productId: string}>(
     call: Call,
     warehouseId: string,
     lines: readonly Line[],
-): Promise<Held<Line>[]> {
-    const rows = await selectHoldings(call.db, {warehouseId, productIds: idSet(lines.map(line => line.productId))});
-    const holdings = new Map(
-        rows.map(row => [row.id, {...row, onHand: row.onHand ?? 0n, reserved: row.reserved ?? 0n}]),
+): Promise<WithStock<Line>[]> {
+    const rows = await selectStock(call.db, {warehouseId, productIds: idSet(lines.map(line => line.productId))});
+    const stocks = new Map(rows.map(row => [row.id, {...row, onHand: row.onHand ?? 0n, reserved: row.reserved ?? 0n}]));
+    return lines.map(line =>
+        Object.assign({}, line, {stock: requireInCompany(call, 'product', stocks.get(line.productId))}),
     );
-    return lines.map(line => Object.assign({}, line, {holding: ours(call, 'product', holdings.get(line.productId))}));
 }
 
-export function requireUnarchived(lines: Held<unknown>[]): void {
-    const archived = lines.find(line => line.holding.archived)?.holding;
+export function requireUnarchived(lines: WithStock<unknown>[]): void {
+    const archived = lines.find(line => line.stock.archived)?.stock;
     if (archived) {
         const {id: productId, name: productName} = archived;
         throw new Problem('wrong_state', `${productName} has been archived. Remove it to continue.`, {
@@ -74,26 +74,26 @@ export function refuseShortages(shortages: Shortage[]): void {
 
 /**
  * The only way that stock changes. Whatever moves is written as a movement with `cause`, so that on-hand stays the
- * sum of the movements. The holdings must have been read in this same call.
+ * sum of the movements. The stock must have been read in this same call.
  */
 export async function shiftStock<Line>(
     call: WriteCall,
     warehouseId: string,
-    lines: Held<Line>[],
+    lines: WithStock<Line>[],
     shiftOf: (line: Line) => Shift,
     cause?: Cause,
 ): Promise<void> {
     const {db, now, company} = call;
     const shifts = lines.map(line => {
         const {move = ZERO, reserve = ZERO, release = ZERO} = shiftOf(line);
-        return {holding: line.holding, moved: toHundredths(move), held: toHundredths(reserve) - toHundredths(release)};
+        return {stock: line.stock, moved: toHundredths(move), reserved: toHundredths(reserve) - toHundredths(release)};
     });
-    const levels = shifts.map(({holding, moved, held}) => ({
-        id: holding.levelId ?? newId(now),
-        productId: holding.id,
+    const levels = shifts.map(({stock, moved, reserved}) => ({
+        id: stock.levelId ?? newId(now),
+        productId: stock.id,
         warehouseId,
-        onHand: holding.onHand + moved,
-        reserved: holding.reserved + held,
+        onHand: stock.onHand + moved,
+        reserved: stock.reserved + reserved,
     }));
     await upsertLevels(db, levels);
 
@@ -103,14 +103,14 @@ export async function shiftStock<Line>(
         const movementId = (): string => (cause.type === 'adjustment' ? cause.refId : newId(now));
         await insertMovements(
             db,
-            moves.map(({holding, moved}) => ({id: movementId(), productId: holding.id, quantity: moved, ...shared})),
+            moves.map(({stock, moved}) => ({id: movementId(), productId: stock.id, quantity: moved, ...shared})),
         );
     }
-    if (shifts.some(shift => shift.moved || shift.held)) {
+    if (shifts.some(shift => shift.moved || shift.reserved)) {
         announce(call, {type: 'stock.changed', warehouseId});
     }
     // A first use fixes the product's unit and stops it being deleted, which the catalogue shows.
-    if (shifts.some(shift => !shift.holding.levelId)) {
+    if (shifts.some(shift => !shift.stock.levelId)) {
         announce(call, {type: 'product.changed'});
     }
 }

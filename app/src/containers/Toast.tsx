@@ -4,7 +4,7 @@ import {useStore} from 'zustand';
 import {useWorkspace} from '../hooks/useWorkspace';
 import {useInFront} from '../navigation/InFront';
 import {GUTTER, RADIUS, themedStyles} from '../styles/theme';
-import {Text} from './Text';
+import {Text} from '../components/Text';
 
 const SHOWN_MS = 4_000;
 

@@ -3,7 +3,7 @@ import type {ReactElement} from 'react';
 import type {Read} from '../hooks/useRead';
 import {useSearch} from '../hooks/useSearch';
 import {ItemList} from './ItemList';
-import {PickerPanel} from './PickerPanel';
+import {PickerPanel} from '../components/PickerPanel';
 
 interface ListProps {
     /** In the order in which they are offered before anything is typed. */

@@ -2,8 +2,8 @@ import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useOffline} from '../hooks/useWorkspace';
 import {CONNECT_FIRST} from '../hooks/useWrite';
-import {Button, type ButtonProps} from './Button';
-import {Text} from './Text';
+import {Button, type ButtonProps} from '../components/Button';
+import {Text} from '../components/Text';
 
 /** A button that writes to the server: offline it is disabled, and says why. */
 export function WriteButton({disabled, style, ...rest}: ButtonProps): ReactElement {
