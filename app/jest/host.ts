@@ -13,7 +13,7 @@ export {PASSWORD, testCompany} from '../../server/test/support/company';
 export async function startServer(clock: () => number, https?: AppOptions['https']) {
     const store = openSqlite(':memory:');
     await migrate(store);
-    const app = buildApp({store, https, signup: true, rateLimit: 0, now: () => new Date(clock())});
+    const app = buildApp({store, https, signup: 'open', rateLimit: 0, now: () => new Date(clock())});
     await app.ready();
     return {
         app,

@@ -3,6 +3,7 @@ import type {Figure} from './decimal';
 export const LIMITS = {
     bodyBytes: 256 * 1024,
     lines: 200,
+    ordersInLoad: 50,
     textLength: 200,
     quantity: '9999999.99' as Figure,
     amount: '99999999999.99' as Figure,

@@ -85,11 +85,6 @@ export function balanceOf(order: {status: OrderStatus; total: Figure; paidAmount
     };
 }
 
-/** No limit never warns, and neither does reaching the limit exactly. */
-export function exceedsCreditLimit(creditLimit: Figure | null, outstanding: Figure, total: Figure): boolean {
-    return creditLimit !== null && exceeds(add(outstanding, total), creditLimit);
-}
-
 export function orderNumber(year: number, serial: number): string {
     return `SO-${year}-${String(serial).padStart(5, '0')}`;
 }

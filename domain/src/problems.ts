@@ -14,6 +14,8 @@ export const PROBLEM_STATUS = {
     duplicate: 409,
     in_use: 409,
     wrong_state: 409,
+    changed: 409,
+    withdrawn: 409,
     too_large: 413,
     rate_limited: 429,
     internal: 500,
@@ -52,6 +54,8 @@ export const problemDetails = z.object({
     unitPrice: figure.optional(),
     priceChanges: z.array(priceChange).optional(),
     balanceDue: figure.optional(),
+    credit: figure.optional(),
+    orderId: id.optional(),
 });
 export type ProblemDetails = z.infer<typeof problemDetails>;
 export type ProblemFacts = Omit<ProblemDetails, 'type' | 'title' | 'status' | 'code' | 'detail'>;

@@ -9,7 +9,7 @@ import {routeEndpoints} from './routes/endpoints';
 import {routeSocket} from './routes/socket';
 import {routeStatus} from './routes/status';
 import {routeWeb} from './routes/web';
-import type {Clock} from './services/core/call';
+import type {Clock, Signup} from './services/core/call';
 import {admitRequests} from './http/admission';
 import {answerError, noSuchRoute} from './http/errors';
 import {OPENAPI} from './http/openapi';
@@ -18,8 +18,7 @@ export interface AppOptions {
     /** Already migrated. Closing the app leaves it open. */
     store: Store;
     https?: ServerOptions;
-    /** Whether anyone may create a company. */
-    signup: boolean;
+    signup: Signup;
     /** Requests a minute for a member, or for an address before sign-in. 0 lifts this and the new-company limit. */
     rateLimit?: number;
     trustProxy?: FastifyServerOptions['trustProxy'];

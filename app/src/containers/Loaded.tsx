@@ -35,19 +35,27 @@ interface Props<Reads extends Read<unknown>[]> {
     title: string;
     /** A form waits for current data, since it fills its fields from it once. */
     form?: boolean;
+    /** A form that opens on cached data, as the server checks the revision that it was filled in from. */
+    modal?: boolean;
     reads: [...Reads];
     children(...data: {[Index in keyof Reads]: NonNullable<Reads[Index]['data']>}): ReactNode;
 }
 
 /** Shows a screen once its reads have data, and a waiting screen of the same title until then. */
-export function Loaded<Reads extends Read<unknown>[]>({title, form, reads, children}: Props<Reads>): ReactNode {
+export function Loaded<Reads extends Read<unknown>[]>({
+    title,
+    form,
+    modal = form,
+    reads,
+    children,
+}: Props<Reads>): ReactNode {
     const offline = useOffline();
     const opened = useRef(false);
     const waitsForCurrent = form && !offline && !opened.current;
     const awaited = reads.find(read => read.data === undefined || (waitsForCurrent && read.outdated));
     if (awaited) {
         return (
-            <Screen title={title} modal={form}>
+            <Screen title={title} modal={modal}>
                 <Awaiting read={awaited} />
             </Screen>
         );

@@ -1,52 +1,25 @@
-import type {DirectoryEntry, Invite, Member, Product, Warehouse} from '@feed-erp/domain';
 import {useNavigation} from '@react-navigation/native';
 import type {NativeStackNavigationProp} from '@react-navigation/native-stack';
+import type {ComponentType} from 'react';
+import type {MoneyModalRoutes, MoneyStackRoutes} from './screens/money';
+import type {OfficeModalRoutes, OfficeStackRoutes} from './screens/office';
+import type {SellingModalRoutes, SellingStackRoutes} from './screens/selling';
+import type {WarehouseModalRoutes, WarehouseStackRoutes} from './screens/warehouse';
 
 /** The first screen of every tab's stack. */
 export const TAB_HOME = 'TabHome';
 
-export type OrderFilter = 'all' | 'booked' | 'partially_dispatched' | 'dispatched' | 'cancelled' | 'unpaid' | 'today';
+/**
+ * Metro loads a named import where it is first used, so each screen is loaded when it is first opened. `React.lazy`
+ * would do the same, but React holds a suspended screen back for 300 ms.
+ */
+export type Screens<Params> = {[Name in keyof Params]: () => ComponentType<{route: {params: Params[Name]}}>};
 
 /** Screens that any tab's stack can show. */
-export type StackRoutes = {
-    Profile: undefined;
-    Dashboard: undefined;
-    LowStock: undefined;
-    Catalogue: undefined;
-    Team: undefined;
-    Member: {id: string};
-    Invite: {invite: Invite};
-    Receipts: undefined;
-    Receipt: {id: string};
-    Incoming: undefined;
-    Customers: undefined;
-    Customer: {customer: DirectoryEntry};
-    Orders: {filter: OrderFilter} | undefined;
-    Order: {id: string};
-    Payments: undefined;
-    Stock: undefined;
-    StockHistory: {warehouseId: string; productId: string};
-    DispatchQueue: undefined;
-};
+export type StackRoutes = MoneyStackRoutes & OfficeStackRoutes & SellingStackRoutes & WarehouseStackRoutes;
 
 /** Forms, which open over the tabs. */
-export type ModalRoutes = {
-    NewOrder: {customer: DirectoryEntry} | undefined;
-    CancelOrder: {id: string};
-    CloseOrder: {id: string};
-    DispatchSheet: {orderId: string; warehouseId: string};
-    NewCustomer: undefined;
-    EditCustomer: {id: string};
-    RecordPayment: {customerId: string; orderId?: string};
-    AdjustStock: {warehouseId: string; productId: string};
-    NewReceipt: {unplanned: boolean};
-    Receive: {id: string};
-    RejectReceipt: {id: string};
-    ProductForm: {product: Product} | undefined;
-    NewInvite: undefined;
-    EditMember: {member: Member};
-    WarehouseForm: {warehouse: Warehouse} | undefined;
-};
+export type ModalRoutes = MoneyModalRoutes & OfficeModalRoutes & SellingModalRoutes & WarehouseModalRoutes;
 
 export type GuestRoutes = {SignIn: undefined; CreateCompany: undefined; AcceptInvite: undefined};
 

@@ -1,24 +1,14 @@
-import type {ChangeEvent, ChangeType, ReadName} from '@feed-erp/domain';
+import {type ChangeEvent, type ChangeType, ENDPOINTS, type ReadName} from '@feed-erp/domain';
 import type {Query, QueryClient} from '@tanstack/react-query';
-
-const CUSTOMERS = ['listCustomers', 'getCustomer'] as const;
-const ORDERS = ['listOrders', 'getOrder', 'listPayments'] as const;
-const RECEIPTS = ['listReceipts', 'getReceipt'] as const;
-const STOCK = ['listStock', 'getDashboard'] as const;
-
-const OUTDATED_BY: Record<ChangeType, readonly ReadName[]> = {
-    'stock.changed': [...STOCK, 'listMovements'],
-    'order.changed': [...ORDERS, ...CUSTOMERS, 'getDashboard', 'getWorkload', 'listVehicles'],
-    'receipt.changed': [...RECEIPTS, 'getWorkload'],
-    'customer.changed': [...CUSTOMERS, ...ORDERS, 'syncDirectory', 'listMovements'],
-    'product.changed': [...STOCK, ...RECEIPTS, 'listProducts', 'getOrder'],
-    'team.changed': [...STOCK, 'listMembers', 'listInvites', 'listWarehouses'],
-};
 
 /** Long enough to gather the events of one commit. */
 const GATHER_MS = 10;
 const FIRST_GAP_MS = 150;
 const LONGEST_GAP_MS = 1_000;
+
+function outdatersOf({queryKey: [name]}: Query): readonly ChangeType[] {
+    return ENDPOINTS[name as ReadName].outdatedBy;
+}
 
 export interface Refresher {
     after(event: ChangeEvent): void;
@@ -51,7 +41,7 @@ export function createRefresher(client: QueryClient): Refresher {
     }
 
     return {
-        after: ({type}) => outdate(read => OUTDATED_BY[type]?.includes(read.queryKey[0] as ReadName)),
+        after: ({type}) => outdate(read => outdatersOf(read).includes(type)),
         everything: () => outdate(() => true),
         close: () => clearTimeout(timer),
     };

@@ -1,4 +1,4 @@
-import type {OrderStatus, PaymentStatus, ReceiptStatus} from '@feed-erp/domain';
+import type {OrderStatus, PaymentStatus} from '@feed-erp/domain';
 import type {TagProps} from '../components/Tag';
 
 export const ORDER_TAGS: Record<OrderStatus, TagProps> = {
@@ -12,12 +12,6 @@ export const PAYMENT_TAGS: Record<PaymentStatus, TagProps> = {
     unpaid: {label: 'Unpaid', tone: 'wrong'},
     partial: {label: 'Partial', tone: 'attention'},
     paid: {label: 'Paid', tone: 'good'},
-};
-
-export const RECEIPT_TAGS: Record<ReceiptStatus, TagProps> = {
-    pending: {label: 'Pending', tone: 'attention'},
-    confirmed: {label: 'Confirmed', tone: 'good'},
-    rejected: {label: 'Rejected', tone: 'wrong'},
 };
 
 export const ARCHIVED_TAG: TagProps = {label: 'Archived', tone: 'plain'};

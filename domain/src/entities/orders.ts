@@ -1,22 +1,14 @@
 import {z} from 'zod';
 import {productLabel} from './catalogue';
 import {figure, id, instant} from './common';
+import {dispatch} from './dispatches';
+import {payment} from './payments';
 
 export const ORDER_STATUSES = ['booked', 'partially_dispatched', 'dispatched', 'cancelled'] as const;
 export type OrderStatus = (typeof ORDER_STATUSES)[number];
 
 export const PAYMENT_STATUSES = ['unpaid', 'partial', 'paid'] as const;
 export type PaymentStatus = (typeof PAYMENT_STATUSES)[number];
-
-export const PAYMENT_METHODS = ['cash', 'bank', 'cheque', 'upi'] as const;
-export type PaymentMethod = (typeof PAYMENT_METHODS)[number];
-
-export const PAYMENT_METHOD_NAMES: Record<PaymentMethod, string> = {
-    cash: 'Cash',
-    bank: 'Bank transfer',
-    cheque: 'Cheque',
-    upi: 'UPI',
-};
 
 export const order = z.object({
     id,
@@ -54,33 +46,6 @@ export const orderLine = z.object({
     dispatchedQty: figure,
 });
 export type OrderLine = z.infer<typeof orderLine>;
-
-export const vehicle = z.object({vehicleNo: z.string(), driverName: z.string()});
-export type Vehicle = z.infer<typeof vehicle>;
-
-export const dispatch = vehicle.extend({
-    id,
-    orderId: id,
-    byMemberId: id,
-    at: instant,
-    lines: z.array(z.object({id, dispatchId: id, orderLineId: id, quantity: figure})),
-});
-export type Dispatch = z.infer<typeof dispatch>;
-
-export const payment = z.object({
-    id,
-    orderId: id,
-    amount: figure,
-    method: z.enum(PAYMENT_METHODS),
-    reference: z.string(),
-    byMemberId: id,
-    at: instant,
-    byName: z.string(),
-    orderNumber: z.string(),
-    customerId: id,
-    customerName: z.string(),
-});
-export type Payment = z.infer<typeof payment>;
 
 export const timelineEntry = z.object({
     type: z.enum(['booked', 'credit_confirmed', 'dispatched', 'payment', 'cancelled', 'closed']),

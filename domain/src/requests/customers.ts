@@ -1,6 +1,7 @@
 import {z} from 'zod';
 import {digitsOf, PHONE_MIN_DIGITS} from '../text';
-import {amountOrZero, blankable, text, write} from './fields';
+import {amountOrZero, blankable, recordId, text, write} from './fields';
+import {commaList, opaque, paging} from './queries';
 
 function degrees(bound: number): z.ZodType<number | null | undefined, number | null | undefined> {
     const error = `Must be a number from -${bound} to ${bound}`;
@@ -16,3 +17,10 @@ export const newCustomer = write.extend({
     lng: degrees(180).optional(),
 });
 export const customerChange = newCustomer.partial();
+
+export const customerQuery = paging.extend({
+    q: blankable(text).describe('Words from the name or town, or part of the phone number'),
+    ids: blankable(commaList(recordId)).describe('A comma list'),
+});
+
+export const directoryQuery = z.object({since: opaque});

@@ -1,20 +1,7 @@
 import {z} from 'zod';
-import {isPositive} from '../decimal';
-import {PAYMENT_METHODS} from '../entities/orders';
-import {
-    amount,
-    amountOrZero,
-    blankable,
-    choice,
-    flag,
-    linesOf,
-    merging,
-    quantity,
-    quantityOrZero,
-    recordId,
-    text,
-    write,
-} from './fields';
+import {ORDER_STATUSES} from '../entities/orders';
+import {amountOrZero, blankable, choice, flag, linesOf, merging, quantity, recordId, text, write} from './fields';
+import {commaList, stockQuery, switchedOn} from './queries';
 
 const bookingLine = z.object({
     productId: recordId,
@@ -40,19 +27,11 @@ export const orderForm = z.object({
 
 export const newOrder = orderForm.extend({...write.shape, clientRequestId: write.shape.clientRequestId.unwrap()});
 
-export const newDispatch = write.extend({
-    orderId: recordId,
-    vehicleNo: text,
-    driverName: text,
-    lines: linesOf(z.object({orderLineId: recordId, quantity: quantityOrZero}))
-        .transform(merging('orderLineId', 'quantity'))
-        .transform(lines => lines.filter(line => isPositive(line.quantity)))
-        .refine(lines => lines.length > 0, 'Enter a quantity for at least one product'),
-});
-
-export const newPayment = write.extend({
-    orderId: recordId,
-    amount,
-    method: choice(PAYMENT_METHODS),
-    reference: blankable(text),
+export const orderQuery = stockQuery.extend({
+    status: blankable(commaList(choice(ORDER_STATUSES))).describe(`A comma list of ${ORDER_STATUSES.join(', ')}`),
+    customerId: blankable(recordId),
+    q: blankable(text).describe("The order's number or its last digits, or what finds the customer"),
+    sort: blankable(choice(['newest', 'oldest'])),
+    unpaid: switchedOn.describe('Only orders with a balance due'),
+    today: switchedOn.describe("Only orders booked today, in the company's time zone"),
 });

@@ -1,5 +1,18 @@
 import {z} from 'zod';
-import {linesOf, merging, quantity, quantityOrZero, recordId, signedQuantity, text, write} from './fields';
+import {RECEIPT_STATUSES} from '../entities/stock';
+import {
+    blankable,
+    choice,
+    linesOf,
+    merging,
+    quantity,
+    quantityOrZero,
+    recordId,
+    signedQuantity,
+    text,
+    write,
+} from './fields';
+import {commaList, stockQuery} from './queries';
 
 const delivery = write.extend({warehouseId: recordId, supplier: text, reference: text});
 
@@ -26,4 +39,10 @@ export const stockAdjustment = write.extend({
     productId: recordId,
     quantity: signedQuantity,
     reason: text,
+});
+
+export const movementQuery = stockQuery.extend({productId: blankable(recordId)});
+
+export const receiptQuery = stockQuery.extend({
+    status: blankable(commaList(choice(RECEIPT_STATUSES))).describe(`A comma list of ${RECEIPT_STATUSES.join(', ')}`),
 });

@@ -1,8 +1,11 @@
-import {DEFAULT_MIGRATION_TABLE, type Migration, Migrator, sql} from 'kysely';
+import {DEFAULT_MIGRATION_TABLE, type Migration as KyselyMigration, Migrator, sql} from 'kysely';
 import {MIGRATIONS} from '../migrations';
 import type {Db, Engine, Store} from './store';
 
-export type Migrations = Record<string, (db: Db, engine: Engine) => Promise<void>>;
+/** Tells the operator which step of a long upgrade has begun. */
+export type Progress = (step: string) => void;
+export type Migration = (db: Db, engine: Engine, progress: Progress) => Promise<void>;
+export type Migrations = Record<string, Migration>;
 
 export interface MigrationState {
     applied: string[];
@@ -31,7 +34,11 @@ export async function migrationState(store: Store, migrations: Migrations = MIGR
 }
 
 /** Applies every pending migration in one transaction. Of two servers that start together, one waits for the other. */
-export async function migrate(store: Store, migrations: Migrations = MIGRATIONS): Promise<void> {
+export async function migrate(
+    store: Store,
+    migrations: Migrations = MIGRATIONS,
+    progress: Progress = () => undefined,
+): Promise<void> {
     const {pending, unknown} = await migrationState(store, migrations);
     if (unknown.length > 0) {
         throw new Error(`This database is from a newer release: it has the migration ${unknown.join(', ')}.`);
@@ -39,9 +46,9 @@ export async function migrate(store: Store, migrations: Migrations = MIGRATIONS)
     if (pending.length === 0) {
         return;
     }
-    const steps = Object.entries(migrations).map(([name, up]): [string, Migration] => [
+    const steps = Object.entries(migrations).map(([name, up]): [string, KyselyMigration] => [
         name,
-        {up: db => up(db, store.engine)},
+        {up: db => up(db, store.engine, progress)},
     ]);
     const provider = {getMigrations: async () => Object.fromEntries(steps)};
     const {error} = await new Migrator({db: store.db, provider}).migrateToLatest();

@@ -1,8 +1,14 @@
 import {createAccounts} from './20270106060000-accounts';
 import {createTrade} from './20270106061000-trade';
+import {addSignInSafety} from './20270106140000-sign-in-safety';
+import {addOrderChanges} from './20270106141000-order-changes';
+import {addCustomerAccounts} from './20270106142000-customer-accounts';
 
 /** In order. A released migration is never edited: a change to the schema is a new one. */
 export const MIGRATIONS = {
     '20270106060000-accounts': createAccounts,
     '20270106061000-trade': createTrade,
+    '20270106140000-sign-in-safety': addSignInSafety,
+    '20270106141000-order-changes': addOrderChanges,
+    '20270106142000-customer-accounts': addCustomerAccounts,
 };

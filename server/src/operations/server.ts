@@ -75,7 +75,7 @@ export async function startServer(settings: ServerSettings): Promise<RunningServ
     const app = buildApp({
         store,
         https: {cert, key},
-        signup: !settings.noSignup,
+        signup: settings.noSignup ? 'closed' : 'open',
         rateLimit,
         trustProxy,
         webRoot,

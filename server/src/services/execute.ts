@@ -106,7 +106,7 @@ export async function execute(runtime: Runtime, name: EndpointName, invocation: 
     const {action, method} = endpoint;
     const {caller, address} = invocation;
     if (action === 'public') {
-        if (name === 'createCompany' && !runtime.signup) {
+        if (name === 'createCompany' && runtime.signup === 'closed') {
             throw new Problem('forbidden', 'This server does not take new companies.');
         }
         const reply = await GUEST_SERVICES[name as PublicName]({...runtime, address}, inputOf(endpoint, invocation));
@@ -139,7 +139,7 @@ export async function runEndpoint<Name extends EndpointName>(
 ): Promise<Reply<Name>> {
     const {id, ...fields} = input as {id?: string};
     const caller = actor && {companyId: actor.companyId, memberId: actor.id};
-    const runtime = {store, now, signup: true, limitNewCompanies: false};
+    const runtime: Runtime = {store, now, signup: 'open', limitNewCompanies: false};
     const {reply} = await execute(runtime, name, {caller, address: 'local', id, fields});
     return reply as Reply<Name>;
 }

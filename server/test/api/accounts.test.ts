@@ -28,7 +28,7 @@ test("a new company has its Administrator and warehouse, and the server's time z
 });
 
 test('a server without sign-up takes no new company', async t => {
-    const closed = await testServer({signup: false}, t);
+    const closed = await testServer({signup: 'closed'}, t);
     await refused(closed.guest.send('createCompany', companyFields()), 'forbidden');
 });
 

@@ -21,7 +21,7 @@ export function stoppedClock(start = '2027-03-10T06:00:00.000Z') {
 
 export async function serverOn(store: Store, options: Partial<AppOptions> = {}) {
     const clock = stoppedClock();
-    const app = buildApp({store, signup: true, rateLimit: 0, now: clock.now, ...options});
+    const app = buildApp({store, signup: 'open', rateLimit: 0, now: clock.now, ...options});
     await app.ready();
     const close = async () => {
         await app.close();

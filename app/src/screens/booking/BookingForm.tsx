@@ -1,4 +1,4 @@
-import {type FieldError, isPositive} from '@feed-erp/domain';
+import {type FieldError, isPositive, totalWeight} from '@feed-erp/domain';
 import type {ReactElement} from 'react';
 import {useStore} from 'zustand';
 import {IconButton} from '../../components/Button';
@@ -11,7 +11,6 @@ import {useRead} from '../../hooks/useRead';
 import {useWarehouses} from '../../hooks/useWarehouses';
 import {useWorkspace} from '../../hooks/useWorkspace';
 import {BLANK_DRAFT, type Draft} from '../../services/draft';
-import {totalWeight} from '../../utils/goods';
 import {BookingCustomer} from './BookingCustomer';
 import {BookingLines} from './BookingLines';
 import {countLine, draftTotals} from './pricing';

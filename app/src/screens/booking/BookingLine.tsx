@@ -7,6 +7,7 @@ import {
     lineTotal,
     type Product,
     readTypedNumber,
+    weightOf,
 } from '@feed-erp/domain';
 import type {ReactElement} from 'react';
 import {Button} from '../../components/Button';
@@ -17,7 +18,6 @@ import {Text} from '../../components/Text';
 import {useWorkspace} from '../../hooks/useWorkspace';
 import type {DraftLine} from '../../services/draft';
 import {dotted} from '../../utils/formats';
-import {weightOf} from '../../utils/goods';
 import {countLine} from './pricing';
 
 interface Props {

@@ -1,6 +1,7 @@
 import {
     amountOrZero,
     type Figure,
+    type Goods,
     orderTotals,
     type ProblemFacts,
     quantityOrZero,
@@ -8,7 +9,6 @@ import {
     ZERO,
 } from '@feed-erp/domain';
 import type {Draft, DraftLine} from '../../services/draft';
-import type {Goods} from '../../utils/goods';
 
 export type CountedLine = Omit<DraftLine, 'quantity'> & Goods;
 

@@ -56,7 +56,7 @@ export function CustomerScreen({route: {params}}: RouteProps<'Customer'>): React
     const payments = usePages('listPayments', {customerId: id});
     const detail = read.data;
     const {name, phone, locality} = detail ?? params.customer;
-    const mayChange = !!detail && can(member, 'customer.change', {ownerId: detail.createdBy});
+    const mayChange = !!detail && can(member, 'customer.change', {ownerIds: [detail.createdBy]});
 
     const header = (
         <>

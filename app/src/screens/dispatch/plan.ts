@@ -8,12 +8,12 @@ import {
     remainingOf,
     statusAfterDispatch,
     type StockRow,
+    totalWeight,
     type ValidInput,
     ZERO,
 } from '@feed-erp/domain';
 import type {Question} from '../../components/Questions';
 import type {Formats} from '../../utils/formats';
-import {totalWeight} from '../../utils/goods';
 
 export interface PlannedLine extends OrderLine {
     remaining: Figure;

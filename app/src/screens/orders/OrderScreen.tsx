@@ -53,7 +53,7 @@ function Details({order, read}: {order: OrderDetail; read: Read<unknown>}): Reac
     const {member, formats} = useWorkspace();
     const warehouse = useWarehouses().nameOf(warehouseId);
     const navigation = useAppNavigation();
-    const record = {ownerId: order.salesMemberId, warehouseId};
+    const record = {ownerIds: [order.salesMemberId], warehouseId};
     const mayCancel = isCancellable(status) && can(member, 'order.cancel', record);
     const mayClose = isClosable(status) && can(member, 'order.close');
     const mayDispatch = isOpen(status) && can(member, 'order.dispatch', record);

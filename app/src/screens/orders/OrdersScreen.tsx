@@ -8,7 +8,8 @@ import {SearchBox} from '../../components/SearchBox';
 import {usePages} from '../../hooks/useRead';
 import {useDebounced} from '../../hooks/useDebounced';
 import {useWorkspace} from '../../hooks/useWorkspace';
-import {type OrderFilter, type RouteProps, useAppNavigation} from '../../navigation/routes';
+import {type RouteProps, useAppNavigation} from '../../navigation/routes';
+import type {OrderFilter} from '../../navigation/screens/selling';
 import {ORDER_TAGS} from '../../utils/labels';
 import {OrderList} from './OrderList';
 

@@ -7,7 +7,7 @@ import type {Read} from '../../hooks/useRead';
 import {useWarehouses} from '../../hooks/useWarehouses';
 import {useWorkspace} from '../../hooks/useWorkspace';
 import {counted, dotted} from '../../utils/formats';
-import {RECEIPT_TAGS} from '../../utils/labels';
+import {RECEIPT_TAGS} from './receiptTags';
 
 export function ReceiptHeading({receipt}: {receipt: Receipt}): ReactElement {
     const {formats} = useWorkspace();

@@ -11,7 +11,7 @@ import {useRead} from '../../hooks/useRead';
 import {useWorkspace} from '../../hooks/useWorkspace';
 import {type RouteProps, useAppNavigation} from '../../navigation/routes';
 import {dotted} from '../../utils/formats';
-import {RECEIPT_TAGS} from '../../utils/labels';
+import {RECEIPT_TAGS} from './receiptTags';
 import {ReceiptHeading} from './ReceiptParts';
 
 function Line({line: {productName, unit, expectedQty, receivedQty}}: {line: ReceiptLine}): ReactElement {

@@ -2,8 +2,9 @@ import {
     type Action,
     can,
     type EndpointName,
-    type Profile,
     Problem,
+    type Profile,
+    reachOf,
     type ReadName,
     type Reply,
     type ValidInput,
@@ -13,11 +14,13 @@ import type {Db, Publish, Store} from '../../db/store';
 
 export type Clock = () => Date;
 
+/** Which new companies a server takes: none, only its first, or any. */
+export type Signup = 'closed' | 'first' | 'open';
+
 export interface Runtime {
     store: Store;
     now: Clock;
-    /** Whether anyone may create a company. */
-    signup: boolean;
+    signup: Signup;
     limitNewCompanies: boolean;
 }
 
@@ -70,13 +73,13 @@ export function requireInCompany<Row extends {companyId: string}>(call: Call, wh
 }
 
 export function requireWarehouseReach(call: Call, warehouseId: string): void {
-    if (!can(call.member, call.action, {warehouseId})) {
+    if (reachOf(call.member.role, call.action) === 'warehouse' && call.member.warehouseId !== warehouseId) {
         throw new Problem('forbidden', 'That belongs to another warehouse.');
     }
 }
 
-export function requireOwnership(call: Call, ownerId: string, refusal: string): void {
-    if (!can(call.member, call.action, {ownerId})) {
+export function requireOwnership(call: Call, ownerIds: readonly string[], refusal: string): void {
+    if (!can(call.member, call.action, {ownerIds})) {
         throw new Problem('forbidden', refusal);
     }
 }

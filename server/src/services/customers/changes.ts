@@ -22,7 +22,7 @@ async function save(call: WriteCall, id: string, fields: ValidInput<'createCusto
 
 async function findOwnCustomer(call: Call, id: string): Promise<Customer> {
     const customer = await findCustomer(call, id);
-    requireOwnership(call, customer.createdBy, 'Only whoever added this customer, or an Administrator, can do this.');
+    requireOwnership(call, [customer.createdBy], 'Only whoever added this customer, or an Administrator, can do this.');
     return customer;
 }
 

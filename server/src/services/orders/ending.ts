@@ -41,7 +41,7 @@ export const cancelOrder: Command<'cancelOrder'> = {
         const order = await findOrder(call, id);
         requireOwnership(
             call,
-            order.salesMemberId,
+            [order.salesMemberId],
             'Only whoever booked this order, or an Administrator, can cancel it.',
         );
         if (!isCancellable(order.status)) {

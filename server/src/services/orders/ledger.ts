@@ -15,8 +15,8 @@ import {newId} from '../../db/ids';
 import {toFlag, toHundredths} from '../../db/values';
 import {announce} from '../core/announce';
 import {authorship, type WriteCall} from '../core/call';
+import {postOrderToAccount} from '../payments/account';
 import {
-    addToCustomer,
     addToWarehouse,
     type ChangeableColumns,
     insertOrders,
@@ -58,12 +58,10 @@ async function post(
     timelineNotes: TimelineNote[],
 ): Promise<void> {
     const {db, now} = call;
-    const {id, customerId, warehouseId} = after;
+    const {id, warehouseId} = after;
     const owed = toHundredths(after.balanceDue) - (before ? toHundredths(before.balanceDue) : 0n);
     const opened = toFlag(isOpen(after.status)) - toFlag(before !== undefined && isOpen(before.status));
-    if (owed) {
-        await addToCustomer(db, {id: customerId, owed});
-    }
+    await postOrderToAccount(call, before, after, timelineNotes[0]?.type ?? 'booked');
     if (owed || opened) {
         await addToWarehouse(db, {id: warehouseId, owed, opened});
     }

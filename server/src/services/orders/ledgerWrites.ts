@@ -43,13 +43,6 @@ export const upsertLines = preparedInsert('orderLines', insert =>
 
 export const insertTimelineEntries = preparedInsert('timelineEntries');
 
-export const addToCustomer = prepared((db, {id, owed}: Given<{id: string; owed: Hundredths}>) =>
-    db
-        .updateTable('customers')
-        .set(column => ({outstanding: column('outstanding', '+', owed)}))
-        .where('id', '=', id),
-);
-
 export const addToWarehouse = prepared(
     (db, {id, owed, opened}: Given<{id: string; owed: Hundredths; opened: bigint}>) =>
         db

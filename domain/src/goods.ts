@@ -1,4 +1,5 @@
-import {type Figure, multiply, sum, type Unit} from '@feed-erp/domain';
+import {type Figure, multiply, sum} from './decimal';
+import type {Unit} from './entities/catalogue';
 
 export interface Goods {
     unit: Unit;

@@ -1,46 +1,11 @@
-import {orderNumber} from '@feed-erp/domain';
-import {sql} from 'kysely';
-import type {Store} from '../db/store';
-import {toFigure} from '../db/values';
-
-/** A figure that is kept, beside the same figure worked out from the records that make it up. */
-interface Comparison {
-    figure: string;
-    source: string;
-    /** Gives `kept`, `derived` and the columns that name the record. */
-    query: string;
-    /** A plain count, rather than hundredths. */
-    whole?: true;
-}
-
-interface Mismatch {
-    kept: bigint;
-    derived: bigint;
-    id: string;
-    label: string | null;
-    year: bigint | null;
-    serial: bigint | null;
-}
+import {type Comparison, named, ofOrder, ORDER, overOrders} from './comparison';
 
 const OPEN = `o.status in ('booked', 'partially_dispatched')`;
-const BALANCE_DUE = `case when o.status <> 'cancelled' and o.total > o."paidAmount" then o.total - o."paidAmount" else 0 end`;
-
-const named = (label: string): string => `${label} as label, null as year, null as serial`;
-const ORDER = 'o.id, null as label, o.year, o.serial';
 
 function ofStock(kept: string, totals: string): string {
     return `select s.id, ${named(`p.name || ' at ' || w.name`)}, ${kept} as kept, coalesce(t.total, 0) as derived
         from "stockLevels" s join products p on p.id = s."productId" join warehouses w on w.id = s."warehouseId"
         left join (${totals} group by 1, 2) t on t."productId" = s."productId" and t."warehouseId" = s."warehouseId"`;
-}
-
-function ofOrder(kept: string, derived: string): string {
-    return `select ${ORDER}, ${kept} as kept, coalesce((${derived}), 0) as derived from orders o`;
-}
-
-function overOrders(table: string, key: string, kept: string, each: string): string {
-    return `select r.id, ${named('r.name')}, r."${kept}" as kept,
-        coalesce((select sum(${each}) from orders o where o."${key}" = r.id), 0) as derived from ${table} r`;
 }
 
 function overLines(each: string): string {
@@ -60,7 +25,7 @@ function movedBy(type: string, documented: string): string {
         ) entries group by id, "productId"`;
 }
 
-const COMPARISONS: Comparison[] = [
+export const GOODS_COMPARISONS: Comparison[] = [
     {
         figure: 'on-hand',
         source: 'the movements',
@@ -102,11 +67,6 @@ const COMPARISONS: Comparison[] = [
         ),
     },
     {
-        figure: 'the paid amount',
-        source: 'the payments',
-        query: ofOrder('o."paidAmount"', 'select sum(amount) from payments where "orderId" = o.id'),
-    },
-    {
         figure: 'the subtotal',
         source: 'the lines',
         // Each line rounds half up. The limit on a subtotal keeps the product within a bigint.
@@ -116,12 +76,6 @@ const COMPARISONS: Comparison[] = [
     {figure: 'the number of bags left', source: 'the lines', query: ofOrder('o."remainingBags"', remainder('bag'))},
     {figure: 'the number of kg left', source: 'the lines', query: ofOrder('o."remainingKg"', remainder('kg'))},
     {
-        figure: 'the unpaid mark',
-        source: 'the total and payments',
-        query: ofOrder('o.owing', `case when ${BALANCE_DUE} > 0 then 1 else 0 end`),
-        whole: true,
-    },
-    {
         figure: 'the stage of dispatch (0 none, 1 part, 2 all) in its status',
         source: 'the lines',
         query: ofOrder(
@@ -130,16 +84,6 @@ const COMPARISONS: Comparison[] = [
                 from "orderLines" where "orderId" = o.id`,
         ),
         whole: true,
-    },
-    {
-        figure: 'the outstanding balance',
-        source: 'the orders',
-        query: overOrders('customers', 'customerId', 'outstanding', BALANCE_DUE),
-    },
-    {
-        figure: 'the unpaid balance',
-        source: 'the orders',
-        query: overOrders('warehouses', 'warehouseId', 'unpaidBalance', BALANCE_DUE),
     },
     {
         figure: 'the count of open orders',
@@ -157,35 +101,4 @@ const COMPARISONS: Comparison[] = [
             ) t join companies c on c.id = t."companyId" group by c.id, c.name, t.year`,
         whole: true,
     })),
-    {
-        figure: 'the directory revision',
-        source: 'the logged changes',
-        query: `select c.id, ${named('c.name')}, c.revision as kept, coalesce(t.latest, 0) as derived from customers c
-            left join (select "customerId", max(revision) as latest from "customerChanges" group by 1) t
-            on t."customerId" = c.id`,
-        whole: true,
-    },
 ];
-
-function describe({figure, source, whole}: Comparison, {id, label, year, serial, kept, derived}: Mismatch): string {
-    const show = (value: bigint): string => (whole ? String(value) : toFigure(value));
-    const subject = label ?? orderNumber(Number(year), Number(serial));
-    return `${JSON.stringify(subject)} (${id}): ${figure} is ${show(kept)}, but ${source} give ${show(derived)}.`;
-}
-
-/**
- * One sentence for each figure that disagrees with its records, over every company, from one snapshot. It works the
- * figures out again in SQL, apart from the code that keeps them, so that one mistake cannot hide itself.
- */
-export function checkBooks(store: Store): Promise<string[]> {
-    return store.read(async db => {
-        const faults: string[] = [];
-        for (const comparison of COMPARISONS) {
-            const mismatches = sql<Mismatch>`select * from (${sql.raw(comparison.query)}) figures where kept <> derived`;
-            for (const row of (await mismatches.execute(db)).rows) {
-                faults.push(describe(comparison, row));
-            }
-        }
-        return faults;
-    });
-}

@@ -1,0 +1,58 @@
+import {pageOf} from '../entities/common';
+import {customer, customerDetail, directoryChanges} from '../entities/customers';
+import {customerChange, customerQuery, directoryQuery, newCustomer} from '../requests/customers';
+import {write} from '../requests/fields';
+import type {Endpoint} from './endpoint';
+
+export const CUSTOMER_ENDPOINTS = {
+    listCustomers: {
+        summary: 'Customers, by name',
+        method: 'GET',
+        path: '/customers',
+        action: 'customer.read',
+        query: customerQuery,
+        reply: pageOf(customer),
+        outdatedBy: ['customer.changed', 'order.changed'],
+    },
+    syncDirectory: {
+        summary: "Changes to the phone's searchable copy of the customers",
+        method: 'GET',
+        path: '/customers/directory',
+        action: 'customer.read',
+        query: directoryQuery,
+        reply: directoryChanges,
+        outdatedBy: ['customer.changed'],
+    },
+    getCustomer: {
+        summary: 'One customer',
+        method: 'GET',
+        path: '/customers/:id',
+        action: 'customer.read',
+        reply: customerDetail,
+        outdatedBy: ['customer.changed', 'order.changed'],
+    },
+    createCustomer: {
+        summary: 'Add a customer',
+        method: 'POST',
+        path: '/customers',
+        action: 'customer.add',
+        body: newCustomer,
+        reply: customer,
+        creates: true,
+    },
+    changeCustomer: {
+        summary: 'Edit a customer',
+        method: 'PATCH',
+        path: '/customers/:id',
+        action: 'customer.change',
+        body: customerChange,
+        reply: customer,
+    },
+    deleteCustomer: {
+        summary: 'Delete a customer with no orders',
+        method: 'DELETE',
+        path: '/customers/:id',
+        action: 'customer.change',
+        query: write,
+    },
+} as const satisfies Record<string, Endpoint>;

@@ -1,0 +1,27 @@
+import type {z} from 'zod';
+import type {ChangeType} from '../events';
+import type {Action} from '../permissions';
+
+interface Route {
+    summary: string;
+    path: string;
+    action: Action | 'public';
+    query?: z.ZodType;
+    body?: z.ZodType;
+    /** Without one, the answer is 204. */
+    reply?: z.ZodType;
+    /** Answers 201, and 200 to a repeat. */
+    creates?: true;
+}
+
+interface Read extends Route {
+    method: 'GET';
+    /** The events after which a client should fetch it again. */
+    outdatedBy: readonly ChangeType[];
+}
+
+interface Write extends Route {
+    method: 'POST' | 'PATCH' | 'DELETE';
+}
+
+export type Endpoint = Read | Write;

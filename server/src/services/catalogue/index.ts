@@ -1,0 +1,2 @@
+export {changeProduct, createProduct, deleteProduct, listProducts} from './products';
+export {changeWarehouse, createWarehouse, listWarehouses} from './warehouses';

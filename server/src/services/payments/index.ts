@@ -1,0 +1,1 @@
+export {listPayments, recordPayment} from './payments';
