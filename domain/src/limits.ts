@@ -4,6 +4,8 @@ export const LIMITS = {
     bodyBytes: 256 * 1024,
     lines: 200,
     ordersInLoad: 50,
+    /** How many open orders a phone keeps, and so shows in the queue. */
+    openOrders: 2000,
     textLength: 200,
     quantity: '9999999.99' as Figure,
     amount: '99999999999.99' as Figure,

@@ -10,15 +10,17 @@ interface Props<Name extends WriteName> {
     input: Input<Name> & {id: string};
     /** Names the write to the user, such as "deletion of Hill Dairy". */
     describes: string;
-    /** Asked first. It also makes the button red, as only what takes something away needs asking. */
+    /** Asked first. It also makes the button red. */
     warning?: Pick<Question, 'title' | 'text'>;
+    /** Asked first, for a write that takes nothing away. */
+    confirm?: Pick<Question, 'title' | 'text' | 'facts'>;
     disabled?: boolean;
     onSaved?(reply: Reply<Name>): void;
 }
 
 /** A write that needs no form: delete, archive, deactivate. */
 export function ActionButton<Name extends WriteName>(props: Props<Name>): ReactElement {
-    const {label, endpoint, input, describes, warning, disabled, onSaved} = props;
+    const {label, endpoint, input, describes, warning, confirm, disabled, onSaved} = props;
     const ask = useAsk();
     const {pending, send, resend} = useWrite(endpoint, `${input.id} ${describes}`, {
         onSaved,
@@ -26,7 +28,8 @@ export function ActionButton<Name extends WriteName>(props: Props<Name>): ReactE
     });
 
     async function act(): Promise<void> {
-        if (!warning || (await ask({...warning, confirm: label, danger: true}))) {
+        const question = warning ?? confirm;
+        if (!question || (await ask({...question, confirm: label, danger: !!warning}))) {
             await send(input, describes);
         }
     }

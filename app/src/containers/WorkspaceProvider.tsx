@@ -1,16 +1,23 @@
 import {QueryClientProvider} from '@tanstack/react-query';
-import {type ReactElement, type ReactNode, useEffect, useMemo, useState} from 'react';
+import {type ReactElement, type ReactNode, useEffect, useMemo, useRef, useState} from 'react';
+import {useFormats} from '../hooks/useFormats';
+import {useOpenOrders} from '../hooks/useOpenOrders';
 import {WorkspaceContext} from '../hooks/useWorkspace';
 import {StartScreen} from '../screens/account/StartScreen';
 import type {SignedIn} from '../services/account';
 import {messageOf} from '../services/api';
 import {openWorkspace, type Workspace} from '../services/workspace';
-import {createFormats} from '../utils/formats';
 
 interface Props {
     signedIn: SignedIn;
     scope: string;
     children: ReactNode;
+}
+
+/** Keeps the copy current behind every screen, so that it is there when the signal goes. */
+function KeepOpenOrders(): null {
+    useOpenOrders();
+    return null;
 }
 
 /** Opens the member's cache, draft and socket, and closes them when the member leaves. */
@@ -32,23 +39,24 @@ export function WorkspaceProvider({signedIn: {session, storage, profile}, scope,
         };
     }, [session, storage, scope, failure]);
 
-    const value = useMemo(
-        () => workspace && {...workspace, ...profile, formats: createFormats(profile.company)},
-        [workspace, profile],
-    );
-    const formats = value?.formats;
+    const formats = useFormats(profile.company);
+    const value = useMemo(() => workspace && {...workspace, ...profile, formats}, [workspace, profile, formats]);
+    const shownDay = useRef(formats.today);
     useEffect(() => {
-        // The first date is slow, as it loads the time zone's rules. Better now than when a list is opening.
-        const timer = setTimeout(() => formats?.moment(Date.now()));
-        return () => clearTimeout(timer);
-    }, [formats]);
-
+        if (shownDay.current !== formats.today) {
+            shownDay.current = formats.today;
+            workspace?.refetch();
+        }
+    }, [formats.today, workspace]);
     if (!value) {
         return <StartScreen failure={failure} onRetry={() => setFailure(undefined)} />;
     }
     return (
         <QueryClientProvider client={value.reads}>
-            <WorkspaceContext.Provider value={value}>{children}</WorkspaceContext.Provider>
+            <WorkspaceContext.Provider value={value}>
+                <KeepOpenOrders />
+                {children}
+            </WorkspaceContext.Provider>
         </QueryClientProvider>
     );
 }

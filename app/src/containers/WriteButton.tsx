@@ -1,7 +1,6 @@
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useOffline} from '../hooks/useWorkspace';
-import {CONNECT_FIRST} from '../hooks/useWrite';
 import {Button, type ButtonProps} from '../components/Button';
 import {Text} from '../components/Text';
 
@@ -12,7 +11,7 @@ export function WriteButton({disabled, style, ...rest}: ButtonProps): ReactEleme
         <View style={[styles.stack, style]}>
             {offline && (
                 <Text kind="label" color="attention" style={styles.reason}>
-                    {CONNECT_FIRST}
+                    Connect to book, dispatch or confirm
                 </Text>
             )}
             <Button {...rest} disabled={disabled || offline} />

@@ -1,10 +1,12 @@
 import {type Input, LIMITS, type Page, type ReadName, type Reply} from '@feed-erp/domain';
-import {keepPreviousData, useInfiniteQuery, useQuery, type UseQueryResult} from '@tanstack/react-query';
-import {useMemo} from 'react';
+import {hashKey, useInfiniteQuery, useQuery, type UseQueryResult} from '@tanstack/react-query';
+import {useEffect, useMemo, useState} from 'react';
 import {useInFront} from '../navigation/InFront';
 import {useWorkspace} from './useWorkspace';
 
 export interface Read<Data> {
+    /** Differs for each query, so that a list can tell other results from newer ones. */
+    key: string;
     data: Data | undefined;
     error: Error | null;
     /** When the data came from the server. */
@@ -22,19 +24,40 @@ type Result = Pick<UseQueryResult, 'error' | 'dataUpdatedAt' | 'isStale' | 'isFe
     refetch(): Promise<unknown>;
 };
 
-function asRead<Data>(result: Result, data: Data | undefined): Read<Data> {
+function asRead<Data>(queryKey: unknown[], result: Result, data: Data | undefined): Read<Data> {
     const {error, dataUpdatedAt, isStale, isFetching, refetch} = result;
-    return {data, error, asOf: dataUpdatedAt, outdated: isStale && isFetching, refresh: refetch};
+    return {
+        key: hashKey(queryKey),
+        data,
+        error,
+        asOf: dataUpdatedAt,
+        outdated: isStale && isFetching,
+        refresh: refetch,
+    };
 }
 
 /**
  * The one way to read from the server: cached on the device, and refetched when an event outdates it. Only the screen
- * in front refetches; the others catch up when they return. A null `input` reads nothing.
+ * in front refetches; the others catch up when they return. A null `input` reads nothing. A `copy` kept elsewhere
+ * on the device spares the first fetch.
  */
-export function useCached<Data>(name: ReadName, input: object | null, fetch: () => Promise<Data>): Read<Data> {
+export function useCached<Data>(
+    name: ReadName,
+    input: object | null,
+    fetch: () => Promise<Data>,
+    copy?: {data: Data; asOf: number},
+): Read<Data> {
     const subscribed = useInFront();
-    const result = useQuery({queryKey: [name, input], queryFn: fetch, enabled: input !== null, subscribed});
-    return asRead(result, result.data);
+    const queryKey = [name, input];
+    const result = useQuery({
+        queryKey,
+        queryFn: fetch,
+        enabled: input !== null,
+        subscribed,
+        initialData: copy?.data,
+        initialDataUpdatedAt: copy?.asOf,
+    });
+    return asRead(queryKey, result, result.data);
 }
 
 export function useRead<Name extends ReadName>(name: Name, input: Input<Name> | null): Read<Reply<Name>> {
@@ -58,23 +81,31 @@ export function useAll<Name extends ListName>(name: Name, input: Input<Name> | n
     });
 }
 
-/** A long list, a page at a time. While a search (`q`) is on its way, the rows before it stay up. */
-export function usePages<Name extends ListName>(name: Name, input: Input<Name> & {q?: string}): Read<ItemOf<Name>[]> {
+/** A long list, a page at a time. A null `input` reads nothing. */
+export function usePages<Name extends ListName>(name: Name, input: Input<Name> | null): Read<ItemOf<Name>[]> {
     const {call} = useWorkspace();
+    const queryKey = [name, input, 'pages'];
     const result = useInfiniteQuery({
-        queryKey: [name, input, 'pages'],
-        queryFn: ({pageParam}) => call(name, {...input, cursor: pageParam}) as Promise<Page<ItemOf<Name>>>,
+        queryKey,
+        queryFn: ({pageParam}) =>
+            call(name, {...(input as object), cursor: pageParam} as Input<Name>) as Promise<Page<ItemOf<Name>>>,
         initialPageParam: null as string | null,
         getNextPageParam: page => page.nextCursor,
-        placeholderData: input.q ? keepPreviousData : undefined,
+        enabled: input !== null,
         subscribed: useInFront(),
     });
     const {data, hasNextPage, isFetching, fetchNextPage} = result;
     const items = useMemo(() => data?.pages.flatMap(page => page.items), [data]);
-    const more = (): void => {
-        if (!isFetching) {
+    const read = asRead(queryKey, result, items);
+
+    // A list says only once that its end was reached, so a wish made during a refetch has to wait for it.
+    const [wantedFor, setWantedFor] = useState<string>();
+    useEffect(() => {
+        if (wantedFor === read.key && !isFetching) {
+            setWantedFor(undefined);
             void fetchNextPage();
         }
-    };
-    return {...asRead(result, items), more: hasNextPage ? more : undefined};
+    }, [wantedFor, read.key, isFetching, fetchNextPage]);
+    const more = (): void => setWantedFor(result.isFetchingNextPage ? undefined : read.key);
+    return {...read, more: hasNextPage ? more : undefined};
 }

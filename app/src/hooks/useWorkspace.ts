@@ -5,7 +5,7 @@ import type {Workspace} from '../services/workspace';
 import type {Formats} from '../utils/formats';
 
 export interface MemberWorkspace extends Workspace, Profile {
-    formats: Formats;
+    formats: Formats & {today: string};
 }
 
 export const WorkspaceContext = createContext<MemberWorkspace | null>(null);

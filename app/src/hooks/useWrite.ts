@@ -3,7 +3,7 @@ import {useCallback, useEffect, useRef, useState} from 'react';
 import {useStore} from 'zustand';
 import type {Outcome, PendingWrite} from '../services/pendingWrites';
 import {useLatest} from './useLatest';
-import {useWorkspace} from './useWorkspace';
+import {useOffline, useWorkspace} from './useWorkspace';
 
 export interface Write<Name extends WriteName> {
     /** Present from sending until the outcome is known. The form is held for as long. */
@@ -12,6 +12,8 @@ export interface Write<Name extends WriteName> {
     problem?: Problem;
     send(input: Omit<Input<Name>, 'clientRequestId'>, label: string, typed?: object): Promise<void>;
     resend(): Promise<void>;
+    /** Shows why nothing was sent, until the connection next comes back. */
+    fail(message: string): void;
     clearProblem(): void;
 }
 
@@ -20,7 +22,7 @@ interface WriteListeners<Name extends WriteName> {
     onRefused?(problem: Problem): void;
 }
 
-export const CONNECT_FIRST = 'Connect to book, dispatch or confirm';
+const SIGNAL_WENT = 'Not saved: the signal went just before it was sent.';
 
 export function slotOf(name: WriteName, subject = ''): string {
     return `${name} ${subject}`;
@@ -69,6 +71,13 @@ export function useWrite<Name extends WriteName>(
         };
     }, [writes, slot, report]);
 
+    const offline = useOffline();
+    useEffect(() => {
+        if (!offline) {
+            setProblem(last => (last?.code === 'unavailable' ? undefined : last));
+        }
+    }, [offline]);
+
     return {
         pending,
         problem,
@@ -76,10 +85,11 @@ export function useWrite<Name extends WriteName>(
         send: (input, label, typed) =>
             report(
                 connection.getState().offline
-                    ? Promise.resolve({status: 'refused', problem: new Problem('unavailable', CONNECT_FIRST)})
+                    ? Promise.resolve({status: 'refused', problem: new Problem('unavailable', SIGNAL_WENT)})
                     : writes.submit({slot, name, input, label, typed}),
             ),
         resend: () => report(writes.resend(slot)),
+        fail: message => setProblem(new Problem('unavailable', message)),
         clearProblem: () => setProblem(undefined),
     };
 }

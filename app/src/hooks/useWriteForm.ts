@@ -1,9 +1,18 @@
-import {type Endpoint, ENDPOINTS, type Input, type Reply, type ValidInput, type WriteName} from '@feed-erp/domain';
+import {
+    type Endpoint,
+    ENDPOINTS,
+    type Input,
+    type Problem,
+    type Reply,
+    type ValidInput,
+    type WriteName,
+} from '@feed-erp/domain';
 import {useNavigation} from '@react-navigation/native';
-import {useEffect} from 'react';
+import {useEffect, useRef} from 'react';
 import type {FieldValues} from 'react-hook-form';
 import type {z} from 'zod';
 import {type Question, useAsk} from '../components/Questions';
+import {messageOf} from '../services/api';
 import {type CheckedForm, useCheckedForm} from './useCheckedForm';
 import {useLatest} from './useLatest';
 import {useLeaveGuard} from './useLeaveGuard';
@@ -16,18 +25,24 @@ interface WriteFormOptions<Name extends WriteName, Values> {
     /** Shaped like the endpoint's body, whose schema checks them. */
     values: Values;
     label(input: ValidInput<Name>): string;
+    /** Fields that are sent without being typed, such as the revision. It is read before the summary is shown. */
+    extraInput?(): object;
+    /** Asked before the summary, when what was typed looks like a second copy of a record. */
+    lookAlike?(input: ValidInput<Name>): Promise<Question | undefined>;
     /** For anything final: the summary to confirm before it is sent. */
     review?(input: ValidInput<Name>): Question;
     /** Stops the form from being sent, also when it turns true while the summary is up. */
     blocked?: boolean;
     /** By default the form closes. */
     onSaved?(reply: Reply<Name>): void;
+    onRefused?(problem: Problem): void;
 }
 
 export interface WriteForm<Name extends WriteName, Values extends FieldValues> extends CheckedForm<Values> {
     write: Write<Name>;
     blocked?: boolean;
-    submit(): Promise<void>;
+    /** `extra` is sent along with the fields, for a second button that saves them too. */
+    submit(extra?: object): Promise<void>;
     /** Closes the form without asking about what was typed. */
     close(): void;
 }
@@ -44,10 +59,14 @@ export function useWriteForm<Name extends WriteName, Values extends FieldValues>
     const checked = useCheckedForm(body as z.ZodType, options.values);
     const {reset, getValues, formState} = checked.form;
     const {isDirty, dirtyFields} = formState;
+    const submitting = useRef(false);
 
     const write = useWrite(endpoint, subject, {
         onSaved: reply => (options.onSaved ? leave(() => options.onSaved?.(reply)) : close()),
-        onRefused: checked.markRefused,
+        onRefused(problem) {
+            checked.markRefused(problem);
+            options.onRefused?.(problem);
+        },
     });
     const leave = useLeaveGuard(isDirty && !write.pending);
     const close = (): void => leave(navigation.goBack);
@@ -55,20 +74,38 @@ export function useWriteForm<Name extends WriteName, Values extends FieldValues>
     const sentValues = write.pending?.unconfirmed ? write.pending.typed : undefined;
     useEffect(() => sentValues && reset(sentValues as Values, {keepDefaultValues: true}), [sentValues, reset]);
 
-    async function send(valid: object): Promise<void> {
-        // An edit carries only what was changed, so that it cannot undo a colleague's edit of another field.
-        const fields = Object.entries(valid).filter(([field]) => method !== 'PATCH' || field in dirtyFields);
-        const question = options.review?.(valid as ValidInput<Name>);
-        if ((question && !(await ask(question))) || latest.current.blocked) {
-            return;
+    async function isAgreed(input: ValidInput<Name>): Promise<boolean> {
+        const twin = await options.lookAlike?.(input);
+        if (twin && !(await ask(twin))) {
+            return false;
         }
-        const input = {...Object.fromEntries(fields), ...(path.includes(':id') && {id: subject})};
-        await write.send(input as Input<Name>, options.label(valid as ValidInput<Name>), getValues());
+        const summary = options.review?.(input);
+        return !summary || ask(summary);
     }
 
-    function submit(): Promise<void> {
-        write.clearProblem();
-        return checked.whenValid(send);
+    async function send(valid: object, extra?: object): Promise<void> {
+        // An edit carries only what was changed, so that it cannot undo a colleague's edit of another field.
+        const fields = Object.entries(valid).filter(([field]) => method !== 'PATCH' || field in dirtyFields);
+        const id = path.includes(':id') && {id: subject};
+        const input = {...Object.fromEntries(fields), ...options.extraInput?.(), ...extra, ...id};
+        const typed = getValues();
+        try {
+            if (!(await isAgreed(valid as ValidInput<Name>)) || latest.current.blocked) {
+                return;
+            }
+        } catch (error) {
+            return write.fail(`Not saved. ${messageOf(error)}`);
+        }
+        await write.send(input as Input<Name>, options.label(valid as ValidInput<Name>), typed);
+    }
+
+    async function submit(extra?: object): Promise<void> {
+        // Looking for a twin takes a round trip, during which the button can be tapped again.
+        if (!submitting.current) {
+            submitting.current = true;
+            write.clearProblem();
+            await checked.whenValid(valid => send(valid, extra)).finally(() => (submitting.current = false));
+        }
     }
 
     return {...checked, write, blocked, submit, close};

@@ -8,6 +8,7 @@ export interface StorageArea {
     removeItem(key: string): Promise<void>;
     /** The values of every key that starts with `prefix`. */
     getAll(prefix: string): Promise<string[]>;
+    removeAll(prefix: string): Promise<void>;
     /** Empties the area for good: a save that was still on its way is dropped. */
     wipe(): Promise<void>;
 }
@@ -20,21 +21,44 @@ export interface MemberStorage {
     work: StorageArea;
 }
 
+/** The last call for each key, over all areas, since one that was closed can still be saving. */
+const lastCalls = new Map<string, Promise<unknown>>();
+
+/** Android runs the storage's calls side by side, so an older value could be the one that stays. */
+function inTurn<Result>(key: string, act: () => Promise<Result>): Promise<Result> {
+    const result = lastCalls.get(key)?.then(act) ?? act();
+    const ended: Promise<unknown> = result
+        .catch(() => undefined)
+        .then(() => lastCalls.get(key) === ended && lastCalls.delete(key));
+    lastCalls.set(key, ended);
+    return result;
+}
+
 function openArea(store: KeyValueStore, name: string): StorageArea {
     let wiped = false;
-    const keysUnder = async (prefix: string): Promise<string[]> =>
-        (await store.getAllKeys()).filter(key => key.startsWith(name + prefix));
+    const get = (key: string): Promise<string | null> => inTurn(key, () => store.getItem(key));
+    const remove = (key: string): Promise<void> => inTurn(key, () => store.removeItem(key));
+
+    async function keysUnder(prefix: string): Promise<string[]> {
+        const beingSaved = [...lastCalls.keys()];
+        return [...new Set([...beingSaved, ...(await store.getAllKeys())])].filter(key =>
+            key.startsWith(name + prefix),
+        );
+    }
+
+    async function removeAll(prefix: string): Promise<void> {
+        await Promise.all((await keysUnder(prefix)).map(remove));
+    }
+
     return {
-        getItem: key => store.getItem(name + key),
-        setItem: async (key, value) => (wiped ? undefined : store.setItem(name + key, value)),
-        removeItem: key => store.removeItem(name + key),
-        async getAll(prefix) {
-            const values = await Promise.all((await keysUnder(prefix)).map(key => store.getItem(key)));
-            return values.filter(value => value !== null);
-        },
-        async wipe() {
+        getItem: key => get(name + key),
+        setItem: (key, value) => inTurn(name + key, async () => (wiped ? undefined : store.setItem(name + key, value))),
+        removeItem: key => remove(name + key),
+        getAll: async prefix => (await Promise.all((await keysUnder(prefix)).map(get))).filter(value => value !== null),
+        removeAll,
+        wipe() {
             wiped = true;
-            await Promise.all((await keysUnder('')).map(key => store.removeItem(key)));
+            return removeAll('');
         },
     };
 }

@@ -14,8 +14,6 @@ const READS_PER_KIND = 15;
 export const SAVED_CHARACTERS = 600_000;
 /** The library would save at once when a read begins, which holds up the screen that is opening. */
 const SAVE_AFTER_MS = 1_000;
-/** Changes when the shape of a cached reply does, which discards what an earlier release saved. */
-const CACHE_FORMAT = 1;
 
 type SavedRead = PersistedClient['clientState']['queries'][number];
 
@@ -61,7 +59,7 @@ export interface ReadCache {
     close(): void;
 }
 
-/** The cache of reads, restored from the device. What was saved under another `scope` (role, warehouse) is dropped. */
+/** The cache of reads, restored from the device. What was saved under another `scope` is dropped. */
 export async function openReadCache(area: StorageArea, scope: string): Promise<ReadCache> {
     const client = new QueryClient({
         defaultOptions: {
@@ -78,7 +76,7 @@ export async function openReadCache(area: StorageArea, scope: string): Promise<R
     const persistence: PersistQueryClientOptions = {
         queryClient: client,
         persister: createAsyncStoragePersister({storage: area, key: 'reads', serialize}),
-        buster: `${CACHE_FORMAT} ${scope}`,
+        buster: scope,
         maxAge: Infinity,
         dehydrateOptions: {shouldDehydrateQuery: read => read.state.data !== undefined},
     };

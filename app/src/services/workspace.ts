@@ -1,13 +1,15 @@
-import {can, type OrderDetail, type WriteName} from '@feed-erp/domain';
+import {can, type OrderDetail} from '@feed-erp/domain';
 import type {QueryClient} from '@tanstack/react-query';
 import {AppState} from 'react-native';
 import {createStore, type StoreApi} from 'zustand';
+import {version} from '../../package.json';
 import {watchNetwork} from '../device/network';
 import type {SignedIn} from './account';
 import {type Call, NoReply} from './api';
 import {type Connection, openConnection} from './connection';
 import {type Directory, eraseDirectory, openDirectory} from './directory';
 import {BLANK_DRAFT, type DraftStore, openDraft} from './draft';
+import {type OpenOrders, restoreOpenOrders} from './openOrders';
 import {openPendingWrites, type PendingWrites} from './pendingWrites';
 import {openReadCache} from './readCache';
 import {createRefresher} from './refresher';
@@ -19,14 +21,23 @@ export interface Workspace {
     writes: PendingWrites;
     draft: DraftStore;
     directory: Directory;
+    openOrders: OpenOrders;
     connection: Connection['state'];
     /** A line that shows briefly on whichever screen is in front. */
     toast: StoreApi<{message?: string}>;
     reconnect(): void;
+    /** Outdates every read. */
+    refetch(): void;
     close(): void;
 }
 
-const ANSWER_WITH_THE_ORDER: readonly WriteName[] = ['bookOrder', 'cancelOrder', 'closeOrder'];
+export const OPEN_ORDERS_KEY = ['listOpenOrders', {}] as const;
+
+/** The whole orders in a write's reply, which is one, carries some, or has none. */
+function ordersIn(reply: unknown): OrderDetail[] {
+    const {order, orders = []} = (reply ?? {}) as {order?: object; orders?: object[]};
+    return [reply, order, ...orders].filter((each): each is OrderDetail => 'timeline' in Object(each));
+}
 
 export async function openWorkspace({session, storage}: Omit<SignedIn, 'profile'>, scope: string): Promise<Workspace> {
     const call: Call = async (name, input) => {
@@ -46,7 +57,16 @@ export async function openWorkspace({session, storage}: Omit<SignedIn, 'profile'
     }
 
     const toast: Workspace['toast'] = createStore(() => ({}));
-    const [cache, draft] = await Promise.all([openReadCache(storage.cache, scope), openDraft(storage.work)]);
+    // Another release's replies may have another shape.
+    const cacheScope = `${version} ${scope}`;
+    const orderKey = ({id}: OrderDetail): unknown[] => ['getOrder', {id}];
+    const [cache, draft, openOrders] = await Promise.all([
+        openReadCache(storage.cache, cacheScope),
+        openDraft(storage.work),
+        restoreOpenOrders(storage.cache, cacheScope, call, (order): void => {
+            cache.client.setQueryData(orderKey(order), (read: unknown) => read && order);
+        }),
+    ]);
     const refresher = createRefresher(cache.client);
 
     const writes = await openPendingWrites(storage.work, call, async ({name, label}, outcome) => {
@@ -54,23 +74,32 @@ export async function openWorkspace({session, storage}: Omit<SignedIn, 'profile'
             if (name === 'bookOrder') {
                 await draft.setState(BLANK_DRAFT);
             }
-            if (ANSWER_WITH_THE_ORDER.includes(name)) {
-                const order = outcome.reply as OrderDetail;
-                cache.client.setQueryData(['getOrder', {id: order.id}], order);
+            for (const order of ordersIn(outcome.reply)) {
+                openOrders.put(order);
+                cache.client.setQueryData(orderKey(order), order);
             }
             toast.setState({message: `Done: ${label}`});
         }
+        if (outcome.status === 'refused') {
+            openOrders.outdate();
+        }
         refresher.everything();
     });
+
+    function refetch(): void {
+        openOrders.outdate();
+        refresher.everything();
+    }
 
     // A profile that cannot be fetched now is fetched when the socket is next ready.
     const reloadProfile = (): Promise<void> => session.reloadProfile().catch(() => undefined);
     const connection = openConnection(session, {
         onReady() {
-            refresher.everything();
+            refetch();
             void reloadProfile();
         },
         onChange(event) {
+            openOrders.outdate(event);
             refresher.after(event);
             if (event.type === 'team.changed') {
                 void reloadProfile();
@@ -78,6 +107,8 @@ export async function openWorkspace({session, storage}: Omit<SignedIn, 'profile'
         },
     });
 
+    // While no event can be heard, a sync with nothing to fetch would pass the copy off as current.
+    connection.state.subscribe(({offline}) => offline && openOrders.outdate());
     const stopWatchingNetwork = watchNetwork(connected => {
         if (!connected) {
             connection.drop();
@@ -88,7 +119,7 @@ export async function openWorkspace({session, storage}: Omit<SignedIn, 'profile'
     const foreground = AppState.addEventListener('change', appState => {
         if (appState === 'active') {
             connection.wake();
-            refresher.everything();
+            refetch();
         }
     });
 
@@ -98,6 +129,8 @@ export async function openWorkspace({session, storage}: Omit<SignedIn, 'profile'
         writes,
         draft,
         directory: openDirectory(storage.cache, call),
+        openOrders,
+        refetch,
         connection: connection.state,
         toast,
         reconnect: connection.wake,

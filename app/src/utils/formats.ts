@@ -21,6 +21,12 @@ export interface Formats {
     /** "Today", "Yesterday" or the date. */
     day(at: string | number): string;
     moment(at: string | number): string;
+    /** The company's date at that moment: `2027-01-08`. */
+    dayKey(at: string | number): string;
+    /** Such a date as "Today", "Tomorrow" or "Fri 8 Jan". */
+    date(dayKey: string): string;
+    /** How long the company's day still lasts. */
+    msToMidnight(): number;
 }
 
 interface Day {
@@ -29,6 +35,7 @@ interface Day {
     /** A fixed offset, unless the clocks change on this day. */
     zone: Zone;
     date: string;
+    key: string;
 }
 
 const REMEMBERED_DAYS = 100;
@@ -41,6 +48,7 @@ function dayAround(ms: number, zone: string): Day {
         until: until.toMillis(),
         zone: from.offset === until.offset ? FixedOffsetZone.instance(from.offset) : date.zone,
         date: date.toFormat('ccc d LLL yyyy'),
+        key: date.toFormat('yyyy-MM-dd'),
     };
 }
 
@@ -57,15 +65,24 @@ export function createFormats({currency, timeZone}: Pick<Company, 'currency' | '
         return found;
     }
     const day: Formats['day'] = at => {
-        const [{from, until, date}, today] = [dayOf(at), dayOf(Date.now())];
+        const [{from, until, date: written}, today] = [dayOf(at), dayOf(Date.now())];
         if (from === today.from) {
             return 'Today';
         }
-        return until + 1 === today.from ? 'Yesterday' : date;
+        return until + 1 === today.from ? 'Yesterday' : written;
     };
     const time: Formats['time'] = at =>
         DateTime.fromJSDate(new Date(at), {zone: dayOf(at).zone}).toFormat('h:mm\u00a0a', {locale: LOCALE});
 
+    const date: Formats['date'] = dayKey => {
+        const today = dayOf(Date.now());
+        if (dayKey === today.key) {
+            return 'Today';
+        }
+        return dayKey === dayOf(today.until + 1).key
+            ? 'Tomorrow'
+            : DateTime.fromISO(dayKey, {zone: 'utc', locale: LOCALE}).toFormat('ccc d LLL');
+    };
     return {
         symbol: currencySymbol(currency).trim(),
         money: amount => formatMoney(amount, currency),
@@ -74,6 +91,9 @@ export function createFormats({currency, timeZone}: Pick<Company, 'currency' | '
         time,
         day,
         moment: at => `${day(at)}, ${time(at)}`,
+        dayKey: at => dayOf(at).key,
+        date,
+        msToMidnight: () => dayOf(Date.now()).until + 1 - Date.now(),
     };
 }
 

@@ -4,6 +4,7 @@ import {BACKUP_ENDPOINTS} from './backups';
 import {CATALOGUE_ENDPOINTS} from './catalogue';
 import {CUSTOMER_ENDPOINTS} from './customers';
 import {DISPATCH_ENDPOINTS} from './dispatches';
+import {OPEN_ORDER_ENDPOINTS} from './openOrders';
 import {ORDER_ENDPOINTS} from './orders';
 import {PAYMENT_ENDPOINTS} from './payments';
 import {STOCK_ENDPOINTS} from './stock';
@@ -18,6 +19,7 @@ export const ENDPOINTS = {
     ...STOCK_ENDPOINTS,
     ...CUSTOMER_ENDPOINTS,
     ...ORDER_ENDPOINTS,
+    ...OPEN_ORDER_ENDPOINTS,
     ...DISPATCH_ENDPOINTS,
     ...PAYMENT_ENDPOINTS,
     ...SUMMARY_ENDPOINTS,

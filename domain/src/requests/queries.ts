@@ -4,10 +4,13 @@ import {anyString, blankable, recordId} from './fields';
 
 const PAGE_SIZE = `Must be a whole number from 1 to ${LIMITS.pageSize}`;
 
-export function commaList<Item>(item: z.ZodType<Item, string>): z.ZodType<Item[], string> {
+export function commaList<Item>(
+    item: z.ZodType<Item, string>,
+    most: number = LIMITS.pageSize,
+): z.ZodType<Item[], string> {
     return anyString
         .transform(list => list.split(',').map(each => each.trim()))
-        .pipe(z.array(item).max(LIMITS.pageSize, `Give ${LIMITS.pageSize} at most`));
+        .pipe(z.array(item).max(most, `Give ${most} at most`));
 }
 
 export const switchedOn = blankable(z.stringbool('Must be true or false'));

@@ -3,6 +3,7 @@ import * as accounts from './accounts';
 import * as backups from './backups';
 import * as catalogue from './catalogue';
 import * as customers from './customers';
+import * as openOrders from './openOrders';
 import * as orders from './orders';
 import * as payments from './payments';
 import * as stock from './stock';
@@ -10,7 +11,17 @@ import * as summaries from './summaries';
 import type {Command, GuestCall, Query, Service} from './core/call';
 
 /** Each area exports its services under the names of their endpoints. The types below ask for every one. */
-const SERVICES = {...accounts, ...backups, ...catalogue, ...customers, ...orders, ...payments, ...stock, ...summaries};
+const SERVICES = {
+    ...accounts,
+    ...backups,
+    ...catalogue,
+    ...customers,
+    ...openOrders,
+    ...orders,
+    ...payments,
+    ...stock,
+    ...summaries,
+};
 
 export const GUEST_SERVICES: {[Name in PublicName]: Service<Name, GuestCall>} = SERVICES;
 export const QUERIES: {[Name in ReadName]: Query<Name>} = SERVICES;
