@@ -22,7 +22,7 @@ export function enlargeText(page: Page, scale: number): Promise<void> {
 export function layoutFaults(page: Page): Promise<string[]> {
     return page.evaluate(target => {
         const faults: string[] = [];
-        const CONTROLS = 'button, input, select, [role="tab"], [role="radio"]';
+        const CONTROLS = 'button, input, select, [role="tab"], [role="radio"], [role="checkbox"]';
         for (const element of document.querySelectorAll<HTMLElement>(`${CONTROLS}, [dir="auto"]`)) {
             const {width, height, left, right} = element.getBoundingClientRect();
             const name = element.ariaLabel ?? element.innerText;

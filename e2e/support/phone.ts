@@ -61,6 +61,10 @@ export class Phone {
         return this.tap(this.role('radio', name));
     }
 
+    tick(name: Name): Promise<void> {
+        return this.tap(this.role('checkbox', name));
+    }
+
     async select(label: string, choice: string): Promise<void> {
         await this.role('combobox', label).selectOption({label: choice});
     }

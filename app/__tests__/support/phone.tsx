@@ -52,6 +52,7 @@ export async function tap(...names) {
 }
 
 export const choose = name => press(screen.getByRole('radio', {name}));
+export const tick = name => press(screen.getByRole('checkbox', {name}));
 export const openTab = label => press(screen.getByRole('tab', {name: new RegExp(`^${label}`)}));
 
 /** Both taps land before the screen has been drawn again. */

@@ -15,11 +15,32 @@ export function Spread({children}: {children: ReactNode}): ReactElement {
     return <View style={useStyles().spread}>{children}</View>;
 }
 
-export function SectionHeader({title}: {title: string}): ReactElement {
+export interface SectionProps {
+    title: string;
+    /** At the right of the title. */
+    total?: string;
+    /** Under the title, such as what the total is made of. */
+    note?: string;
+}
+
+export function SectionHeader({title, total, note}: SectionProps): ReactElement {
+    const styles = useStyles();
     return (
-        <Text kind="header" role="heading" style={useStyles().section}>
-            {title}
-        </Text>
+        <View style={[styles.spread, styles.section]}>
+            <Text kind="header" role="heading" style={styles.label}>
+                {title}
+            </Text>
+            {!!total && (
+                <Text kind="header" style={styles.value}>
+                    {total}
+                </Text>
+            )}
+            {!!note && (
+                <Text kind="note" style={styles.fullWidth}>
+                    {note}
+                </Text>
+            )}
+        </View>
     );
 }
 
@@ -105,7 +126,8 @@ const useStyles = themedStyles(colors => ({
         columnGap: 10,
         rowGap: 6,
     },
-    section: {backgroundColor: colors.band, paddingHorizontal: GUTTER, paddingVertical: 6},
+    fullWidth: {width: '100%'},
+    section: {rowGap: 2, backgroundColor: colors.band, paddingHorizontal: GUTTER, paddingVertical: 6},
     heading: {padding: GUTTER, gap: 2},
     empty: {margin: GUTTER, padding: GUTTER, gap: 8, borderRadius: RADIUS, backgroundColor: colors.band},
     facts: {gap: 8},

@@ -1,6 +1,7 @@
 import type {ReactElement, ReactNode} from 'react';
 import {PixelRatio, View} from 'react-native';
 import {GUTTER, hairline, themedStyles, type Tone} from '../styles/theme';
+import {Checkbox, type CheckboxProps} from './Checkbox';
 import {Glyph} from './Glyph';
 import {shownTags, type TagList, Tags} from './Tag';
 import {Tappable} from './Tappable';
@@ -10,6 +11,8 @@ export interface RowProps {
     icon?: string;
     title: string;
     subtitle?: string;
+    /** A third line. */
+    detail?: string;
     tags?: TagList;
     figure?: string;
     figureTone?: Tone;
@@ -17,6 +20,8 @@ export interface RowProps {
     expected?: string;
     /** Under the figure. */
     caption?: string;
+    /** A box to tick at the left, apart from the row's own tap. */
+    checkbox?: CheckboxProps;
     /** A second control, in place of the chevron. */
     action?: ReactNode;
     /** The icon at the end of a row that can be tapped. */
@@ -25,10 +30,13 @@ export interface RowProps {
 }
 
 export function Row(props: RowProps): ReactElement {
-    const {icon, title, subtitle, tags, figure, figureTone, expected, caption, action, cue, onPress} = props;
+    const {icon, title, subtitle, detail, tags, figure, figureTone, expected, caption} = props;
+    const {checkbox, action, cue, onPress} = props;
     const styles = useStyles();
     const figureWords = [figure, caption, expected && `in place of ${expected}`].filter(Boolean).join(' ');
-    const label = [title, subtitle, figureWords, ...shownTags(tags).map(tag => tag.label)].filter(Boolean).join(', ');
+    const label = [title, subtitle, figureWords, detail, ...shownTags(tags).map(tag => tag.label)]
+        .filter(Boolean)
+        .join(', ');
     const content = (
         <>
             {!!icon && <Glyph name={icon} />}
@@ -62,11 +70,17 @@ export function Row(props: RowProps): ReactElement {
                         </View>
                     )}
                 </View>
+                {!!detail && (
+                    <Text kind="note" color="muted">
+                        {detail}
+                    </Text>
+                )}
                 <Tags tags={tags} />
             </View>
         </>
     );
-    const place = action ? styles.besideAction : styles.divided;
+    const shared = !!(action || checkbox);
+    const place = shared ? [styles.besideControl, checkbox && styles.afterCheckbox] : styles.divided;
     const main = onPress ? (
         <Tappable label={label} onPress={() => onPress()} style={[styles.main, styles.tight, place]}>
             {content}
@@ -77,8 +91,9 @@ export function Row(props: RowProps): ReactElement {
             {content}
         </View>
     );
-    return action ? (
-        <View style={[styles.withAction, styles.divided]}>
+    return shared ? (
+        <View style={[styles.withControl, styles.divided, !!action && styles.withAction]}>
+            {checkbox && <Checkbox {...checkbox} />}
             {main}
             {action}
         </View>
@@ -89,8 +104,10 @@ export function Row(props: RowProps): ReactElement {
 
 const useStyles = themedStyles(colors => ({
     divided: hairline(colors),
-    withAction: {flexDirection: 'row', alignItems: 'center', paddingRight: 4},
-    besideAction: {flex: 1},
+    withControl: {flexDirection: 'row', alignItems: 'center'},
+    withAction: {paddingRight: 4},
+    besideControl: {flex: 1},
+    afterCheckbox: {paddingLeft: 0},
     main: {
         flexDirection: 'row',
         alignItems: 'center',

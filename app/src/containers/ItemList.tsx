@@ -1,9 +1,9 @@
-import {memo, type ReactElement, useState} from 'react';
+import {memo, type ReactElement, useLayoutEffect, useRef, useState} from 'react';
 import {FlatList} from 'react-native';
 import type {Read} from '../hooks/useRead';
 import {useWorkspace} from '../hooks/useWorkspace';
 import {useInFront} from '../navigation/InFront';
-import {EmptyBox, type EmptyProps, SectionHeader} from '../components/Layout';
+import {EmptyBox, type EmptyProps, SectionHeader, type SectionProps} from '../components/Layout';
 import {Awaiting, Spinner} from './Loaded';
 
 interface Props<Item> {
@@ -12,16 +12,25 @@ interface Props<Item> {
     keyOf?(item: Item, index: number): string;
     /** Groups history under day headers. */
     dateOf?(item: Item): string;
+    /** Groups neighbouring rows under any other title. */
+    groupOf?(item: Item): string;
+    /** What a group's header says besides its title. In a paged list, the last group's `items` may be only its first. */
+    summaryOf?(items: [Item, ...Item[]]): Omit<SectionProps, 'title'> | undefined;
     header?: ReactElement;
     /** How many rows fill a phone's screen, where they are tall. The rest are drawn after the first paint. */
     firstRows?: number;
     children(item: Item): ReactElement;
 }
 
-function Cell<Item>({item, day, draw}: {item: Item; day?: string; draw(item: Item): ReactElement}): ReactElement {
+interface CellProps<Item> extends Partial<SectionProps> {
+    item: Item;
+    draw(item: Item): ReactElement;
+}
+
+function Cell<Item>({item, draw, title, ...summary}: CellProps<Item>): ReactElement {
     return (
         <>
-            {day !== undefined && <SectionHeader title={day} />}
+            {title !== undefined && <SectionHeader title={title} {...summary} />}
             {draw(item)}
         </>
     );
@@ -31,10 +40,20 @@ function Cell<Item>({item, day, draw}: {item: Item; day?: string; draw(item: Ite
 const KeptCell = memo(Cell) as typeof Cell;
 
 function Rows<Item>(props: Props<Item> & {inFront: boolean}): ReactElement {
-    const {read, empty, keyOf, dateOf, header, firstRows = 8, children} = props;
+    const {read, empty, keyOf, dateOf, summaryOf, header, firstRows = 8, children} = props;
     const {formats, reconnect} = useWorkspace();
     const [pulled, setPulled] = useState(false);
     const items = read.data;
+    const groupOf = props.groupOf ?? (dateOf && ((item: Item) => formats.day(dateOf(item))));
+
+    const list = useRef<FlatList<Item>>(null);
+    const shownKey = useRef(read.key);
+    useLayoutEffect(() => {
+        if (shownKey.current !== read.key) {
+            shownKey.current = read.key;
+            list.current?.scrollToOffset({offset: 0, animated: false});
+        }
+    }, [read.key]);
 
     async function refresh(): Promise<void> {
         setPulled(true);
@@ -43,15 +62,27 @@ function Rows<Item>(props: Props<Item> & {inFront: boolean}): ReactElement {
         setPulled(false);
     }
 
-    function renderItem({item, index}: {item: Item; index: number}): ReactElement {
+    function sectionFrom(first: Item, index: number): SectionProps | undefined {
         const previous = items?.[index - 1];
-        const dayAbove = dateOf && previous && formats.day(dateOf(previous));
-        const day = dateOf && formats.day(dateOf(item));
-        return <KeptCell item={item} day={day === dayAbove ? undefined : day} draw={children} />;
+        const title = groupOf?.(first);
+        if (title === undefined || (previous && groupOf?.(previous) === title)) {
+            return undefined;
+        }
+        if (!summaryOf) {
+            return {title};
+        }
+        const later = items?.slice(index + 1) ?? [];
+        const end = later.findIndex(item => groupOf?.(item) !== title);
+        return {title, ...summaryOf([first, ...(end < 0 ? later : later.slice(0, end))])};
+    }
+
+    function renderItem({item, index}: {item: Item; index: number}): ReactElement {
+        return <KeptCell item={item} draw={children} {...sectionFrom(item, index)} />;
     }
 
     return (
         <FlatList
+            ref={list}
             data={items}
             renderItem={renderItem}
             keyExtractor={keyOf}
