@@ -1,8 +1,8 @@
 import {pageOf} from '../entities/common';
 import {receipt, stockMovement, stockRow} from '../entities/stock';
 import {reasonGiven} from '../requests/fields';
-import {stockQuery} from '../requests/queries';
 import {
+    levelQuery,
     movementQuery,
     newReceipt,
     receiptConfirmation,
@@ -18,7 +18,7 @@ export const STOCK_ENDPOINTS = {
         method: 'GET',
         path: '/stock',
         action: 'stock.read',
-        query: stockQuery,
+        query: levelQuery,
         reply: pageOf(stockRow),
         outdatedBy: ['stock.changed', 'product.changed', 'team.changed'],
     },
@@ -41,7 +41,7 @@ export const STOCK_ENDPOINTS = {
         creates: true,
     },
     listReceipts: {
-        summary: 'Receipts, newest first',
+        summary: 'Receipts, latest recorded or decided first. A page of long ones holds fewer than the limit',
         method: 'GET',
         path: '/receipts',
         action: 'receipt.read',

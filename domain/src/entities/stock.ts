@@ -2,8 +2,11 @@ import {z} from 'zod';
 import {productLabel} from './catalogue';
 import {figure, id, instant} from './common';
 
+const catalogued = {...productLabel, sku: z.string(), bagWeightKg: figure.nullable()};
+
 export const stockRow = z.object({
-    ...productLabel,
+    ...catalogued,
+    price: figure,
     warehouseId: id,
     onHand: figure,
     reserved: figure,
@@ -36,7 +39,7 @@ export type ReceiptStatus = (typeof RECEIPT_STATUSES)[number];
 export const receiptLine = z.object({
     id,
     receiptId: id,
-    ...productLabel,
+    ...catalogued,
     expectedQty: figure,
     receivedQty: figure.nullable(),
 });

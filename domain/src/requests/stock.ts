@@ -1,4 +1,5 @@
 import {z} from 'zod';
+import {UNITS} from '../entities/catalogue';
 import {RECEIPT_STATUSES} from '../entities/stock';
 import {
     blankable,
@@ -12,20 +13,21 @@ import {
     text,
     write,
 } from './fields';
-import {commaList, stockQuery} from './queries';
+import {commaList, stockQuery, switchedOn} from './queries';
 
 const delivery = write.extend({warehouseId: recordId, supplier: text, reference: text});
 
+const productSeen = {
+    productId: recordId,
+    unit: choice(UNITS).optional().describe('The unit that the user saw. If it is no longer so, nothing is saved'),
+};
+
 export const newReceipt = delivery.extend({
-    lines: linesOf(z.object({productId: recordId, expectedQty: quantity})).transform(
-        merging('productId', 'expectedQty'),
-    ),
+    lines: linesOf(z.object({...productSeen, expectedQty: quantity})).transform(merging('productId', 'expectedQty')),
 });
 
 export const unplannedReceipt = delivery.extend({
-    lines: linesOf(z.object({productId: recordId, receivedQty: quantity})).transform(
-        merging('productId', 'receivedQty'),
-    ),
+    lines: linesOf(z.object({...productSeen, receivedQty: quantity})).transform(merging('productId', 'receivedQty')),
 });
 
 export const receiptConfirmation = write.extend({
@@ -41,8 +43,15 @@ export const stockAdjustment = write.extend({
     reason: text,
 });
 
+export const levelQuery = stockQuery.extend({
+    productId: blankable(recordId).describe('One product, even if it is archived and none is left'),
+    low: switchedOn.describe('Only what is below its reorder level and not archived'),
+});
+
 export const movementQuery = stockQuery.extend({productId: blankable(recordId)});
 
 export const receiptQuery = stockQuery.extend({
     status: blankable(commaList(choice(RECEIPT_STATUSES))).describe(`A comma list of ${RECEIPT_STATUSES.join(', ')}`),
+    supplier: blankable(text).describe('The whole name, whatever its letter case, spaces, hyphens and dots'),
+    reference: blankable(text).describe('The whole reference, compared as the supplier is'),
 });

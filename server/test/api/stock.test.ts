@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
-import type {Receipt} from '@feed-erp/domain';
+import {LIMITS, type Receipt} from '@feed-erp/domain';
 import {accepted, idsOf, invalidAt, refused, type User} from '../support/client';
-import {testCompany} from '../support/company';
+import {type Line, testCompany} from '../support/company';
 import {testServer} from '../support/server';
 
 const server = await testServer();
@@ -166,4 +166,87 @@ test("the company's movements interleave its warehouses', newest first, across p
     assert.deepEqual(await listed({}), [7, 6, 5, 4, 3, 2, 1]);
     assert.deepEqual(await listed({productId: feed.id}), [7, 6, 5, 4, 2, 1]);
     assert.deepEqual(await listed({warehouseId: warehouses[1]?.id}), [7, 4, 3, 2]);
+});
+
+test("a stock row has its product's SKU, weight and price, and one product is listed in every warehouse", async () => {
+    const co = await testCompany(server);
+    const feed = await co.addProduct(5, {sku: 'CS-50', bagWeightKg: 50});
+    await co.addProduct(9);
+    const far = await co.addWarehouse();
+    const rows = async (by: User) =>
+        (await by.all('listStock', {productId: feed.id})).map(row => [row.warehouseId, row.onHand]);
+    const {sku, bagWeightKg, price} = (await co.stockOf(feed))!;
+    assert.deepEqual([sku, bagWeightKg, price], ['CS-50', '50.00', '250.00']);
+    assert.deepEqual(await rows(co.sales), [
+        [co.warehouseId, '5.00'],
+        [far, '0.00'],
+    ]);
+
+    await co.admin.run('changeProduct', {id: feed.id, archived: true});
+    await accepted(co.adjust(feed, -5));
+    assert.deepEqual(await rows(co.manager), [[co.warehouseId, '0.00']]);
+    await refused((await testCompany(server)).admin.send('listStock', {productId: feed.id}), 'not_found');
+});
+
+test('low stock is paged, and the dashboard holds only its first page', async () => {
+    const co = await testCompany(server);
+    for (let index = 0; index < 7; index += 1) {
+        await co.addWarehouse(`Depot ${index}`);
+        await co.addProduct(index * 2, {name: `Feed ${index}`, reorderLevel: 6});
+    }
+    await co.addProduct(0, {reorderLevel: 6, archived: true});
+    const {feed} = await co.usualOrder();
+    await accepted(co.adjust(feed, -70));
+    const closed = await co.addWarehouse('Closed');
+    await co.admin.run('changeWarehouse', {id: closed, active: false});
+
+    const expected = (await co.admin.all('listStock')).filter(row => row.low && !row.archived);
+    assert.equal(expected.length, 7 * 8 - 4 + 1);
+    assert.deepEqual(await co.admin.all('listStock', {low: true, limit: 5}), expected);
+    assert.deepEqual((await co.admin.run('getDashboard')).lowStock, expected.slice(0, LIMITS.defaultPageSize));
+});
+
+test('a receipt is listed by when it was decided', async () => {
+    const co = await testCompany(server);
+    const feed = await co.addProduct(0);
+    const early = await accepted(co.expect([[feed, 10]]));
+    const late = await accepted(co.receive([[feed, 10]]));
+    server.clock.advance(1);
+    await accepted(confirm(co.manager, early, 10), 200);
+    assert.deepEqual(idsOf(await co.manager.all('listReceipts', {limit: 1})), idsOf([early, late]));
+});
+
+test('a page of long receipts is cut short, and its cursor loses none', async () => {
+    const co = await testCompany(server);
+    const lines: Line[] = [];
+    while (lines.length < LIMITS.lines) {
+        lines.push([await co.addProduct(0, {name: `Feed ${lines.length}`}), 1]);
+    }
+    const made = [];
+    while (made.length < 7) {
+        made.unshift(await accepted(co.expect(lines)));
+    }
+    assert.equal((await co.admin.run('listReceipts', {limit: LIMITS.pageSize})).items.length, 5);
+    assert.deepEqual(await co.admin.all('listReceipts'), made);
+});
+
+test("a supplier's reference is found however it is typed", async () => {
+    const co = await testCompany(server);
+    const feed = await co.addProduct(0);
+    const first = await accepted(co.receive([[feed, 1]], {supplier: 'S.K. Mills', reference: 'INV-12'}));
+    await accepted(co.receive([[feed, 1]], {supplier: 'Other Mills', reference: 'INV-12'}));
+    await accepted(co.receive([[feed, 1]], {supplier: 'S.K. Mills', reference: 'INV-120'}));
+    assert.deepEqual(await co.manager.all('listReceipts', {supplier: 'sk mills', reference: 'inv 12'}), [first]);
+});
+
+test('a receipt is refused when a unit is no longer the one that was seen', async () => {
+    const co = await testCompany(server);
+    const feed = await co.addProduct(0);
+    await co.admin.run('changeProduct', {id: feed.id, unit: 'kg'});
+    const seen = (unit: string) => ({lines: [{productId: feed.id, unit, receivedQty: 40, expectedQty: 40}]});
+    for (const send of [co.expect, co.receive]) {
+        assert.equal((await refused(send([], seen('bag')), 'changed')).productId, feed.id);
+    }
+    await accepted(co.receive([], seen('kg')));
+    await co.assertStock(feed, 40, 0);
 });

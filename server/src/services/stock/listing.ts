@@ -1,64 +1,104 @@
-import {availability, type StockRow, type Unit} from '@feed-erp/domain';
+import {availability, LIMITS, type Page, type StockRow} from '@feed-erp/domain';
 import {type SelectQueryBuilder, sql} from 'kysely';
-import type {Flag, Hundredths, Tables} from '../../db/tables';
-import {toFigure} from '../../db/values';
-import {type Scope, scopeOf} from '../catalogue/warehouses';
+import {anyOf, unindexed} from '../../db/fragments';
+import type {Hundredths, Tables} from '../../db/tables';
+import {toFigure, toFigureOrNull} from '../../db/values';
+import {findProduct} from '../catalogue/products';
+import {type Scope, scopeOf, selectWarehousesIn} from '../catalogue/warehouses';
 import type {Call, Query} from '../core/call';
-import {fetchPage, mapPage, readCursor, writeCursor} from '../core/paging';
+import {fetchPage, mapPage, type Paging, readCursor, writeCursor} from '../core/paging';
 
-interface LevelRow extends Record<'onHand' | 'reserved', Hundredths | null> {
-    productId: string;
-    productName: string;
-    sortKey: string;
-    unit: Unit;
-    reorderLevel: Hundredths;
-    archived: Flag;
-    warehouseId: string;
-}
+type LevelRow = Tables['products'] & Record<'onHand' | 'reserved', Hundredths | null> & {warehouseId: string};
+type Levels = SelectQueryBuilder<Tables, 'products' | 'warehouses' | 'stockLevels', LevelRow>;
 
 const BY_NAME = ['products.sortKey', 'products.id', 'warehouses.id'];
 
+const STILL_STOCKED = sql<boolean>`(archived = 0 or "onHand" > 0 or reserved > 0)`;
+/** `availability` in SQL. An archived product is not going to be reordered. */
+const LOW = sql<boolean>`(archived = 0 and coalesce("onHand" - reserved, 0) < "reorderLevel")`;
+/** Rules most products out before they are paired with every warehouse. */
+const MAY_BE_LOW = sql<boolean>`("reorderLevel" > 0 or exists (
+    select 1 from "stockLevels" short where short."productId" = products.id and short."onHand" < short.reserved
+))`;
+
 /** Each product at each warehouse in the scope, whether or not it has ever been stocked there. */
-function selectLevels(
-    {db, company}: Call,
-    scope: Scope,
-): SelectQueryBuilder<Tables, 'products' | 'warehouses' | 'stockLevels', LevelRow> {
+function selectLevels({db, company}: Call, scope: Scope): Levels {
     const levels = db
         .selectFrom('products')
-        .innerJoin('warehouses', 'warehouses.companyId', 'products.companyId')
+        .crossJoin('warehouses')
         .leftJoin('stockLevels', join =>
             join.onRef('productId', '=', 'products.id').onRef('warehouseId', '=', 'warehouses.id'),
         )
-        .select(['products.id as productId', 'products.name as productName', 'products.sortKey', 'unit'])
-        .select(['reorderLevel', 'archived', 'warehouses.id as warehouseId', 'onHand', 'reserved'])
-        .where('products.companyId', '=', company.id)
-        .where(sql<boolean>`(archived = 0 or "onHand" > 0 or reserved > 0)`);
+        .selectAll('products')
+        .select(['warehouses.id as warehouseId', 'onHand', 'reserved'])
+        .where('products.companyId', '=', company.id);
     const scoped =
-        scope.column === 'warehouseId' ? levels.where('warehouses.id', '=', scope.id) : levels.where('active', '=', 1n);
-    return scoped as unknown as ReturnType<typeof selectLevels>;
+        scope.column === 'warehouseId'
+            ? levels.where('warehouses.id', '=', scope.id)
+            : levels.where('warehouses.companyId', '=', company.id).where('active', '=', 1n);
+    return scoped as unknown as Levels;
 }
 
 function toStockRow(row: LevelRow): StockRow {
-    const {productId, productName, unit, warehouseId} = row;
     const onHand = toFigure(row.onHand ?? 0n);
     const reserved = toFigure(row.reserved ?? 0n);
     const reorderLevel = toFigure(row.reorderLevel);
     const {available, low} = availability(onHand, reserved, reorderLevel);
-    const archived = Boolean(row.archived);
-    return {productId, productName, unit, warehouseId, onHand, reserved, available, reorderLevel, low, archived};
+    return {
+        productId: row.id,
+        productName: row.name,
+        unit: row.unit,
+        sku: row.sku,
+        bagWeightKg: toFigureOrNull(row.bagWeightKg),
+        price: toFigure(row.price),
+        warehouseId: row.warehouseId,
+        onHand,
+        reserved,
+        available,
+        reorderLevel,
+        low,
+        archived: Boolean(row.archived),
+    };
 }
 
-export const listStock: Query<'listStock'> = async (call, {warehouseId, limit, cursor}) => {
-    const levels = selectLevels(call, await scopeOf(call, warehouseId));
+async function pageOfLevels(levels: Levels, {limit, cursor}: Paging): Promise<Page<StockRow>> {
     const after = cursor ? readCursor(cursor, BY_NAME.length) : undefined;
-    const cursorOf = (row: LevelRow): string => writeCursor(row.sortKey, row.productId, row.warehouseId);
-    return mapPage(await fetchPage(levels, {columns: BY_NAME, direction: 'asc', after, cursorOf}, limit), toStockRow);
+    // The cursor spans two tables, so no index serves it. Its first key alone lets a late page start where it should.
+    const rest = after ? levels.where('products.sortKey', '>=', after[0] ?? '') : levels;
+    const cursorOf = (row: LevelRow): string => writeCursor(row.sortKey, row.id, row.warehouseId);
+    return mapPage(await fetchPage(rest, {columns: BY_NAME, direction: 'asc', after, cursorOf}, limit), toStockRow);
+}
+
+function onlyLow(levels: Levels): Levels {
+    return levels.where(MAY_BE_LOW).where(LOW);
+}
+
+export const listStock: Query<'listStock'> = async (call, {warehouseId, productId, low, ...paging}) => {
+    const all = selectLevels(call, await scopeOf(call, warehouseId));
+    const levels = productId
+        ? all.where('products.id', '=', (await findProduct(call, productId)).id)
+        : all.where(STILL_STOCKED);
+    return pageOfLevels(low ? onlyLow(levels) : levels, paging);
 };
 
-/** An archived product is not going to be reordered, so it is left out. */
+/** The first page of what is low. */
 export async function lowStock(call: Call, scope: Scope): Promise<StockRow[]> {
-    const rows = await selectLevels(call, scope)
-        .orderBy(sql.join(BY_NAME.map(sql.ref)))
-        .execute();
-    return rows.map(toStockRow).filter(row => row.low && !row.archived);
+    return (await pageOfLevels(onlyLow(selectLevels(call, scope)), {limit: LIMITS.defaultPageSize})).items;
+}
+
+/**
+ * Counts without pairing every product with every warehouse. A product with a reorder level is low wherever it has
+ * never been, so the count starts from that and is corrected by the levels that exist.
+ */
+export async function countLowStock({db, company}: Call, scope: Scope): Promise<number> {
+    const warehouses = await selectWarehousesIn(db, scope).where('active', '=', 1n).execute();
+    const products = db.selectFrom('products').where('companyId', '=', company.id).where('archived', '=', 0n);
+    const reordered = sql<bigint>`count(*) filter (where "reorderLevel" > 0)`.as('reordered');
+    const catalogue = await products.select(reordered).executeTakeFirstOrThrow();
+    const levels = await products
+        .innerJoin('stockLevels', 'productId', 'products.id')
+        .where(unindexed('warehouseId'), 'in', anyOf(warehouses.map(({id}) => id)))
+        .select([reordered, sql<bigint>`count(*) filter (where ${LOW})`.as('low')])
+        .executeTakeFirstOrThrow();
+    return Number(catalogue.reordered) * warehouses.length - Number(levels.reordered) + Number(levels.low);
 }

@@ -1,62 +1,133 @@
-import {type Receipt, RECEIPT_STATUSES} from '@feed-erp/domain';
-import {sql} from 'kysely';
-import {anyOf, type Condition, mergedRanges} from '../../db/fragments';
+import {LIMITS, type Receipt, RECEIPT_STATUSES, type ReceiptLine} from '@feed-erp/domain';
+import {type RawBuilder, type SelectQueryBuilder, sql} from 'kysely';
+import {anyOf, rowLimit} from '../../db/fragments';
+import type {Db} from '../../db/store';
+import type {Tables} from '../../db/tables';
 import {toFigure, toFigureOrNull} from '../../db/values';
 import {scopeOf} from '../catalogue/warehouses';
-import {type Call, notFound, type Query, requireWarehouseReach} from '../core/call';
-import {pageFrom, readIdCursor} from '../core/paging';
+import {type Call, type Query, requireInCompany, requireWarehouseReach} from '../core/call';
+import {pageFrom, readCursor, writeCursor} from '../core/paging';
 
-/** Newest first, and only the company's own. */
-async function loadReceipts({db, company}: Call, ids: string[]): Promise<Receipt[]> {
-    const rows = await db
+type ReceiptRow = Tables['receipts'] & {decidedByName: string | null; position: string};
+
+const LINES_IN_PAGE = 5 * LIMITS.lines;
+
+/** A receipt is listed when it was decided, or until then when it was recorded. The indexes hold this expression. */
+const POSITION = sql<string>`(coalesce("decidedAt", receipts."createdAt") || receipts.id)`;
+
+/** Compares text without its letter case, spaces, hyphens and dots. An index holds this expression for `reference`. */
+function sameText(column: 'supplier' | 'reference', text: string): RawBuilder<boolean> {
+    // Both engines lower only A to Z here.
+    const key = text.replace(/[ .-]/g, '').replace(/[A-Z]/g, letter => letter.toLowerCase());
+    return sql`lower(replace(replace(replace(${sql.ref(column)}, ' ', ''), '-', ''), '.', '')) = ${key}`;
+}
+
+function selectReceipts(db: Db): SelectQueryBuilder<Tables, 'receipts', ReceiptRow> {
+    const decider = sql<string | null>`(select name from members where members.id = "decidedBy")`;
+    return db
         .selectFrom('receipts')
-        .leftJoin('members', 'members.id', 'decidedBy')
-        .selectAll('receipts')
-        .select('name as decidedByName')
-        .where('receipts.id', 'in', anyOf(ids))
-        .orderBy('receipts.id', 'desc')
-        .execute();
-    const receipts = new Map<string, Receipt>();
-    for (const {companyId, decidedBy, ...row} of rows.filter(each => each.companyId === company.id)) {
-        const [confirmedBy, confirmedAt] = row.status === 'confirmed' ? [decidedBy, row.decidedAt] : [null, null];
-        receipts.set(row.id, {...row, confirmedBy, confirmedAt, lines: []});
-    }
+        .selectAll()
+        .select([decider.as('decidedByName'), POSITION.as('position')]);
+}
 
-    const lines = await db
+function toReceipt(row: ReceiptRow, lines: ReceiptLine[]): Receipt {
+    const confirmed = row.status === 'confirmed';
+    return {
+        id: row.id,
+        warehouseId: row.warehouseId,
+        supplier: row.supplier,
+        reference: row.reference,
+        status: row.status,
+        rejectReason: row.rejectReason,
+        createdBy: row.createdBy,
+        createdAt: row.createdAt,
+        confirmedBy: confirmed ? row.decidedBy : null,
+        confirmedAt: confirmed ? row.decidedAt : null,
+        decidedByName: row.decidedByName,
+        decidedAt: row.decidedAt,
+        lines,
+    };
+}
+
+/** By receipt. */
+async function loadLines(db: Db, receiptIds: string[]): Promise<Map<string, ReceiptLine[]>> {
+    const rows = await db
         .selectFrom('receiptLines')
         .innerJoin('products', 'products.id', 'productId')
-        .select(['receiptLines.id', 'receiptId', 'productId', 'name as productName', 'unit'])
-        .select(['expectedQty', 'receivedQty'])
-        .where('receiptId', 'in', anyOf(ids))
+        .select(['receiptLines.id', 'receiptId', 'productId', 'expectedQty', 'receivedQty'])
+        .select(['name', 'sku', 'unit', 'bagWeightKg'])
+        .where('receiptId', 'in', anyOf(receiptIds))
         .orderBy('receiptLines.id')
         .execute();
-    for (const line of lines) {
-        const figures = {expectedQty: toFigure(line.expectedQty), receivedQty: toFigureOrNull(line.receivedQty)};
-        receipts.get(line.receiptId)?.lines.push({...line, ...figures});
+    const lines = new Map(receiptIds.map(id => [id, [] as ReceiptLine[]]));
+    for (const {id, receiptId, productId, name, sku, unit, bagWeightKg, expectedQty, receivedQty} of rows) {
+        lines.get(receiptId)?.push({
+            id,
+            receiptId,
+            productId,
+            productName: name,
+            sku,
+            unit,
+            bagWeightKg: toFigureOrNull(bagWeightKg),
+            expectedQty: toFigure(expectedQty),
+            receivedQty: toFigureOrNull(receivedQty),
+        });
     }
-    return [...receipts.values()];
+    return lines;
 }
 
 export async function findReceipt(call: Call, id: string): Promise<Receipt> {
-    const [receipt] = await loadReceipts(call, [id]);
-    if (!receipt) {
-        throw notFound('receipt');
-    }
-    requireWarehouseReach(call, receipt.warehouseId);
-    return receipt;
+    const row = requireInCompany(
+        call,
+        'receipt',
+        await selectReceipts(call.db).where('id', '=', id).executeTakeFirst(),
+    );
+    requireWarehouseReach(call, row.warehouseId);
+    return toReceipt(row, (await loadLines(call.db, [id])).get(id) ?? []);
 }
 
 export const getReceipt: Query<'getReceipt'> = (call, {id}) => findReceipt(call, id);
 
-export const listReceipts: Query<'listReceipts'> = async (call, {warehouseId, status, limit, cursor}) => {
+/** How many of the receipts, from the first, have lines that fit in one page. */
+async function countFitting(db: Db, receiptIds: string[]): Promise<number> {
+    const counts = await db
+        .selectFrom('receiptLines')
+        .select(['receiptId', db.fn.countAll().as('count')])
+        .where('receiptId', 'in', anyOf(receiptIds))
+        .groupBy('receiptId')
+        .execute();
+    const sizes = new Map(counts.map(({receiptId, count}) => [receiptId, Number(count)]));
+    let total = 0;
+    return receiptIds.filter(id => (total += sizes.get(id) ?? 0) <= LINES_IN_PAGE).length;
+}
+
+export const listReceipts: Query<'listReceipts'> = async (call, input) => {
+    const {db, company} = call;
+    const {warehouseId, status, supplier, reference, limit, cursor} = input;
     const scope = await scopeOf(call, warehouseId);
-    const before = readIdCursor(cursor);
-    const rest = before ? sql` and id < ${before}` : sql``;
-    const ranges = RECEIPT_STATUSES.filter(each => status?.includes(each) ?? true).map(
-        (each): Condition => sql`${sql.ref(scope.column)} = ${scope.id} and status = ${sql.lit(each)}${rest}`,
-    );
-    const merged = mergedRanges<{id: string}>('receipts', ['id'], ranges, {direction: 'desc', limit: limit + 1});
-    const ids = (await merged.execute(call.db)).rows.map(row => row.id);
-    const {items, nextCursor} = pageFrom(ids, limit, id => id);
-    return {items: await loadReceipts(call, items), nextCursor};
+    let latest = selectReceipts(db)
+        .where(scope.column, '=', scope.id)
+        .orderBy(POSITION, 'desc')
+        .limit(rowLimit(limit + 1));
+    if (cursor) {
+        latest = latest.where(POSITION, '<', readCursor(cursor, 1)[0] ?? '');
+    }
+    if (supplier) {
+        latest = latest.where(sameText('supplier', supplier));
+    }
+    if (reference) {
+        latest = latest.where('companyId', '=', company.id).where(sameText('reference', reference));
+    }
+
+    // Each status is a range of an index. Asked for together, they would be read whole and sorted.
+    const rows: ReceiptRow[] = [];
+    for (const each of RECEIPT_STATUSES.filter(known => status?.includes(known) ?? true)) {
+        rows.push(...(await latest.where('status', '=', each).execute()));
+    }
+    rows.sort((a, b) => (a.position < b.position ? 1 : -1));
+
+    const ids = rows.slice(0, limit).map(row => row.id);
+    const {items, nextCursor} = pageFrom(rows, await countFitting(db, ids), row => writeCursor(row.position));
+    const lines = await loadLines(db, ids.slice(0, items.length));
+    return {items: items.map(row => toReceipt(row, lines.get(row.id) ?? [])), nextCursor};
 };
