@@ -109,8 +109,10 @@ export async function execute(runtime: Runtime, name: EndpointName, invocation: 
         if (name === 'createCompany' && runtime.signup === 'closed') {
             throw new Problem('forbidden', 'This server does not take new companies.');
         }
-        const reply = await GUEST_SERVICES[name as PublicName]({...runtime, address}, inputOf(endpoint, invocation));
-        return {reply, repeated: false};
+        let repeated = false;
+        const call = {...runtime, address, markRepeated: () => (repeated = true)};
+        const reply = await GUEST_SERVICES[name as PublicName](call, inputOf(endpoint, invocation));
+        return {reply, repeated};
     }
     if (!caller) {
         throw signInNeeded();

@@ -27,6 +27,8 @@ export interface Runtime {
 /** A call made before sign-in. */
 export interface GuestCall extends Runtime {
     address: string;
+    /** Says that this call repeats one that was saved, and so creates nothing. */
+    markRepeated(): void;
 }
 
 /** A call by an active member whose role has `action`, inside a transaction. */
