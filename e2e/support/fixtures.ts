@@ -16,7 +16,7 @@ interface Fixtures {
 
 export const test = base.extend<Fixtures>({
     async server({}, provide) {
-        const server = await startServer(['serve', '--data', scratch()]);
+        const server = await startServer(['serve', '--data', scratch(), '--signup']);
         await provide(server);
         await server.stop();
     },

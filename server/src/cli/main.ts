@@ -29,7 +29,7 @@ function command<Name extends OptionName>(
 command(
     'serve',
     'serve the API and the browser app',
-    ['data', 'databaseUrl', 'host', 'port', 'names', 'cert', 'key', 'noSignup', 'rateLimit', 'trustProxy'],
+    ['data', 'databaseUrl', 'host', 'port', 'names', 'cert', 'key', 'signup', 'noSignup', 'rateLimit', 'trustProxy'],
     settings => serve({...settings, webRoot}),
 );
 command('demo', 'serve a sample company, and delete it on exit', ['host', 'port', 'names', 'rateLimit'], settings =>

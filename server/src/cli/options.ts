@@ -16,6 +16,7 @@ function commaList(item: z.ZodType, error: string): z.ZodType<string[], string> 
 }
 
 const path = z.string().min(1, 'must be a path');
+const toggle = z.union([z.boolean(), z.stringbool()], 'must be true or false').default(false);
 const network = z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()]).refine(value => !value.endsWith('/0'));
 
 /** Each option of the command, under its name in camel case. */
@@ -40,10 +41,8 @@ const OPTIONS = {
     },
     cert: {value: 'file', help: 'your own certificate chain (PEM), in place of the local one', schema: path.optional()},
     key: {value: 'file', help: "that certificate's private key (PEM)", schema: path.optional()},
-    noSignup: {
-        help: 'refuse new companies',
-        schema: z.union([z.boolean(), z.stringbool()], 'must be true or false').default(false),
-    },
+    signup: {help: 'take any number of companies, not only the first', schema: toggle},
+    noSignup: {help: 'refuse every new company, even the first', schema: toggle},
     rateLimit: {
         value: 'number',
         help: 'requests a minute for a member or address; 0 lifts this and the limit on new companies',

@@ -3,6 +3,7 @@ import type {Server} from 'node:https';
 import {type AddressInfo, isIPv6, type Socket} from 'node:net';
 import type {FastifyInstance} from 'fastify';
 import {buildApp} from '../app';
+import type {Signup} from '../services/core/call';
 import type {Identity} from '../tls/identity';
 import {localIdentity} from '../tls/localIdentity';
 import {addressesOf, certificateNames} from '../tls/names';
@@ -25,6 +26,7 @@ export interface ServerSettings extends DataSource {
     names?: string[];
     cert?: string;
     key?: string;
+    signup?: boolean;
     noSignup?: boolean;
     rateLimit: number;
     trustProxy?: string[];
@@ -37,6 +39,13 @@ export interface RunningServer {
     folder: DataFolder;
     authority?: X509Certificate;
     stop(): Promise<void>;
+}
+
+function signupOf({signup, noSignup}: ServerSettings): Signup {
+    if (noSignup) {
+        return 'closed';
+    }
+    return signup ? 'open' : 'first';
 }
 
 function loadIdentity({folder, host, names = [], cert, key}: ServerSettings): Promise<Identity> {
@@ -75,7 +84,7 @@ export async function startServer(settings: ServerSettings): Promise<RunningServ
     const app = buildApp({
         store,
         https: {cert, key},
-        signup: settings.noSignup ? 'closed' : 'open',
+        signup: signupOf(settings),
         rateLimit,
         trustProxy,
         webRoot,

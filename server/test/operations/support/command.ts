@@ -86,7 +86,7 @@ export async function start(t: TestContext, args: string[], options?: Launch) {
 export type Serving = Awaited<ReturnType<typeof start>>;
 
 export function serve(t: TestContext, data: string, args: string[] = [], options?: Launch) {
-    return start(t, ['serve', '--data', data, '--rate-limit', '0', ...args], options);
+    return start(t, ['serve', '--data', data, '--rate-limit', '0', '--signup', ...args], options);
 }
 
 /**
