@@ -1,4 +1,10 @@
-import {DEFAULT_MIGRATION_TABLE, type Migration as KyselyMigration, Migrator, sql} from 'kysely';
+import {
+    DEFAULT_MIGRATION_TABLE,
+    type Migration as KyselyMigration,
+    type MigrationResultSet,
+    Migrator,
+    sql,
+} from 'kysely';
 import {MIGRATIONS} from '../migrations';
 import type {Db, Engine, Store} from './store';
 
@@ -33,6 +39,33 @@ export async function migrationState(store: Store, migrations: Migrations = MIGR
     };
 }
 
+/** A sentence for each SQLite table with rows that refer to nothing. */
+export async function orphansIn(db: Db): Promise<string[]> {
+    const {rows} = await sql<{table: string; parent: string}>`
+        select distinct "table", parent from pragma_foreign_key_check`.execute(db);
+    return rows.map(({table, parent}) => `a row of ${table} refers to a missing row of ${parent}`);
+}
+
+async function refuseOrphans(db: Db): Promise<void> {
+    const [orphan] = await orphansIn(db);
+    if (orphan) {
+        throw new Error(orphan);
+    }
+}
+
+/**
+ * Lets a migration rebuild a SQLite table in the usual way: create, copy, drop the old one, rename the new one.
+ * SQLite ignores this setting inside a transaction, so a migration cannot make it for itself.
+ */
+async function withoutForeignKeys<Result>(db: Db, work: () => Promise<Result>): Promise<Result> {
+    await sql`pragma foreign_keys = off`.execute(db);
+    try {
+        return await work();
+    } finally {
+        await sql`pragma foreign_keys = on`.execute(db);
+    }
+}
+
 /** Applies every pending migration in one transaction. Of two servers that start together, one waits for the other. */
 export async function migrate(
     store: Store,
@@ -46,12 +79,22 @@ export async function migrate(
     if (pending.length === 0) {
         return;
     }
+    const {db, engine} = store;
     const steps = Object.entries(migrations).map(([name, up]): [string, KyselyMigration] => [
         name,
-        {up: db => up(db, store.engine, progress)},
+        {
+            async up(transaction) {
+                await up(transaction, engine, progress);
+                if (engine === 'sqlite' && name === pending.at(-1)) {
+                    progress('Checking references');
+                    await refuseOrphans(transaction);
+                }
+            },
+        },
     ]);
     const provider = {getMigrations: async () => Object.fromEntries(steps)};
-    const {error} = await new Migrator({db: store.db, provider}).migrateToLatest();
+    const run = (): Promise<MigrationResultSet> => new Migrator({db, provider}).migrateToLatest();
+    const {error} = await (engine === 'sqlite' ? withoutForeignKeys(db, run) : run());
     if (error) {
         throw error;
     }

@@ -45,30 +45,6 @@ class TransactionalDdlAdapter extends SqliteAdapter {
 
 type Statement = ReturnType<SqliteDatabase['prepare']>;
 
-/** better-sqlite3 makes an array of a row, and JavaScript then an object, sooner than it makes the object itself. */
-function withQuickRows(statement: Database.Statement): Statement {
-    if (!statement.reader) {
-        return statement;
-    }
-    const fields = statement
-        .raw()
-        .columns()
-        .map(({name}, index) => `${JSON.stringify(name)}: values[${index}]`);
-    // A literal is several times as quick as filling an object in a loop. The names are those of our own queries.
-    // eslint-disable-next-line no-new-func
-    const toRow = new Function('values', `return {${fields.join()}}`) as (values: unknown) => object;
-    return {
-        reader: true,
-        run: parameters => statement.run(parameters),
-        all: parameters => statement.all(parameters).map(toRow),
-        *iterate(parameters) {
-            for (const values of statement.iterate(parameters)) {
-                yield toRow(values);
-            }
-        },
-    };
-}
-
 function withStatementCache(database: Database.Database): SqliteDatabase {
     const statements = new LruMap<Statement>(CACHED_STATEMENTS);
     return {
@@ -79,7 +55,7 @@ function withStatementCache(database: Database.Database): SqliteDatabase {
         prepare(sql) {
             let statement = statements.get(sql);
             if (!statement) {
-                statement = withQuickRows(database.prepare(sql));
+                statement = database.prepare(sql);
                 statements.set(sql, statement);
             }
             return statement;

@@ -1,4 +1,5 @@
 import {sql} from 'kysely';
+import {orphansIn} from '../db/migrate';
 import type {Db} from '../db/store';
 import {checkBooks} from '../services/books';
 import {type DataSource, openLive, requireCurrent, using} from './database';
@@ -6,10 +7,9 @@ import {type DataSource, openLive, requireCurrent, using} from './database';
 /** The sums never read some pages, such as those of the indexes that lists come from. */
 async function damageIn(db: Db): Promise<string[]> {
     const damage = await sql<{integrity_check: string}>`pragma integrity_check`.execute(db);
-    const orphans = await sql<{table: string; parent: string}>`pragma foreign_key_check`.execute(db);
     return [
         ...damage.rows.map(row => row.integrity_check).filter(finding => finding !== 'ok'),
-        ...orphans.rows.map(({table, parent}) => `a row of ${table} refers to a missing row of ${parent}`),
+        ...(await orphansIn(db)),
     ].map(finding => `The database file is damaged: ${finding}.`);
 }
 

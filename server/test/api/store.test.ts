@@ -55,6 +55,29 @@ test('when one migration fails, none is applied', async t => {
     assert.deepEqual([await tablesOf(store), (await migrationState(store)).applied], [[], []]);
 });
 
+test('a migration can rebuild a SQLite table that others refer to, but cannot leave them orphaned', async t => {
+    const server = await sqliteServer(t);
+    const {store} = server;
+    await testCompany(server);
+    const rebuilding = (rows: string): Migrations => ({
+        ...MIGRATIONS,
+        async '29990101000000-rebuild'(db) {
+            const {rows: found} = await sql<{
+                sql: string;
+            }>`select sql from sqlite_schema where name = 'members'`.execute(db);
+            await sql.raw(found[0].sql.replace(/"?members"?/, 'rebuilt')).execute(db);
+            await sql.raw(`insert into rebuilt select * from members where ${rows}`).execute(db);
+            await sql`drop table members`.execute(db);
+            await sql`alter table rebuilt rename to members`.execute(db);
+        },
+    });
+    const before = await dump(store);
+    await assert.rejects(migrate(store, rebuilding("role = 'admin'")), /refers to a missing row of members/);
+    await migrate(store, rebuilding('true'));
+    assert.deepEqual(await dump(store), before);
+    await assert.rejects(store.db.deleteFrom('members').execute(), /FOREIGN KEY/);
+});
+
 test('a database from a newer release is refused', async t => {
     const store = await closedAfter(t, emptyStore());
     await migrate(store, {...MIGRATIONS, '29990101000000-future': async () => {}});
