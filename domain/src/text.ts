@@ -9,7 +9,6 @@ const LATIN_ACCENTS = /[\u0300-\u036f]/g;
 /** Latin letters whose accent Unicode does not split off. */
 const FUSED_LETTERS: Record<string, string> = {ß: 'ss', æ: 'ae', œ: 'oe', ø: 'o', ł: 'l', đ: 'd', ı: 'i', '’': "'"};
 const FUSED = new RegExp(`[${Object.keys(FUSED_LETTERS).join('')}]`, 'g');
-const PHONE_CHARACTERS = /^[\d\s+().-]+$/;
 const NATIONAL_NUMBER_LENGTH = 10;
 
 export const PHONE_MIN_DIGITS = 5;
@@ -50,17 +49,9 @@ export function digitsOf(text: string): string {
     return plainText(text).replace(/\D/g, '');
 }
 
-/** A customer matches a search when this key contains every one of its `searchTerms`. */
-export function customerSearchKey(customer: {name: string; phone: string; locality: string}): string {
-    return `${fold(customer.name)} ${fold(customer.locality)} ${digitsOf(customer.phone)}`;
+/** A phone number's last ten digits, which are the same with or without a country prefix. */
+export function nationalNumber(phone: string): string {
+    return digitsOf(phone).slice(-NATIONAL_NUMBER_LENGTH);
 }
 
-/** The words of a search. A phone number is one term, however it is spaced and whatever its country prefix. */
-export function searchTerms(search: string): string[] {
-    const folded = fold(search);
-    const digits = digitsOf(folded);
-    if (PHONE_CHARACTERS.test(folded) && digits.length >= PHONE_MIN_DIGITS) {
-        return [digits.slice(-NATIONAL_NUMBER_LENGTH)];
-    }
-    return folded.split(' ').filter(Boolean);
-}
+export * from './search';

@@ -105,3 +105,12 @@ test('more customers than a page holds all arrive, also when the signal fails be
     expect(await directory.sync()).toBe(522);
     expect(await restoredNames()).toHaveLength(522);
 });
+
+test('a copy saved by release 0.1.0, with the keys of its rule, is searched by the rule of today', async () => {
+    await directory.sync();
+    const row = ['old-0', 'S.K. Agro', '98765 43210', 'Upland', 's.k. agro upland 9876543210'];
+    await shelf.setItem('directory|0', JSON.stringify([row]));
+    const restarted = openDirectory(shelf, call);
+    await restarted.sync();
+    expect(names(restarted, 'sk agro')).toEqual(['S.K. Agro']);
+});

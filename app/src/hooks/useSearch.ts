@@ -1,18 +1,24 @@
-import {fold} from '@feed-erp/domain';
+import {createSearch, searchKey} from '@feed-erp/domain';
 import {useMemo} from 'react';
-import {createSearch} from '../utils/search';
 
-/** The items that forgivingly match `text`, or all of them in their own order. `wordsOf` must not change. */
+/**
+ * The items that match `text`, best first, or all of them in their own order. `numberOf` gives an order's or a
+ * dispatch's number. Neither function may change between renders.
+ */
 export function useSearch<Item>(
     items: Item[] | undefined,
     wordsOf: (item: Item) => string,
     text: string,
+    numberOf?: (item: Item) => string,
 ): Item[] | undefined {
     const wanted = text.trim();
     const searching = wanted !== '';
     const search = useMemo(
-        () => (searching && items ? createSearch(items.map(item => ({key: fold(wordsOf(item)), item}))) : undefined),
-        [searching, items, wordsOf],
+        () =>
+            searching && items
+                ? createSearch(items.map(item => ({key: searchKey(wordsOf(item)), number: numberOf?.(item), item})))
+                : undefined,
+        [searching, items, wordsOf, numberOf],
     );
     return useMemo(() => search?.(wanted) ?? items, [search, wanted, items]);
 }

@@ -1,6 +1,5 @@
-import {customerSearchKey, type DirectoryEntry} from '@feed-erp/domain';
+import {createSearch, customerSearchKey, type DirectoryEntry, type Searchable, type Search} from '@feed-erp/domain';
 import {createStore, type StoreApi} from 'zustand';
-import {createSearch, type Keyed, type Search} from '../utils/search';
 import type {Call} from './api';
 import type {StorageArea} from './memberStorage';
 
@@ -11,7 +10,8 @@ export interface Directory {
     sync(): Promise<number>;
 }
 
-type Row = [id: string, name: string, phone: string, locality: string, key: string];
+/** Search keys are not saved, so that the rule can change. A row of release 0.1.0 ends with one, which is ignored. */
+type Row = [id: string, name: string, phone: string, locality: string];
 
 /** The copy is saved in 16 parts, by an id's last hex digit: one change rewrites one part, and each fits in a row. */
 const PARTS = [...'0123456789abcdef'];
@@ -29,18 +29,24 @@ export async function eraseDirectory(area: StorageArea): Promise<void> {
 /** The device's copy of the customers' names, towns and phones, so that search is instant and works offline. */
 export function openDirectory(area: StorageArea, call: Call): Directory {
     const state: Directory['state'] = createStore(() => ({}));
-    const entries = new Map<string, Keyed<DirectoryEntry>>();
+    const entries = new Map<string, Searchable<DirectoryEntry>>();
     const unsaved = new Set<string>();
     let since: string | null = null;
 
-    const publish = (): void => state.setState({search: createSearch([...entries.values()])});
+    function add(item: DirectoryEntry): void {
+        entries.set(item.id, {key: customerSearchKey(item), item});
+    }
+
+    function publish(): void {
+        state.setState({search: createSearch([...entries.values()].sort((a, b) => (a.key < b.key ? -1 : 1)))});
+    }
 
     async function restore(): Promise<void> {
         const saved = await area.getItem(SINCE_KEY);
         if (saved !== null) {
             for (const part of await area.getAll(PART_PREFIX)) {
-                for (const [id, name, phone, locality, key] of JSON.parse(part) as Row[]) {
-                    entries.set(id, {key, item: {id, name, phone, locality}});
+                for (const [id, name, phone, locality] of JSON.parse(part) as Row[]) {
+                    add({id, name, phone, locality});
                 }
             }
             since = saved;
@@ -52,7 +58,7 @@ export function openDirectory(area: StorageArea, call: Call): Directory {
         for (const part of [...unsaved]) {
             const rows = [...entries.values()]
                 .filter(({item}) => item.id.endsWith(part))
-                .map(({key, item}): Row => [item.id, item.name, item.phone, item.locality, key]);
+                .map(({item}): Row => [item.id, item.name, item.phone, item.locality]);
             await area.setItem(PART_PREFIX + part, JSON.stringify(rows));
             unsaved.delete(part);
         }
@@ -68,7 +74,7 @@ export function openDirectory(area: StorageArea, call: Call): Directory {
                 PARTS.forEach(part => unsaved.add(part));
             }
             for (const item of changes.items) {
-                entries.set(item.id, {key: customerSearchKey(item), item});
+                add(item);
                 unsaved.add(item.id.slice(-1));
             }
             for (const id of changes.removedIds) {

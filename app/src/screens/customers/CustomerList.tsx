@@ -19,7 +19,7 @@ export function useCustomers(text: string): Read<Listed[]> {
     const synced = useCached('syncDirectory', {}, directory.sync);
     const search = useStore(directory.state, state => state.search);
     const wanted = text.trim();
-    const matches = useMemo(() => (wanted ? search?.(wanted, MATCHES_SHOWN) : undefined), [search, wanted]);
+    const matches = useMemo(() => (wanted ? search?.(wanted).slice(0, MATCHES_SHOWN) : undefined), [search, wanted]);
     const ids = useDebounced(matches?.map(({id}) => id).join());
     const balances = useAll('listCustomers', ids ? {ids} : null).data;
     const data = useMemo(
