@@ -1,7 +1,8 @@
 import {pageOf} from '../entities/common';
-import {customer, customerDetail, directoryChanges} from '../entities/customers';
-import {customerChange, customerQuery, directoryQuery, newCustomer} from '../requests/customers';
+import {customer, customerCount, customerDetail, debtor, directoryChanges} from '../entities/customers';
+import {customerChange, customerQuery, directoryQuery, handover, newCustomer} from '../requests/customers';
 import {write} from '../requests/fields';
+import {paging} from '../requests/queries';
 import type {Endpoint} from './endpoint';
 
 export const CUSTOMER_ENDPOINTS = {
@@ -12,6 +13,15 @@ export const CUSTOMER_ENDPOINTS = {
         action: 'customer.read',
         query: customerQuery,
         reply: pageOf(customer),
+        outdatedBy: ['customer.changed', 'order.changed'],
+    },
+    listDebtors: {
+        summary: 'Customers who owe, largest first',
+        method: 'GET',
+        path: '/customers/owing',
+        action: 'payment.read',
+        query: paging,
+        reply: pageOf(debtor),
         outdatedBy: ['customer.changed', 'order.changed'],
     },
     syncDirectory: {
@@ -49,10 +59,26 @@ export const CUSTOMER_ENDPOINTS = {
         reply: customer,
     },
     deleteCustomer: {
-        summary: 'Delete a customer with no orders',
+        summary: 'Delete a customer with no order, payment or opening balance',
         method: 'DELETE',
         path: '/customers/:id',
         action: 'customer.change',
         query: write,
+    },
+    countCustomersOf: {
+        summary: 'How many customers a member has',
+        method: 'GET',
+        path: '/members/:id/customer-count',
+        action: 'customer.manage',
+        reply: customerCount,
+        outdatedBy: ['customer.changed'],
+    },
+    handOverCustomers: {
+        summary: "Give all of a member's customers to another",
+        method: 'POST',
+        path: '/members/:id/handover',
+        action: 'customer.manage',
+        body: handover,
+        reply: customerCount,
     },
 } as const satisfies Record<string, Endpoint>;

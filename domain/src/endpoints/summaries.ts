@@ -4,12 +4,12 @@ import type {Endpoint} from './endpoint';
 
 export const SUMMARY_ENDPOINTS = {
     getDashboard: {
-        summary: "The company's four figures",
+        summary: "The company's figures for today",
         method: 'GET',
         path: '/dashboard',
         action: 'dashboard.read',
         reply: dashboard,
-        outdatedBy: ['stock.changed', 'order.changed', 'product.changed', 'team.changed'],
+        outdatedBy: ['stock.changed', 'order.changed', 'customer.changed', 'product.changed', 'team.changed'],
     },
     getWorkload: {
         summary: 'How many orders and receipts are waiting',

@@ -1,5 +1,6 @@
 import {z} from 'zod';
 import {figure, id, instant} from './common';
+import {DEBT_KINDS} from './payments';
 
 const contact = {id, name: z.string(), phone: z.string(), locality: z.string()};
 
@@ -11,15 +12,32 @@ export const customer = z.object({
     creditLimit: figure.nullable().describe('Null means no limit, and 0 means no credit'),
     createdBy: id,
     createdAt: instant,
-    outstanding: figure,
+    salesMemberId: id.describe('Their Sales Executive, at first whoever added them'),
+    salesMemberName: z.string(),
+    openingBalance: figure.describe('What they owed before the app, or an advance if negative'),
+    outstanding: figure.describe('What is due on their orders, opening balance and refunds'),
+    credit: figure.describe('Money of theirs that pays for nothing. They owe `outstanding` less this'),
 });
 export type Customer = z.infer<typeof customer>;
 
 export const customerDetail = customer.extend({
     usualProductIds: z.array(id).describe("The products of the customer's latest orders, most often ordered first"),
     hasOrders: z.boolean(),
+    deletable: z.boolean().describe('They have no order, payment or opening balance'),
+    creditLimitChange: z
+        .object({byName: z.string(), at: instant, from: figure.nullable()})
+        .nullable()
+        .describe('The latest change of the credit limit'),
 });
 export type CustomerDetail = z.infer<typeof customerDetail>;
+
+export const debtor = customer.extend({
+    oldestDue: z.object({kind: z.enum(DEBT_KINDS), at: instant}),
+});
+export type Debtor = z.infer<typeof debtor>;
+
+export const customerCount = z.object({count: z.number().describe('How many customers the member has now')});
+export type CustomerCount = z.infer<typeof customerCount>;
 
 export const directoryEntry = z.object(contact);
 export type DirectoryEntry = z.infer<typeof directoryEntry>;

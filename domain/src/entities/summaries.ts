@@ -4,9 +4,13 @@ import {stockRow} from './stock';
 
 export const dashboard = z.object({
     ordersToday: z.number(),
+    bookedToday: figure.describe("The value of today's orders, apart from cancelled ones"),
+    dispatchedTodayKg: figure.describe('Bags of unknown weight count for nothing'),
     awaitingDispatch: z.number(),
-    unpaidBalance: figure,
-    lowStock: z.array(stockRow),
+    unpaidBalance: figure.describe("The sum of the customers' `outstanding`"),
+    credit: figure.describe("The sum of the customers' `credit`"),
+    lowStock: z.array(stockRow).describe('The first few'),
+    lowStockCount: z.number(),
 });
 export type Dashboard = z.infer<typeof dashboard>;
 

@@ -8,11 +8,15 @@ function degrees(bound: number): z.ZodType<number | null | undefined, number | n
     return blankable(z.number(error).min(-bound, error).max(bound, error));
 }
 
+const phoneNumber = text.refine(value => digitsOf(value).length >= PHONE_MIN_DIGITS, 'Enter the full phone number');
+
 export const newCustomer = write.extend({
     name: text,
-    phone: text.refine(value => digitsOf(value).length >= PHONE_MIN_DIGITS, 'Enter the full phone number'),
-    locality: text,
+    phone: blankable(phoneNumber),
+    locality: blankable(text),
     creditLimit: blankable(amountOrZero),
+    openingBalance: blankable(amountOrZero).describe('From an Administrator. Negative for an advance'),
+    salesMemberId: recordId.optional().describe('From an Administrator'),
     lat: degrees(90).optional(),
     lng: degrees(180).optional(),
 });
@@ -20,7 +24,10 @@ export const customerChange = newCustomer.partial();
 
 export const customerQuery = paging.extend({
     q: blankable(text).describe('Words from the name or town, or part of the phone number'),
+    phone: blankable(text).describe('Those with this phone number, by its last ten digits'),
     ids: blankable(commaList(recordId)).describe('A comma list'),
 });
+
+export const handover = write.extend({toMemberId: recordId});
 
 export const directoryQuery = z.object({since: opaque});

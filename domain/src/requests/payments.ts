@@ -1,12 +1,25 @@
 import {PAYMENT_METHODS} from '../entities/payments';
 import {amount, blankable, choice, recordId, text, write} from './fields';
-import {paging} from './queries';
+import {paging, switchedOn} from './queries';
 
-export const newPayment = write.extend({
-    orderId: recordId,
-    amount,
-    method: choice(PAYMENT_METHODS),
-    reference: blankable(text),
+const money = {amount, method: choice(PAYMENT_METHODS), reference: blankable(text)};
+
+export const newPayment = write
+    .extend({
+        orderId: blankable(recordId).describe('For a payment on one order'),
+        customerId: blankable(recordId).describe('In place of orderId, for a payment that pays the oldest dues first'),
+        ...money,
+    })
+    .refine(({orderId, customerId}) => !orderId !== !customerId, {
+        path: ['orderId'],
+        error: 'Give either an order or a customer',
+    });
+
+export const newRefund = write.extend({customerId: recordId, ...money});
+
+export const paymentQuery = paging.extend({
+    customerId: blankable(recordId),
+    mine: switchedOn.describe('Those that the caller recorded'),
+    q: blankable(text).describe("A customer, a reference or an order's number"),
+    reference: blankable(text).describe('Those with this whole reference, whatever its case and spacing'),
 });
-
-export const paymentQuery = paging.extend({customerId: blankable(recordId)});
