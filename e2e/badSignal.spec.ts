@@ -1,30 +1,16 @@
 import type {WebSocketRoute} from '@playwright/test';
 import {expect, test} from './support/fixtures';
-import type {Phone} from './support/phone';
+import {restartOnline, unreliableLink} from './support/link';
 import {dispatchBags, draftOrder, OFFLINE, QUANTITY, savedOnDevice, stockRow} from './support/steps';
 
 test.beforeEach(({company}) => company.stock(95));
 
-/** The next POST to `path` is lost: on its way there, or only on its way back. */
-async function loseNext({page}: Phone, path: string, what: 'request' | 'reply') {
-    let lost = false;
-    await page.route(`**${path}`, async route => {
-        if (lost || route.request().method() !== 'POST') {
-            return route.continue();
-        }
-        lost = true;
-        if (what === 'reply') {
-            await route.fetch();
-        }
-        await route.abort();
-    });
-}
-
 for (const what of ['request', 'reply'] as const) {
-    test(`a booking whose ${what} is lost is settled by one tap after a restart`, async ({company, phoneOf}) => {
+    test(`a booking whose ${what} is lost is saved once by one tap after a restart`, async ({company, phoneOf}) => {
         const sales = await phoneOf(company.sales);
+        const lose = await unreliableLink(sales);
         await draftOrder(sales, '95');
-        await loseNext(sales, '/orders', what);
+        lose('/orders', what);
         await sales.tap('Book order');
         const unconfirmed = sales.text('Not confirmed: order of ₹23,750 for Hill Dairy');
         await expect(unconfirmed).toBeVisible();
@@ -46,9 +32,10 @@ for (const what of ['request', 'reply'] as const) {
 test('a dispatch whose reply is lost leaves the warehouse once', async ({company, phoneOf}) => {
     await company.book(40);
     const manager = await phoneOf(company.manager);
+    const lose = await unreliableLink(manager);
     await manager.open('Dispatch');
     await manager.tap(manager.row('Hill Dairy'));
-    await loseNext(manager, '/dispatches', 'reply');
+    lose(/^\/(dispatches|loads)$/, 'reply');
     await dispatchBags(manager, '15');
     await manager.tap('Send again');
     await manager.open('Stock');
@@ -93,9 +80,7 @@ test('a socket that dies silently is noticed, and what it missed is fetched', as
         socket.connectToServer().onMessage(message => passing === socket && socket.send(message));
     });
     await page.clock.install();
-    const caughtUp = page.waitForResponse('**/me');
-    await page.reload();
-    await caughtUp;
+    await restartOnline(manager);
     await expect(stockRow(manager, 95, 0, 95)).toBeVisible();
 
     passing = undefined;

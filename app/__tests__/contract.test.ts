@@ -25,8 +25,8 @@ function listen({transport, serverUrl}, token) {
     const heard = [];
     let onNews = () => undefined;
     const note = news => onNews(heard.push(news));
-    const close = transport.listen(serverUrl, JSON.stringify({type: 'auth', token}), {
-        onMessage: text => note(JSON.parse(text)),
+    const socket = transport.listen(serverUrl, JSON.stringify({type: 'auth', token}), {
+        onMessage: note,
         onClose: code => note({type: 'closed', code}),
     });
     async function first(type) {
@@ -35,7 +35,7 @@ function listen({transport, serverUrl}, token) {
         }
         return heard.find(news => news.type === type);
     }
-    return {heard, first, close};
+    return {heard, first, ...socket};
 }
 
 describe.each([
@@ -137,6 +137,17 @@ describe.each([
         socket.close();
     });
 
+    test('takes a write on the socket, and gives its refusal too', async () => {
+        const {first, send, close} = listen(running.link, company.sales.accessToken);
+        await first('ready');
+        const onSocket = (name, input) =>
+            callEndpoint({...running.link, transport: {send}}, name, input, company.sales.accessToken);
+        const {id} = await book('40');
+        expect(await onSocket('cancelOrder', {id, reason: 'गलती से'})).toMatchObject({cancelReason: 'गलती से'});
+        await expect(onSocket('cancelOrder', {id, reason: 'Again'})).rejects.toMatchObject({code: 'wrong_state'});
+        close();
+    });
+
     test('closes the socket with 4401 for an expired token', async () => {
         now += 16 * MINUTE;
         const socket = listen(running.link, company.sales.accessToken);
@@ -177,5 +188,58 @@ describe('the HTTP transport', () => {
         await jest.advanceTimersByTimeAsync(1);
         expect(failed).toHaveBeenCalledWith(expect.any(NoReply));
         jest.useRealTimers();
+    });
+});
+
+describe("the socket, over Android's WebSocket module", () => {
+    /** After WebSocketModule.kt, which knows a socket only once it has opened, and ignores the close of any other. */
+    function connectOnAndroid() {
+        const native = {open: false, sent: [], socket: undefined};
+        globalThis.WebSocket = class {
+            constructor() {
+                native.socket = this;
+            }
+            send = text => native.sent.push(JSON.parse(text));
+            close = () => (native.open = false);
+        };
+        const socket = httpTransport.listen(SERVER_URL, '"hello"', {onMessage: jest.fn(), onClose: jest.fn()});
+        const finishConnecting = () => {
+            native.open = true;
+            native.socket.onopen();
+        };
+        return {native, socket, finishConnecting};
+    }
+    const write = {method: 'POST', path: '/orders', token: 'token', body: {}};
+
+    test('does not live on when it was closed while connecting', () => {
+        const {native, socket, finishConnecting} = connectOnAndroid();
+        socket.close();
+        finishConnecting();
+        expect(native).toMatchObject({open: false, sent: []});
+    });
+
+    test('gives a write up after 15 seconds, or at once when it closes, and never sends it again', async () => {
+        jest.useFakeTimers();
+        const {native, socket, finishConnecting} = connectOnAndroid();
+        finishConnecting();
+        const failed = jest.fn();
+        socket.send(write).catch(failed);
+        await jest.advanceTimersByTimeAsync(14_999);
+        socket.send(write).catch(failed);
+        await jest.advanceTimersByTimeAsync(1);
+        expect(failed).toHaveBeenCalledTimes(1);
+        native.socket.onclose({code: 1006});
+        await jest.advanceTimersByTimeAsync(0);
+        expect([failed.mock.calls.length, native.sent.length]).toEqual([2, 3]);
+        jest.useRealTimers();
+    });
+});
+
+test('a refusal with a code of a later release is still a refusal', async () => {
+    const text = JSON.stringify({status: 409, code: 'over_quota', detail: 'The quota is used up.', quota: 5});
+    const transport = {send: async () => ({status: 409, text})};
+    await expect(callEndpoint({transport, serverUrl: SERVER_URL}, 'getProfile', {})).rejects.toMatchObject({
+        status: 409,
+        message: 'The quota is used up.',
     });
 });

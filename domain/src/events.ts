@@ -4,6 +4,8 @@ export const SOCKET = {
     unauthenticatedCode: 4401,
     authDeadlineMs: 5_000,
     pingIntervalMs: 15_000,
+    /** One more closes the member's oldest. */
+    perMember: 32,
 } as const;
 
 export type ChangeType =
@@ -15,4 +17,12 @@ export interface ChangeEvent {
     warehouseId?: string;
 }
 
-export type ServerMessage = ChangeEvent | {type: 'ready'} | {type: 'ping'};
+/** The answer to a request that came on the socket, as HTTP would have given it. */
+export interface ReplyMessage {
+    type: 'reply';
+    id: number;
+    status: number;
+    body: unknown;
+}
+
+export type ServerMessage = ChangeEvent | ReplyMessage | {type: 'ready'} | {type: 'ping'};

@@ -2,6 +2,8 @@ import type {Figure} from './decimal';
 
 export const LIMITS = {
     bodyBytes: 256 * 1024,
+    /** A phone sends a write again for this long, and the server knows its request id for twice as long. */
+    resendDays: 183,
     lines: 200,
     ordersInLoad: 50,
     /** How many open orders a phone keeps, and so shows in the queue. */

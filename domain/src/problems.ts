@@ -43,7 +43,7 @@ export const problemDetails = z.object({
     type: z.string(),
     title: z.string(),
     status: z.number(),
-    code: z.enum(Object.keys(PROBLEM_STATUS) as [ProblemCode]),
+    code: z.enum(Object.keys(PROBLEM_STATUS) as [ProblemCode]).describe('Later releases may add to these'),
     detail: z.string().describe('A sentence to show the user'),
     errors: z.array(fieldError).optional(),
     ...shortage.partial().shape,
@@ -64,15 +64,14 @@ export type ProblemFacts = Omit<ProblemDetails, 'type' | 'title' | 'status' | 'c
 export class Problem extends Error {
     readonly code: ProblemCode;
     readonly facts: ProblemFacts;
+    readonly status: number;
 
-    constructor(code: ProblemCode, detail: string, facts: ProblemFacts = {}) {
+    /** A newer server can answer with a code that this release does not list, and then `status` has to be given. */
+    constructor(code: ProblemCode, detail: string, facts: ProblemFacts = {}, status: number = PROBLEM_STATUS[code]) {
         super(detail);
         this.code = code;
         this.facts = facts;
-    }
-
-    get status(): number {
-        return PROBLEM_STATUS[this.code];
+        this.status = status;
     }
 }
 

@@ -72,3 +72,11 @@ test('a closed workspace stays off the network', async () => {
     await elapse(60_000);
     expect(fake.socketAttempts).toHaveLength(1);
 });
+
+test('after an hour of quiet a write is one request, on the socket', async () => {
+    await elapse(3_600_000);
+    const before = fake.requests.length;
+    await workspace.call('changeCustomer', {id: company.customerId, locality: 'Lakeside'});
+    expect(fake.requests.slice(before)).toMatchObject([{name: 'changeCustomer', onSocket: true}]);
+    expect(fake.sent('refresh').length).toBeLessThanOrEqual(6);
+});

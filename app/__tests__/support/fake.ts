@@ -66,7 +66,7 @@ export function createFake(app) {
         listen(_serverUrl, greeting, {onMessage, onClose}) {
             let wire, heartbeat, answered, drained;
             track(new Promise(resolve => (answered = resolve)));
-            const hear = text => sockets.has(socket) && !socket.silent && onMessage(text);
+            const hear = text => sockets.has(socket) && !socket.silent && onMessage(JSON.parse(text));
             const socket = {
                 silent: false,
                 /** Frames keep their order, so a pong comes after whatever the server had sent. */
@@ -105,7 +105,7 @@ export function createFake(app) {
             socketAttempts.push(Date.now());
             sockets.add(socket);
             track(online ? connect() : Promise.resolve().then(() => socket.cut()));
-            return () => socket.cut(1005);
+            return {send: request => transport.send({...request, onSocket: true}), close: () => socket.cut(1005)};
         },
     };
 

@@ -1,31 +1,41 @@
 import type {ReactElement} from 'react';
 import {useStore} from 'zustand';
-import {useOffline, useWorkspace} from '../hooks/useWorkspace';
-import type {PendingWrite} from '../services/pendingWrites';
 import {Button} from '../components/Button';
 import {Notice} from '../components/Notice';
 import {useAsk} from '../components/Questions';
+import {useOffline, useWorkspace} from '../hooks/useWorkspace';
+import type {Outcome, PendingWrite} from '../services/pendingWrites';
 
 interface Props {
     write: PendingWrite;
     strip?: boolean;
     onResend(): void;
+    onWithdraw(): void;
 }
 
-/** A write whose reply never came, and the one tap that settles it. */
-export function Unconfirmed({write, strip, onResend}: Props): ReactElement {
+const LOOK_FIRST = 'It may be saved already. Look for it in the list before you enter it again.';
+
+/** A write whose reply never came. It can be sent again or dropped, and either way it is saved once at most. */
+export function Unconfirmed({write, strip, onResend, onWithdraw}: Props): ReactElement {
     const {writes} = useWorkspace();
     const offline = useOffline();
     const ask = useAsk();
 
+    async function drop(): Promise<void> {
+        const text = 'The server will say whether it was saved. If it was not, it never will be.';
+        if (await ask({title: `Drop the ${write.label}?`, text, confirm: 'Drop it', danger: true})) {
+            onWithdraw();
+        }
+    }
+
     async function giveUp(): Promise<void> {
-        const text = 'It may be saved already. Look for it in the list before you enter it again.';
-        if (await ask({title: `Stop tracking the ${write.label}?`, text, confirm: 'Stop tracking', danger: true})) {
+        const title = `Stop tracking the ${write.label}?`;
+        if (await ask({title, text: LOOK_FIRST, confirm: 'Stop tracking', danger: true})) {
             await writes.forget(write.slot);
         }
     }
 
-    const advice = offline ? 'Connect, then send it again.' : 'No reply came.';
+    const advice = offline ? 'Connect, then send it again or drop it.' : 'No reply came.';
     return (
         <Notice
             tone="attention"
@@ -33,6 +43,7 @@ export function Unconfirmed({write, strip, onResend}: Props): ReactElement {
             title={`Not confirmed: ${write.label}`}
             text={`${write.obstacle ?? advice} Sending again never makes a second one.`}>
             {!!write.obstacle && <Button label="Give up" look="bare" onPress={giveUp} />}
+            <Button label="Drop" look="outlined" disabled={offline || write.sending} onPress={drop} />
             <Button label="Send again" disabled={offline} busy={write.sending} onPress={onResend} />
         </Notice>
     );
@@ -44,13 +55,29 @@ export function UnconfirmedWrites(): ReactElement | null {
     const ask = useAsk();
     // One at a time, so that several never crowd the screen out.
     const write = useStore(writes.state, state => Object.values(state).find(pending => pending?.unconfirmed));
+    const unreadableSlot = useStore(writes.unreadable, ({slots}) => slots[0]);
 
-    async function resend({slot, label}: PendingWrite): Promise<void> {
-        const outcome = await writes.resend(slot);
+    async function report(label: string, asked: Promise<Outcome>): Promise<void> {
+        const outcome = await asked;
         if (outcome.status === 'refused') {
             await ask({title: `Not saved: ${label}`, text: outcome.problem.message, dismiss: 'Close'});
         }
     }
 
-    return write ? <Unconfirmed strip write={write} onResend={() => resend(write)} /> : null;
+    if (write) {
+        const {slot, label} = write;
+        return (
+            <Unconfirmed
+                strip
+                write={write}
+                onResend={() => report(label, writes.resend(slot))}
+                onWithdraw={() => report(label, writes.withdraw(slot))}
+            />
+        );
+    }
+    return unreadableSlot === undefined ? null : (
+        <Notice strip tone="attention" title="Not confirmed: a change that this device cannot read" text={LOOK_FIRST}>
+            <Button label="Dismiss" look="bare" onPress={() => writes.forget(unreadableSlot)} />
+        </Notice>
+    );
 }

@@ -12,6 +12,7 @@ export interface Write<Name extends WriteName> {
     problem?: Problem;
     send(input: Omit<Input<Name>, 'clientRequestId'>, label: string, typed?: object): Promise<void>;
     resend(): Promise<void>;
+    withdraw(): Promise<void>;
     /** Shows why nothing was sent, until the connection next comes back. */
     fail(message: string): void;
     clearProblem(): void;
@@ -89,6 +90,7 @@ export function useWrite<Name extends WriteName>(
                     : writes.submit({slot, name, input, label, typed}),
             ),
         resend: () => report(writes.resend(slot)),
+        withdraw: () => report(writes.withdraw(slot)),
         fail: message => setProblem(new Problem('unavailable', message)),
         clearProblem: () => setProblem(undefined),
     };

@@ -1,4 +1,5 @@
-import {type EndpointName, type Input, Problem, problemDetails, type Reply, requestFor} from '@feed-erp/domain';
+import {type EndpointName, type Input, Problem, type ProblemDetails, type Reply, requestFor} from '@feed-erp/domain';
+import {z} from 'zod';
 import type {HttpReply, Transport} from './transport';
 
 /** The server was not heard from, so a write may or may not have been saved. */
@@ -9,7 +10,7 @@ export class NoReply extends Error {
 }
 
 export interface Server {
-    transport: Transport;
+    transport: Pick<Transport, 'send'>;
     serverUrl: string;
 }
 
@@ -23,13 +24,16 @@ export function messageOf(error: unknown): string {
     return error instanceof Error ? error.message : String(error);
 }
 
+/** Enough to know a refusal by. A newer server may add codes and facts. */
+const anyProblem = z.looseObject({code: z.string(), detail: z.string(), status: z.number()});
+
 function readReply({status, text}: HttpReply): unknown {
     const body: unknown = status === 204 ? undefined : JSON.parse(text);
     if (status < 300) {
         return body;
     }
-    const {code, detail, ...facts} = problemDetails.parse(body);
-    throw new Problem(code, detail, facts);
+    const {code, detail, ...facts} = anyProblem.parse(body) as ProblemDetails;
+    throw new Problem(code, detail, facts, status);
 }
 
 /** Calls an endpoint once. Throws a `Problem` if the server refuses, and `NoReply` if it is not heard from. */

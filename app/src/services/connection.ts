@@ -1,9 +1,12 @@
-import {type ChangeEvent, type ServerMessage, SOCKET} from '@feed-erp/domain';
+import {type ChangeEvent, SOCKET} from '@feed-erp/domain';
 import {createStore, type StoreApi} from 'zustand';
 import type {Session} from './session';
+import type {Send, Socket, SocketListeners} from './transport';
 
 export interface Connection {
     state: StoreApi<{offline: boolean}>;
+    /** Sends a write on the socket, which takes one round trip, and all else over HTTP. */
+    send: Send;
     /** Connects now if the socket is not up, without waiting out the backoff. */
     wake(): void;
     /** Gives the socket up as dead, and tries again after a pause. */
@@ -23,6 +26,8 @@ const FIRST_ATTEMPT_GRACE_MS = 1_500;
 const READY_DEADLINE_MS = 15_000;
 /** A socket can die without closing, and a missed ping is the only sign of it. */
 const SILENCE_DEADLINE_MS = SOCKET.pingIntervalMs + 10_000;
+/** A longer write would hold up the socket's pings on a weak signal. */
+const LONGEST_ON_SOCKET = 64 * 1024;
 const FIRST_PAUSE_MS = 500;
 const LONGEST_PAUSE_MS = 15_000;
 
@@ -30,7 +35,7 @@ const LONGEST_PAUSE_MS = 15_000;
 export function openConnection(session: Session, {onReady, onChange}: ConnectionListeners): Connection {
     const state = createStore(() => ({offline: false}));
     const grace = setTimeout(() => state.setState({offline: true}), FIRST_ATTEMPT_GRACE_MS);
-    let socket: {ready: boolean; close(): void} | undefined;
+    let socket: (Socket & {ready: boolean}) | undefined;
     let timer: ReturnType<typeof setTimeout> | undefined;
     let failures = 0;
 
@@ -55,7 +60,7 @@ export function openConnection(session: Session, {onReady, onChange}: Connection
         after(pause * (0.5 + Math.random() / 2), connect);
     }
 
-    function receive(message: ServerMessage): void {
+    const receive: SocketListeners['onMessage'] = message => {
         after(SILENCE_DEADLINE_MS, drop);
         if (message.type === 'ready') {
             clearTimeout(grace);
@@ -64,21 +69,22 @@ export function openConnection(session: Session, {onReady, onChange}: Connection
         } else if (message.type === 'ping') {
             // Only a socket that has lasted resets the backoff, so that a flapping one keeps backing off.
             failures = 0;
+            session.renewAhead();
         } else {
             onChange(message);
         }
-    }
+    };
 
     function connect(renewed = false): void {
         hangUp();
         const token = session.current().accessToken;
         const ifCurrent = (act: () => void) => (): void => (socket === attempt ? act() : undefined);
-        const attempt = {
+        const attempt: Socket & {ready: boolean} = {
             ready: false,
-            close: session.transport.listen(session.serverUrl, JSON.stringify({type: 'auth', token}), {
-                onMessage(text) {
+            ...session.transport.listen(session.serverUrl, JSON.stringify({type: 'auth', token}), {
+                onMessage(message) {
                     attempt.ready = true;
-                    ifCurrent(() => receive(JSON.parse(text) as ServerMessage))();
+                    ifCurrent(() => receive(message))();
                 },
                 onClose(code) {
                     if (socket === attempt && code === SOCKET.unauthenticatedCode && (attempt.ready || !renewed)) {
@@ -100,6 +106,10 @@ export function openConnection(session: Session, {onReady, onChange}: Connection
     connect();
     return {
         state,
+        send(request) {
+            const fits = request.method !== 'GET' && JSON.stringify(request).length < LONGEST_ON_SOCKET;
+            return (fits && socket?.ready ? socket : session.transport).send(request);
+        },
         wake: () => (socket?.ready ? undefined : connect()),
         drop,
         guardSocket() {

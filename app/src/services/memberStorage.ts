@@ -8,6 +8,8 @@ export interface StorageArea {
     removeItem(key: string): Promise<void>;
     /** The values of every key that starts with `prefix`. */
     getAll(prefix: string): Promise<string[]>;
+    /** Every key that starts with `prefix`. */
+    keys(prefix: string): Promise<string[]>;
     removeAll(prefix: string): Promise<void>;
     /** Empties the area for good: a save that was still on its way is dropped. */
     wipe(): Promise<void>;
@@ -55,6 +57,7 @@ function openArea(store: KeyValueStore, name: string): StorageArea {
         setItem: (key, value) => inTurn(name + key, async () => (wiped ? undefined : store.setItem(name + key, value))),
         removeItem: key => remove(name + key),
         getAll: async prefix => (await Promise.all((await keysUnder(prefix)).map(get))).filter(value => value !== null),
+        keys: async prefix => (await keysUnder(prefix)).map(key => key.slice(name.length)),
         removeAll,
         wipe() {
             wiped = true;

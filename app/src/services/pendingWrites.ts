@@ -1,42 +1,34 @@
-import {type Input, Problem, type WriteName} from '@feed-erp/domain';
+import {type Input, LIMITS, Problem, type WriteName} from '@feed-erp/domain';
 import {v4 as uuid} from 'uuid';
 import {createStore, type StoreApi} from 'zustand';
 import {type Call, messageOf} from './api';
 import type {StorageArea} from './memberStorage';
+import {readWrites, removeWrite, type StoredWrite, storeWrite, type WriteRequest} from './storedWrites';
 
-export interface WriteRequest {
-    /** What is being written, such as `dispatch <order id>`. A slot holds one write at a time. */
-    slot: string;
-    name: WriteName;
-    input: object;
-    /** Names it to the user, such as "dispatch of SO-2027-00012". */
-    label: string;
-    /** The form as it was filled in, to show while the outcome is unknown. */
-    typed?: object;
-}
-
-interface SavedWrite extends WriteRequest {
-    format: 1;
-    clientRequestId: string;
-}
-
-export interface PendingWrite extends SavedWrite {
+export interface PendingWrite extends StoredWrite {
     sending: boolean;
     /** A reply was missed, so only the server knows whether it was saved. */
     unconfirmed: boolean;
-    /** What the server last said, when that settled nothing. */
+    /** What the server last said, when that left the outcome unknown. */
     obstacle?: string;
 }
 
 type Attempted = Omit<PendingWrite, 'sending'>;
 
-export type Outcome = {status: 'saved'; reply: unknown} | {status: 'refused'; problem: Problem} | {status: 'unknown'};
+export type Outcome =
+    | {status: 'saved'; reply: unknown; tooLateToWithdraw: boolean}
+    | {status: 'refused'; problem: Problem}
+    | {status: 'unknown'};
 
 export interface PendingWrites {
     state: StoreApi<Partial<Record<string, PendingWrite>>>;
+    /** The slots of stored writes that could not be read, which can only be forgotten. */
+    unreadable: StoreApi<{slots: string[]}>;
     submit(request: WriteRequest): Promise<Outcome>;
     /** Sends an unconfirmed write again under its id, which the server saves once at most. */
     resend(slot: string): Promise<Outcome>;
+    /** Asks whether an unconfirmed write was saved. If it was not, no late copy of it can be. */
+    withdraw(slot: string): Promise<Outcome>;
     /** The outcome to come of the slot's write, if it is being sent: for a form that opens in the meantime. */
     underWay(slot: string): Promise<Outcome> | undefined;
     forget(slot: string): Promise<void>;
@@ -46,7 +38,7 @@ export interface PendingWrites {
     close(): void;
 }
 
-const PREFIX = 'write|';
+const RESEND_MS = LIMITS.resendDays * 86_400_000;
 const UNKNOWN: Outcome = {status: 'unknown'};
 /** These are answered before the server looks the request id up, so they say nothing about an earlier attempt. */
 const BEFORE_THE_ID = [401, 403, 429];
@@ -57,9 +49,10 @@ export async function openPendingWrites(
     call: Call,
     onOutcome: (write: WriteRequest, outcome: Outcome) => Promise<void>,
 ): Promise<PendingWrites> {
-    const restored = (await area.getAll(PREFIX)).map(text => JSON.parse(text) as SavedWrite);
+    const stored = await readWrites(area);
+    const unreadable = createStore(() => ({slots: stored.unreadable}));
     const state: PendingWrites['state'] = createStore(() =>
-        Object.fromEntries(restored.map(write => [write.slot, {...write, sending: false, unconfirmed: true}])),
+        Object.fromEntries(stored.writes.map(write => [write.slot, {...write, sending: false, unconfirmed: true}])),
     );
     // Android can send a request twice by itself. In case the other copy is saved, a corrected form keeps the id.
     const refusedIds = new Map<string, string>();
@@ -67,7 +60,8 @@ export async function openPendingWrites(
     let closed = false;
 
     async function forget(slot: string): Promise<void> {
-        await area.removeItem(PREFIX + slot);
+        await removeWrite(area, slot);
+        unreadable.setState(({slots}) => ({slots: slots.filter(each => each !== slot)}));
         state.setState({[slot]: undefined});
     }
 
@@ -77,13 +71,16 @@ export async function openPendingWrites(
         return UNKNOWN;
     }
 
-    async function attempt(write: Attempted): Promise<Outcome> {
+    async function attempt(write: Attempted, how?: {lastAttempt: true} | {withdraw: true}): Promise<Outcome> {
         const {slot, name, input, clientRequestId, unconfirmed} = write;
         let outcome: Outcome;
         try {
-            // The copy whose reply was missed may still be in the network. Once this one is refused, so will it be.
-            const request = {...input, clientRequestId, ...(unconfirmed && {lastAttempt: true})};
-            outcome = {status: 'saved', reply: await call(name, request as Input<WriteName>)};
+            const request = {...input, clientRequestId, ...how};
+            outcome = {
+                status: 'saved',
+                reply: await call(name, request as Input<WriteName>),
+                tooLateToWithdraw: 'withdraw' in request,
+            };
             refusedIds.delete(slot);
         } catch (error) {
             const answered = error instanceof Problem;
@@ -109,9 +106,9 @@ export async function openPendingWrites(
         return outcome;
     }
 
-    async function storeAndAttempt(saved: SavedWrite): Promise<Outcome> {
+    async function storeAndAttempt(saved: StoredWrite): Promise<Outcome> {
         try {
-            await area.setItem(PREFIX + saved.slot, JSON.stringify(saved));
+            await storeWrite(area, saved);
         } catch (error) {
             state.setState({[saved.slot]: undefined});
             const detail = `Nothing was sent, as this device could not store it first: ${messageOf(error)}`;
@@ -126,8 +123,19 @@ export async function openPendingWrites(
         return outcome;
     }
 
+    async function repeat(slot: string, how: Parameters<typeof attempt>[1]): Promise<Outcome> {
+        const write = state.getState()[slot];
+        if (!write || write.sending) {
+            return UNKNOWN;
+        }
+        return Date.now() - write.at > RESEND_MS
+            ? leaveUnconfirmed(write, 'It is too old for the server to say whether it was saved.')
+            : begin(write, attempt(write, how));
+    }
+
     return {
         state,
+        unreadable,
         forget,
         underWay: slot => (state.getState()[slot]?.sending ? underWay.get(slot) : undefined),
         release: slot => refusedIds.delete(slot),
@@ -138,13 +146,17 @@ export async function openPendingWrites(
             if (state.getState()[slot]) {
                 return UNKNOWN;
             }
-            const saved: SavedWrite = {...request, format: 1, clientRequestId: refusedIds.get(slot) ?? uuid()};
+            const saved: StoredWrite = {
+                ...request,
+                format: 1,
+                at: Date.now(),
+                clientRequestId: refusedIds.get(slot) ?? uuid(),
+            };
             return begin({...saved, unconfirmed: false}, storeAndAttempt(saved));
         },
 
-        async resend(slot) {
-            const write = state.getState()[slot];
-            return !write || write.sending ? UNKNOWN : begin(write, attempt(write));
-        },
+        // The copy whose reply was missed may still be in the network. Once this one is refused, so will it be.
+        resend: slot => repeat(slot, {lastAttempt: true}),
+        withdraw: slot => repeat(slot, {withdraw: true}),
     };
 }

@@ -1,13 +1,17 @@
-import type {Problem, SignIn} from '@feed-erp/domain';
-import {type Call, callEndpoint, isUnauthenticated, type Server} from './api';
+import type {EndpointName, Input, Problem, Reply, SignIn} from '@feed-erp/domain';
+import {callEndpoint, isUnauthenticated, type Server} from './api';
+import type {Send, Transport} from './transport';
 
 /** One member's sign-in on one server. */
 export interface Session extends Server {
+    transport: Transport;
     current(): SignIn;
     /** Calls with the access token. After a 401 it renews the token and sends the request once more. */
-    call: Call;
+    call<Name extends EndpointName>(name: Name, input: Input<Name>, send?: Send): Promise<Reply<Name>>;
     /** Replaces a token that the server refused. Callers that arrive together share one refresh. */
     renew(refusedToken: string): Promise<void>;
+    /** Renews a token that is near its end, so that no write has to be refused and wait for a new one. */
+    renewAhead(): void;
     reloadProfile(): Promise<void>;
 }
 
@@ -16,9 +20,18 @@ interface SessionListeners {
     onEnd(cause: Problem): void;
 }
 
-export function createSession(server: Server, first: SignIn, {onChange, onEnd}: SessionListeners): Session {
+/** An access token lasts 15 minutes. */
+const RENEW_AFTER_MS = 12 * 60_000;
+
+export function createSession(
+    server: Pick<Session, 'transport' | 'serverUrl'>,
+    first: SignIn,
+    {onChange, onEnd}: SessionListeners,
+): Session {
     let signIn = first;
     let renewal: Promise<void> | undefined;
+    // A token that was saved on the device is of unknown age.
+    let renewedAt = -Infinity;
 
     function update(changes: Partial<SignIn>): Promise<void> {
         signIn = {...signIn, ...changes};
@@ -35,22 +48,26 @@ export function createSession(server: Server, first: SignIn, {onChange, onEnd}: 
     async function renew(refusedToken: string): Promise<void> {
         if (refusedToken === signIn.accessToken) {
             renewal ??= callEndpoint(server, 'refresh', {refreshToken: signIn.refreshToken})
-                .then(update, endIfRefused)
+                .then(renewed => {
+                    renewedAt = Date.now();
+                    return update(renewed);
+                }, endIfRefused)
                 .finally(() => (renewal = undefined));
         }
         await renewal;
     }
 
-    const call: Call = async (name, input) => {
+    const call: Session['call'] = async (name, input, send) => {
+        const route = send ? {...server, transport: {send}} : server;
         const token = signIn.accessToken;
         try {
-            return await callEndpoint(server, name, input, token);
+            return await callEndpoint(route, name, input, token);
         } catch (error) {
             if (!isUnauthenticated(error)) {
                 throw error;
             }
             await renew(token);
-            return callEndpoint(server, name, input, signIn.accessToken).catch(endIfRefused);
+            return callEndpoint(route, name, input, signIn.accessToken).catch(endIfRefused);
         }
     };
 
@@ -59,6 +76,12 @@ export function createSession(server: Server, first: SignIn, {onChange, onEnd}: 
         current: () => signIn,
         call,
         renew,
+        renewAhead() {
+            if (Math.abs(Date.now() - renewedAt) > RENEW_AFTER_MS) {
+                // It is tried again at the next call of this, and at the latest when the token is refused.
+                renew(signIn.accessToken).catch(() => undefined);
+            }
+        },
         reloadProfile: async () => update(await call('getProfile', {})),
     };
 }

@@ -1,4 +1,4 @@
-import {type EndpointRequest, SOCKET} from '@feed-erp/domain';
+import {type EndpointRequest, type ServerMessage, SOCKET} from '@feed-erp/domain';
 
 export interface HttpRequest extends EndpointRequest {
     serverUrl: string;
@@ -11,25 +11,36 @@ export interface HttpReply {
 }
 
 export interface SocketListeners {
-    onMessage(text: string): void;
+    onMessage(message: Exclude<ServerMessage, {type: 'reply'}>): void;
     onClose(code?: number): void;
+}
+
+/** Rejects when no reply comes. */
+export type Send = (request: HttpRequest) => Promise<HttpReply>;
+
+export interface Socket {
+    /** For a write, once the server has said `ready`. */
+    send: Send;
+    close(): void;
 }
 
 /** The app's only way to the server, and the seam where the tests' in-memory fake goes. */
 export interface Transport {
-    /** Rejects when no reply comes. */
-    send(request: HttpRequest): Promise<HttpReply>;
-    /** Opens the event socket, sends `greeting` on it, and gives the function that closes it. */
-    listen(serverUrl: string, greeting: string, listeners: SocketListeners): () => void;
+    send: Send;
+    /** Opens the event socket, and sends `greeting` on it. */
+    listen(serverUrl: string, greeting: string, listeners: SocketListeners): Socket;
 }
 
 export const REPLY_DEADLINE_MS = 15_000;
+/** What a large body, such as an imported file, adds to that: as long as it takes on a weak signal. */
+const SLOWEST_BYTES_A_MS = 20;
 
 export const httpTransport: Transport = {
     async send({serverUrl, method, path, token, body}) {
         // Android has no timeout of its own and no AbortSignal.timeout.
         const deadline = new AbortController();
-        const timer = setTimeout(() => deadline.abort(), REPLY_DEADLINE_MS);
+        const json = body && JSON.stringify(body);
+        const timer = setTimeout(() => deadline.abort(), REPLY_DEADLINE_MS + (json?.length ?? 0) / SLOWEST_BYTES_A_MS);
         try {
             const reply = await fetch(serverUrl + path, {
                 method,
@@ -38,7 +49,7 @@ export const httpTransport: Transport = {
                     ...(token && {authorization: `Bearer ${token}`}),
                     ...(body && {'content-type': 'application/json'}),
                 },
-                body: body && JSON.stringify(body),
+                body: json,
                 signal: deadline.signal,
             });
             return {status: reply.status, text: await reply.text()};
@@ -49,9 +60,44 @@ export const httpTransport: Transport = {
 
     listen(serverUrl, greeting, {onMessage, onClose}) {
         const socket = new WebSocket(serverUrl.replace(/^https/, 'wss') + SOCKET.path);
-        socket.onopen = () => socket.send(greeting);
-        socket.onmessage = message => onMessage(String(message.data));
-        socket.onclose = event => onClose(event.code);
-        return () => socket.close();
+        const awaited = new Map<number, (reply?: HttpReply) => void>();
+        const giveUpAll = (): void => awaited.forEach(finish => finish());
+        let lastId = 0;
+        let closed = false;
+
+        // Android ignores the close of a socket that is still connecting, and then opens it.
+        socket.onopen = () => (closed ? socket.close() : socket.send(greeting));
+        socket.onmessage = ({data}) => {
+            const message = JSON.parse(String(data)) as ServerMessage;
+            if (message.type === 'reply') {
+                awaited.get(message.id)?.({status: message.status, text: JSON.stringify(message.body)});
+            } else {
+                onMessage(message);
+            }
+        };
+        socket.onclose = ({code}) => {
+            giveUpAll();
+            onClose(code);
+        };
+
+        return {
+            send: ({method, path, token, body}) =>
+                new Promise((resolve, reject) => {
+                    const id = (lastId += 1);
+                    const timer = setTimeout(() => finish(), REPLY_DEADLINE_MS);
+                    function finish(reply?: HttpReply): void {
+                        clearTimeout(timer);
+                        awaited.delete(id);
+                        return reply ? resolve(reply) : reject(new Error('No reply came on the socket'));
+                    }
+                    awaited.set(id, finish);
+                    socket.send(JSON.stringify({type: 'request', id, method, path, token, body}));
+                }),
+            close() {
+                closed = true;
+                giveUpAll();
+                socket.close();
+            },
+        };
     },
 };

@@ -43,7 +43,7 @@ export async function openWorkspace({session, storage}: Omit<SignedIn, 'profile'
     const call: Call = async (name, input) => {
         const dropSocket = connection.guardSocket();
         try {
-            return await session.call(name, input);
+            return await session.call(name, input, connection.send);
         } catch (error) {
             if (error instanceof NoReply) {
                 dropSocket();
@@ -78,7 +78,7 @@ export async function openWorkspace({session, storage}: Omit<SignedIn, 'profile'
                 openOrders.put(order);
                 cache.client.setQueryData(orderKey(order), order);
             }
-            toast.setState({message: `Done: ${label}`});
+            toast.setState({message: `${outcome.tooLateToWithdraw ? 'Already saved' : 'Done'}: ${label}`});
         }
         if (outcome.status === 'refused') {
             openOrders.outdate();

@@ -22,6 +22,8 @@ interface Read extends Route {
 
 interface Write extends Route {
     method: 'POST' | 'PATCH' | 'DELETE';
+    /** In place of the usual limit. So large a body is read only once the caller's role has been checked. */
+    bodyBytes?: number;
 }
 
 export type Endpoint = Read | Write;

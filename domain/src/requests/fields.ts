@@ -123,10 +123,16 @@ export function merging<Key extends string, Field extends string>(
     };
 }
 
+/** A DELETE carries it in the query, as text. */
+const writeFlag = z.union([flag, z.stringbool()], 'Must be true or false').optional();
+
 /** What every write after sign-in may carry. */
 export const write = z.object({
     clientRequestId: recordId.optional().describe('A UUID. A repeat changes nothing and returns the same record'),
-    lastAttempt: flag.optional().describe('If this is refused, so is every later request with its clientRequestId'),
+    lastAttempt: writeFlag.describe('If this is refused, so is every later request with its clientRequestId'),
+    withdraw: writeFlag.describe(
+        'Saves nothing. Gives the record if its clientRequestId was saved, and else uses the id up',
+    ),
 });
 
 export const reasonGiven = write.extend({reason: text});

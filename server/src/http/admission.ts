@@ -1,3 +1,4 @@
+import {isIP} from 'node:net';
 import rateLimit, {normalizeIP} from '@fastify/rate-limit';
 import type {FastifyInstance, FastifyRequest} from 'fastify';
 import type {Caller} from '../services/accounts/identity';
@@ -7,39 +8,85 @@ import {MINUTE_MS} from '../services/core/calendar';
 import type {Runtime} from '../services/core/call';
 
 declare module 'fastify' {
+    interface FastifyInstance {
+        /** Whether the request's member, or else its address, is past the limit once this request is counted. */
+        isPastLimit(request: FastifyRequest): Promise<boolean>;
+    }
     interface FastifyRequest {
-        /** Whose valid access token came with the request. Whether they may still act is for the services to say. */
+        /** Whose valid token came with the request. Whether they may still act is for the services to say. */
         caller: Caller | undefined;
+        /** Whose expired token did. */
+        lapsedMemberId: string | undefined;
     }
     interface FastifyContextConfig {
-        beforeSignIn?: boolean;
+        /** Where a route's token comes, if not in the header. The socket counts its own once it has one. */
+        tokenIn?: 'body' | 'socket' | 'nowhere';
     }
 }
 
 const BEARER = /^Bearer +(\S+)$/i;
+/** Some proxies add the client's port: `203.0.113.7:50123` or `[2001:db8::1]:50123`. */
+const WITH_PORT = /^(?:\[(.+)\](?::\d+)?|([^:]+):\d+)$/;
 const COUNTED_CLIENTS = 20_000;
+const BEFORE_ANY_EXPIRY = new Date(0);
 
 /** An IPv6 client counts as its /64, since it can change the rest at will. An injected socket has no address. */
 export function addressOf(request: FastifyRequest): string {
-    return request.socket ? normalizeIP(request.ip ?? '') : '';
+    if (!request.socket) {
+        return '';
+    }
+    const given = (request.ip ?? '').replace(WITH_PORT, '$1$2');
+    return normalizeIP(isIP(given) ? given : (request.socket.remoteAddress ?? ''));
 }
 
-/** Reads the access token and counts the request, against the member or else the address, before any body is read. */
+/** A phone with an expired token has to hear 401 in order to renew it, whatever strangers at its address have sent. */
+function counterOf(request: FastifyRequest): string {
+    const {caller, lapsedMemberId} = request;
+    return caller?.memberId ?? (lapsedMemberId ? `lapsed ${lapsedMemberId}` : addressOf(request));
+}
+
+/** Reads the token and counts the request, against the member or else the address, before any large body is read. */
 export async function admitRequests(app: FastifyInstance, {store, now}: Runtime, perMinute: number): Promise<void> {
-    app.decorateRequest('caller', undefined);
-    app.addHook('onRequest', async request => {
-        const token = BEARER.exec(request.headers.authorization ?? '')?.[1];
-        if (token && !request.routeOptions.config.beforeSignIn) {
-            request.caller = (await tokensOf(store)).read('access', token, now());
+    await app.register(rateLimit, {
+        global: false,
+        max: perMinute,
+        timeWindow: MINUTE_MS,
+        cache: COUNTED_CLIENTS,
+        keyGenerator: counterOf,
+        errorResponseBuilder: (_request, {ttl}) => new RateLimited('requests', ttl),
+    });
+    const [refusePastLimit, count] = [app.rateLimit(), app.createRateLimit()];
+    app.decorateRequest('caller', undefined).decorateRequest('lapsedMemberId', undefined);
+    app.decorate('isPastLimit', async request => {
+        const counted = perMinute > 0 && (await count(request));
+        return counted && !counted.isAllowed && counted.isExceeded;
+    });
+
+    app.addHook('onRequest', async (request, reply) => {
+        const {tokenIn} = request.routeOptions.config;
+        const token = !tokenIn && BEARER.exec(request.headers.authorization ?? '')?.[1];
+        if (token) {
+            const tokens = await tokensOf(store);
+            request.caller = tokens.read('access', token, now());
+            request.lapsedMemberId = request.caller
+                ? undefined
+                : tokens.read('access', token, BEFORE_ANY_EXPIRY)?.memberId;
+        }
+        if (perMinute > 0 && (!tokenIn || tokenIn === 'nowhere')) {
+            await refusePastLimit.call(app, request, reply);
         }
     });
     if (perMinute > 0) {
-        await app.register(rateLimit, {
-            max: perMinute,
-            timeWindow: MINUTE_MS,
-            cache: COUNTED_CLIENTS,
-            keyGenerator: request => request.caller?.memberId ?? addressOf(request),
-            errorResponseBuilder: (_request, {ttl}) => new RateLimited('requests', ttl),
+        app.addHook('preHandler', async (request, reply) => {
+            if (request.routeOptions.config.tokenIn === 'body') {
+                const {refreshToken} = Object(request.body) as {refreshToken?: unknown};
+                request.caller = (await tokensOf(store)).read(
+                    'refresh',
+                    typeof refreshToken === 'string' ? refreshToken : '',
+                    now(),
+                );
+                await refusePastLimit.call(app, request, reply);
+            }
         });
     }
 }

@@ -5,12 +5,13 @@ import type {WebSocket} from 'ws';
 import type {Notice} from '../db/store';
 import {type Caller, identify} from '../services/accounts/identity';
 import {AUDIENCES} from '../services/core/announce';
+import {localTime} from '../services/core/calendar';
 import type {Runtime} from '../services/core/call';
 import {logFailure} from './errors';
 
-const TRY_AGAIN_LATER = 1013;
-/** About two thousand events. A client this far behind does better to reconnect and refetch. */
-const MOST_UNSENT_BYTES = 256 * 1024;
+export const TRY_AGAIN_LATER = 1013;
+/** The reply to a full load, or thousands of events. A client this far behind does better to reconnect and refetch. */
+const MOST_UNSENT_BYTES = 512 * 1024;
 
 export interface Listener {
     readonly socket: WebSocket;
@@ -21,7 +22,8 @@ export interface Listener {
     actor?: Actor;
     /** A reassignment heard during that check, which may be newer than what the check read. */
     reassigned?: Actor;
-    signedInUntil?: string | null;
+    /** When its sign-in expires or the company's day ends, whichever is first. */
+    checkAgainAt?: number;
 }
 
 export function send(socket: WebSocket, message: ServerMessage | string): void {
@@ -55,13 +57,15 @@ export class Hub {
                 this.companies.delete(caller.companyId);
             }
         });
+        const members = [...listeners].filter(each => each.caller.memberId === caller.memberId);
+        members.slice(0, -SOCKET.perMember).forEach(oldest => oldest.socket.terminate());
         this.verify(listener, () => send(socket, {type: 'ready'}));
         return listener;
     }
 
-    /** A sign-in that looks expired may have been renewed since it was last read. */
-    checkExpiry(listener: Listener): void {
-        if (listener.signedInUntil && listener.signedInUntil <= this.runtime.now().toISOString()) {
+    /** A sign-in that looks expired may have been renewed since it was read, and a new day outdates "today". */
+    checkClock(listener: Listener): void {
+        if (listener.actor && (listener.checkAgainAt ?? 0) <= this.runtime.now().getTime()) {
             this.verify(listener, () => this.askForRefetch(listener));
         }
     }
@@ -135,8 +139,10 @@ export class Hub {
         Object.assign(listener, {actor: undefined, reassigned: undefined});
         store
             .read(db => identify(db, listener.caller, now()))
-            .then(({member, signedInUntil}) => {
-                Object.assign(listener, {actor: listener.reassigned ?? member, signedInUntil});
+            .then(({member, company, signedInUntil}) => {
+                const midnight = localTime({now: now(), company}).endOf('day').toMillis() + 1;
+                const checkAgainAt = Math.min(midnight, signedInUntil ? Date.parse(signedInUntil) : Infinity);
+                Object.assign(listener, {actor: listener.reassigned ?? member, checkAgainAt});
                 onVerified();
             })
             .catch(error => this.drop(listener.socket, error));

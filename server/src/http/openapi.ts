@@ -22,7 +22,9 @@ export const OPENAPI: FastifyDynamicSwaggerOptions = {
             description:
                 `Changes are pushed over a WebSocket at \`${SOCKET.path}\`. ` +
                 'Send `{"type": "auth", "token": ACCESS_TOKEN}` first, and it answers `{"type": "ready"}`. ' +
-                `It closes with ${SOCKET.unauthenticatedCode} when that sign-in is missing or ends.`,
+                `It closes with ${SOCKET.unauthenticatedCode} when that sign-in is missing or ends. ` +
+                'A write can be sent on it as `{"type": "request", id, method, path, token, body}`, ' +
+                'and is answered by `{"type": "reply", id, status, body}`.',
         },
         components: {securitySchemes: {accessToken: {type: 'http', scheme: 'bearer'}}},
     },

@@ -3,6 +3,7 @@ import {createTrade} from './20270106061000-trade';
 import {addSignInSafety} from './20270106140000-sign-in-safety';
 import {addOrderChanges} from './20270106141000-order-changes';
 import {addCustomerAccounts} from './20270106142000-customer-accounts';
+import {nameRequestRecords} from './20270106143000-request-ids';
 
 /** In order. A released migration is never edited: a change to the schema is a new one. */
 export const MIGRATIONS = {
@@ -11,4 +12,5 @@ export const MIGRATIONS = {
     '20270106140000-sign-in-safety': addSignInSafety,
     '20270106141000-order-changes': addOrderChanges,
     '20270106142000-customer-accounts': addCustomerAccounts,
+    '20270106143000-request-ids': nameRequestRecords,
 };

@@ -1,9 +1,13 @@
 import {type Endpoint, type EndpointName, ENDPOINTS} from '@feed-erp/domain';
-import type {FastifyInstance} from 'fastify';
+import type {FastifyInstance, RouteShorthandOptions} from 'fastify';
+import {z} from 'zod';
 import {addressOf} from '../http/admission';
 import {describeEndpoint} from '../http/openapi';
 import type {Runtime} from '../services/core/call';
-import {execute} from '../services/execute';
+import {execute, requireRole} from '../services/execute';
+
+/** Before sign-in nothing is longer than a few fields and a token. */
+const GUEST_BODY_BYTES = 16 * 1024;
 
 function statusOf({reply, creates}: Endpoint, repeated: boolean): number {
     if (!reply) {
@@ -12,13 +16,27 @@ function statusOf({reply, creates}: Endpoint, repeated: boolean): number {
     return creates && !repeated ? 201 : 200;
 }
 
+function admissionOf(
+    endpoint: Endpoint,
+    runtime: Runtime,
+): Pick<RouteShorthandOptions, 'config' | 'bodyLimit' | 'onRequest'> {
+    const {action, body} = endpoint;
+    if (action === 'public') {
+        const signedIn = body instanceof z.ZodObject && 'refreshToken' in body.shape;
+        return {config: {tokenIn: signedIn ? 'body' : 'nowhere'}, bodyLimit: GUEST_BODY_BYTES};
+    }
+    return 'bodyBytes' in endpoint
+        ? {bodyLimit: endpoint.bodyBytes, onRequest: request => requireRole(runtime, request.caller, action)}
+        : {};
+}
+
 export function routeEndpoints(app: FastifyInstance, runtime: Runtime): void {
     for (const [name, endpoint] of Object.entries(ENDPOINTS) as [EndpointName, Endpoint][]) {
         app.route<{Params: {id?: string}}>({
             method: endpoint.method,
             url: endpoint.path,
             schema: describeEndpoint(name, endpoint),
-            config: {beforeSignIn: endpoint.action === 'public'},
+            ...admissionOf(endpoint, runtime),
             async handler(request, response) {
                 const {caller, params, query, body = {}} = request;
                 const invocation = {

@@ -1,19 +1,25 @@
-import type {Writable} from 'node:stream';
-import {SOCKET} from '@feed-erp/domain';
-import type {FastifyInstance} from 'fastify';
+import {LIMITS, SOCKET} from '@feed-erp/domain';
+import type {FastifyInstance, FastifyRequest} from 'fastify';
 import type {RawData, WebSocket} from 'ws';
 import {z} from 'zod';
-import {Hub, send} from '../http/hub';
+import {addressOf} from '../http/admission';
+import {Hub, send, TRY_AGAIN_LATER} from '../http/hub';
 import {tokensOf} from '../services/accounts/tokens';
 import type {Runtime} from '../services/core/call';
+import {answerRequests} from './socketRequests';
+
+/** A message is at most a request with its body. A client that does not answer a close must not hold up a shutdown. */
+export const SOCKET_OPTIONS = {maxPayload: LIMITS.bodyBytes, closeTimeout: 1000};
+/** One more closes the address's oldest, so that strangers at an address cannot keep its members out. */
+const MOST_UNSIGNED = 200;
 
 const authMessage = z.object({type: z.literal('auth'), token: z.string()});
 
-function tokenIn(message: RawData): string {
+function parsed(message: RawData): unknown {
     try {
-        return authMessage.parse(JSON.parse(String(message))).token;
+        return JSON.parse(String(message));
     } catch {
-        return '';
+        return undefined;
     }
 }
 
@@ -38,21 +44,49 @@ export function routeSocket(app: FastifyInstance, runtime: Runtime): void {
     const unsubscribe = runtime.store.subscribe(notice => hub.hear(notice));
     app.addHook('onClose', async () => unsubscribe());
 
-    async function authenticate(socket: WebSocket, link: Writable | undefined, token: string): Promise<void> {
-        const claims = (await tokensOf(runtime.store)).read('access', token, runtime.now());
-        if (!claims || socket.readyState !== socket.OPEN) {
-            return socket.close(SOCKET.unauthenticatedCode);
+    const unsigned = new Map<string, Set<WebSocket>>();
+
+    /** Gives the socket a few seconds to sign in, until the function that this returns is called. */
+    function awaitSignIn(socket: WebSocket, address: string): () => void {
+        const waiting = unsigned.get(address) ?? new Set();
+        unsigned.set(address, waiting.add(socket));
+        const [oldest = socket] = waiting;
+        if (waiting.size > MOST_UNSIGNED) {
+            waiting.delete(oldest);
+            oldest.terminate();
         }
-        const listener = hub.join(socket, link, claims);
-        keepAlive(socket, () => hub.checkExpiry(listener));
+        const deadline = setTimeout(() => socket.close(SOCKET.unauthenticatedCode), SOCKET.authDeadlineMs);
+        const stop = (): void => {
+            clearTimeout(deadline);
+            if (waiting.delete(socket) && waiting.size === 0) {
+                unsigned.delete(address);
+            }
+        };
+        socket.once('close', stop);
+        return stop;
     }
 
-    app.get(SOCKET.path, {websocket: true}, (socket, request) => {
-        const deadline = setTimeout(() => socket.close(SOCKET.unauthenticatedCode), SOCKET.authDeadlineMs);
-        socket.once('close', () => clearTimeout(deadline));
+    async function authenticate(socket: WebSocket, request: FastifyRequest, message: unknown): Promise<void> {
+        const token = authMessage.safeParse(message).data?.token ?? '';
+        const caller = (await tokensOf(runtime.store)).read('access', token, runtime.now());
+        if (!caller) {
+            return socket.close(SOCKET.unauthenticatedCode);
+        }
+        request.caller = caller;
+        if ((await app.isPastLimit(request)) || socket.readyState !== socket.OPEN) {
+            return socket.close(TRY_AGAIN_LATER);
+        }
+        const listener = hub.join(socket, request.socket, caller);
+        keepAlive(socket, () => hub.checkClock(listener));
+        const answer = answerRequests(app, socket, addressOf(request));
+        socket.on('message', next => answer(parsed(next)).catch(error => hub.drop(socket, error)));
+    }
+
+    app.get(SOCKET.path, {websocket: true, config: {tokenIn: 'socket'}}, (socket, request) => {
+        const stopWaiting = awaitSignIn(socket, addressOf(request));
         socket.once('message', message => {
-            clearTimeout(deadline);
-            authenticate(socket, request.socket, tokenIn(message)).catch(error => hub.drop(socket, error));
+            stopWaiting();
+            authenticate(socket, request, parsed(message)).catch(error => hub.drop(socket, error));
         });
     });
 }

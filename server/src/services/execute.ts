@@ -18,8 +18,8 @@ import {newId} from '../db/ids';
 import type {Db, Store} from '../db/store';
 import {type Caller, identify, signInNeeded} from './accounts/identity';
 import {type Call, notFound, type Runtime, type WriteCall} from './core/call';
-import {claim, isLastAttempt, NOTHING_SAVED} from './core/requestIds';
-import {validate} from './core/validation';
+import {claim, NOTHING_SAVED, repeatFieldsOf} from './core/requestIds';
+import {invalid, validate} from './core/validation';
 import {COMMANDS, GUEST_SERVICES, QUERIES} from './registry';
 
 export interface Invocation {
@@ -54,18 +54,30 @@ function inputOf({body, query}: Endpoint, invocation: Invocation): never {
     return Object.assign(fields, {id: pathIdOf(invocation)}) as never;
 }
 
-async function authorise({store, now}: Runtime, db: Db, caller: Caller, action: Action): Promise<Call> {
+async function openCall({store, now}: Runtime, db: Db, caller: Caller, action: Action): Promise<Call> {
     const moment = now();
     const {member, company} = await identify(db, caller, moment);
-    if (!can(member, action)) {
-        throw new Problem('forbidden', `Your role, ${ROLE_NAMES[member.role]}, does not allow this.`);
-    }
     return {store, db, now: moment, member, company, action};
 }
 
+function authorised<Open extends Call>(call: Open): Open {
+    if (!can(call.member, call.action)) {
+        throw new Problem('forbidden', `Your role, ${ROLE_NAMES[call.member.role]}, does not allow this.`);
+    }
+    return call;
+}
+
+/** Refuses a caller whose role lacks `action`, for a route that must know before it reads the body. */
+export async function requireRole(runtime: Runtime, caller: Caller | undefined, action: Action): Promise<void> {
+    if (!caller) {
+        throw signInNeeded();
+    }
+    authorised(await runtime.store.read(db => openCall(runtime, db, caller, action)));
+}
+
 /**
- * The one path for every write by a member: lock the company, load the member, authorise, claim the request id,
- * validate, apply, commit, and only then tell the sockets.
+ * The path of a member's write: lock the company, load the member, claim the request id, authorise, validate, apply,
+ * commit, and only then tell the sockets.
  */
 async function executeWrite(
     runtime: Runtime,
@@ -74,28 +86,38 @@ async function executeWrite(
     invocation: Invocation,
 ): Promise<Outcome> {
     const endpoint = ENDPOINTS[name];
-    const once = (idToMake: (now: Date) => string, apply: (call: WriteCall) => Promise<unknown>): Promise<Outcome> =>
+    const {clientRequestId, lastAttempt, withdraw} = repeatFieldsOf(invocation.fields);
+    /** Without `apply` it saves nothing, and only uses the id up if no copy of the write has taken it. */
+    const once = (apply?: (call: WriteCall) => Promise<unknown>): Promise<Outcome> =>
         runtime.store.write(caller.companyId, async (db, publish) => {
-            const authorised = await authorise(runtime, db, caller, endpoint.action);
-            const call = {publish, newRecordId: idToMake(authorised.now), ...authorised};
+            const opened = await openCall(runtime, db, caller, endpoint.action);
+            const call = {...opened, publish, newRecordId: apply ? newId(opened.now) : NOTHING_SAVED};
             const id = pathIdOf(invocation);
-            const firstRecordId = await claim(call, id ? `${name} ${id}` : name, invocation.fields);
-            return firstRecordId
-                ? {reply: await COMMANDS[name].replay(call, id ?? firstRecordId, firstRecordId), repeated: true}
-                : {reply: await apply(call), repeated: false};
+            const savedId = await claim(call, id ? `${name} ${id}` : name, clientRequestId);
+            return savedId
+                ? {reply: await COMMANDS[name].replay(authorised(call), id ?? savedId, savedId), repeated: true}
+                : {reply: await apply?.(authorised(call)), repeated: false};
         });
+    async function refuseForGood(refusal: Problem): Promise<Outcome> {
+        const outcome = await once();
+        if (!outcome.repeated) {
+            throw refusal;
+        }
+        return outcome;
+    }
+
+    if (withdraw) {
+        if (!clientRequestId) {
+            throw invalid({path: 'clientRequestId', message: 'Required'});
+        }
+        return refuseForGood(new Problem('withdrawn', 'It was not saved, and now it never will be.'));
+    }
     try {
-        return await once(newId, call => COMMANDS[name].apply(call, inputOf(endpoint, invocation)));
+        return await once(call => COMMANDS[name].apply(call, inputOf(endpoint, invocation)));
     } catch (error) {
-        if (error instanceof Problem && error.status < 500 && isLastAttempt(invocation.fields)) {
-            // Uses the id up, unless a delayed copy has been accepted since the rollback: then this repeats that.
-            const outcome = await once(
-                () => NOTHING_SAVED,
-                async () => undefined,
-            );
-            if (outcome.repeated) {
-                return outcome;
-            }
+        if (error instanceof Problem && error.status < 500 && lastAttempt && clientRequestId) {
+            // A delayed copy may have been accepted since the rollback, and then this repeats that.
+            return refuseForGood(error);
         }
         throw error;
     }
@@ -121,7 +143,7 @@ export async function execute(runtime: Runtime, name: EndpointName, invocation: 
         return executeWrite(runtime, name as WriteName, caller, invocation);
     }
     return runtime.store.read(async db => {
-        const call = await authorise(runtime, db, caller, action);
+        const call = authorised(await openCall(runtime, db, caller, action));
         return {reply: await QUERIES[name as ReadName](call, inputOf(endpoint, invocation)), repeated: false};
     });
 }

@@ -122,7 +122,7 @@ test('anything but a good access token as the first message closes with 4401', a
 
 test('a message that is too large closes the socket', async () => {
     const {socket, closed} = await openSocket(app);
-    socket.send('x'.repeat(5000));
+    socket.send('x'.repeat(256 * 1024 + 1));
     assert.ok([1006, 1009].includes(await closed));
 });
 

@@ -1,0 +1,129 @@
+import assert from 'node:assert/strict';
+import {randomUUID} from 'node:crypto';
+import {test} from 'node:test';
+import {type ReplyMessage, requestFor, SOCKET} from '@feed-erp/domain';
+import {accepted, clientOf, outcomes, refused, together, type User} from '../support/client';
+import {testCompany} from '../support/company';
+import {MINUTE, testServer} from '../support/server';
+import {listen, type Listener, openSocket} from '../support/socket';
+
+const server = await testServer();
+let lastId = 0;
+
+async function ask({socket, takeUntil}: Listener, {accessToken}: Pick<User, 'accessToken'>, name, input) {
+    const id = (lastId += 1);
+    let reply: ReplyMessage | undefined;
+    socket.send(JSON.stringify({type: 'request', id, token: accessToken, ...requestFor(name, input)}));
+    await takeUntil(message => message.type === 'reply' && message.id === id && !!(reply = message));
+    return reply as ReplyMessage & {body: Record<string, string>};
+}
+
+test('a write on the socket is the same write as over HTTP, under the same checks', async () => {
+    const co = await testCompany(server);
+    const {sales, manager, customerId, warehouseId} = co;
+    const feed = await co.addProduct(95);
+    const order = {clientRequestId: randomUUID(), customerId, warehouseId, lines: [{productId: feed.id, quantity: 40}]};
+    const socket = await listen(sales);
+
+    const booked = await ask(socket, sales, 'bookOrder', order);
+    assert.deepEqual([booked.status, booked.body], [201, await accepted(sales.send('bookOrder', order), 200)]);
+    await co.assertStock(feed, 95, 40);
+    assert.equal((await ask(socket, manager, 'bookOrder', order)).body.code, 'forbidden');
+    const {id} = await co.addCustomer();
+    assert.deepEqual(await ask(socket, sales, 'deleteCustomer', {id}), {
+        type: 'reply',
+        id: lastId,
+        status: 204,
+        body: null,
+    });
+
+    server.clock.advance(16 * MINUTE);
+    assert.equal((await ask(socket, sales, 'bookOrder', order)).status, 401);
+});
+
+test('a message that is no request is passed over', async () => {
+    const {sales} = await testCompany(server);
+    const listener = await listen(sales);
+    const request = {type: 'request', id: 0, method: 'POST', token: sales.accessToken};
+    for (const message of ['{', 'null', {...request, path: '//elsewhere'}, {...request, method: 'GET', path: '/me'}]) {
+        listener.socket.send(typeof message === 'string' ? message : JSON.stringify(message));
+    }
+    assert.equal((await ask(listener, sales, 'createCustomer', {})).status, 400);
+    assert.deepEqual(listener.heard, []);
+});
+
+test("one socket too many closes the member's oldest, and nobody else's", async () => {
+    const {sales, manager} = await testCompany(server);
+    const [colleague, oldest, second] = [await listen(manager), await listen(sales), await listen(sales)];
+    await together(SOCKET.perMember - 1, () => listen(sales));
+    assert.equal(await oldest.closed, 1006);
+    assert.deepEqual(
+        [colleague, second].map(({socket}) => socket.readyState),
+        [1, 1],
+    );
+});
+
+test("sockets that never sign in make room for a member's", async () => {
+    const {sales} = await testCompany(server);
+    const oldest = await openSocket(server.app);
+    const others = await together(199, () => openSocket(server.app));
+    await listen(sales);
+    assert.notEqual(await oldest.closed, undefined);
+    others.forEach(({socket}) => socket.terminate());
+});
+
+test("at the company's midnight every socket is told to fetch again", async t => {
+    const own = await testServer({}, t);
+    own.clock.set('2027-03-10T18:29:50.000Z');
+    const {sales} = await testCompany(own);
+    t.mock.timers.enable({apis: ['setInterval']});
+    const listener = await listen(sales);
+    t.mock.timers.tick(SOCKET.pingIntervalMs);
+    await listener.takeUntil(({type}) => type === 'ping');
+    await ask(listener, sales, 'createCustomer', {});
+    assert.deepEqual(listener.heard, []);
+
+    own.clock.advance(SOCKET.pingIntervalMs);
+    t.mock.timers.tick(SOCKET.pingIntervalMs);
+    await listener.takeUntil(({type}) => type === 'order.changed');
+});
+
+test("strangers who use up an address's requests stop no member there", async t => {
+    const own = await testServer({rateLimit: 40}, t);
+    const {sales, manager} = await testCompany(own);
+    await together(40, () => own.guest.send('getProfile'));
+    await refused(own.guest.send('getProfile'), 'rate_limited');
+    await refused(own.guest.send('refresh', {refreshToken: 'forged'}), 'rate_limited');
+
+    own.clock.advance(16 * MINUTE);
+    await refused(sales.send('getProfile'), 'unauthenticated');
+    const renewed = {...sales, ...(await own.guest.run('refresh', sales))};
+    const socket = await listen(renewed);
+    assert.equal((await ask(socket, renewed, 'createCustomer', {})).status, 400);
+    await accepted(own.guest.send('signOut', manager), 204);
+});
+
+test("requests on the socket, new sockets and refreshes count against their member's limit", async t => {
+    const own = await testServer({rateLimit: 40}, t);
+    const {manager} = await testCompany(own);
+    const socket = await listen(manager);
+    for (let count = 1; count < 40; count += 1) {
+        assert.equal((await ask(socket, manager, 'createCustomer', {})).status, 403);
+    }
+    assert.equal((await ask(socket, manager, 'createCustomer', {})).status, 429);
+    await refused(own.guest.send('refresh', manager), 'rate_limited');
+    const another = await openSocket(own.app);
+    another.authenticate(manager.accessToken);
+    assert.equal(await another.closed, 1013);
+});
+
+test('a port after a forwarded address makes no new client', async t => {
+    const own = await testServer({rateLimit: 5, trustProxy: ['127.0.0.1']}, t);
+    for (const address of ['203.0.113.7', '[2001:db8::1]']) {
+        const visit = (port: number) =>
+            clientOf(own.app, undefined, {headers: {'x-forwarded-for': `${address}:${50_000 + port}`}}).send(
+                'getProfile',
+            );
+        assert.deepEqual(outcomes(await together(8, visit)), {unauthenticated: 5, rate_limited: 3});
+    }
+});
