@@ -27,6 +27,7 @@ export * from './requests/orders';
 export * from './requests/payments';
 export * from './requests/queries';
 export * from './requests/stock';
+export * from './search';
 export * from './stockRules';
 export * from './text';
 export * from './typedNumber';

@@ -25,7 +25,9 @@ export async function unreliableLink(phone: Phone): Promise<(path: string | RegE
         });
     });
     await restartOnline(phone);
-    return (path, what) => void (plan = {path, what});
+    return (path, what) => {
+        plan = {path, what};
+    };
 }
 
 /** Reloads the app, and waits until its socket is ready, which is when it asks for the profile. */

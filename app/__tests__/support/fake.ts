@@ -131,6 +131,8 @@ export function createFake(app) {
             const text = JSON.stringify({type: 'about:blank', title: code, status, code, detail, ...facts});
             plan(name, async () => ({status, text}));
         },
+        /** Answers with this body, as a later release might. */
+        answer: (name, body) => plan(name, async () => ({status: 200, text: JSON.stringify(body)})),
         /** Answers as a gateway does while the server behind it is away. */
         answerWithErrorPage: name => plan(name, async () => ({status: 502, text: '<h1>Bad Gateway</h1>'})),
         timeOut: (name, when: 'before' | 'after') =>

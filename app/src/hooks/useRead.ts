@@ -81,8 +81,11 @@ export function useAll<Name extends ListName>(name: Name, input: Input<Name> | n
     });
 }
 
-/** A long list, a page at a time. A null `input` reads nothing. */
-export function usePages<Name extends ListName>(name: Name, input: Input<Name> | null): Read<ItemOf<Name>[]> {
+/** A long list, a page at a time, with the `pages` themselves for what else they carry. A null `input` reads nothing. */
+export function usePages<Name extends ListName>(
+    name: Name,
+    input: Input<Name> | null,
+): Read<ItemOf<Name>[]> & {pages?: Reply<Name>[]} {
     const {call} = useWorkspace();
     const queryKey = [name, input, 'pages'];
     const result = useInfiniteQuery({
@@ -107,5 +110,5 @@ export function usePages<Name extends ListName>(name: Name, input: Input<Name> |
         }
     }, [wantedFor, read.key, isFetching, fetchNextPage]);
     const more = (): void => setWantedFor(result.isFetchingNextPage ? undefined : read.key);
-    return {...read, more: hasNextPage ? more : undefined};
+    return {...read, pages: data?.pages as Reply<Name>[] | undefined, more: hasNextPage ? more : undefined};
 }

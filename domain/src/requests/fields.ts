@@ -58,6 +58,7 @@ const RANGES = {
     positive: {holds: isPositive, fault: 'Must be more than 0'},
     zeroOrMore: {holds: (value: Figure) => !isNegative(value), fault: 'Cannot be below 0'},
     nonZero: {holds: (value: Figure) => isPositive(value) || isNegative(value), fault: 'Cannot be 0'},
+    any: {holds: () => true, fault: ''},
 };
 
 function decimal(largest: Figure, range: keyof typeof RANGES): z.ZodType<Figure, Typed> {
@@ -87,6 +88,7 @@ export const quantityOrZero = decimal(LIMITS.quantity, 'zeroOrMore');
 export const signedQuantity = decimal(LIMITS.quantity, 'nonZero');
 export const amount = decimal(LIMITS.amount, 'positive');
 export const amountOrZero = decimal(LIMITS.amount, 'zeroOrMore');
+export const signedAmount = decimal(LIMITS.amount, 'any');
 
 /** The lines of a document. The count is checked first, so that a flood of bad lines is refused without reading them. */
 export function linesOf<Line extends z.ZodType>(line: Line): z.ZodType<z.output<Line>[], z.input<Line>[]> {
