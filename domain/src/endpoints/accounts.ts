@@ -1,11 +1,15 @@
-import {invite, member, profile, resetCode, signIn} from '../entities/accounts';
+import {z} from 'zod';
+import {company, invite, member, openResetCode, profile, resetCode, signIn} from '../entities/accounts';
 import {pageOf} from '../entities/common';
 import {
     codeRedemption,
+    companyChange,
     credentials,
     memberChange,
     newCompany,
     newInvite,
+    passwordChange,
+    profileChange,
     refreshTokenGiven,
 } from '../requests/accounts';
 import {write} from '../requests/fields';
@@ -53,6 +57,13 @@ export const ACCOUNT_ENDPOINTS = {
         action: 'public',
         body: refreshTokenGiven,
     },
+    changePassword: {
+        summary: "Change one's own password, and end every sign-in but that of the refresh token",
+        method: 'POST',
+        path: '/auth/password',
+        action: 'public',
+        body: passwordChange,
+    },
     getProfile: {
         summary: 'The signed-in member and their company',
         method: 'GET',
@@ -60,6 +71,22 @@ export const ACCOUNT_ENDPOINTS = {
         action: 'profile.read',
         reply: profile,
         outdatedBy: ['team.changed'],
+    },
+    changeProfile: {
+        summary: "Change one's own name",
+        method: 'PATCH',
+        path: '/me',
+        action: 'profile.write',
+        body: profileChange,
+        reply: member,
+    },
+    changeCompany: {
+        summary: 'Rename the company',
+        method: 'PATCH',
+        path: '/company',
+        action: 'company.write',
+        body: companyChange,
+        reply: company,
     },
     listInvites: {
         summary: 'Invites that can still be accepted',
@@ -71,7 +98,7 @@ export const ACCOUNT_ENDPOINTS = {
         outdatedBy: ['team.changed'],
     },
     createInvite: {
-        summary: 'Invite a member',
+        summary: 'Invite a member, in place of any earlier invite to that e-mail',
         method: 'POST',
         path: '/invites',
         action: 'team.manage',
@@ -110,5 +137,20 @@ export const ACCOUNT_ENDPOINTS = {
         action: 'team.manage',
         body: write,
         reply: resetCode,
+    },
+    getResetCode: {
+        summary: "A member's reset code that can still be used, if there is one",
+        method: 'GET',
+        path: '/members/:id/reset',
+        action: 'team.manage',
+        reply: z.object({resetCode: openResetCode.nullable()}),
+        outdatedBy: ['team.changed'],
+    },
+    revokeResetCode: {
+        summary: "Revoke a member's reset code",
+        method: 'DELETE',
+        path: '/members/:id/reset',
+        action: 'team.manage',
+        query: write,
     },
 } as const satisfies Record<string, Endpoint>;

@@ -45,3 +45,13 @@ export type Invite = z.infer<typeof invite>;
 
 export const resetCode = z.object({code: z.string(), expiresAt: instant});
 export type ResetCode = z.infer<typeof resetCode>;
+
+export const openResetCode = z.object({
+    code: z
+        .string()
+        .nullable()
+        .describe('Only for its issuer: withdrawing their codes must leave them none that works'),
+    expiresAt: instant,
+    issuedByName: z.string().nullable().describe('Null when it was printed by whoever runs the server'),
+});
+export type OpenResetCode = z.infer<typeof openResetCode>;

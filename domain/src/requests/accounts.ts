@@ -17,17 +17,31 @@ const newPassword = typedPassword.refine(
     `Use ${LIMITS.passwordMinLength} characters or more`,
 );
 
-function isTimeZone(timeZone: string): boolean {
+/** A place's zone. Some engines also take an offset, such as `+05:30`, on which the others would fail. */
+export function isTimeZone(timeZone: string): boolean {
     try {
-        return Boolean(new Intl.DateTimeFormat('en', {timeZone}));
+        return /^[a-z][^:]*$/i.test(timeZone) && Boolean(new Intl.DateTimeFormat('en', {timeZone}));
     } catch {
         return false;
     }
 }
 
-export const newCompany = z.object({
+/** Hermes has no list of currencies, so on a phone the server is the one to refuse. */
+function isCurrency(code: string): boolean {
+    return Intl.supportedValuesOf?.('currency').includes(code) ?? true;
+}
+
+const currency = text
+    .overwrite(value => plainText(value).toUpperCase())
+    .regex(/^[A-Z]{3}$/, {error: 'Use 3 letters, such as INR', abort: true})
+    .refine(isCurrency, 'Not a known currency. The Indian rupee is INR');
+
+/** A write that sets a password. Its repeat succeeds only with that password too. */
+const passwordWrite = write.pick({clientRequestId: true});
+
+export const newCompany = passwordWrite.extend({
     companyName: text,
-    currency: text.overwrite(value => plainText(value).toUpperCase()).regex(/^[A-Z]{3}$/, 'Use 3 letters, such as INR'),
+    currency,
     warehouseName: text,
     name: text,
     email,
@@ -35,15 +49,26 @@ export const newCompany = z.object({
     timeZone: blankable(text.refine(isTimeZone, 'Not a known time zone')),
 });
 
+export const companyChange = write.extend({name: text});
+
 export const credentials = z.object({email, password: typedPassword});
 
-export const codeRedemption = z.object({
+export const codeRedemption = passwordWrite.extend({
     code: text.overwrite(value => plainText(value).replace(/[\s-]/g, '').toUpperCase()),
     password: newPassword,
     name: blankable(text),
+    email: blankable(email).describe('Whom the code is for. Needed only after too many wrong codes from one address'),
 });
 
 export const refreshTokenGiven = z.object({refreshToken: anyString.min(1).max(2000)});
+
+export const passwordChange = passwordWrite.extend({
+    ...refreshTokenGiven.shape,
+    currentPassword: typedPassword,
+    newPassword,
+});
+
+export const profileChange = write.extend({name: text});
 
 export const WAREHOUSE_NEEDED = 'Choose the warehouse that this manager runs';
 
@@ -54,8 +79,9 @@ export const newInvite = write
         error: WAREHOUSE_NEEDED,
     });
 
-export const memberChange = write.extend({
-    role: choice(ROLES).optional(),
-    warehouseId: blankable(recordId),
-    active: flag.optional(),
-});
+export const memberChange = write
+    .extend({role: choice(ROLES).optional(), warehouseId: blankable(recordId), active: flag.optional()})
+    .refine(({role, warehouseId}) => role !== 'warehouse' || warehouseId !== null, {
+        path: ['warehouseId'],
+        error: WAREHOUSE_NEEDED,
+    });

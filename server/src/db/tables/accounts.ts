@@ -11,6 +11,8 @@ export interface AccountTables {
         authUserId: string;
         email: string;
         passwordHash: string;
+        /** The request that set the password, by which its repeat is known. */
+        passwordRequestId: string | null;
         role: Role;
         warehouseId: string | null;
         active: Flag;
@@ -23,6 +25,8 @@ export interface AccountTables {
         role: Role;
         warehouseId: string | null;
         memberId: string | null;
+        /** Null for a code printed by whoever runs the server. */
+        issuedBy: string | null;
         expiresAt: Instant;
         usedAt: Instant | null;
     };

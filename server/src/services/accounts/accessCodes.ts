@@ -1,5 +1,4 @@
 import {randomInt} from 'node:crypto';
-import type {Member} from '@feed-erp/domain';
 import type {Db} from '../../db/store';
 import type {Tables} from '../../db/tables';
 import {DAY_MS, later} from '../core/calendar';
@@ -10,12 +9,16 @@ export type AccessCode = Tables['accessCodes'];
 const ALPHABET = '23456789ABCDEFGHJKMNPQRSTUVWXYZ';
 const CODE_LENGTH = 8;
 const CODE_LIFE_MS = 7 * DAY_MS;
+/** The expiry of a withdrawn code: before any time that a clock can be set back to. */
+const WITHDRAWN = new Date(0).toISOString();
 
+/** Only the latest code for an e-mail works. */
 export async function issueCode(
     db: Db,
     now: Date,
     fields: Omit<AccessCode, 'code' | 'expiresAt' | 'usedAt'>,
 ): Promise<AccessCode> {
+    await withdrawCodes(db, {companyId: fields.companyId, email: fields.email});
     const code = Array.from({length: CODE_LENGTH}, () => ALPHABET[randomInt(ALPHABET.length)]).join('');
     const issued = await db
         .insertInto('accessCodes')
@@ -26,22 +29,24 @@ export async function issueCode(
     return issued ?? issueCode(db, now, fields);
 }
 
-export function findUsableCode(db: Db, now: Date, code: string): Promise<AccessCode | undefined> {
-    return db
-        .selectFrom('accessCodes')
-        .selectAll()
-        .where('code', '=', code)
-        .where('usedAt', 'is', null)
-        .where('expiresAt', '>', now.toISOString())
-        .executeTakeFirst();
+export function findCode(db: Db, code: string): Promise<AccessCode | undefined> {
+    return db.selectFrom('accessCodes').selectAll().where('code', '=', code).executeTakeFirst();
 }
 
-export async function withdrawResetCodes(db: Db, now: Date, {id, companyId}: Member): Promise<void> {
+export function isUsable(code: AccessCode | undefined, now: Date): boolean {
+    return !!code && !code.usedAt && code.expiresAt > now.toISOString();
+}
+
+/** Withdraws the company's unused codes for one e-mail, or from one issuer. */
+export async function withdrawCodes(
+    db: Db,
+    which: {companyId: string} & ({email: string} | {issuedBy: string}),
+): Promise<void> {
     await db
         .updateTable('accessCodes')
-        .set({expiresAt: now.toISOString()})
-        .where('companyId', '=', companyId)
-        .where('expiresAt', '>', now.toISOString())
-        .where('memberId', '=', id)
+        .set({expiresAt: WITHDRAWN})
+        .where(where => where.and(which))
+        .where('expiresAt', '>', WITHDRAWN)
+        .where('usedAt', 'is', null)
         .execute();
 }

@@ -14,17 +14,22 @@ export function signInNeeded(): Problem {
     return new Problem('unauthenticated', 'Sign in to continue.');
 }
 
-export function toMember(row: Omit<Tables['members'], 'passwordHash' | 'sortKey'>): Member {
+export function toMember(row: Pick<Tables['members'], keyof Member>): Member {
     const {id, companyId, authUserId, name, email, role, warehouseId} = row;
     return {id, companyId, authUserId, name, email, role, warehouseId, active: Boolean(row.active)};
 }
 
 const selectAccount = prepared((db, {email}: Given<{email: string}>) =>
-    db.selectFrom('members').select(['companyId', 'id as memberId', 'passwordHash']).where('email', '=', email),
+    db
+        .selectFrom('members')
+        .select(['companyId', 'id as memberId', 'passwordHash', 'passwordRequestId'])
+        .where('email', '=', email),
 );
 
+export type Account = Caller & Pick<Tables['members'], 'passwordHash' | 'passwordRequestId'>;
+
 /** An e-mail has one account on a server, whatever its company. */
-export async function findAccount(db: Db, email: string): Promise<(Caller & {passwordHash: string}) | undefined> {
+export async function findAccount(db: Db, email: string): Promise<Account | undefined> {
     return (await selectAccount(db, {email}))[0];
 }
 
@@ -38,8 +43,10 @@ const selectIdentity = prepared((db, {memberId, signInId}: Given<{memberId: stri
         .where('members.id', '=', memberId),
 );
 
+export type Identity = Profile & {signedInUntil: string | null};
+
 /** Reads the member afresh, so that a change of role, a deactivation or a sign-out bites on the very next call. */
-export async function identify(db: Db, caller: Caller, now: Date): Promise<Profile & {signedInUntil: string | null}> {
+export async function identify(db: Db, caller: Caller, now: Date): Promise<Identity> {
     const [row] = await selectIdentity(db, {memberId: caller.memberId, signInId: caller.signInId ?? ''});
     if (row?.companyId !== caller.companyId) {
         throw signInNeeded();

@@ -1,7 +1,8 @@
-export {createCompany} from './companies';
+export {changeCompany, createCompany} from './companies';
 export {createInvite, listInvites, revokeInvite} from './invites';
 export {changeMember, listMembers} from './members';
-export {getProfile} from './profile';
+export {changePassword} from './passwordChange';
+export {changeProfile, getProfile} from './profile';
 export {redeemCode} from './redemption';
-export {issueResetCode} from './resetCodes';
+export {getResetCode, issueResetCode, revokeResetCode} from './resetCodes';
 export {refresh, signIn, signOut} from './signIns';

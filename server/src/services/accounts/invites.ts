@@ -1,14 +1,17 @@
 import {type Invite, Problem} from '@feed-erp/domain';
+import type {SelectQueryBuilder} from 'kysely';
+import type {Tables} from '../../db/tables';
 import {activeWarehouse} from '../catalogue/warehouses';
 import {announceToAdmins} from '../core/announce';
 import {type Call, type Command, nothing, requireInCompany, type Query} from '../core/call';
+import {countRows, requireCapacity} from '../core/capacity';
 import {mapPage, pageNewestFirst} from '../core/paging';
 import {type AccessCode, issueCode} from './accessCodes';
 import {findAccount} from './identity';
 import {emailTaken} from './members';
 
-function toInvite({memberId, ...invite}: AccessCode): Invite {
-    return invite;
+function toInvite({id, companyId, email, role, warehouseId, code, expiresAt, usedAt}: AccessCode): Invite {
+    return {id, companyId, email, role, warehouseId, code, expiresAt, usedAt};
 }
 
 async function findInvite(call: Call, id: string): Promise<Invite> {
@@ -21,32 +24,43 @@ async function findInvite(call: Call, id: string): Promise<Invite> {
     return toInvite(requireInCompany(call, 'invite', row));
 }
 
-export const listInvites: Query<'listInvites'> = async ({db, company, now}, paging) => {
+function selectOpenInvites({db, company, now}: Call): SelectQueryBuilder<Tables, 'accessCodes', AccessCode> {
     // An e-mail with an account rules out accepted invites and reset codes alike.
-    const open = db
+    return db
         .selectFrom('accessCodes')
-        .leftJoin('members', 'members.email', 'accessCodes.email')
-        .selectAll('accessCodes')
-        .where('accessCodes.companyId', '=', company.id)
+        .selectAll()
+        .where('companyId', '=', company.id)
         .where('expiresAt', '>', now.toISOString())
-        .where('members.id', 'is', null);
-    return mapPage(await pageNewestFirst(open, 'accessCodes', paging), toInvite);
-};
+        .where(({not, exists, selectFrom}) =>
+            not(exists(selectFrom('members').select('members.id').whereRef('members.email', '=', 'accessCodes.email'))),
+        );
+}
+
+export const listInvites: Query<'listInvites'> = async (call, paging) =>
+    mapPage(await pageNewestFirst(selectOpenInvites(call), 'accessCodes', paging), toInvite);
+
+/** An invite keeps a place in the team, so that accepting it never fails for want of one. */
+async function requireRoomToInvite(call: Call, email: string): Promise<void> {
+    const invites = await countRows(selectOpenInvites(call).where('email', '<>', email));
+    const members = await countRows(call.db.selectFrom('members').where('companyId', '=', call.company.id));
+    requireCapacity('invites', invites + 1);
+    requireCapacity('members', members + invites + 1);
+}
 
 export const createInvite: Command<'createInvite'> = {
     replay: findInvite,
     async apply(call, {email, role, warehouseId = null}) {
-        const {db, now, company, newRecordId: id} = call;
+        const {db, now, company, member, newRecordId: id} = call;
         if (warehouseId) {
             await activeWarehouse(call, warehouseId);
         }
         if (await findAccount(db, email)) {
             throw emailTaken();
         }
+        await requireRoomToInvite(call, email);
         announceToAdmins(call, id);
-        return toInvite(
-            await issueCode(db, now, {id, companyId: company.id, email, role, warehouseId, memberId: null}),
-        );
+        const fields = {id, companyId: company.id, email, role, warehouseId, memberId: null, issuedBy: member.id};
+        return toInvite(await issueCode(db, now, fields));
     },
 };
 

@@ -8,7 +8,7 @@ import {announceToAdmins} from '../core/announce';
 import {type Call, type Command, requireInCompany, type Query} from '../core/call';
 import {mapPage, pageByName} from '../core/paging';
 import {duplicate, invalid} from '../core/validation';
-import {withdrawResetCodes} from './accessCodes';
+import {withdrawCodes} from './accessCodes';
 import {toMember} from './identity';
 import {endSignIns} from './signIns';
 
@@ -77,9 +77,10 @@ export const changeMember: Command<'changeMember'> = {
         }
         if (isActiveAdmin(before) && !isActiveAdmin(after)) {
             await requireAnotherAdmin(call, before);
+            await withdrawCodes(call.db, {companyId: before.companyId, issuedBy: id});
         }
 
-        const {db, publish, company, now} = call;
+        const {db, publish, company} = call;
         await db
             .updateTable('members')
             .set({role, warehouseId, active: toFlag(active)})
@@ -88,7 +89,7 @@ export const changeMember: Command<'changeMember'> = {
         if (active) {
             publish({kind: 'reassigned', companyId: company.id, member: {id, role, warehouseId}});
         } else {
-            await withdrawResetCodes(db, now, after);
+            await withdrawCodes(db, {companyId: company.id, email: before.email});
             await endSignIns(db, publish, {companyId: company.id, memberId: id});
         }
         announceToAdmins(call, id, id);

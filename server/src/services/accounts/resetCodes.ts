@@ -1,32 +1,67 @@
 import {credentials, type Member, Problem, type ResetCode} from '@feed-erp/domain';
 import {newId} from '../../db/ids';
 import type {Db, Store} from '../../db/store';
-import type {Clock, Command} from '../core/call';
+import {announceToAdmins} from '../core/announce';
+import {type Clock, type Command, nothing, type Query} from '../core/call';
 import {validate} from '../core/validation';
-import {issueCode, withdrawResetCodes} from './accessCodes';
+import {type AccessCode, issueCode, withdrawCodes} from './accessCodes';
 import {findAccount, identify} from './identity';
 import {findMember} from './members';
 
-/** Only the latest code works. */
-async function issueFor(db: Db, now: Date, id: string, member: Member): Promise<ResetCode> {
+async function issueFor(
+    db: Db,
+    now: Date,
+    member: Member,
+    issue: Pick<AccessCode, 'id' | 'issuedBy'>,
+): Promise<ResetCode> {
     const {companyId, email, role, active} = member;
     if (!active) {
         throw new Problem('wrong_state', 'This member is deactivated. Reactivate them first.');
     }
-    await withdrawResetCodes(db, now, member);
-    const fields = {id, companyId, email, role, warehouseId: null, memberId: member.id};
+    const fields = {...issue, companyId, email, role, warehouseId: null, memberId: member.id};
     const {code, expiresAt} = await issueCode(db, now, fields);
     return {code, expiresAt};
 }
 
 export const issueResetCode: Command<'issueResetCode'> = {
-    apply: async (call, {id}) => issueFor(call.db, call.now, call.newRecordId, await findMember(call, id)),
+    async apply(call, {id}) {
+        const {db, now, member, newRecordId} = call;
+        announceToAdmins(call, id);
+        return issueFor(db, now, await findMember(call, id), {id: newRecordId, issuedBy: member.id});
+    },
     replay: ({db}, _memberId, newRecordId) =>
         db
             .selectFrom('accessCodes')
             .select(['code', 'expiresAt'])
             .where('id', '=', newRecordId)
             .executeTakeFirstOrThrow(),
+};
+
+export const getResetCode: Query<'getResetCode'> = async (call, {id}) => {
+    const {companyId} = await findMember(call, id);
+    const open = await call.db
+        .selectFrom('accessCodes')
+        .leftJoin('members', 'members.id', 'accessCodes.issuedBy')
+        .select(['code', 'expiresAt', 'issuedBy', 'members.name as issuedByName'])
+        .where('accessCodes.companyId', '=', companyId)
+        .where('expiresAt', '>', call.now.toISOString())
+        .where('memberId', '=', id)
+        .where('usedAt', 'is', null)
+        .executeTakeFirst();
+    if (!open) {
+        return {resetCode: null};
+    }
+    const {code, expiresAt, issuedBy, issuedByName} = open;
+    return {resetCode: {code: issuedBy === call.member.id ? code : null, expiresAt, issuedByName}};
+};
+
+export const revokeResetCode: Command<'revokeResetCode'> = {
+    replay: nothing,
+    async apply(call, {id}) {
+        const {companyId, email} = await findMember(call, id);
+        await withdrawCodes(call.db, {companyId, email});
+        announceToAdmins(call, id);
+    },
 };
 
 /** For whoever runs the server, when no Administrator can sign in. Throws a Problem for an unknown e-mail. */
@@ -42,6 +77,7 @@ export async function issueResetCodeByEmail(
     }
     return store.write(account.companyId, async db => {
         const moment = now();
-        return issueFor(db, moment, newId(moment), (await identify(db, account, moment)).member);
+        const {member} = await identify(db, account, moment);
+        return issueFor(db, moment, member, {id: newId(moment), issuedBy: null});
     });
 }

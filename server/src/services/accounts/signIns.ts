@@ -4,10 +4,10 @@ import {type Given, prepared, preparedInsert} from '../../db/prepared';
 import type {Db, Publish} from '../../db/store';
 import {later} from '../core/calendar';
 import type {GuestCall, Service} from '../core/call';
-import {type Caller, findAccount, identify, signInNeeded} from './identity';
+import {type Caller, findAccount, identify, type Identity, signInNeeded} from './identity';
 import {passwordMatches} from './passwords';
 import {guess, strikeCounter} from './strikes';
-import {TOKEN_LIFE_MS, tokensOf} from './tokens';
+import {type Claims, TOKEN_LIFE_MS, tokensOf} from './tokens';
 
 const deleteExpired = prepared((db, {memberId, at}: Given<{memberId: string; at: string}>) =>
     db.deleteFrom('signIns').where('memberId', '=', memberId).where('expiresAt', '<=', at),
@@ -27,10 +27,9 @@ export async function signInAfter(
         const {member, company} = await identify(db, {companyId, memberId}, moment);
         const signInId = newId(moment);
         await deleteExpired(db, {memberId, at: moment.toISOString()});
-        await insertSignIns(db, [
-            {id: signInId, memberId, generation: 0n, expiresAt: later(moment, TOKEN_LIFE_MS.refresh)},
-        ]);
-        return {member, company, ...tokens.issue({companyId, memberId, signInId, generation: 0}, moment)};
+        const expiresAt = later(moment, TOKEN_LIFE_MS.refresh);
+        await insertSignIns(db, [{id: signInId, memberId, generation: 0n, expiresAt}]);
+        return {member, company, ...tokens.issue({companyId, memberId, signInId, generation: 0}, moment, expiresAt)};
     });
 }
 
@@ -44,10 +43,12 @@ export async function endSignIns(db: Db, publish: Publish, {companyId, memberId,
 export const signIn: Service<'signIn', GuestCall> = async (call, {email, password}) => {
     const wrong = (): Problem => new Problem('unauthenticated', 'The e-mail or password is wrong.');
 
-    const account = await guess(call, strikeCounter(call, 'password', email), async () => {
-        const found = await call.store.read(db => findAccount(db, email));
-        return (await passwordMatches(found?.passwordHash, password)) ? found : undefined;
-    });
+    const found = await call.store.read(db => findAccount(db, email));
+    // The count is of guesses at one password, so a new password lifts the lock at every address.
+    const strikes = strikeCounter(call, 'password', [call.address, email, found?.passwordHash]);
+    const account = await guess(call, strikes, async () =>
+        (await passwordMatches(found?.passwordHash, password)) ? found : undefined,
+    );
     if (!account) {
         throw wrong();
     }
@@ -60,27 +61,51 @@ export const signIn: Service<'signIn', GuestCall> = async (call, {email, passwor
     });
 };
 
-/** A refresh token works until its successor is used, so a refresh whose reply was lost can be repeated. */
-export const refresh: Service<'refresh', GuestCall> = async ({store, now}, {refreshToken}) => {
-    const tokens = await tokensOf(store);
-    const claims = tokens.read('refresh', refreshToken, now());
-    if (!claims) {
+/**
+ * Runs `work` for the holder of a refresh token, under the company's lock. A token works until its successor is used,
+ * so a refresh whose reply was lost can be repeated. After that it shows that there are two holders, and as there is no
+ * telling which is the member, the sign-in ends for both.
+ */
+export async function withRefreshToken<Result>(
+    {store, now}: GuestCall,
+    refreshToken: string,
+    work: (db: Db, publish: Publish, holder: Identity & {claims: Claims}) => Promise<Result>,
+): Promise<Result> {
+    const claims = (await tokensOf(store)).read('refresh', refreshToken, now());
+    const done =
+        claims &&
+        (await store.write(claims.companyId, async (db, publish) => {
+            const identity = await identify(db, claims, now());
+            const {generation} = await db
+                .selectFrom('signIns')
+                .select('generation')
+                .where('id', '=', claims.signInId)
+                .executeTakeFirstOrThrow();
+            // Throwing here would roll the ending back.
+            return generation > claims.generation + 1
+                ? endSignIns(db, publish, claims)
+                : {result: await work(db, publish, {...identity, claims})};
+        }));
+    if (!done) {
         throw signInNeeded();
     }
-    return store.write(claims.companyId, async db => {
-        const moment = now();
-        const {member, company} = await identify(db, claims, moment);
+    return done.result;
+}
+
+export const refresh: Service<'refresh', GuestCall> = async (call, {refreshToken}) => {
+    const tokens = await tokensOf(call.store);
+    return withRefreshToken(call, refreshToken, async (db, _publish, {member, company, signedInUntil, claims}) => {
+        const moment = call.now();
         const generation = claims.generation + 1;
-        const {numUpdatedRows} = await db
+        const renewedUntil = later(moment, TOKEN_LIFE_MS.refresh);
+        // A clock that is behind must not cut the sign-in short.
+        const expiresAt = signedInUntil && signedInUntil > renewedUntil ? signedInUntil : renewedUntil;
+        await db
             .updateTable('signIns')
-            .set({generation: BigInt(generation), expiresAt: later(moment, TOKEN_LIFE_MS.refresh)})
+            .set({generation: BigInt(generation), expiresAt})
             .where('id', '=', claims.signInId)
-            .where('generation', '<=', BigInt(generation))
-            .executeTakeFirstOrThrow();
-        if (!numUpdatedRows) {
-            throw signInNeeded();
-        }
-        return {member, company, ...tokens.issue({...claims, generation}, moment)};
+            .execute();
+        return {member, company, ...tokens.issue({...claims, generation}, moment, expiresAt)};
     });
 };
 

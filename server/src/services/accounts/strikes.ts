@@ -12,6 +12,9 @@ const LIMITS = {
     company: {most: 20, windowMs: 60 * MINUTE_MS, counted: 'new companies'},
 };
 
+/** How far the clocks of servers on one database may differ. */
+const CLOCK_SKEW_MS = MINUTE_MS;
+
 export class RateLimited extends Problem {
     readonly retryAfterSeconds: number;
 
@@ -30,25 +33,29 @@ export interface StrikeCounter {
     add(db: Db): Promise<void>;
 }
 
-const selectStrikes = prepared((db, {key, at}: Given<{key: string; at: string}>) =>
+const selectStrikes = prepared((db, {key, at, latest}: Given<{key: string; at: string; latest: string}>) =>
     db
         .selectFrom('strikes')
         .select('expiresAt')
         .where('key', '=', key)
         .where('expiresAt', '>', at)
+        .where('expiresAt', '<=', latest)
         .orderBy('expiresAt', 'desc'),
 );
 
-export function strikeCounter({now, address}: GuestCall, kind: keyof typeof LIMITS, subject = ''): StrikeCounter {
+/** Calls with the same `kind` and `subject` share a count. */
+export function strikeCounter({now}: GuestCall, kind: keyof typeof LIMITS, subject: unknown[]): StrikeCounter {
     const {most, windowMs, counted} = LIMITS[kind];
     const key = createHash('sha256')
-        .update(JSON.stringify([kind, address, subject]))
+        .update(JSON.stringify([kind, subject]))
         .digest('base64url');
     return {
         key,
         async requireRoom(db) {
             const moment = now();
-            const strikes = await selectStrikes(db, {key, at: moment.toISOString()});
+            // A later strike was made before the clock was set back, and would lock for that much longer.
+            const latest = later(moment, windowMs + CLOCK_SKEW_MS);
+            const strikes = await selectStrikes(db, {key, at: moment.toISOString(), latest});
             const blocking = strikes[most - 1];
             if (blocking) {
                 throw new RateLimited(counted, Date.parse(blocking.expiresAt) - moment.getTime());
@@ -66,7 +73,7 @@ export function strikeCounter({now, address}: GuestCall, kind: keyof typeof LIMI
 }
 
 /**
- * Makes one guess, which gives nothing when it is wrong. The limit is checked again before the answer is given, so
+ * Makes one guess, which gives nothing or false when it is wrong. The limit is checked again before the answer is given, so
  * guesses sent all at once learn no more than guesses sent in turn.
  */
 export async function guess<Found>(

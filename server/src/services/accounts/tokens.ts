@@ -17,7 +17,8 @@ export interface Claims extends Required<Caller> {
 type Payload = Claims & {use: Use; exp: number};
 
 export interface Tokens {
-    issue(claims: Claims, now: Date): Pick<SignIn, 'accessToken' | 'refreshToken'>;
+    /** The refresh token lasts as long as its sign-in. */
+    issue(claims: Claims, now: Date, signedInUntil: string): Pick<SignIn, 'accessToken' | 'refreshToken'>;
     /** Nothing for a token that is forged, expired or meant for the other use. */
     read(use: Use, token: string, now: Date): Claims | undefined;
 }
@@ -44,12 +45,15 @@ function tokensSignedWith(key: string): Tokens {
     // A good signature stays good. Use and expiry are still checked on every call, as is the sign-in.
     const verified = new LruMap<Payload>(REMEMBERED_TOKENS);
     return {
-        issue({companyId, memberId, signInId, generation}, now) {
-            const token = (use: Use): string => {
-                const exp = Math.floor((now.getTime() + TOKEN_LIFE_MS[use]) / 1000);
+        issue({companyId, memberId, signInId, generation}, now, signedInUntil) {
+            const token = (use: Use, expiresAt: number): string => {
+                const exp = Math.floor(expiresAt / 1000);
                 return sign({use, exp, companyId, memberId, signInId, generation});
             };
-            return {accessToken: token('access'), refreshToken: token('refresh')};
+            return {
+                accessToken: token('access', now.getTime() + TOKEN_LIFE_MS.access),
+                refreshToken: token('refresh', Date.parse(signedInUntil)),
+            };
         },
         read(use, token, now) {
             try {
@@ -66,7 +70,7 @@ function tokensSignedWith(key: string): Tokens {
 const loaded = new WeakMap<Store, Tokens>();
 
 /**
- * The secret lives in the database, so servers that share it, and a restored backup, accept the same tokens.
+ * The secret lives in the database, so servers that share it accept the same tokens.
  * The first call needs a transaction of its own: make it before opening another.
  */
 export async function tokensOf(store: Store): Promise<Tokens> {

@@ -3,10 +3,12 @@ import type {SelectQueryBuilder} from 'kysely';
 import {type ById, prepared} from '../../db/prepared';
 import type {Db} from '../../db/store';
 import type {Tables} from '../../db/tables';
-import {named, toFlag} from '../../db/values';
+import {named, sortKeyOf, toFlag} from '../../db/values';
 import {announce} from '../core/announce';
 import {type Call, type Command, requireInCompany, type Query, requireWarehouseReach} from '../core/call';
+import {countRows, requireCapacity} from '../core/capacity';
 import {mapPage, pageByName} from '../core/paging';
+import {duplicate} from '../core/validation';
 
 type WarehouseRow = Tables['warehouses'];
 
@@ -80,6 +82,18 @@ async function whatKeepsOpen({db}: Call, {id, companyId, openOrders}: WarehouseR
     return openOrders > 0n ? 'has orders waiting for dispatch' : undefined;
 }
 
+/** A warehouse is only ever shown by its name. */
+async function requireUnusedName({db, company}: Call, name: string): Promise<void> {
+    const holder = await db
+        .selectFrom('warehouses')
+        .select(['name', 'active'])
+        .where(where => where.and({companyId: company.id, sortKey: sortKeyOf(name)}))
+        .executeTakeFirst();
+    if (holder) {
+        throw duplicate('name', `There is already a ${holder.active ? '' : 'deactivated '}warehouse ${holder.name}`);
+    }
+}
+
 export const listWarehouses: Query<'listWarehouses'> = async ({db, company}, paging) => {
     const warehouses = db.selectFrom('warehouses').selectAll().where('companyId', '=', company.id);
     return mapPage(await pageByName(warehouses, paging), toWarehouse);
@@ -88,6 +102,9 @@ export const listWarehouses: Query<'listWarehouses'> = async ({db, company}, pag
 export const createWarehouse: Command<'createWarehouse'> = {
     replay,
     async apply(call, {name, active}) {
+        await requireUnusedName(call, name);
+        const count = await countRows(call.db.selectFrom('warehouses').where('companyId', '=', call.company.id));
+        requireCapacity('warehouses', count + 1);
         const row = newWarehouseRow(call.newRecordId, call.company.id, name, active);
         await call.db.insertInto('warehouses').values(row).execute();
         announce(call, {type: 'team.changed', id: row.id});
@@ -105,6 +122,10 @@ export const changeWarehouse: Command<'changeWarehouse'> = {
             throw new Problem('in_use', `${before.name} cannot be deactivated while it ${obstacle}.`);
         }
         const change = {...named(name), active: toFlag(active)};
+        // Twins from before names had to differ stay editable.
+        if (change.sortKey !== before.sortKey) {
+            await requireUnusedName(call, name);
+        }
         await call.db.updateTable('warehouses').set(change).where('id', '=', id).execute();
         announce(call, {type: 'team.changed', id});
         return toWarehouse({...before, ...change});
