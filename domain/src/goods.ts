@@ -1,5 +1,8 @@
 import {type Figure, multiply, sum} from './decimal';
 import type {Unit} from './entities/catalogue';
+import type {Cargo} from './entities/dispatches';
+
+export * from './dispatchRules';
 
 export interface Goods {
     unit: Unit;
@@ -19,4 +22,13 @@ export function weightOf({unit, bagWeightKg, quantity}: Goods): Figure | null {
 export function totalWeight(lines: readonly Goods[]): Figure | null {
     const weights = lines.map(weightOf);
     return weights.every(weight => weight !== null) ? sum(weights) : null;
+}
+
+/** The quantities of the lines that are sold in `unit`, added up. */
+export function totalIn(unit: Unit, lines: readonly Pick<Goods, 'unit' | 'quantity'>[]): Figure {
+    return sum(lines.filter(line => line.unit === unit).map(line => line.quantity));
+}
+
+export function cargoOf(lines: readonly Goods[]): Cargo {
+    return {bags: totalIn('bag', lines), kg: totalIn('kg', lines), weightKg: totalWeight(lines)};
 }

@@ -1,7 +1,6 @@
 import {pageOf} from '../entities/common';
-import {order, orderDetail} from '../entities/orders';
-import {reasonGiven} from '../requests/fields';
-import {newOrder, orderQuery} from '../requests/orders';
+import {listedOrder, orderDetail} from '../entities/orders';
+import {amendment, goodsReturn, newOrder, orderQuery, reasonForChange} from '../requests/orders';
 import type {Endpoint} from './endpoint';
 
 export const ORDER_ENDPOINTS = {
@@ -11,7 +10,7 @@ export const ORDER_ENDPOINTS = {
         path: '/orders',
         action: 'order.read',
         query: orderQuery,
-        reply: pageOf(order),
+        reply: pageOf(listedOrder),
         outdatedBy: ['order.changed', 'customer.changed'],
     },
     getOrder: {
@@ -20,7 +19,7 @@ export const ORDER_ENDPOINTS = {
         path: '/orders/:id',
         action: 'order.read',
         reply: orderDetail,
-        outdatedBy: ['order.changed', 'customer.changed', 'product.changed'],
+        outdatedBy: ['order.changed', 'customer.changed'],
     },
     bookOrder: {
         summary: 'Book an order and reserve its stock',
@@ -31,12 +30,28 @@ export const ORDER_ENDPOINTS = {
         reply: orderDetail,
         creates: true,
     },
+    amendOrder: {
+        summary: "Change an open order's lines, discount, warehouse, note or delivery day",
+        method: 'POST',
+        path: '/orders/:id/amend',
+        action: 'order.amend',
+        body: amendment,
+        reply: orderDetail,
+    },
+    returnGoods: {
+        summary: 'Take goods back, which lowers the bill',
+        method: 'POST',
+        path: '/orders/:id/return',
+        action: 'order.return',
+        body: goodsReturn,
+        reply: orderDetail,
+    },
     cancelOrder: {
         summary: 'Cancel an order with nothing dispatched',
         method: 'POST',
         path: '/orders/:id/cancel',
         action: 'order.cancel',
-        body: reasonGiven,
+        body: reasonForChange,
         reply: orderDetail,
     },
     closeOrder: {
@@ -44,7 +59,7 @@ export const ORDER_ENDPOINTS = {
         method: 'POST',
         path: '/orders/:id/close',
         action: 'order.close',
-        body: reasonGiven,
+        body: reasonForChange,
         reply: orderDetail,
     },
 } as const satisfies Record<string, Endpoint>;

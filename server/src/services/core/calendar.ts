@@ -2,7 +2,7 @@ import {DateTime} from 'luxon';
 import {idBoundary} from '../../db/ids';
 import type {Call} from './call';
 
-export function localTime({now, company}: Call): DateTime {
+export function localTime({now, company}: Pick<Call, 'now' | 'company'>): DateTime {
     return DateTime.fromJSDate(now, {zone: company.timeZone});
 }
 
