@@ -1,5 +1,6 @@
 export * from './accountRules';
 export * from './decimal';
+export * from './dispatchRules';
 export * from './endpoints';
 export * from './entities/accounts';
 export * from './entities/catalogue';
