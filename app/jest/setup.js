@@ -11,3 +11,5 @@ jest.mock('react-native-safe-area-context', () => require('react-native-safe-are
 // These libraries ship no mock. Only their native halves are replaced, so their own JavaScript still runs.
 const {NativeModules} = require('react-native');
 Object.assign(NativeModules, require('./nativeModules'));
+
+require('./flattening');

@@ -1,10 +1,12 @@
 import type {Locator, Page} from '@playwright/test';
+import {DOUBLE_TAP} from '../../app/src/styles/gestures';
 
 type Name = string | RegExp;
 
 /** The app in a window, handled as a user does: by what the screen in front says. It counts the taps. */
 export class Phone {
     taps = 0;
+    private lastTap = {x: 0, y: 0, at: 0};
 
     constructor(readonly page: Page) {}
 
@@ -50,7 +52,38 @@ export class Phone {
 
     async tap(target: Name | Locator): Promise<void> {
         this.taps += 1;
-        await (typeof target === 'string' || target instanceof RegExp ? this.button(target) : target).tap();
+        const control = typeof target === 'string' || target instanceof RegExp ? this.button(target) : target;
+        const point = await this.centreOf(control);
+        // The app takes a tap that is quick and in the same place for a double tap, so a person's pause is kept there.
+        if (Math.hypot(point.x - this.lastTap.x, point.y - this.lastTap.y) < 1.5 * DOUBLE_TAP.distance) {
+            await this.page.waitForTimeout(Math.max(0, this.lastTap.at + DOUBLE_TAP.ms - Date.now()));
+        }
+        await control.tap();
+        this.lastTap = {...point, at: Date.now()};
+    }
+
+    /** Two taps on one spot, whatever is there by the second. */
+    async doubleTap(control: Locator, gapMs = 200): Promise<void> {
+        await this.page.waitForTimeout(DOUBLE_TAP.ms);
+        const {x, y} = await this.centreOf(control);
+        const session = await this.page.context().newCDPSession(this.page);
+        // Each touch carries its own time, as a phone's does, so that a busy machine cannot stretch the gap.
+        const start = Date.now();
+        for (const at of [start, start + gapMs]) {
+            await this.page.waitForTimeout(Math.max(0, at - Date.now()));
+            const timestamp = at / 1000;
+            await session.send('Input.dispatchTouchEvent', {type: 'touchStart', touchPoints: [{x, y}], timestamp});
+            await session.send('Input.dispatchTouchEvent', {type: 'touchEnd', touchPoints: [], timestamp});
+        }
+        this.lastTap = {x, y, at: Date.now()};
+    }
+
+    private centreOf(control: Locator): Promise<{x: number; y: number}> {
+        return control.evaluate(element => {
+            element.scrollIntoView({block: 'nearest', inline: 'nearest'});
+            const {x, y, width, height} = element.getBoundingClientRect();
+            return {x: x + width / 2, y: y + height / 2};
+        });
     }
 
     open(tab: string): Promise<void> {

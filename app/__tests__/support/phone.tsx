@@ -1,4 +1,5 @@
 import {act, fireEvent, render, screen} from '@testing-library/react-native';
+import {Platform} from 'react-native';
 import {App} from '../../src/App';
 import {REPLY_DEADLINE_MS} from '../../src/services/transport';
 import {credentialsOf, elapse, fake} from './world';
@@ -53,10 +54,34 @@ export async function tap(...names) {
 
 export const choose = name => press(screen.getByRole('radio', {name}));
 export const tick = name => press(screen.getByRole('checkbox', {name}));
-export const openTab = label => press(screen.getByRole('tab', {name: new RegExp(`^${label}`)}));
+/** On iOS a tab is a button that is selected or not. */
+const tabControls = () =>
+    screen
+        .getAllByRole(Platform.OS === 'ios' ? 'button' : 'tab')
+        .filter(control => control.props.accessibilityState.selected !== undefined);
+export const tabs = () => tabControls().map(control => control.props.accessibilityLabel);
+export const tab = label => tabControls().find(control => control.props.accessibilityLabel.startsWith(label));
+export const openTab = label => press(tab(label));
 
 /** Both taps land before the screen has been drawn again. */
 export const doubleTap = name => press(button(name), 2);
+
+/** The touch screen's clock, which runs on from one test to the next. */
+let touchedAt = 0;
+
+/** Taps at a point, and lets `thenMs` pass. Other taps here have no position, as a screen reader's have none. */
+export async function tapAt(control, {x = 200, y = 700, thenMs = 200} = {}) {
+    const nativeEvent = {pageX: x, pageY: y, timestamp: touchedAt};
+    await act(async () => {
+        fireEvent.press(control, {nativeEvent});
+    });
+    touchedAt += thenMs;
+    await wait(thenMs);
+}
+
+beforeEach(() => {
+    touchedAt += 60_000;
+});
 
 /** Types into each field, by its label. */
 export async function fill(values) {

@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
 import {ActivityIndicator, type StyleProp, StyleSheet, type ViewStyle} from 'react-native';
-import {RADIUS, useColors} from '../styles/theme';
+import {RADIUS, TARGET, useColors} from '../styles/theme';
 import {Glyph} from './Glyph';
 import {Tappable} from './Tappable';
 import {Text} from './Text';
@@ -28,7 +28,7 @@ export function Button(props: ButtonProps): ReactElement {
         filled: {ink: danger ? colors.surface : colors.onPrimary, backgroundColor: hue, borderColor: hue},
         outlined: {ink: hue, backgroundColor: colors.surface, borderColor: hue},
         bare: {ink: hue, backgroundColor: 'transparent', borderColor: 'transparent'},
-        disabled: {ink: colors.muted, backgroundColor: colors.band, borderColor: colors.band},
+        disabled: {ink: colors.faint, backgroundColor: colors.band, borderColor: colors.band},
     };
     const {ink, ...fill} = looks[disabled && !busy ? 'disabled' : look];
     return (
@@ -68,5 +68,5 @@ const styles = StyleSheet.create({
     },
     grow: {flexGrow: 1},
     label: {flexShrink: 1, textAlign: 'center'},
-    icon: {alignItems: 'center'},
+    icon: {alignItems: 'center', borderRadius: TARGET / 2},
 });

@@ -34,7 +34,7 @@ export function Choices<Value extends string>(props: Props<Value>): ReactElement
                 role="radio"
                 aria-checked={chosen}
                 label={choice.label}
-                style={wrap && styles.within}
+                style={[styles.target, wrap && styles.within]}
                 onPress={() => onChange(choice.value)}>
                 <View style={[styles.chip, chosen && styles.chosen]}>
                     {chosen && <Glyph name="check" size={18} color={primary} />}
@@ -65,6 +65,7 @@ export function Choices<Value extends string>(props: Props<Value>): ReactElement
 const useStyles = themedStyles(colors => ({
     flush: {marginHorizontal: -GUTTER},
     wrap: {flexDirection: 'row', flexWrap: 'wrap'},
+    target: {borderRadius: 19},
     within: {maxWidth: '100%'},
     label: {flexShrink: 1},
     line: {columnGap: 8, paddingHorizontal: GUTTER, paddingVertical: 2},

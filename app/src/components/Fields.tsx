@@ -3,6 +3,7 @@ import {type ReactElement, type ReactNode, useState} from 'react';
 import {useController} from 'react-hook-form';
 import {type TextInputProps, View} from 'react-native';
 import {TextInput} from 'react-native-paper';
+import {useSelectOnFocus} from '../device/selectOnFocus';
 import {RADIUS, TARGET, themedStyles, TYPE, useColors} from '../styles/theme';
 import {IconButton} from './Button';
 import type {Choice} from './Choices';
@@ -14,7 +15,7 @@ const KEYPADS = {
     words: {autoCapitalize: 'words', autoCorrect: false},
     sentence: {autoCapitalize: 'sentences'},
     code: {autoCapitalize: 'characters', autoCorrect: false},
-    number: {inputMode: 'decimal', selectTextOnFocus: true},
+    number: {inputMode: 'decimal'},
     phone: {inputMode: 'tel'},
     email: {...VERBATIM, inputMode: 'email', autoComplete: 'email'},
     address: {...VERBATIM, inputMode: 'url'},
@@ -61,12 +62,14 @@ export function TextBox(props: InputProps & {value: string; onChange(text: strin
     const {label, hint, error, keypad = 'words', onChange, ...rest} = props;
     const styles = useStyles();
     const [revealed, setRevealed] = useState(false);
+    const selectOnFocus = useSelectOnFocus(props.value);
     const secret = keypad === 'password' || keypad === 'newPassword';
     return (
         <Frame label={label} hint={hint} error={error}>
             <View style={styles.line}>
                 <TextInput
                     {...KEYPADS[keypad]}
+                    {...(keypad === 'number' && selectOnFocus)}
                     {...rest}
                     mode="outlined"
                     aria-label={label}

@@ -57,11 +57,7 @@ export function Heading({name, reference, tags}: HeadingProps): ReactElement {
             <Text kind="party" role="heading">
                 {name}
             </Text>
-            {!!reference && (
-                <Text kind="reference" color="muted">
-                    {reference}
-                </Text>
-            )}
+            {!!reference && <Text kind="reference">{reference}</Text>}
             <Tags tags={tags} />
         </View>
     );

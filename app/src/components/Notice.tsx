@@ -2,6 +2,7 @@ import type {ReactElement, ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {GUTTER, RADIUS, type Tone, useColors} from '../styles/theme';
 import {Glyph} from './Glyph';
+import {LiveRegion} from './LiveRegion';
 import {Text} from './Text';
 
 interface Props {
@@ -26,7 +27,10 @@ export function Notice({tone, title, text, strip, children}: Props): ReactElemen
     const shades = useColors().tones[tone];
     return (
         <View style={[styles.notice, strip ? styles.strip : styles.box, {backgroundColor: shades.tint}]}>
-            <View style={[styles.message, !!text && styles.wordy]} role="alert" aria-live="polite" accessible>
+            <LiveRegion
+                role="alert"
+                spoken={[title, text].filter(Boolean).join('. ')}
+                style={[styles.message, !!text && styles.wordy]}>
                 <Glyph name={ICONS[tone]} size={20} color={shades.text} />
                 <View style={styles.words}>
                     {!!title && (
@@ -40,7 +44,7 @@ export function Notice({tone, title, text, strip, children}: Props): ReactElemen
                         </Text>
                     )}
                 </View>
-            </View>
+            </LiveRegion>
             {children}
         </View>
     );

@@ -1,7 +1,7 @@
 import {type ReactElement, type ReactNode, useState} from 'react';
-import {View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {themedStyles} from '../styles/theme';
+import {useKeyboardHeight} from '../device/keyboard';
 import {IconButton} from './Button';
 import {Overlay} from './Overlay';
 import {SearchBox} from './SearchBox';
@@ -17,12 +17,12 @@ interface Props {
 
 /** A searchable list laid over a form, to choose one of many. */
 export function PickerPanel({title, searchLabel, onClose, children}: Props): ReactElement {
-    const styles = useStyles();
+    const keyboard = useKeyboardHeight();
     const {bottom} = useSafeAreaInsets();
     const [text, setText] = useState('');
     return (
-        <Overlay label={title} onClose={onClose}>
-            <View style={[styles.panel, {paddingBottom: bottom}]}>
+        <Overlay full label={title} onClose={onClose}>
+            <View style={[styles.panel, {paddingBottom: Math.max(bottom, keyboard)}]}>
                 <TopBar title={title} left={<IconButton label="Close the list" icon="close" onPress={onClose} />} />
                 <SearchBox label={searchLabel} onChange={setText} autoFocus />
                 {children(text)}
@@ -31,4 +31,4 @@ export function PickerPanel({title, searchLabel, onClose, children}: Props): Rea
     );
 }
 
-const useStyles = themedStyles(colors => ({panel: {flex: 1, backgroundColor: colors.surface}}));
+const styles = StyleSheet.create({panel: {flex: 1}});

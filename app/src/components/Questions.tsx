@@ -1,7 +1,7 @@
-import {createContext, type ReactElement, type ReactNode, useCallback, useContext, useEffect, useState} from 'react';
-import {Keyboard, ScrollView, View} from 'react-native';
+import {createContext, type ReactElement, type ReactNode, useCallback, useContext, useState} from 'react';
+import {Keyboard, ScrollView, StyleSheet, useWindowDimensions, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {GUTTER, themedStyles} from '../styles/theme';
+import {GUTTER} from '../styles/theme';
 import {Button} from './Button';
 import {Block, type Fact, Facts} from './Layout';
 import {Overlay} from './Overlay';
@@ -26,12 +26,12 @@ export function useAsk(): Ask {
     return useContext(AskContext);
 }
 
-/** A question that follows another has its button in the same place, where a double tap would agree to it unread. */
-const DOUBLE_TAP_MS = 400;
+/** As a share of the window, which may also hold a status bar and a tab bar. */
+const TALLEST = 0.82;
 
 /** Lets the screen inside ask a question, which rises from the bottom. */
 export function QuestionHost({children}: {children: ReactNode}): ReactElement {
-    const styles = useStyles();
+    const {height} = useWindowDimensions();
     const {bottom} = useSafeAreaInsets();
     const [open, setOpen] = useState<Question & {resolve(agreed: boolean): void}>();
     const ask = useCallback<Ask>(question => {
@@ -39,26 +39,17 @@ export function QuestionHost({children}: {children: ReactNode}): ReactElement {
         return new Promise(resolve => setOpen({...question, resolve}));
     }, []);
 
-    const [justAgreed, setJustAgreed] = useState(false);
-    useEffect(() => {
-        const timer = justAgreed ? setTimeout(() => setJustAgreed(false), DOUBLE_TAP_MS) : undefined;
-        return () => clearTimeout(timer);
-    }, [justAgreed]);
-
     function answer(agreed: boolean): void {
-        setJustAgreed(agreed);
         setOpen(undefined);
         open?.resolve(agreed);
     }
 
     return (
         <AskContext.Provider value={ask}>
-            <View style={styles.screen} aria-hidden={!!open}>
-                {children}
-            </View>
+            {children}
             {open && (
                 <Overlay label={open.title} onClose={() => answer(false)}>
-                    <View style={[styles.sheet, {paddingBottom: bottom}]}>
+                    <View style={[styles.sheet, {maxHeight: height * TALLEST, paddingBottom: bottom}]}>
                         <ScrollView>
                             <Block>
                                 <Text kind="title" role="heading">
@@ -74,7 +65,7 @@ export function QuestionHost({children}: {children: ReactNode}): ReactElement {
                                 <Button
                                     label={open.confirm}
                                     danger={open.danger}
-                                    disabled={justAgreed}
+
                                     onPress={() => answer(true)}
                                 />
                             )}
@@ -87,14 +78,7 @@ export function QuestionHost({children}: {children: ReactNode}): ReactElement {
     );
 }
 
-const useStyles = themedStyles(colors => ({
-    screen: {flex: 1},
-    sheet: {
-        maxHeight: '88%',
-        paddingTop: 4,
-        borderTopLeftRadius: 18,
-        borderTopRightRadius: 18,
-        backgroundColor: colors.surface,
-    },
+const styles = StyleSheet.create({
+    sheet: {paddingTop: 4},
     buttons: {gap: 10, paddingHorizontal: GUTTER, paddingVertical: 10},
-}));
+});

@@ -1,11 +1,13 @@
 import type {ReactElement, ReactNode} from 'react';
 import {PixelRatio, View} from 'react-native';
+import {List} from 'react-native-paper';
 import {GUTTER, hairline, themedStyles, type Tone} from '../styles/theme';
 import {Checkbox, type CheckboxProps} from './Checkbox';
 import {Glyph} from './Glyph';
 import {shownTags, type TagList, Tags} from './Tag';
-import {Tappable} from './Tappable';
+import {RIPPLE} from './Tappable';
 import {Text} from './Text';
+import {useSingleTap} from './useSingleTap';
 
 export interface RowProps {
     icon?: string;
@@ -37,58 +39,67 @@ export function Row(props: RowProps): ReactElement {
     const label = [title, subtitle, figureWords, detail, ...shownTags(tags).map(tag => tag.label)]
         .filter(Boolean)
         .join(', ');
-    const content = (
+    const press = useSingleTap(title, onPress);
+    const glyph = !!icon && <Glyph name={icon} />;
+    const body = (
         <>
-            {!!icon && <Glyph name={icon} />}
-            <View style={styles.body}>
-                <View style={styles.columns}>
-                    <View style={styles.words}>
-                        <Text>{title}</Text>
-                        {!!subtitle && (
-                            <Text kind="note" color="muted">
-                                {subtitle}
+            <View style={styles.columns}>
+                <View style={styles.words}>
+                    <Text>{title}</Text>
+                    {!!subtitle && (
+                        <Text kind="note" color="muted">
+                            {subtitle}
+                        </Text>
+                    )}
+                </View>
+                {!!figureWords && (
+                    <View style={styles.figures}>
+                        {!!figure && (
+                            <Text kind="figure" color={figureTone} style={styles.right}>
+                                {!!expected && (
+                                    <Text color="muted" struck>
+                                        {expected}
+                                    </Text>
+                                )}
+                                {expected ? ` ${figure}` : figure}
+                            </Text>
+                        )}
+                        {!!caption && (
+                            <Text kind="note" color="muted" style={styles.right}>
+                                {caption}
                             </Text>
                         )}
                     </View>
-                    {!!figureWords && (
-                        <View style={styles.figures}>
-                            {!!figure && (
-                                <Text kind="figure" color={figureTone} style={styles.right}>
-                                    {!!expected && (
-                                        <Text color="muted" struck>
-                                            {expected}
-                                        </Text>
-                                    )}
-                                    {expected ? ` ${figure}` : figure}
-                                </Text>
-                            )}
-                            {!!caption && (
-                                <Text kind="note" color="muted" style={styles.right}>
-                                    {caption}
-                                </Text>
-                            )}
-                        </View>
-                    )}
-                </View>
-                {!!detail && (
-                    <Text kind="note" color="muted">
-                        {detail}
-                    </Text>
                 )}
-                <Tags tags={tags} />
             </View>
+            {!!detail && (
+                <Text kind="note" color="muted">
+                    {detail}
+                </Text>
+            )}
+            <Tags tags={tags} />
         </>
     );
     const shared = !!(action || checkbox);
     const place = shared ? [styles.besideControl, checkbox && styles.afterCheckbox] : styles.divided;
+    // Paper's item would tell a screen reader that a row with nothing to tap is a disabled control.
     const main = onPress ? (
-        <Tappable label={label} onPress={() => onPress()} style={[styles.main, styles.tight, place]}>
-            {content}
-            {!action && <Glyph name={cue ?? 'chevron-right'} />}
-        </Tappable>
+        <List.Item
+            {...RIPPLE}
+            role="button"
+            aria-label={label}
+            onPress={press}
+            left={() => glyph}
+            title={() => body}
+            right={() => !action && <Glyph name={cue ?? 'chevron-right'} />}
+            style={[styles.main, styles.tight, place]}
+            containerStyle={styles.across}
+            contentStyle={styles.body}
+        />
     ) : (
-        <View accessible role="group" aria-label={label} style={[styles.main, place]}>
-            {content}
+        <View accessible role="group" aria-label={label} style={[styles.main, styles.across, place]}>
+            {glyph}
+            <View style={styles.body}>{body}</View>
         </View>
     );
     return shared ? (
@@ -108,16 +119,10 @@ const useStyles = themedStyles(colors => ({
     withAction: {paddingRight: 4},
     besideControl: {flex: 1},
     afterCheckbox: {paddingLeft: 0},
-    main: {
-        flexDirection: 'row',
-        alignItems: 'center',
-        gap: 10,
-        minHeight: 56,
-        paddingHorizontal: GUTTER,
-        paddingVertical: 10,
-    },
+    main: {justifyContent: 'center', minHeight: 56, paddingLeft: GUTTER, paddingRight: GUTTER, paddingVertical: 10},
+    across: {flexDirection: 'row', alignItems: 'center', gap: 10, marginVertical: 0},
     tight: {paddingRight: 8},
-    body: {flex: 1, gap: 2},
+    body: {flex: 1, gap: 2, paddingLeft: 0},
     columns: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 8},
     // With less room than this for the words, the figure drops under them.
     words: {flexGrow: 1, flexShrink: 1, flexBasis: 130 * PixelRatio.getFontScale(), gap: 2},

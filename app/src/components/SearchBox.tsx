@@ -1,9 +1,9 @@
 import {LIMITS} from '@feed-erp/domain';
 import {type ReactElement, startTransition, useState} from 'react';
-import {TextInput, useWindowDimensions, View} from 'react-native';
-import {GUTTER, NO_FOCUS_RING, TARGET, themedStyles, TYPE, useColors} from '../styles/theme';
+import {useWindowDimensions} from 'react-native';
+import {Searchbar} from 'react-native-paper';
+import {GUTTER, TARGET, themedStyles, TYPE, useColors} from '../styles/theme';
 import {IconButton} from './Button';
-import {Glyph} from './Glyph';
 
 interface Props {
     label: string;
@@ -17,7 +17,7 @@ const ROOM_FOR_THE_LABEL = 340;
 export function SearchBox({label, autoFocus, onChange}: Props): ReactElement {
     const [value, setValue] = useState('');
     const styles = useStyles();
-    const {muted} = useColors();
+    const {faint} = useColors();
     const {width, fontScale} = useWindowDimensions();
 
     // The letter shows at once, and the list follows when there is time.
@@ -27,43 +27,27 @@ export function SearchBox({label, autoFocus, onChange}: Props): ReactElement {
     }
 
     return (
-        <View style={styles.box}>
-            <Glyph name="magnify" color={muted} />
-            <TextInput
-                aria-label={label}
-                placeholder={width / fontScale < ROOM_FOR_THE_LABEL ? 'Search' : label}
-                placeholderTextColor={muted}
-                value={value}
-                onChangeText={type}
-                maxLength={LIMITS.textLength}
-                autoFocus={autoFocus}
-                autoCorrect={false}
-                autoCapitalize="none"
-                enterKeyHint="search"
-                style={styles.input}
-            />
-            {value !== '' && <IconButton label="Clear the search" icon="close" onPress={() => type('')} />}
-        </View>
+        <Searchbar
+            aria-label={label}
+            // Paper's "search" makes the field a landmark in a browser, and no longer a text box.
+            accessibilityRole={undefined}
+            placeholder={width / fontScale < ROOM_FOR_THE_LABEL ? 'Search' : label}
+            placeholderTextColor={faint}
+            value={value}
+            onChangeText={type}
+            maxLength={LIMITS.textLength}
+            autoFocus={autoFocus}
+            autoCorrect={false}
+            autoCapitalize="none"
+            // In place of Paper's own button, which is 40 points across.
+            right={() => value !== '' && <IconButton label="Clear the search" icon="close" onPress={() => type('')} />}
+            style={styles.box}
+            inputStyle={styles.input}
+        />
     );
 }
 
 const useStyles = themedStyles(colors => ({
-    box: {
-        flexDirection: 'row',
-        alignItems: 'center',
-        marginHorizontal: GUTTER,
-        marginVertical: 8,
-        paddingLeft: 14,
-        borderRadius: TARGET / 2,
-        backgroundColor: colors.band,
-    },
-    input: {
-        ...TYPE.body,
-        flex: 1,
-        minWidth: 0,
-        minHeight: TARGET,
-        paddingHorizontal: 10,
-        color: colors.text,
-        ...NO_FOCUS_RING,
-    },
+    box: {marginHorizontal: GUTTER, marginVertical: 6},
+    input: {...TYPE.body, minHeight: TARGET, color: colors.text},
 }));

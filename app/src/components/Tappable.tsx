@@ -1,25 +1,34 @@
-import type {ReactElement} from 'react';
-import {Pressable, type PressableProps, type StyleProp, StyleSheet, type ViewStyle} from 'react-native';
-import {TARGET} from '../styles/theme';
+import type {ReactElement, ReactNode} from 'react';
+import {type PressableProps, type StyleProp, StyleSheet, type ViewStyle} from 'react-native';
+import {TouchableRipple} from 'react-native-paper';
+import {PRESSED, TARGET} from '../styles/theme';
+import {useSingleTap} from './useSingleTap';
 
-interface Props extends Omit<PressableProps, 'style'> {
+interface Props extends Pick<PressableProps, 'role' | 'aria-busy' | 'aria-checked' | 'aria-selected'> {
     label: string;
+    disabled?: boolean;
     style?: StyleProp<ViewStyle>;
+    onPress(): void;
+    children: ReactNode;
 }
 
-/** What every control is built on: it has a spoken label and a thumb-sized target, and dims while pressed. */
-export function Tappable({label, style, ...rest}: Props): ReactElement {
+/** Android draws a ripple behind the control's children unless told otherwise, where a chip's fill would hide it. */
+export const RIPPLE = {rippleColor: PRESSED, background: {color: PRESSED, foreground: true}};
+
+/** What every control is built on: it has a spoken label and a thumb-sized target, and shows that it is pressed. */
+export function Tappable({label, style, onPress, children, ...rest}: Props): ReactElement {
     return (
-        <Pressable
+        <TouchableRipple
+            {...RIPPLE}
+            borderless
             role="button"
             aria-label={label}
-            style={({pressed}) => [styles.target, style, pressed && styles.pressed]}
-            {...rest}
-        />
+            style={[styles.target, style]}
+            onPress={useSingleTap(label, onPress)}
+            {...rest}>
+            <>{children}</>
+        </TouchableRipple>
     );
 }
 
-const styles = StyleSheet.create({
-    target: {minHeight: TARGET, minWidth: TARGET, justifyContent: 'center'},
-    pressed: {opacity: 0.55},
-});
+const styles = StyleSheet.create({target: {minHeight: TARGET, minWidth: TARGET, justifyContent: 'center'}});

@@ -42,7 +42,8 @@ export function FormFrame({failure, locked, footer, children, ...screen}: FrameP
                 </>
             }>
             <FormScroll bottomOffset={footerHeight}>
-                <View style={locked && styles.locked} aria-disabled={locked}>
+                {/* Android crashes if a View starts or stops being flattened while its screen is leaving. */}
+                <View collapsable={false} style={locked && styles.locked} aria-disabled={locked}>
                     {children}
                 </View>
             </FormScroll>
@@ -51,13 +52,13 @@ export function FormFrame({failure, locked, footer, children, ...screen}: FrameP
 }
 
 interface WriteFrameProps extends FrameProps {
-    write: Pick<Write<WriteName>, 'pending' | 'problem' | 'resend'>;
+    write: Pick<Write<WriteName>, 'pending' | 'problem' | 'resend' | 'withdraw'>;
     button: ButtonProps;
 }
 
 /** A form around one write. While the write's outcome is unknown, the form is locked and offers only to resend it. */
 export function WriteFrame({write, button, failure, footer, ...frame}: WriteFrameProps): ReactElement {
-    const {pending, problem, resend} = write;
+    const {pending, problem, resend, withdraw} = write;
     return (
         <FormFrame
             {...frame}
@@ -65,7 +66,7 @@ export function WriteFrame({write, button, failure, footer, ...frame}: WriteFram
             failure={pending ? undefined : (problem?.message ?? failure)}
             footer={
                 pending?.unconfirmed ? (
-                    <Unconfirmed write={pending} onResend={resend} />
+                    <Unconfirmed write={pending} onResend={resend} onWithdraw={withdraw} />
                 ) : (
                     <>
                         {footer}

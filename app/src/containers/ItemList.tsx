@@ -1,5 +1,6 @@
 import {memo, type ReactElement, useLayoutEffect, useRef, useState} from 'react';
-import {FlatList} from 'react-native';
+import {FlatList, View} from 'react-native';
+import {useKeyboardHeight} from '../device/keyboard';
 import type {Read} from '../hooks/useRead';
 import {useWorkspace} from '../hooks/useWorkspace';
 import {useInFront} from '../navigation/InFront';
@@ -38,6 +39,11 @@ function Cell<Item>({item, draw, title, ...summary}: CellProps<Item>): ReactElem
 
 // The list renders every row again each time that it adds a few.
 const KeptCell = memo(Cell) as typeof Cell;
+
+/** Leaves room to scroll the last rows out from under the keyboard. */
+function Footer({loading}: {loading: boolean}): ReactElement {
+    return <View style={{paddingBottom: useKeyboardHeight()}}>{loading && <Spinner />}</View>;
+}
 
 function Rows<Item>(props: Props<Item> & {inFront: boolean}): ReactElement {
     const {read, empty, keyOf, dateOf, summaryOf, header, firstRows = 8, children} = props;
@@ -88,7 +94,7 @@ function Rows<Item>(props: Props<Item> & {inFront: boolean}): ReactElement {
             keyExtractor={keyOf}
             ListHeaderComponent={header}
             ListEmptyComponent={items ? <EmptyBox {...empty} /> : <Awaiting read={read} />}
-            ListFooterComponent={read.more && !read.error ? <Spinner /> : null}
+            ListFooterComponent={<Footer loading={!!read.more && !read.error} />}
             onEndReached={read.more}
             refreshing={pulled}
             onRefresh={refresh}

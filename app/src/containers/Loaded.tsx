@@ -37,6 +37,7 @@ interface Props<Reads extends Read<unknown>[]> {
     form?: boolean;
     /** A form that opens on cached data, as the server checks the revision that it was filled in from. */
     modal?: boolean;
+    cancelLabel?: string;
     reads: [...Reads];
     children(...data: {[Index in keyof Reads]: NonNullable<Reads[Index]['data']>}): ReactNode;
 }
@@ -46,6 +47,7 @@ export function Loaded<Reads extends Read<unknown>[]>({
     title,
     form,
     modal = form,
+    cancelLabel,
     reads,
     children,
 }: Props<Reads>): ReactNode {
@@ -55,7 +57,7 @@ export function Loaded<Reads extends Read<unknown>[]>({
     const awaited = reads.find(read => read.data === undefined || (waitsForCurrent && read.outdated));
     if (awaited) {
         return (
-            <Screen title={title} modal={modal}>
+            <Screen title={title} modal={modal} cancelLabel={cancelLabel}>
                 <Awaiting read={awaited} />
             </Screen>
         );

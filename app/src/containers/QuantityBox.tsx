@@ -11,7 +11,8 @@ import {
     ZERO,
 } from '@feed-erp/domain';
 import {type ReactElement, type ReactNode, useState} from 'react';
-import {TextInput, useWindowDimensions, View} from 'react-native';
+import {Platform, TextInput, type TextInputProps, useWindowDimensions, View} from 'react-native';
+import {useSelectOnFocus} from '../device/selectOnFocus';
 import {GUTTER, hairline, NO_FOCUS_RING, RADIUS, themedStyles, TYPE} from '../styles/theme';
 import {IconButton} from '../components/Button';
 import {FieldError} from '../components/Fields';
@@ -37,12 +38,21 @@ const DIGIT_WIDTH = 0.6;
 /** What the gutters and the two step buttons take from the screen's width. */
 const BESIDE_THE_FIGURE = 2 * GUTTER + 2 * 64 + 16;
 
+/**
+ * Android takes a centred one-line field for one that scrolls sideways, and keeps every swipe that starts on it. A
+ * field of several lines does not scroll sideways, and its Enter key can still end the typing.
+ */
+const LETS_SWIPES_THROUGH = Platform.select<TextInputProps>({
+    android: {multiline: true, submitBehavior: 'blurAndSubmit', textAlignVertical: 'center'},
+});
+
 /** One line of a document, with the quantity being decided in huge figures. */
 export function QuantityBox(props: QuantityBoxProps): ReactElement {
     const {productName, unit, detail, value, error, autoFocus, onChange, onRemove, children} = props;
     const styles = useStyles();
 
     const [focused, setFocused] = useState(false);
+    const selectOnFocus = useSelectOnFocus(value);
     const {width} = useWindowDimensions();
     const fontSize = Math.min(TYPE.huge.fontSize, (width - BESIDE_THE_FIGURE) / (DIGIT_WIDTH * (value.length || 1)));
     const quantity = readTypedNumber(value).value;
@@ -69,14 +79,18 @@ export function QuantityBox(props: QuantityBoxProps): ReactElement {
                 />
                 <View style={[styles.box, focused && styles.focused, !!error && styles.wrong]}>
                     <TextInput
+                        {...selectOnFocus}
+                        {...LETS_SWIPES_THROUGH}
                         aria-label={`Quantity of ${productName}`}
                         value={value}
                         onChangeText={onChange}
-                        onFocus={() => setFocused(true)}
+                        onFocus={() => {
+                            setFocused(true);
+                            selectOnFocus.onFocus?.();
+                        }}
                         onBlur={() => setFocused(false)}
                         autoFocus={autoFocus}
                         inputMode="decimal"
-                        selectTextOnFocus
                         allowFontScaling={false}
                         style={[styles.figure, {fontSize: Math.max(fontSize, TYPE.body.fontSize)}]}
                     />

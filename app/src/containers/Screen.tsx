@@ -27,6 +27,8 @@ export interface ScreenProps {
     onFooterHeight?(height: number): void;
     /** A modal has Cancel in place of Back. */
     modal?: boolean;
+    /** In place of Cancel, on a form whose own work is to cancel something. */
+    cancelLabel?: string;
     /** There is nothing to go back to. */
     first?: boolean;
     children: ReactNode;
@@ -41,6 +43,7 @@ export function Screen({
     footer,
     onFooterHeight,
     modal,
+    cancelLabel = 'Cancel',
     first,
     children,
 }: ScreenProps): ReactElement {
@@ -53,7 +56,7 @@ export function Screen({
     const bottomInset = aboveTabs ? 0 : bottom;
 
     const back = modal ? (
-        <Button label="Cancel" look="bare" onPress={navigation.goBack} />
+        <Button label={cancelLabel} look="bare" onPress={navigation.goBack} />
     ) : (
         <IconButton label="Back" icon="arrow-left" onPress={navigation.goBack} />
     );
@@ -83,10 +86,8 @@ export function Screen({
             <RootWarning />
             {signedIn && <StaleBanner read={read} />}
             {signedIn && !modal && <UnconfirmedWrites />}
-            <View style={styles.content}>
-                {children}
-                {signedIn && !modal && <Toast />}
-            </View>
+            <View style={styles.content}>{children}</View>
+            {signedIn && !modal && <Toast />}
             {modal && bar ? <KeyboardFooter bottomInset={bottomInset}>{bar}</KeyboardFooter> : bar}
         </View>
     );

@@ -1,10 +1,11 @@
 import type {ReactElement, ReactNode} from 'react';
 import {ErrorBoundary, type FallbackProps} from 'react-error-boundary';
-import {Portal} from 'react-native-paper';
 import {InFrontProvider} from '../navigation/InFront';
 import {messageOf} from '../services/api';
+import {logScreenError} from '../utils/log';
 import {Button} from '../components/Button';
 import {EmptyBox} from '../components/Layout';
+import {OverlayHost} from '../components/Overlay';
 import {QuestionHost} from '../components/Questions';
 import {Screen} from './Screen';
 
@@ -20,15 +21,19 @@ function Crashed({error, resetErrorBoundary}: FallbackProps): ReactElement {
     );
 }
 
-/** Wraps every screen. Its own portal host keeps overlays above a native modal, which would hide the app's. */
-export function screenLayout({children}: {children: ReactNode}): ReactElement {
+/** Wraps every screen. */
+export function screenLayout({route, children}: {route: {name: string}; children: ReactNode}): ReactElement {
     return (
-        <Portal.Host>
+        <OverlayHost>
             <QuestionHost>
                 <InFrontProvider>
-                    <ErrorBoundary FallbackComponent={Crashed}>{children}</ErrorBoundary>
+                    <ErrorBoundary
+                        FallbackComponent={Crashed}
+                        onError={(error, {componentStack}) => logScreenError(route.name, error, componentStack)}>
+                        {children}
+                    </ErrorBoundary>
                 </InFrontProvider>
             </QuestionHost>
-        </Portal.Host>
+        </OverlayHost>
     );
 }

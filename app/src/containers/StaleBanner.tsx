@@ -5,8 +5,11 @@ import {useOffline, useWorkspace} from '../hooks/useWorkspace';
 import {GUTTER, themedStyles, useColors} from '../styles/theme';
 import {Button} from '../components/Button';
 import {Glyph} from '../components/Glyph';
+import {LiveRegion} from '../components/LiveRegion';
 import {Notice} from '../components/Notice';
 import {Text} from '../components/Text';
+
+const OFFLINE = 'Offline – changes paused';
 
 /** Says when the screen is not live, and how old its figures are. */
 export function StaleBanner({read}: {read?: Read<unknown>}): ReactElement | null {
@@ -19,11 +22,11 @@ export function StaleBanner({read}: {read?: Read<unknown>}): ReactElement | null
 
     if (offline) {
         return (
-            <View style={styles.banner} role="alert" aria-live="polite" accessible>
+            <LiveRegion role="alert" spoken={OFFLINE} style={styles.banner}>
                 <Glyph name="cloud-off-outline" color={alert.text} />
                 <View style={styles.words}>
                     <Text kind="strong" style={styles.ink}>
-                        Offline – changes paused
+                        {OFFLINE}
                     </Text>
                     {cached && (
                         <Text kind="note" style={styles.ink}>
@@ -31,7 +34,7 @@ export function StaleBanner({read}: {read?: Read<unknown>}): ReactElement | null
                         </Text>
                     )}
                 </View>
-            </View>
+            </LiveRegion>
         );
     }
     return cached && read.error ? (

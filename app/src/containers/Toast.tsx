@@ -1,40 +1,64 @@
 import {type ReactElement, useEffect} from 'react';
-import {View} from 'react-native';
+import {StyleSheet} from 'react-native';
+import {Snackbar} from 'react-native-paper';
 import {useStore} from 'zustand';
+import {Glyph} from '../components/Glyph';
+import {LiveRegion} from '../components/LiveRegion';
+import {Text} from '../components/Text';
 import {useWorkspace} from '../hooks/useWorkspace';
 import {useInFront} from '../navigation/InFront';
-import {GUTTER, RADIUS, themedStyles} from '../styles/theme';
-import {Text} from '../components/Text';
+import type {Workspace} from '../services/workspace';
+import {useColors} from '../styles/theme';
 
-const SHOWN_MS = 4_000;
+const DONE = {tone: 'good', icon: 'check-circle', shownMs: 4_000} as const;
+const FAILED = {tone: 'wrong', icon: 'alert-circle', shownMs: 10_000} as const;
 
-/** Says how a write ended. Taps pass through it, so that it never holds up the next order. */
+const lookOf = (message: string): typeof DONE | typeof FAILED => (message.startsWith('Done') ? DONE : FAILED);
+
+/** "Done" belongs to the tab where the work was done. A failure follows the member, who may not have seen it. */
+export function dismissDone(toast: Workspace['toast']): void {
+    if (lookOf(toast.getState().message ?? '') === DONE) {
+        toast.setState({message: undefined});
+    }
+}
+
+/** Says how a write ended, on a strip of its own under the screen's content, so that it hides no row. */
 export function Toast(): ReactElement | null {
-    const styles = useStyles();
+    const {tones} = useColors();
     const {toast} = useWorkspace();
     const inFront = useInFront();
     const message = useStore(toast, state => state.message);
+    const {tone, icon, shownMs} = lookOf(message ?? '');
+    const dismiss = (): void => toast.setState({message: undefined});
+    // The snackbar's own timer would stop under a form, and the message would be back when the form closed.
     useEffect(() => {
-        const timer = message ? setTimeout(() => toast.setState({message: undefined}), SHOWN_MS) : undefined;
+        const timer = message ? setTimeout(() => toast.setState({message: undefined}), shownMs) : undefined;
         return () => clearTimeout(timer);
-    }, [message, toast]);
+    }, [message, shownMs, toast]);
     return message && inFront ? (
-        <View style={styles.toast} role="status" aria-live="polite">
-            <Text style={styles.words}>{message}</Text>
-        </View>
+        <Snackbar
+            visible
+            duration={Infinity}
+            onDismiss={dismiss}
+            elevation={0}
+            accessibilityLiveRegion="none"
+            wrapperStyle={styles.place}
+            contentStyle={styles.content}
+            style={[styles.strip, {backgroundColor: tones[tone].tint}]}>
+            <LiveRegion role="status" spoken={message} style={styles.line}>
+                <Glyph name={icon} size={20} color={tones[tone].text} />
+                <Text kind="action" color={tone} style={styles.words}>
+                    {message}
+                </Text>
+            </LiveRegion>
+        </Snackbar>
     ) : null;
 }
 
-const useStyles = themedStyles(colors => ({
-    toast: {
-        position: 'absolute',
-        left: GUTTER,
-        right: GUTTER,
-        bottom: 10,
-        padding: 14,
-        borderRadius: RADIUS,
-        backgroundColor: colors.text,
-        pointerEvents: 'none',
-    },
-    words: {color: colors.surface},
-}));
+const styles = StyleSheet.create({
+    place: {position: 'relative', paddingBottom: 0},
+    strip: {margin: 0, minHeight: 0, borderRadius: 0},
+    content: {marginVertical: 10},
+    line: {flexDirection: 'row', alignItems: 'center', gap: 8},
+    words: {flex: 1},
+});

@@ -4,6 +4,7 @@ import {
     KeyboardProvider,
     KeyboardStickyView,
     type KeyboardAwareScrollViewRef,
+    useKeyboardState,
 } from 'react-native-keyboard-controller';
 import type {FormScrollProps, KeyboardFooterProps} from './keyboardProps';
 
@@ -20,6 +21,11 @@ export function FormScroll({ref, ...props}: FormScrollProps): ReactElement {
             {...props}
         />
     );
+}
+
+/** How much of the window's bottom the keyboard covers. Drawn edge to edge, neither platform shrinks the window. */
+export function useKeyboardHeight(): number {
+    return useKeyboardState(({isVisible, height}) => (isVisible ? height : 0));
 }
 
 /** Rides on top of the keyboard. It must sit at the bottom edge of the window, so not above a tab bar. */

@@ -12,6 +12,10 @@ export function FormScroll({bottomOffset, ...props}: FormScrollProps): ReactElem
     return <ScrollView keyboardShouldPersistTaps="handled" {...props} />;
 }
 
+export function useKeyboardHeight(): number {
+    return 0;
+}
+
 export function KeyboardFooter({children}: KeyboardFooterProps): ReactElement {
     return <View>{children}</View>;
 }

@@ -1,10 +1,12 @@
 import type {BottomTabBarProps} from '@react-navigation/bottom-tabs';
 import type {ReactElement} from 'react';
-import {View} from 'react-native';
+import {Platform, View, type ViewProps} from 'react-native';
 import {Glyph} from '../components/Glyph';
 import {Tappable} from '../components/Tappable';
 import {Text} from '../components/Text';
+import {dismissDone} from '../containers/Toast';
 import {useRead} from '../hooks/useRead';
+import {useWorkspace} from '../hooks/useWorkspace';
 import {themedStyles, useColors} from '../styles/theme';
 import type {Tab} from './tabs';
 
@@ -12,17 +14,23 @@ const LARGEST_BADGE = 99;
 /** Four labels share 320 points, and both platforms keep tab labels small under large text. */
 const LARGEST_SCALE = 1.15;
 
+/** iOS knows no "tab": there a tab is a button in a "tabbar", which is a role that Android refuses. */
+const ROLES: {bar: ViewProps; tab: ViewProps['role']} =
+    Platform.OS === 'ios' ? {bar: {accessibilityRole: 'tabbar'}, tab: 'button'} : {bar: {role: 'tablist'}, tab: 'tab'};
+
 export function TabBar({tabs, state, navigation, insets}: BottomTabBarProps & {tabs: readonly Tab[]}): ReactElement {
     const styles = useStyles();
-    const {primary, muted} = useColors();
+    const {primary, faint} = useColors();
+    const {toast} = useWorkspace();
     const workload = useRead('getWorkload', tabs.some(tab => tab.badge) ? {} : null).data;
     return (
-        <View role="tablist" style={[styles.bar, {paddingBottom: insets.bottom}]}>
+        <View {...ROLES.bar} style={[styles.bar, {paddingBottom: insets.bottom}]}>
             {state.routes.map((route, index) => {
                 const {label, icon, badge} = tabs[index] as Tab;
                 const selected = index === state.index;
                 const waiting = (badge && workload?.[badge]) || 0;
                 const open = (): void => {
+                    dismissDone(toast);
                     // A stack hears this and, if its tab is already selected, returns to its first screen.
                     navigation.emit({type: 'tabPress', target: route.key, canPreventDefault: true});
                     navigation.navigate(route.name);
@@ -30,12 +38,12 @@ export function TabBar({tabs, state, navigation, insets}: BottomTabBarProps & {t
                 return (
                     <Tappable
                         key={route.key}
-                        role="tab"
+                        role={ROLES.tab}
                         aria-selected={selected}
                         label={waiting ? `${label}, ${waiting} waiting` : label}
                         onPress={open}
                         style={styles.tab}>
-                        <Glyph name={icon} size={26} color={selected ? primary : muted} />
+                        <Glyph name={icon} size={26} color={selected ? primary : faint} />
                         <Text kind="tag" color={selected ? 'primary' : 'muted'} maxFontSizeMultiplier={LARGEST_SCALE}>
                             {label}
                         </Text>

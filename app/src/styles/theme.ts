@@ -10,7 +10,10 @@ export interface Colors {
     divider: string;
     outline: string;
     text: string;
+    /** Second lines and labels: still dark enough for sunlight. */
     muted: string;
+    /** What is not there yet, or cannot be used: a placeholder, a disabled button. */
+    faint: string;
     primary: string;
     onPrimary: string;
     primaryTint: string;
@@ -23,6 +26,9 @@ export interface Colors {
 
 const ALERT = {fill: '#FFC107', text: '#343A40'};
 
+/** Laid over a pressed control. A mid grey shows on every fill, in light and in dark. */
+export const PRESSED = 'rgba(128, 134, 142, 0.3)';
+
 export const LIGHT: Colors = {
     dark: false,
     surface: '#FFFFFF',
@@ -30,7 +36,8 @@ export const LIGHT: Colors = {
     divider: '#D3D6DA',
     outline: '#7A828A',
     text: '#1B1F23',
-    muted: '#545B62',
+    muted: '#343A40',
+    faint: '#5A6169',
     primary: '#1557B0',
     onPrimary: '#FFFFFF',
     primaryTint: '#E3EDFB',
@@ -52,7 +59,8 @@ export const DARK: Colors = {
     divider: '#3A4047',
     outline: '#8B939C',
     text: '#F1F3F5',
-    muted: '#B0B7BF',
+    muted: '#D5D9DE',
+    faint: '#A4ACB5',
     primary: '#8DB9F7',
     onPrimary: '#08234A',
     primaryTint: '#1C3152',
@@ -83,10 +91,10 @@ export const TYPE = {
     strong: {fontFamily: FONTS.bold, fontSize: 16},
     action: {fontFamily: FONTS.medium, fontSize: 16},
     body: {fontFamily: FONTS.regular, fontSize: 16},
-    reference: {fontFamily: FONTS.italic, fontStyle: 'italic', fontSize: 15},
+    reference: {fontFamily: FONTS.italic, fontStyle: 'italic', fontSize: 16},
     header: {fontFamily: FONTS.bold, fontSize: 14},
     label: {fontFamily: FONTS.medium, fontSize: 14},
-    note: {fontFamily: FONTS.regular, fontSize: 14},
+    note: {fontFamily: FONTS.regular, fontSize: 15},
     tag: {fontFamily: FONTS.medium, fontSize: 13},
 } as const;
 

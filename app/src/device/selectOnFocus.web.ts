@@ -1,0 +1,5 @@
+import type {SelectOnFocusProps} from './keyboardProps';
+
+export function useSelectOnFocus(): SelectOnFocusProps {
+    return {selectTextOnFocus: true};
+}
