@@ -24,13 +24,15 @@ interface WriteFormOptions<Name extends WriteName, Values> {
     subject?: string;
     /** Shaped like the endpoint's body, whose schema checks them. */
     values: Values;
+    /** In place of that schema, to refine it with what the form knows, such as the balance due. */
+    schema?: z.ZodType;
     label(input: ValidInput<Name>): string;
     /** Fields that are sent without being typed, such as the revision. It is read before the summary is shown. */
     extraInput?(): object;
     /** Asked before the summary, when what was typed looks like a second copy of a record. */
     lookAlike?(input: ValidInput<Name>): Promise<Question | undefined>;
     /** For anything final: the summary to confirm before it is sent. */
-    review?(input: ValidInput<Name>): Question;
+    review?(input: ValidInput<Name>): Question | undefined;
     /** Stops the form from being sent, also when it turns true while the summary is up. */
     blocked?: boolean;
     /** By default the form closes. */
@@ -56,7 +58,7 @@ export function useWriteForm<Name extends WriteName, Values extends FieldValues>
     const navigation = useNavigation();
     const ask = useAsk();
     const latest = useLatest(options);
-    const checked = useCheckedForm(body as z.ZodType, options.values);
+    const checked = useCheckedForm(options.schema ?? (body as z.ZodType), options.values);
     const {reset, getValues, formState} = checked.form;
     const {isDirty, dirtyFields} = formState;
     const submitting = useRef(false);
