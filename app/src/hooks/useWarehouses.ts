@@ -8,20 +8,22 @@ export interface Warehouses {
     read: Read<Warehouse[]>;
     /** The active warehouses that this member works with: for a manager, only their own. */
     choices: {value: string; label: string}[];
-    /** The one that the last order on this device was for, or else the likely one, or else the first. */
+    /** The one that the last order on this device was for. */
+    lastId: string | null;
+    /** The last one, or else the likely one, or else the first. */
     currentId: string | undefined;
-
     nameOf(id: string | null | undefined): string | undefined;
 }
 
 export function useWarehouses(likelyId?: string): Warehouses {
     const {member, draft} = useWorkspace();
     const read = useAll('listWarehouses', {});
-    const lastId = useStore(draft, state => state.warehouseId);
+    const lastId = useStore(draft, state => state.lastWarehouseId);
     const ownId = member.role === 'warehouse' ? member.warehouseId : null;
     const all = read.data;
     return {
         read,
+        lastId,
         ...useMemo(() => {
             const choices = (all ?? [])
                 .filter(({id, active}) => active && (!ownId || id === ownId))
@@ -30,9 +32,8 @@ export function useWarehouses(likelyId?: string): Warehouses {
             return {
                 choices,
                 currentId: ownId ?? [lastId, likelyId].find(isActive) ?? choices[0]?.value,
-
                 nameOf: id => all?.find(warehouse => warehouse.id === id)?.name,
-            } satisfies Omit<Warehouses, 'read'>;
+            } satisfies Omit<Warehouses, 'read' | 'lastId'>;
         }, [all, ownId, lastId, likelyId]),
     };
 }

@@ -3,44 +3,96 @@ import {createStore, type StoreApi} from 'zustand';
 import {createJSONStorage, persist} from 'zustand/middleware';
 import type {StorageArea} from './memberStorage';
 
+/** The price, unit and bag weight are those that the user has seen. */
 export interface DraftLine {
     productId: string;
     productName: string;
     unit: Unit;
     bagWeightKg: Figure | null;
-    /** The price that the user has seen. */
     unitPrice: Figure;
     /** As typed. */
     quantity: string;
 }
 
+/** An order as it stands in the form. */
 export interface Draft {
     customer: DirectoryEntry | null;
-    /** Outlives the order, so the next one starts from the same warehouse. */
+    /** Null until one is chosen or a product is added. */
     warehouseId: string | null;
     lines: DraftLine[];
     /** As typed. */
     discount: string;
+    note: string;
+    deliverOn: string | null;
 }
 
-export type DraftStore = StoreApi<Draft>;
+export interface Drafts {
+    /** One for each customer, and one whose customer is still to be chosen. Oldest first. */
+    drafts: Draft[];
+    /** The next order starts from the same warehouse. */
+    lastWarehouseId: string | null;
+}
+
+export type DraftStore = StoreApi<Drafts>;
 
 const KEY = 'draft';
 
-export const BLANK_DRAFT: Omit<Draft, 'warehouseId'> = {customer: null, lines: [], discount: ''};
+/** @deprecated Use `removeDraft`. */
+export const BLANK_DRAFT = {drafts: []};
 
-/** The order being written, saved to the device on every change. */
+export function blankDraft(customer: DirectoryEntry | null): Draft {
+    return {customer, warehouseId: null, lines: [], discount: '', note: '', deliverOn: null};
+}
+
+export function isStarted({lines, note, deliverOn}: Draft): boolean {
+    return lines.length > 0 || note.trim() !== '' || deliverOn !== null;
+}
+
+/** The drafts with something in them to lose. */
+export function listDrafts({drafts}: Drafts): Draft[] {
+    return drafts.filter(isStarted);
+}
+
+export function findDraft({drafts}: Drafts, customerId: string | undefined): Draft | undefined {
+    return drafts.find(({customer}) => customer?.id === customerId);
+}
+
+/** Takes the place of `replaced`, which is the same customer's draft unless the order is moving to another. */
+export function saveDraft(store: DraftStore, draft: Draft, replaced: Draft = draft): void {
+    store.setState(state => {
+        const old = findDraft(state, replaced.customer?.id);
+        const placed = old ? state.drafts.map(each => (each === old ? draft : each)) : [...state.drafts, draft];
+        return {
+            drafts: placed.filter(each => each === draft || isStarted(each)),
+            lastWarehouseId: draft.warehouseId ?? state.lastWarehouseId,
+        };
+    });
+}
+
+/** Resolves once the device has stored the removal. */
+export async function removeDraft(store: DraftStore, customerId: string | undefined): Promise<void> {
+    await store.setState(({drafts}) => ({drafts: drafts.filter(({customer}) => customer?.id !== customerId)}));
+}
+
+/** Version 1 had a single draft, whose warehouse outlived it. */
+function fromSingleDraft(saved: unknown): Drafts {
+    const draft = {...blankDraft(null), ...(saved as Partial<Draft>)};
+    return {drafts: isStarted(draft) ? [draft] : [], lastWarehouseId: draft.warehouseId};
+}
+
+/** The orders being written, saved to the device on every change. */
 export async function openDraft(area: StorageArea): Promise<DraftStore> {
-    // Read here, as the library takes a failed read for no draft, and the next change would overwrite the real one.
+    // Read here, as the library takes a failed read for no drafts, and the next change would overwrite the real ones.
     const saved = await area.getItem(KEY);
-    const draft = createStore(
-        persist<Draft>(() => ({...BLANK_DRAFT, warehouseId: null}), {
+    const store = createStore(
+        persist<Drafts>(() => ({drafts: [], lastWarehouseId: null}), {
             name: KEY,
-            version: 1,
+            version: 2,
+            migrate: fromSingleDraft,
             storage: createJSONStorage(() => ({...area, getItem: () => saved})),
             skipHydration: true,
         }),
     );
-    await draft.persist.rehydrate();
-    return draft;
+    await store.persist.rehydrate();
+    return store;
 }

@@ -9,10 +9,19 @@ export const ORDER_TAGS: Record<OrderStatus, TagProps> = {
 };
 
 export const PAYMENT_TAGS: Record<PaymentStatus, TagProps> = {
-    unpaid: {label: 'Unpaid', tone: 'wrong'},
-    partial: {label: 'Partial', tone: 'attention'},
+    unpaid: {label: 'Unpaid', tone: 'attention'},
+    partial: {label: 'Partial payment', tone: 'attention'},
     paid: {label: 'Paid', tone: 'good'},
 };
 
 export const ARCHIVED_TAG: TagProps = {label: 'Archived', tone: 'plain'};
 export const DEACTIVATED_TAG: TagProps = {label: 'Deactivated', tone: 'plain'};
+
+/** `on_hold` as "On hold": for a value that a newer server sends, and this release has no words for. */
+export function inWords(value: string): string {
+    return value.charAt(0).toUpperCase() + value.slice(1).replace(/_/g, ' ');
+}
+
+export function tagOf<Value extends string>(tags: Record<Value, TagProps>, value: Value): TagProps {
+    return tags[value] ?? {label: inWords(value), tone: 'plain'};
+}

@@ -1,18 +1,21 @@
-import {type CustomerDetail, type DirectoryEntry, isPositive} from '@feed-erp/domain';
+import {amountOwed, type DirectoryEntry, isNegative, isPositive, negate} from '@feed-erp/domain';
 import {type ReactElement, useState} from 'react';
 import {PickerPanel} from '../../components/PickerPanel';
 import {Row} from '../../components/Row';
 import {useWorkspace} from '../../hooks/useWorkspace';
 import {dotted} from '../../utils/formats';
 import {CustomerList, useCustomers} from '../customers/CustomerList';
+import type {Offer} from './useOffer';
 
 interface Props {
     customer: DirectoryEntry | null;
-    detail?: CustomerDetail;
-    onChoose(customer: DirectoryEntry): void;
+    /** The customer as the server has them now. */
+    detail: Offer['customer'];
+    /** Left out, the customer cannot be changed. */
+    onChoose?(customer: DirectoryEntry): void;
 }
 
-function Matches({text, onChoose}: Pick<Props, 'onChoose'> & {text: string}): ReactElement {
+function Matches({text, onChoose}: Required<Pick<Props, 'onChoose'>> & {text: string}): ReactElement {
     return <CustomerList read={useCustomers(text)} searching={text !== ''} onChoose={onChoose} />;
 }
 
@@ -20,15 +23,20 @@ function Matches({text, onChoose}: Pick<Props, 'onChoose'> & {text: string}): Re
 export function BookingCustomer({customer, detail, onChoose}: Props): ReactElement {
     const {money} = useWorkspace().formats;
     const [picking, setPicking] = useState(false);
-    const owes = detail && isPositive(detail.outstanding) && `owes ${money(detail.outstanding)}`;
-    const limit = detail?.creditLimit && `limit ${money(detail.creditLimit)}`;
+    const shown = detail ?? customer;
+    const owed = detail && amountOwed(detail);
     return (
         <>
             <Row
                 icon="storefront-outline"
-                title={customer?.name ?? 'Choose customer'}
-                subtitle={dotted(customer?.locality, owes, limit)}
-                onPress={() => setPicking(true)}
+                title={shown?.name ?? 'Choose customer'}
+                subtitle={dotted(
+                    shown?.locality,
+                    owed && isPositive(owed) && `owes ${money(owed)}`,
+                    owed && isNegative(owed) && `${money(negate(owed))} in credit`,
+                    detail?.creditLimit && `limit ${money(detail.creditLimit)}`,
+                )}
+                onPress={onChoose && (() => setPicking(true))}
             />
             {picking && (
                 <PickerPanel
@@ -40,7 +48,7 @@ export function BookingCustomer({customer, detail, onChoose}: Props): ReactEleme
                             text={text}
                             onChoose={chosen => {
                                 setPicking(false);
-                                onChoose(chosen);
+                                onChoose?.(chosen);
                             }}
                         />
                     )}

@@ -1,88 +1,82 @@
-import {type FieldError, isPositive, totalWeight} from '@feed-erp/domain';
-import type {ReactElement} from 'react';
-import {useStore} from 'zustand';
-import {IconButton} from '../../components/Button';
+import {type DirectoryEntry, isPositive, totalWeight} from '@feed-erp/domain';
+import type {ReactElement, ReactNode} from 'react';
+import {Choices} from '../../components/Choices';
 import {TextBox} from '../../components/Fields';
-import {WriteFrame} from '../../containers/FormScreen';
 import {Block, Facts} from '../../components/Layout';
-import {useAsk} from '../../components/Questions';
-import {WarehouseChoices} from '../../containers/WarehouseChoices';
-import {useRead} from '../../hooks/useRead';
-import {useWarehouses} from '../../hooks/useWarehouses';
+import {Notice} from '../../components/Notice';
+import {WriteFrame} from '../../containers/FormScreen';
 import {useWorkspace} from '../../hooks/useWorkspace';
-import {BLANK_DRAFT, type Draft} from '../../services/draft';
+import {isStarted} from '../../services/draft';
 import {BookingCustomer} from './BookingCustomer';
 import {BookingLines} from './BookingLines';
-import {countLine, draftTotals} from './pricing';
-import {useBooking} from './useBooking';
-import {useOffer} from './useOffer';
+import {DeliveryFields} from './DeliveryFields';
+import {countLine} from './pricing';
+import type {OrderForm} from './useOrderForm';
 
-function summarise({path, message}: FieldError, {lines}: Draft): string {
-    const [field, index] = path.split('.');
-    const line = lines[Number(index)];
-    const unchosen = {customerId: 'Choose the customer.', warehouseId: 'Choose the warehouse.'}[field as string];
-    return unchosen ?? (line ? `Quantity of ${line.productName}: ${message}` : message);
+interface Props {
+    form: OrderForm;
+    title: string;
+    submitLabel: string;
+    disabled?: boolean;
+    actions?: ReactNode;
+    /** Above the fields. */
+    notice?: ReactNode;
+    /** The product whose quantity is ready for typing over. */
+    focusedId?: string;
+    onChooseCustomer?(customer: DirectoryEntry): void;
 }
 
-export function BookingForm(): ReactElement {
-    const {draft, formats} = useWorkspace();
-    const {money, measure} = formats;
-    const current = useStore(draft);
-    const {customer, lines, discount} = current;
-    const ask = useAsk();
-    // A device that has booked nothing yet starts from the warehouse that last served this customer.
-    const lastOrder = useRead(
-        'listOrders',
-        customer && !current.warehouseId ? {customerId: customer.id, limit: 1} : null,
-    );
-    const warehouseId = useWarehouses(lastOrder.data?.items[0]?.warehouseId).currentId;
-    const detail = useRead('getCustomer', customer && {id: customer.id}).data;
-    const {write, errors, book} = useBooking(warehouseId);
-    const offer = useOffer(warehouseId, detail, write.problem);
-    const totals = draftTotals(current);
-    const weight = totalWeight(lines.map(countLine));
+function Fault({text}: {text?: string}): ReactElement | null {
+    return text ? <Notice strip tone="wrong" text={text} /> : null;
+}
 
-    function change(changes: Partial<Draft>): void {
-        // A keyboard can still reach a held form, and the draft must stay what was sent.
-        if (!write.pending) {
-            write.clearProblem();
-            draft.setState(changes);
-        }
-    }
+function Warehouses({form: {offer, mayMove, change}}: {form: OrderForm}): ReactElement | null {
+    const {warehouseId, warehouses} = offer;
+    return mayMove && warehouses.choices.some(({value}) => value !== warehouseId) ? (
+        <Choices
+            wrap
+            label="Warehouse"
+            choices={warehouses.choices}
+            value={warehouseId}
+            onChange={id => change({warehouseId: id})}
+        />
+    ) : null;
+}
 
-    async function discard(): Promise<void> {
-        if (await ask({title: 'Discard this order?', confirm: 'Discard', dismiss: 'Keep editing', danger: true})) {
-            change(BLANK_DRAFT);
-        }
-    }
-
+/** The one form of an order, for booking it and for changing it. */
+export function BookingForm(props: Props): ReactElement {
+    const {form, title, submitLabel, disabled, actions, notice, focusedId, onChooseCustomer} = props;
+    const {draft, offer, totals, errorAt} = form;
+    const {money, measure, symbol} = useWorkspace().formats;
+    const weight = totalWeight(draft.lines.map(countLine));
     return (
         <WriteFrame
-            title="New order"
+            title={title}
             read={offer.stock}
-            actions={
-                lines.length > 0 &&
-                !write.pending && <IconButton label="Discard this order" icon="trash-can-outline" onPress={discard} />
-            }
-            write={write}
-            failure={errors[0] && summarise(errors[0], current)}
+            actions={actions}
+            write={form.write}
+            failure={form.failure}
             footer={<Facts facts={[{label: 'Total', value: money(totals.total), strong: true}]} />}
-            button={{label: 'Book order', onPress: book}}>
-            <BookingCustomer customer={customer} detail={detail} onChoose={chosen => change({customer: chosen})} />
-            <WarehouseChoices value={warehouseId} onChange={id => change({warehouseId: id})} />
-            <BookingLines
-                offer={offer}
-                errors={errors}
-                onChange={changed => change({lines: changed, warehouseId: warehouseId ?? null})}
-            />
-            {lines.length > 0 && (
+            button={{label: submitLabel, disabled, onPress: form.submit}}>
+            {notice}
+            <BookingCustomer customer={draft.customer} detail={offer.customer} onChoose={onChooseCustomer} />
+            <Fault text={offer.customerDeleted ? errorAt('customerId') : undefined} />
+            <Warehouses form={form} />
+            <Fault text={offer.warehouseDeactivated ? errorAt('warehouseId') : undefined} />
+            <BookingLines form={form} focusedId={focusedId} />
+            {isStarted(draft) && (
+                <Block flush>
+                    <DeliveryFields form={form} />
+                </Block>
+            )}
+            {draft.lines.length > 0 && (
                 <Block flush>
                     <TextBox
-                        label={`Discount (${formats.symbol})`}
+                        label={`Discount (${symbol})`}
                         keypad="number"
-                        value={discount}
-                        error={errors.find(({path}) => path === 'discount')?.message}
-                        onChange={typed => change({discount: typed})}
+                        value={draft.discount}
+                        error={errorAt('discount')}
+                        onChange={discount => form.change({discount})}
                     />
                     <Facts
                         facts={[

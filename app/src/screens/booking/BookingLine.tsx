@@ -1,75 +1,113 @@
 import {
+    add,
     atLeastZero,
     exceeds,
-    type Figure,
     formatForTyping,
     isPositive,
     lineTotal,
-    type Product,
     readTypedNumber,
     weightOf,
+    ZERO,
 } from '@feed-erp/domain';
 import type {ReactElement} from 'react';
 import {Button} from '../../components/Button';
 import {Spread} from '../../components/Layout';
 import {Notice} from '../../components/Notice';
-import {QuantityBox} from '../../containers/QuantityBox';
 import {Text} from '../../components/Text';
+import {QuantityBox} from '../../containers/QuantityBox';
 import {useWorkspace} from '../../hooks/useWorkspace';
 import type {DraftLine} from '../../services/draft';
 import {dotted} from '../../utils/formats';
+import {productNote} from '../../utils/productNote';
+import {bookedLineOf, faultOfLine} from './faults';
+import {OtherWarehouses} from './OtherWarehouses';
 import {countLine} from './pricing';
+import type {OrderForm} from './useOrderForm';
 
 interface Props {
+    form: OrderForm;
     line: DraftLine;
-    /** The product and its stock as they stand now, where known. */
-    product?: Product;
-    available?: Figure;
     error?: string;
     autoFocus: boolean;
-    onChange(quantity: string): void;
+    onChange(line: DraftLine): void;
     onRemove(): void;
 }
 
-export function BookingLine({line, product, available, error, onChange, ...box}: Props): ReactElement {
-    const {money, quantity, measure} = useWorkspace().formats;
+export function BookingLine({form, line, error, autoFocus, onChange, onRemove}: Props): ReactElement {
+    const {formats} = useWorkspace();
+    const {money, quantity, measure} = formats;
+    const {offer, order} = form;
+    const product = offer.productOf(line.productId);
+    const booked = bookedLineOf(order, line.productId);
     const counted = countLine(line);
     const weight = line.unit === 'bag' ? weightOf(counted) : null;
-    const stock = available && `${quantity(atLeastZero(available))} available`;
-    const short = available !== undefined && (exceeds(counted.quantity, available) || !isPositive(available));
     const unreadable = line.quantity.trim() ? readTypedNumber(line.quantity).fault : undefined;
+    const goneOut = booked && isPositive(booked.dispatchedQty) && `${quantity(booked.dispatchedQty)} dispatched`;
+
+    // Stock may have fallen by this very order, so a form that awaits its reply says nothing of it.
+    const held = !!form.write.pending;
+    const fault = held ? undefined : faultOfLine(line, offer, order, formats);
+    const free = held || fault ? undefined : offer.availableOf(line.productId);
+    const reserved = booked && order?.warehouseId === offer.warehouseId ? booked.quantity : ZERO;
+    const ceiling = free && add(reserved, atLeastZero(free));
+    const stock = free && `${quantity(atLeastZero(free))} ${isPositive(reserved) ? 'more ' : ''}available`;
+    const short = ceiling !== undefined && (exceeds(counted.quantity, ceiling) || !isPositive(ceiling));
+
     return (
         <QuantityBox
-            {...box}
             productName={line.productName}
             unit={line.unit}
-            detail={dotted(`${money(line.unitPrice)} a ${line.unit}`, !short && stock)}
+            detail={[
+                productNote({sku: product?.sku, bagWeightKg: line.bagWeightKg}),
+                dotted(`${money(line.unitPrice)} a ${line.unit}`, goneOut, !short && stock),
+            ]
+                .filter(Boolean)
+                .join('\n')}
             value={line.quantity}
             error={error ?? unreadable}
-            onChange={onChange}>
-            {short && (
-                <Notice tone="wrong" title={stock}>
-                    {isPositive(available) && (
+            autoFocus={autoFocus}
+            onChange={typed => onChange({...line, quantity: typed})}
+            onRemove={goneOut ? undefined : onRemove}>
+            {fault && (
+                <Notice tone="wrong" text={fault.message}>
+                    {fault.fix && (
                         <Button
-                            label={`Take ${quantity(available)}`}
-                            spoken={`Take ${quantity(available)} of ${line.productName}`}
+                            label={fault.fix.label}
+                            spoken={`${fault.fix.label} of ${line.productName}`}
                             look="outlined"
-                            onPress={() => onChange(formatForTyping(available))}
+                            onPress={() => onChange(fault.fix?.line ?? line)}
                         />
                     )}
                 </Notice>
             )}
-            {product?.archived && (
-                <Notice tone="wrong" text="This product has been archived. Remove it to book the rest." />
+            {short && (
+                <>
+                    <Notice tone="wrong" title={stock}>
+                        {isPositive(ceiling) && (
+                            <Button
+                                label={`Take ${quantity(ceiling)}`}
+                                spoken={`Take ${quantity(ceiling)} of ${line.productName}`}
+                                look="outlined"
+                                onPress={() => onChange({...line, quantity: formatForTyping(ceiling)})}
+                            />
+                        )}
+                    </Notice>
+                    <OtherWarehouses form={form} line={line} ceiling={ceiling} />
+                </>
             )}
-            {product && product.price !== line.unitPrice && (
+            {!held && !fault && !booked && product && product.price !== line.unitPrice && (
                 <Notice
                     tone="attention"
                     text={`The price is now ${money(product.price)}. You will be asked to confirm the new total.`}
                 />
             )}
             <Spread>
-                <Text color="muted">{weight && isPositive(weight) ? measure(weight, 'kg') : ''}</Text>
+                <Text color="muted">
+                    {dotted(
+                        weight && isPositive(weight) && measure(weight, 'kg'),
+                        booked && booked.quantity !== counted.quantity && `was ${measure(booked.quantity, line.unit)}`,
+                    )}
+                </Text>
                 <Text kind="strong">{money(lineTotal(counted))}</Text>
             </Spread>
         </QuantityBox>

@@ -1,42 +1,45 @@
-import {atLeastZero, type FieldError, isPositive, type Product} from '@feed-erp/domain';
+import {atLeastZero, isPositive, type Product} from '@feed-erp/domain';
 import {type ReactElement, useState} from 'react';
-import {useStore} from 'zustand';
 import {Button} from '../../components/Button';
 import {Block, SectionHeader} from '../../components/Layout';
-import {ProductPicker} from '../../containers/ProductPicker';
 import {Row} from '../../components/Row';
+import {ProductPicker} from '../../containers/ProductPicker';
 import {useWorkspace} from '../../hooks/useWorkspace';
 import type {DraftLine} from '../../services/draft';
 import {dotted} from '../../utils/formats';
+import {productNote} from '../../utils/productNote';
 import {BookingLine} from './BookingLine';
-import type {Offer} from './useOffer';
-
-interface Props {
-    offer: Offer;
-    errors: FieldError[];
-    onChange(lines: DraftLine[]): void;
-}
+import {bookedLineOf} from './faults';
+import {lineFor, lineFrom} from './pricing';
+import type {OrderForm} from './useOrderForm';
 
 const USUAL_SHOWN = 4;
 
 /** The order's lines, then the customer's usual products a tap away, then the whole catalogue. */
-export function BookingLines({offer, errors, onChange}: Props): ReactElement {
-    const {draft, formats} = useWorkspace();
-    const lines = useStore(draft, state => state.lines);
+export function BookingLines({form, focusedId}: {form: OrderForm; focusedId?: string}): ReactElement {
+    const {formats} = useWorkspace();
+    const {offer, order} = form;
+    const {lines} = form.draft;
     const [picking, setPicking] = useState(false);
-    const [addedId, setAddedId] = useState<string>();
+    const [typingId, setTypingId] = useState(focusedId);
     const others = offer.products.data?.filter(({id}) => !lines.some(line => line.productId === id));
     const usual = others?.filter(({id}) => offer.isUsual(id)).slice(0, USUAL_SHOWN) ?? [];
 
-    function add({id, name, unit, bagWeightKg, price}: Product): void {
-        const line: DraftLine = {productId: id, productName: name, unit, bagWeightKg, unitPrice: price, quantity: ''};
-        onChange([...lines, line]);
-        setAddedId(id);
+    function setLines(changed: DraftLine[]): void {
+        // A new order's discount was agreed for its goods, and its field goes with the last of them.
+        const emptied = !order && changed.length === 0;
+        form.change({lines: changed, warehouseId: offer.warehouseId ?? null, ...(emptied && {discount: ''})});
+    }
+
+    function add(product: Product): void {
+        const booked = bookedLineOf(order, product.id);
+        setLines([...lines, booked ? {...lineFrom(booked), quantity: ''} : lineFor(product)]);
+        setTypingId(product.id);
         setPicking(false);
     }
 
     function offerRow(product: Product): ReactElement {
-        const available = offer.availableOf(product.id);
+        const available = form.write.pending ? undefined : offer.availableOf(product.id);
         return (
             <Row
                 key={product.id}
@@ -45,6 +48,7 @@ export function BookingLines({offer, errors, onChange}: Props): ReactElement {
                     `${formats.money(product.price)} a ${product.unit}`,
                     picking && offer.isUsual(product.id) && 'usual',
                 )}
+                detail={productNote(product)}
                 {...(available && {
                     figure: formats.quantity(atLeastZero(available)),
                     figureTone: isPositive(available) ? undefined : 'wrong',
@@ -62,13 +66,12 @@ export function BookingLines({offer, errors, onChange}: Props): ReactElement {
             {lines.map((line, index) => (
                 <BookingLine
                     key={line.productId}
+                    form={form}
                     line={line}
-                    product={offer.productOf(line.productId)}
-                    available={offer.availableOf(line.productId)}
-                    error={errors.find(({path}) => path === `lines.${index}.quantity`)?.message}
-                    autoFocus={line.productId === addedId}
-                    onChange={quantity => onChange(lines.map(each => (each === line ? {...line, quantity} : each)))}
-                    onRemove={() => onChange(lines.filter(each => each !== line))}
+                    error={form.errorAt(`lines.${index}.quantity`)}
+                    autoFocus={line.productId === typingId}
+                    onChange={changed => setLines(lines.map(each => (each === line ? changed : each)))}
+                    onRemove={() => setLines(lines.filter(each => each !== line))}
                 />
             ))}
             {usual.length > 0 && <SectionHeader title="Usually orders" />}

@@ -1,58 +1,75 @@
-import {type ReactElement, useLayoutEffect, useState} from 'react';
-import {Button} from '../../components/Button';
-import {EmptyBox} from '../../components/Layout';
-import {Screen} from '../../containers/Screen';
+import type {DirectoryEntry} from '@feed-erp/domain';
+import {type ReactElement, useState} from 'react';
+import {useStore} from 'zustand';
+import {IconButton} from '../../components/Button';
+import {useAsk} from '../../components/Questions';
 import {useWorkspace} from '../../hooks/useWorkspace';
-import {slotOf} from '../../hooks/useWrite';
 import type {RouteProps} from '../../navigation/routes';
-import {BLANK_DRAFT} from '../../services/draft';
-import {counted} from '../../utils/formats';
+import {useShowAfterForm} from '../../navigation/useShowAfterForm';
+import {blankDraft, findDraft, isStarted, removeDraft, saveDraft} from '../../services/draft';
 import {BookingForm} from './BookingForm';
+import {bookingSubject} from './bookingSlot';
+import {draftTotals} from './pricing';
+import {useOrderForm} from './useOrderForm';
 
-/** Opens the draft. One that is under way for another customer is never replaced without asking. */
-export function NewOrderScreen({route: {params}}: RouteProps<'NewOrder'>): ReactElement | null {
-    const {draft, writes} = useWorkspace();
-    const wanted = params?.customer ?? null;
-    const [earlier] = useState(draft.getState);
-    const [step, setStep] = useState<'ask' | 'start' | 'edit'>(() => {
-        if (writes.state.getState()[slotOf('bookOrder')]) {
-            return 'edit';
-        }
-        if (earlier.lines.length === 0) {
-            return 'start';
-        }
-        return wanted && wanted.id !== earlier.customer?.id ? 'ask' : 'edit';
+/** Opens the customer's draft, or starts one. */
+export function NewOrderScreen({route: {params}}: RouteProps<'NewOrder'>): ReactElement {
+    const {draft: store, writes, formats} = useWorkspace();
+    const ask = useAsk();
+    const show = useShowAfterForm();
+    const [customer, setCustomer] = useState(params?.customer ?? null);
+    const draft = useStore(store, state => findDraft(state, customer?.id)) ?? blankDraft(customer);
+
+    const form = useOrderForm({
+        endpoint: 'bookOrder',
+        subject: useStore(writes.state, pending => bookingSubject(pending, customer?.id)),
+        draft,
+        totalsOf: draftTotals,
+        requestFor: (input, sent) => ({
+            input,
+            label: `order of ${formats.money(draftTotals(sent).total)} for ${customer?.name}`,
+        }),
+        onChange: changed => saveDraft(store, changed),
+        onSaved: ({id}) => show('Order', {id}),
     });
 
-    useLayoutEffect(() => {
-        if (step === 'start') {
-            draft.setState({...BLANK_DRAFT, customer: wanted});
-            setStep('edit');
+    /** What has been written moves to the chosen customer, unless that would overwrite a draft of theirs. */
+    async function choose(chosen: DirectoryEntry): Promise<void> {
+        const theirs = findDraft(store.getState(), chosen.id);
+        if (chosen.id === customer?.id) {
+            return;
         }
-    }, [step, draft, wanted]);
-
-    if (step !== 'ask') {
-        return step === 'edit' ? <BookingForm /> : null;
+        if (!theirs || !isStarted(theirs)) {
+            saveDraft(store, {...draft, customer: chosen}, draft);
+        } else if (isStarted(draft)) {
+            const text = 'Each customer has one draft. This one stays under Drafts, in Orders.';
+            if (!(await ask({title: `${chosen.name} already has a draft`, text, confirm: 'Open their draft'}))) {
+                return;
+            }
+        }
+        form.reset();
+        setCustomer(chosen);
     }
+
+    async function discard(): Promise<void> {
+        if (await ask({title: 'Discard this order?', confirm: 'Discard', dismiss: 'Keep editing', danger: true})) {
+            form.reset();
+            await removeDraft(store, customer?.id);
+        }
+    }
+
     return (
-        <Screen
+        <BookingForm
+            form={form}
             title="New order"
-            modal
-            footer={
-                <>
-                    <Button
-                        label={`Discard it and start for ${wanted?.name}`}
-                        look="outlined"
-                        danger
-                        onPress={() => setStep('start')}
-                    />
-                    <Button label="Continue that order" onPress={() => setStep('edit')} />
-                </>
-            }>
-            <EmptyBox
-                title="You have an unfinished order"
-                hint={`${counted(earlier.lines.length, 'product')} for ${earlier.customer?.name ?? 'a customer not yet chosen'}. It has not been booked.`}
-            />
-        </Screen>
+            submitLabel="Book order"
+            actions={
+                isStarted(draft) &&
+                !form.write.pending && (
+                    <IconButton label="Discard this order" icon="trash-can-outline" onPress={discard} />
+                )
+            }
+            onChooseCustomer={choose}
+        />
     );
 }

@@ -1,9 +1,12 @@
 import {
     amountOrZero,
     type Figure,
+    formatForTyping,
     type Goods,
+    type OrderLine,
     orderTotals,
     type ProblemFacts,
+    type Product,
     quantityOrZero,
     type Totals,
     ZERO,
@@ -12,17 +15,35 @@ import type {Draft, DraftLine} from '../../services/draft';
 
 export type CountedLine = Omit<DraftLine, 'quantity'> & Goods;
 
+/** A line for the product as the catalogue has it now. */
+export function lineFor({id, name, unit, bagWeightKg, price}: Product, quantity = ''): DraftLine {
+    return {productId: id, productName: name, unit, bagWeightKg, unitPrice: price, quantity};
+}
+
+/** A line as it was booked. */
+export function lineFrom({productId, productName, unit, bagWeightKg, unitPrice, quantity}: OrderLine): DraftLine {
+    return {productId, productName, unit, bagWeightKg, unitPrice, quantity: formatForTyping(quantity)};
+}
+
 /** A line whose quantity cannot be read yet counts for nothing. */
 export function countLine(line: DraftLine): CountedLine {
     return {...line, quantity: quantityOrZero.safeParse(line.quantity).data ?? ZERO};
 }
 
-export function draftTotals({lines, discount}: Pick<Draft, 'lines' | 'discount'>): Totals {
-    return orderTotals(lines.map(countLine), amountOrZero.safeParse(discount).data ?? ZERO);
+export function countDiscount({discount}: Pick<Draft, 'discount'>): Figure {
+    return amountOrZero.safeParse(discount).data ?? ZERO;
 }
 
-/** The lines at the prices that a `price_changed` refusal gave. */
-export function repriced(lines: DraftLine[], {priceChanges = []}: ProblemFacts): DraftLine[] {
+export function draftTotals(draft: Draft): Totals {
+    return orderTotals(draft.lines.map(countLine), countDiscount(draft));
+}
+
+/** The draft at the prices that a `price_changed` refusal gave. */
+export function repriced(draft: Draft, {priceChanges = []}: ProblemFacts): Draft {
     const prices = new Map<string, Figure>(priceChanges.map(({productId, unitPrice}) => [productId, unitPrice]));
-    return lines.map(line => ({...line, unitPrice: prices.get(line.productId) ?? line.unitPrice}));
+    const lines = draft.lines.map(line => {
+        const unitPrice = prices.get(line.productId);
+        return unitPrice ? {...line, unitPrice} : line;
+    });
+    return {...draft, lines};
 }

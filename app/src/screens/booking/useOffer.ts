@@ -1,28 +1,28 @@
-import type {CustomerDetail, Figure, Problem, Product} from '@feed-erp/domain';
+import {type CustomerDetail, type Figure, Problem, type Product} from '@feed-erp/domain';
 import {useMemo, useState} from 'react';
-import {type Read, useAll} from '../../hooks/useRead';
+import {type Read, useAll, useRead} from '../../hooks/useRead';
+import {useWarehouses, type Warehouses} from '../../hooks/useWarehouses';
+import type {Draft} from '../../services/draft';
 
-/** What can be sold to this customer from this warehouse, as it stands now. */
+/** What can be sold to the draft's customer from its warehouse, as it stands now. */
 export interface Offer {
+    customer?: CustomerDetail;
+    customerDeleted: boolean;
+    warehouses: Warehouses;
+    /** The draft's own, or the likely one until it has any. */
+    warehouseId?: string;
+    warehouseDeactivated: boolean;
     stock: Read<unknown>;
     /** The products on sale, the customer's usual ones first. */
     products: Read<Product[]>;
     isUsual(productId: string): boolean;
-    productOf(productId: string): Product | undefined;
+    /** Null for a deleted product, and undefined while the catalogue is unknown. */
+    productOf(productId: string): Product | null | undefined;
     availableOf(productId: string): Figure | undefined;
 }
 
-export function useOffer(warehouseId: string | undefined, customer?: CustomerDetail, refusal?: Problem): Offer {
-    const catalogue = useAll('listProducts', {});
+function useAvailable(warehouseId: string | undefined, refusal?: Problem): Pick<Offer, 'stock' | 'availableOf'> {
     const stock = useAll('listStock', warehouseId ? {warehouseId} : null);
-    const usualIds = customer?.usualProductIds;
-
-    const byId = useMemo(() => new Map(catalogue.data?.map(product => [product.id, product])), [catalogue.data]);
-    const onSale = useMemo(() => {
-        const usual = usualIds?.flatMap(id => byId.get(id) ?? []) ?? [];
-        return catalogue.data && [...new Set([...usual, ...catalogue.data])].filter(product => !product.archived);
-    }, [catalogue.data, byId, usualIds]);
-
     const available = useMemo(() => new Map(stock.data?.map(row => [row.productId, row.available])), [stock.data]);
     // A refusal's figures are the newest there are until the stock has been read again, so they outlive its message.
     const [told, setTold] = useState<{refusal: Problem; warehouseId?: string; at: number}>();
@@ -31,12 +31,41 @@ export function useOffer(warehouseId: string | undefined, customer?: CustomerDet
     }
     const current = told && told.warehouseId === warehouseId && told.at >= stock.asOf;
     const shortages = current ? told.refusal.facts.shortages : undefined;
-
     return {
         stock,
+        availableOf: id => shortages?.find(({productId}) => productId === id)?.available ?? available.get(id),
+    };
+}
+
+export function useOffer(draft: Draft, refusal?: Problem): Offer {
+    const customer = useRead('getCustomer', draft.customer && {id: draft.customer.id});
+    // A device that has booked nothing yet starts from the warehouse that last served this customer.
+    const undecided = !useWarehouses().lastId && !draft.warehouseId;
+    const lastOrder = useRead(
+        'listOrders',
+        undecided && draft.customer ? {customerId: draft.customer.id, limit: 1} : null,
+    );
+    const warehouses = useWarehouses(lastOrder.data?.items[0]?.warehouseId);
+    const warehouseId = draft.warehouseId ?? warehouses.currentId;
+    const warehouseDeactivated = warehouses.read.data?.find(({id}) => id === warehouseId)?.active === false;
+
+    const catalogue = useAll('listProducts', {});
+    const usualIds = customer.data?.usualProductIds;
+    const byId = useMemo(() => new Map(catalogue.data?.map(product => [product.id, product])), [catalogue.data]);
+    const onSale = useMemo(() => {
+        const usual = usualIds?.flatMap(id => byId.get(id) ?? []) ?? [];
+        return catalogue.data && [...new Set([...usual, ...catalogue.data])].filter(product => !product.archived);
+    }, [catalogue.data, byId, usualIds]);
+
+    return {
+        ...useAvailable(warehouseDeactivated ? undefined : warehouseId, refusal),
+        customer: customer.data,
+        customerDeleted: customer.error instanceof Problem && customer.error.code === 'not_found',
+        warehouses,
+        warehouseId,
+        warehouseDeactivated,
         products: {...catalogue, data: onSale},
         isUsual: id => usualIds?.includes(id) ?? false,
-        productOf: id => byId.get(id),
-        availableOf: id => shortages?.find(({productId}) => productId === id)?.available ?? available.get(id),
+        productOf: id => catalogue.data && (byId.get(id) ?? null),
     };
 }

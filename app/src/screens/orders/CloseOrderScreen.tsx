@@ -1,27 +1,27 @@
-import {closedTotals, isPositive, remainingOf} from '@feed-erp/domain';
+import {closedTotals, type Figure, isClosable, isPositive, type OrderDetail, remainingOf} from '@feed-erp/domain';
 import type {ReactElement} from 'react';
 import {Facts} from '../../components/Layout';
-import {Loaded} from '../../containers/Loaded';
-import {ReasonForm} from '../../containers/ReasonForm';
 import {Text} from '../../components/Text';
-import {useRead} from '../../hooks/useRead';
 import {useWorkspace} from '../../hooks/useWorkspace';
 import type {RouteProps} from '../../navigation/routes';
-import {OrderHeading} from './OrderHeading';
+import {EndOrderForm} from './EndOrderForm';
 
-const ACTION = 'Close remainder';
+function closedTotal(order: OrderDetail): Figure {
+    return closedTotals(order.lines, order).total;
+}
 
 export function CloseOrderScreen({route: {params}}: RouteProps<'CloseOrder'>): ReactElement {
-    const {formats} = useWorkspace();
+    const {money, measure} = useWorkspace().formats;
     return (
-        <Loaded title={ACTION} form reads={[useRead('getOrder', {id: params.id})]}>
+        <EndOrderForm
+            id={params.id}
+            action="Close remainder"
+            endpoint="closeOrder"
+            noun="closing"
+            appliesTo={isClosable}
+            totalAfter={closedTotal}>
             {order => (
-                <ReasonForm
-                    action={ACTION}
-                    endpoint="closeOrder"
-                    id={order.id}
-                    label={`closing of ${order.number}`}
-                    heading={<OrderHeading order={order} />}>
+                <>
                     <Text>What has not gone out becomes available again and is not billed. This cannot be undone.</Text>
                     <Facts
                         facts={[
@@ -29,19 +29,15 @@ export function CloseOrderScreen({route: {params}}: RouteProps<'CloseOrder'>): R
                                 line =>
                                     isPositive(remainingOf(line)) && {
                                         label: line.productName,
-                                        value: `${formats.measure(remainingOf(line), line.unit)} released`,
+                                        value: `${measure(remainingOf(line), line.unit)} released`,
                                     },
                             ),
-                            {label: 'Total now', value: formats.money(order.total)},
-                            {
-                                label: 'New total',
-                                value: formats.money(closedTotals(order.lines, order).total),
-                                strong: true,
-                            },
+                            {label: 'Total now', value: money(order.total)},
+                            {label: 'New total', value: money(closedTotal(order)), strong: true},
                         ]}
                     />
-                </ReasonForm>
+                </>
             )}
-        </Loaded>
+        </EndOrderForm>
     );
 }

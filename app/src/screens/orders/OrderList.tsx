@@ -1,22 +1,36 @@
-import {isPositive, type Order} from '@feed-erp/domain';
+import {isOpen, isPositive, type Order} from '@feed-erp/domain';
 import type {ReactElement} from 'react';
 import {ItemList} from '../../containers/ItemList';
 import type {EmptyProps} from '../../components/Layout';
-import {Row} from '../../components/Row';
+import {Row, type RowProps} from '../../components/Row';
 import type {TagList} from '../../components/Tag';
 import type {Read} from '../../hooks/useRead';
 import {useWorkspace} from '../../hooks/useWorkspace';
 import {useAppNavigation} from '../../navigation/routes';
-import {dotted} from '../../utils/formats';
-import {ORDER_TAGS, PAYMENT_TAGS} from '../../utils/labels';
+import {dotted, type Formats} from '../../utils/formats';
+import {ORDER_TAGS, PAYMENT_TAGS, tagOf} from '../../utils/labels';
+import {describeGoods} from './describeGoods';
 
-/** A cancelled order owes nothing, so it is never called unpaid. */
-export function orderTags({status, paymentStatus, refundDue}: Order): TagList {
+export function orderTags({status, paymentStatus, refundDue, closedShort, overLimit}: Order): TagList {
+    const payment = tagOf(PAYMENT_TAGS, paymentStatus);
+    // Money is worth a colour once goods have gone out. A cancelled order owes nothing, so it is never called unpaid.
+    const quiet = status === 'booked' && paymentStatus !== 'paid';
     return [
-        ORDER_TAGS[status],
-        status !== 'cancelled' && PAYMENT_TAGS[paymentStatus],
+        tagOf(ORDER_TAGS, status),
+        closedShort && {label: 'Closed short', tone: 'plain'},
+        status !== 'cancelled' && (quiet ? {...payment, tone: 'plain'} : payment),
         isPositive(refundDue) && {label: 'Refund due', tone: 'attention'},
+        overLimit && {label: 'Over limit', tone: 'wrong'},
     ];
+}
+
+function figuresOf(order: Order, dues: boolean, {money}: Formats): Pick<RowProps, 'figure' | 'caption'> {
+    const {total, balanceDue, paymentStatus} = order;
+    if (dues) {
+        return {figure: money(balanceDue), caption: balanceDue === total ? 'due' : `due of ${money(total)}`};
+    }
+    const partPaid = paymentStatus === 'partial' && isPositive(balanceDue);
+    return {figure: money(total), caption: partPaid ? `${money(balanceDue)} due` : undefined};
 }
 
 interface Props {
@@ -24,9 +38,11 @@ interface Props {
     empty: EmptyProps;
     header?: ReactElement;
     ofOneCustomer?: boolean;
+    /** The figure is what is due, in place of the total. */
+    dues?: boolean;
 }
 
-export function OrderList({ofOneCustomer, ...list}: Props): ReactElement {
+export function OrderList({ofOneCustomer, dues = false, ...list}: Props): ReactElement {
     const {formats} = useWorkspace();
     const navigation = useAppNavigation();
     return (
@@ -35,13 +51,12 @@ export function OrderList({ofOneCustomer, ...list}: Props): ReactElement {
                 <Row
                     title={ofOneCustomer ? order.number : order.customerName}
                     subtitle={ofOneCustomer ? undefined : dotted(order.number, order.customerLocality)}
+                    detail={dotted(
+                        describeGoods(order.orderedBags, order.orderedKg, formats),
+                        isOpen(order.status) && order.deliverOn && `Deliver ${formats.date(order.deliverOn)}`,
+                    )}
                     tags={orderTags(order)}
-                    figure={formats.money(order.total)}
-                    caption={
-                        order.paymentStatus === 'partial' && isPositive(order.balanceDue)
-                            ? `${formats.money(order.balanceDue)} due`
-                            : undefined
-                    }
+                    {...figuresOf(order, dues, formats)}
                     onPress={() => navigation.navigate('Order', {id: order.id})}
                 />
             )}

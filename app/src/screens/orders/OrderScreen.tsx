@@ -7,26 +7,30 @@ import {
     lineTotal,
     type OrderDetail,
     type OrderLine,
+    ownersOf,
     remainingOf,
 } from '@feed-erp/domain';
 import type {ReactElement} from 'react';
 import {ScrollView} from 'react-native';
 import {Button} from '../../components/Button';
 import {Block, Facts, SectionHeader, Spread} from '../../components/Layout';
-import {Loaded} from '../../containers/Loaded';
 import {Row} from '../../components/Row';
+import {Loaded} from '../../containers/Loaded';
 import {Screen} from '../../containers/Screen';
-import {type Read, useRead} from '../../hooks/useRead';
+import {useOrder} from '../../hooks/useOpenOrders';
+import type {Read} from '../../hooks/useRead';
 import {useWarehouses} from '../../hooks/useWarehouses';
 import {useWorkspace} from '../../hooks/useWorkspace';
 import {type RouteProps, useAppNavigation} from '../../navigation/routes';
 import {dotted} from '../../utils/formats';
+import {productNote} from '../../utils/productNote';
 import {PaymentRow} from '../payments/PaymentList';
 import {OrderHeading} from './OrderHeading';
 import {Timeline} from './Timeline';
+import {OtherDispatches, Whereabouts} from './Whereabouts';
 
 export function OrderScreen({route: {params}}: RouteProps<'Order'>): ReactElement {
-    const read = useRead('getOrder', {id: params.id});
+    const read = useOrder(params.id);
     return (
         <Loaded title="Order" reads={[read]}>
             {order => <Details order={order} read={read} />}
@@ -34,16 +38,44 @@ export function OrderScreen({route: {params}}: RouteProps<'Order'>): ReactElemen
     );
 }
 
-function Line({line}: {line: OrderLine}): ReactElement {
-    const {formats} = useWorkspace();
+function Line({line, onChange}: {line: OrderLine; onChange?(): void}): ReactElement {
+    const {measure, money, quantity} = useWorkspace().formats;
     const complete = isPositive(line.quantity) && !isPositive(remainingOf(line));
     return (
         <Row
             title={line.productName}
-            subtitle={`${formats.measure(line.quantity, line.unit)} × ${formats.money(line.unitPrice)} = ${formats.money(lineTotal(line))}`}
-            figure={`${formats.quantity(line.dispatchedQty)} of ${formats.quantity(line.quantity)}`}
+            subtitle={`${measure(line.quantity, line.unit)} × ${money(line.unitPrice)} = ${money(lineTotal(line))}`}
+            detail={dotted(
+                productNote(line),
+                isPositive(line.returnedQty) && `${measure(line.returnedQty, line.unit)} returned`,
+            )}
+            figure={`${quantity(line.dispatchedQty)} of ${quantity(line.quantity)}`}
             figureTone={complete ? 'good' : undefined}
             caption="dispatched"
+            cue="pencil-outline"
+            onPress={onChange}
+        />
+    );
+}
+
+function Bill({order}: {order: OrderDetail}): ReactElement {
+    const {money} = useWorkspace().formats;
+    const {subtotal, discount, total, paidAmount, balanceDue, refundDue} = order;
+    return (
+        <Facts
+            facts={[
+                isPositive(discount) && {label: 'Subtotal', value: money(subtotal)},
+                isPositive(discount) && {label: 'Discount', value: `− ${money(discount)}`},
+                {label: 'Total', value: money(total)},
+                {label: 'Paid so far', value: money(paidAmount)},
+                {label: 'Balance due', value: money(balanceDue), strong: true},
+                isPositive(refundDue) && {
+                    label: 'Refund due',
+                    value: money(refundDue),
+                    strong: true,
+                    tone: 'attention',
+                },
+            ]}
         />
     );
 }
@@ -53,11 +85,12 @@ function Details({order, read}: {order: OrderDetail; read: Read<unknown>}): Reac
     const {member, formats} = useWorkspace();
     const warehouse = useWarehouses().nameOf(warehouseId);
     const navigation = useAppNavigation();
-    const record = {ownerIds: [order.salesMemberId], warehouseId};
-    const mayCancel = isCancellable(status) && can(member, 'order.cancel', record);
+    const mayChange = isOpen(status) && can(member, 'order.amend', ownersOf(order));
+    const mayCancel = isCancellable(status) && can(member, 'order.cancel', ownersOf(order));
     const mayClose = isClosable(status) && can(member, 'order.close');
-    const mayDispatch = isOpen(status) && can(member, 'order.dispatch', record);
+    const mayDispatch = isOpen(status) && can(member, 'order.dispatch', order);
     const mayPay = isPositive(order.balanceDue) && can(member, 'payment.record');
+    const change = (productId?: string): void => navigation.navigate('ChangeOrder', {id, productId});
 
     const footer = (mayPay || mayDispatch) && (
         <Spread>
@@ -81,32 +114,20 @@ function Details({order, read}: {order: OrderDetail; read: Read<unknown>}): Reac
     );
 
     return (
-        <Screen title="Order" read={read} footer={footer}>
+        <Screen
+            title="Order"
+            read={read}
+            actions={mayChange && <Button label="Change" spoken="Change order" look="bare" onPress={change} />}
+            footer={footer}>
             <ScrollView>
                 <OrderHeading order={order} />
+                <Whereabouts order={order} />
                 <SectionHeader title={dotted('Products', warehouse)} />
                 {order.lines.map(line => (
-                    <Line key={line.id} line={line} />
+                    <Line key={line.id} line={line} onChange={mayChange ? () => change(line.productId) : undefined} />
                 ))}
                 <Block>
-                    <Facts
-                        facts={[
-                            isPositive(order.discount) && {label: 'Subtotal', value: formats.money(order.subtotal)},
-                            isPositive(order.discount) && {
-                                label: 'Discount',
-                                value: `− ${formats.money(order.discount)}`,
-                            },
-                            {label: 'Total', value: formats.money(order.total)},
-                            {label: 'Paid so far', value: formats.money(order.paidAmount)},
-                            {label: 'Balance due', value: formats.money(order.balanceDue), strong: true},
-                            isPositive(order.refundDue) && {
-                                label: 'Refund due',
-                                value: formats.money(order.refundDue),
-                                strong: true,
-                                tone: 'attention',
-                            },
-                        ]}
-                    />
+                    <Bill order={order} />
                     {mayCancel && (
                         <Button
                             label="Cancel order"
@@ -124,6 +145,7 @@ function Details({order, read}: {order: OrderDetail; read: Read<unknown>}): Reac
                         />
                     )}
                 </Block>
+                <OtherDispatches order={order} />
                 {order.payments.length > 0 && <SectionHeader title="Payments" />}
                 {order.payments.map(payment => (
                     <PaymentRow key={payment.id} payment={payment} title={formats.moment(payment.at)} />

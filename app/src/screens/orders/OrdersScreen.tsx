@@ -1,64 +1,63 @@
-import {type Input, ORDER_STATUSES} from '@feed-erp/domain';
+import {ORDER_STATUSES} from '@feed-erp/domain';
 import {type ReactElement, useState} from 'react';
 import {useStore} from 'zustand';
 import {Button} from '../../components/Button';
 import {type Choice, Choices} from '../../components/Choices';
-import {Screen} from '../../containers/Screen';
+import type {EmptyProps} from '../../components/Layout';
 import {SearchBox} from '../../components/SearchBox';
-import {usePages} from '../../hooks/useRead';
-import {useDebounced} from '../../hooks/useDebounced';
-import {useWorkspace} from '../../hooks/useWorkspace';
+import {Screen} from '../../containers/Screen';
+import {useOffline, useWorkspace} from '../../hooks/useWorkspace';
 import {type RouteProps, useAppNavigation} from '../../navigation/routes';
 import type {OrderFilter} from '../../navigation/screens/selling';
+import {listDrafts} from '../../services/draft';
 import {ORDER_TAGS} from '../../utils/labels';
+import {DraftList} from '../booking/DraftList';
 import {OrderList} from './OrderList';
+import {useOrders} from './useOrders';
 
 const FILTERS: Choice<OrderFilter>[] = [
     {value: 'all', label: 'All'},
+    {value: 'mine', label: 'Mine'},
     {value: 'today', label: 'Today'},
     {value: 'unpaid', label: 'Balance due'},
     ...ORDER_STATUSES.map(status => ({value: status, label: ORDER_TAGS[status].label})),
 ];
 
-function queryOf(filter: OrderFilter): Input<'listOrders'> {
-    switch (filter) {
-        case 'all':
-            return {};
-        case 'today':
-            return {today: 'true', status: ORDER_STATUSES.filter(status => status !== 'cancelled').join()};
-        case 'unpaid':
-            return {unpaid: 'true'};
-        default:
-            return {status: filter};
+/** An Administrator comes to Orders by Today, and must find their drafts too. */
+const WITH_DRAFTS: OrderFilter[] = ['all', 'mine', 'today'];
+
+function emptyOf(narrowed: boolean, offline: boolean): EmptyProps {
+    if (offline) {
+        const hint = 'It keeps your open orders. The rest will load when the connection is back.';
+        return {title: narrowed ? 'No order on this device matches' : 'No order on this device', hint};
     }
+    return narrowed
+        ? {title: 'No order matches', hint: 'Try another filter or fewer letters.'}
+        : {title: 'No orders yet', hint: 'Tap New order to book the first.'};
 }
 
 export function OrdersScreen({route: {params}}: RouteProps<'Orders'>): ReactElement {
     const navigation = useAppNavigation();
-    const drafting = useStore(useWorkspace().draft, draft => draft.lines.length > 0);
+    const drafting = useStore(useWorkspace().draft, state => listDrafts(state).length > 0);
     const [filter, setFilter] = useState(params?.filter ?? 'all');
     const [text, setText] = useState('');
-    const q = useDebounced(text.trim()) || undefined;
-    const read = usePages('listOrders', {...queryOf(filter), q});
-    const empty =
-        q || filter !== 'all'
-            ? {title: 'No order matches', hint: 'Try another filter or fewer letters.'}
-            : {title: 'No orders yet', hint: 'Tap New order to book the first.'};
+    const searching = text.trim() !== '';
+    const read = useOrders(filter, text);
+    const empty = emptyOf(searching || filter !== 'all', useOffline());
     return (
         <Screen
             title="Orders"
             read={read}
             actions={<Button label="Stock" look="bare" onPress={() => navigation.navigate('Stock')} />}
-            footer={
-                <Button
-                    label={drafting ? 'Continue draft order' : 'New order'}
-                    icon={drafting ? 'pencil' : 'plus'}
-                    onPress={() => navigation.navigate('NewOrder')}
-                />
-            }>
+            footer={<Button label="New order" icon="plus" onPress={() => navigation.navigate('NewOrder')} />}>
             <SearchBox label="Search number or customer" onChange={setText} />
             <Choices label="Filter" choices={FILTERS} value={filter} onChange={setFilter} />
-            <OrderList read={read} empty={empty} />
+            <OrderList
+                read={read}
+                empty={empty}
+                dues={filter === 'unpaid'}
+                header={drafting && !searching && WITH_DRAFTS.includes(filter) ? <DraftList /> : undefined}
+            />
         </Screen>
     );
 }
