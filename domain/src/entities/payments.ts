@@ -80,6 +80,7 @@ export type Account = z.infer<typeof account>;
 
 export const STATEMENT_KINDS = [
     'opening',
+    'opening_corrected',
     'booked',
     'amended',
     'returned',

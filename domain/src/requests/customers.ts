@@ -1,6 +1,6 @@
 import {z} from 'zod';
 import {digitsOf, PHONE_MIN_DIGITS} from '../text';
-import {amountOrZero, blankable, recordId, text, write} from './fields';
+import {amountOrZero, blankable, recordId, signedAmount, text, write} from './fields';
 import {commaList, opaque, paging} from './queries';
 
 function degrees(bound: number): z.ZodType<number | null | undefined, number | null | undefined> {
@@ -15,7 +15,7 @@ export const newCustomer = write.extend({
     phone: blankable(phoneNumber),
     locality: blankable(text),
     creditLimit: blankable(amountOrZero),
-    openingBalance: blankable(amountOrZero).describe('From an Administrator. Negative for an advance'),
+    openingBalance: blankable(signedAmount).describe('From an Administrator. Negative for an advance'),
     salesMemberId: recordId.optional().describe('From an Administrator'),
     lat: degrees(90).optional(),
     lng: degrees(180).optional(),

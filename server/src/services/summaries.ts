@@ -1,26 +1,33 @@
-import {type Figure, ORDER_STATUSES} from '@feed-erp/domain';
 import {toFigure} from '../db/values';
 import {type Scope, scopeOf, selectWarehousesIn} from './catalogue/warehouses';
-import {todaysIds} from './core/calendar';
 import type {Call, Query} from './core/call';
+import {todaysIds} from './core/calendar';
 import {countOrders} from './orders/ranges';
-import {lowStock} from './stock/listing';
+import {countLowStock, lowStock} from './stock/listing';
 
-async function runningFigures({db}: Call, scope: Scope): Promise<{awaitingDispatch: number; unpaidBalance: Figure}> {
+async function runningFigures({db}: Call, scope: Scope): Promise<{awaitingDispatch: number; dueOnOrders: bigint}> {
     const rows = await selectWarehousesIn(db, scope).execute();
     return {
         awaitingDispatch: rows.reduce((count, row) => count + Number(row.openOrders), 0),
-        unpaidBalance: toFigure(rows.reduce((total, row) => total + row.unpaidBalance, 0n)),
+        dueOnOrders: rows.reduce((total, row) => total + row.unpaidBalance, 0n),
     };
 }
 
 export const getDashboard: Query<'getDashboard'> = async call => {
     const scope = await scopeOf(call, null);
-    const statuses = ORDER_STATUSES.filter(status => status !== 'cancelled');
+    const {awaitingDispatch, dueOnOrders} = await runningFigures(call, scope);
+    const totals = await call.db
+        .selectFrom('accountTotals')
+        .select(['otherDues', 'credit'])
+        .where('companyId', '=', call.company.id)
+        .executeTakeFirst();
     return {
-        ordersToday: await countOrders(call.db, {scope, statuses, direction: 'asc', ...todaysIds(call)}),
-        ...(await runningFigures(call, scope)),
+        ordersToday: await countOrders(call.db, {scope, statuses: ['booked', 'partially_dispatched', 'dispatched'], direction: 'asc', ...todaysIds(call)}),
+        awaitingDispatch,
+        unpaidBalance: toFigure(dueOnOrders + (totals?.otherDues ?? 0n)),
+        credit: toFigure(totals?.credit ?? 0n),
         lowStock: await lowStock(call, scope),
+        lowStockCount: await countLowStock(call, scope),
     };
 };
 

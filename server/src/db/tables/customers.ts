@@ -9,7 +9,17 @@ export interface CustomerTables {
         creditLimit: Hundredths | null;
         createdBy: string;
         createdAt: Instant;
+        salesMemberId: string;
         outstanding: Hundredths;
+        credit: Hundredths;
+        openingBalance: Hundredths;
+        /** The part of it that is still due, or if negative still unused. */
+        openingUnallocated: Hundredths;
+        /** The serial of their latest row in `statementEntries`. */
+        statementLength: bigint;
+        limitChangedBy: string | null;
+        limitChangedAt: Instant | null;
+        limitChangedFrom: Hundredths | null;
         /** Its latest row in `customerChanges`. */
         revision: bigint;
     };

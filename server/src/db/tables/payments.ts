@@ -1,9 +1,44 @@
-import type {PaymentMethod} from '@feed-erp/domain';
-import type {Authored, CompanyRecord, Hundredths} from './columns';
+import type {DebtKind, PaymentMethod, StatementKind} from '@feed-erp/domain';
+import type {Authored, CompanyRecord, Hundredths, Instant} from './columns';
 
 export interface PaymentTables {
+    /** Refunds too, whose amounts are negative. */
     payments: CompanyRecord &
-        Authored & {orderId: string; customerId: string; amount: Hundredths; method: PaymentMethod; reference: string};
+        Authored & {
+            /** The order that it was recorded on. Where its money is now is in `allocations`. */
+            orderId: string | null;
+            customerId: string;
+            amount: Hundredths;
+            /** The part of a payment that is an advance, or of a refund that is due. */
+            unallocated: Hundredths;
+            method: PaymentMethod;
+            reference: string;
+            referenceKey: string;
+            reversedBy: string | null;
+            reversedAt: Instant | null;
+            reverseReason: string | null;
+        };
+    /** How much of some money pays a debt. An opening balance, on either side, goes by its customer's id. */
+    allocations: {
+        debtId: string;
+        moneyId: string;
+        kind: DebtKind;
+        companyId: string;
+        amount: Hundredths;
+        /** What `amount` was when the payment was reversed. */
+        reversedAmount: Hundredths;
+    };
+    statementEntries: Authored & {
+        customerId: string;
+        serial: bigint;
+        kind: StatementKind;
+        amount: Hundredths;
+        balance: Hundredths;
+        orderId: string | null;
+        paymentId: string | null;
+    };
+    /** Sums over a company's customers. What is due on orders is summed in `warehouses`, so a booking skips this row. */
+    accountTotals: {companyId: string; otherDues: Hundredths; credit: Hundredths};
 }
 
-export const PAYMENT_TABLES = ['payments'] as const;
+export const PAYMENT_TABLES = ['payments', 'allocations', 'statementEntries', 'accountTotals'] as const;

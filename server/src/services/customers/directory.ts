@@ -1,27 +1,35 @@
 import {type DirectoryChanges, type DirectoryEntry, LIMITS} from '@feed-erp/domain';
 import {rowLimit} from '../../db/fragments';
+import {preparedInsert} from '../../db/prepared';
 import {toFlag} from '../../db/values';
 import {announce} from '../core/announce';
 import type {Call, Query, WriteCall} from '../core/call';
+import {inBatches} from './batches';
 
 const BEGINNING = '0';
 const POSITION = /^(\d{1,15})\.([\da-f-]{36})$/;
 
-/** Gives the change its revision. The company's write lock puts revisions in commit order, with no gaps. */
-export async function logChange(call: WriteCall, customerId: string, {removed}: {removed: boolean}): Promise<bigint> {
-    const {db, company, newRecordId} = call;
+const insertChanges = preparedInsert('customerChanges');
+
+/** Gives the first of the changes' revisions. The company's write lock puts revisions in commit order, with no gaps. */
+export async function logChanges(
+    call: WriteCall,
+    customerIds: readonly string[],
+    {removed}: {removed: boolean},
+): Promise<bigint> {
+    const {db, company, newRecordId: stamp} = call;
     const {latest} = await db
         .selectFrom('customerChanges')
         .select(({fn}) => fn.max<bigint | null>('revision').as('latest'))
         .where('companyId', '=', company.id)
         .executeTakeFirstOrThrow();
-    const revision = (latest ?? 0n) + 1n;
-    await db
-        .insertInto('customerChanges')
-        .values({companyId: company.id, revision, stamp: newRecordId, customerId, removed: toFlag(removed)})
-        .execute();
-    announce(call, {type: 'customer.changed', id: customerId});
-    return revision;
+    const first = (latest ?? 0n) + 1n;
+    const changes = customerIds.map((customerId, index) => {
+        return {companyId: company.id, revision: first + BigInt(index), stamp, customerId, removed: toFlag(removed)};
+    });
+    await inBatches(changes, batch => insertChanges(db, batch));
+    announce(call, {type: 'customer.changed', id: customerIds.length === 1 ? customerIds[0] : undefined});
+    return first;
 }
 
 /** Nothing for a position that is not in this database's history. */

@@ -1,15 +1,18 @@
+import {type CustomerDetail, nationalNumber} from '@feed-erp/domain';
 import {anyOf, unindexed} from '../../db/fragments';
+import {toFigureOrNull} from '../../db/values';
+import {findMember} from '../accounts/members';
 import type {Call, Query} from '../core/call';
 import {mapPage, nameCursor, pageByName, pageFrom, readCursor} from '../core/paging';
-import {findCustomer, latestOrderIds, toCustomer} from './records';
+import {type CustomerRow, findCustomerRow, historyOf, latestOrderIds, selectCustomers, toCustomer} from './records';
 import {searchCustomers} from './search';
 import {compareByName, take} from './searchIndex';
 
 const ORDERS_THAT_SET_HABITS = 20;
 
-export const listCustomers: Query<'listCustomers'> = async (call, {q, ids, limit, cursor}) => {
-    const customers = call.db.selectFrom('customers').selectAll();
-    if (!q) {
+export const listCustomers: Query<'listCustomers'> = async (call, {q, phone, ids, limit, cursor}) => {
+    const customers = selectCustomers(call.db);
+    if (!q && !phone) {
         const listed = ids
             ? customers.where('id', 'in', anyOf(ids)).where(unindexed('companyId'), '=', call.company.id)
             : customers.where('companyId', '=', call.company.id);
@@ -17,9 +20,14 @@ export const listCustomers: Query<'listCustomers'> = async (call, {q, ids, limit
     }
 
     const [sortKey = '', id = ''] = cursor ? readCursor(cursor, 2) : [];
-    const matches = (await searchCustomers(call, q)).matches({sortKey, id});
+    const matches = (await searchCustomers(call, q ?? '')).matches({sortKey, id});
+    const number = phone && nationalNumber(phone);
     const wanted = ids && new Set(ids);
-    const rest = take(matches, limit + 1, match => wanted?.has(match.id) ?? true);
+    const rest = take(
+        matches,
+        limit + 1,
+        match => (wanted?.has(match.id) ?? true) && (!phone || (!!number && match.phone === number)),
+    );
     const {items, nextCursor} = pageFrom(rest, limit, nameCursor);
     const rows = await customers.where('id', 'in', anyOf(items.map(match => match.id))).execute();
     return {items: rows.sort(compareByName).map(toCustomer), nextCursor};
@@ -37,8 +45,23 @@ async function usualProductIds({db}: Call, orderIds: string[]): Promise<string[]
     return rows.map(row => row.productId);
 }
 
+async function creditLimitChangeOf(call: Call, row: CustomerRow): Promise<CustomerDetail['creditLimitChange']> {
+    const {limitChangedBy, limitChangedAt: at, limitChangedFrom} = row;
+    if (!limitChangedBy || !at) {
+        return null;
+    }
+    return {byName: (await findMember(call, limitChangedBy)).name, at, from: toFigureOrNull(limitChangedFrom)};
+}
+
 export const getCustomer: Query<'getCustomer'> = async (call, {id}) => {
-    const customer = await findCustomer(call, id);
+    const row = await findCustomerRow(call, id);
     const orderIds = await latestOrderIds(call, id, ORDERS_THAT_SET_HABITS);
-    return {...customer, usualProductIds: await usualProductIds(call, orderIds), hasOrders: orderIds.length > 0};
+    const hasOrders = orderIds.length > 0;
+    return {
+        usualProductIds: await usualProductIds(call, orderIds),
+        hasOrders,
+        deletable: !hasOrders && !(await historyOf(call, row)),
+        creditLimitChange: await creditLimitChangeOf(call, row),
+        ...toCustomer(row),
+    };
 };

@@ -1,25 +1,98 @@
-import type {Order, TimelineEntry} from '@feed-erp/domain';
-import {type Given, prepared} from '../../db/prepared';
+import assert from 'node:assert';
+import {type Order, STATEMENT_KINDS, type StatementKind, type TimelineEntry} from '@feed-erp/domain';
+import {type Given, prepared, preparedInsert} from '../../db/prepared';
 import type {Hundredths} from '../../db/tables';
 import {toHundredths} from '../../db/values';
-import type {WriteCall} from '../core/call';
+import {authorship, type WriteCall} from '../core/call';
 
-const addToCustomer = prepared((db, {id, owed}: Given<{id: string; owed: Hundredths}>) =>
+/** How much each of a customer's two balances rises. */
+export interface BalanceChange {
+    outstanding: Hundredths;
+    credit: Hundredths;
+}
+
+export interface StatementCause {
+    kind: StatementKind;
+    orderId: string | null;
+    paymentId: string | null;
+}
+
+const addToCustomer = prepared((db, given: Given<{id: string; entries: bigint} & BalanceChange>) =>
     db
         .updateTable('customers')
-        .set(column => ({outstanding: column('outstanding', '+', owed)}))
-        .where('id', '=', id),
+        .set(column => ({
+            outstanding: column('outstanding', '+', given.outstanding),
+            credit: column('credit', '+', given.credit),
+            statementLength: column('statementLength', '+', given.entries),
+        }))
+        .where('id', '=', given.id)
+        .returning(['outstanding', 'credit', 'statementLength']),
 );
+
+const upsertTotals = preparedInsert('accountTotals', insert =>
+    insert.onConflict(conflict =>
+        conflict.column('companyId').doUpdateSet(column => ({
+            otherDues: column('accountTotals.otherDues', '+', column.ref('excluded.otherDues')),
+            credit: column('accountTotals.credit', '+', column.ref('excluded.credit')),
+        })),
+    ),
+);
+
+export const insertStatementEntries = preparedInsert('statementEntries');
+
+/** Keeps the company's sums in step. `outstanding` is here only what is not due on an order. */
+export async function addToTotals({db, company}: WriteCall, {outstanding, credit}: BalanceChange): Promise<void> {
+    if (outstanding || credit) {
+        await upsertTotals(db, [{companyId: company.id, otherDues: outstanding, credit}]);
+    }
+}
+
+async function changeBalances(
+    call: WriteCall,
+    customerId: string,
+    {outstanding, credit}: BalanceChange,
+    cause: StatementCause | undefined,
+): Promise<void> {
+    if (!outstanding && !credit) {
+        return;
+    }
+    const [after] = await addToCustomer(call.db, {id: customerId, outstanding, credit, entries: cause ? 1n : 0n});
+    assert(after);
+    if (cause) {
+        const [amount, balance] = [outstanding - credit, after.outstanding - after.credit];
+        await insertStatementEntries(call.db, [
+            {customerId, serial: after.statementLength, amount, balance, ...cause, ...authorship(call)},
+        ]);
+    }
+}
+
+/** Posts a change that is not an order's. One with no `cause` is half of a move of money, and is not on the statement. */
+export async function postToAccount(
+    call: WriteCall,
+    customerId: string,
+    change: BalanceChange,
+    cause?: StatementCause,
+): Promise<void> {
+    await changeBalances(call, customerId, change, cause);
+    await addToTotals(call, change);
+}
+
+function billOf(order: Order | undefined): Hundredths {
+    return order && order.status !== 'cancelled' ? toHundredths(order.total) : 0n;
+}
 
 /** Keeps the customer's account in step with an order that has been booked (no `before`) or has changed. */
 export async function postOrderToAccount(
-    {db}: WriteCall,
+    call: WriteCall,
     before: Order | undefined,
     after: Order,
-    _cause: TimelineEntry['type'],
+    cause: TimelineEntry['type'],
 ): Promise<void> {
-    const owed = toHundredths(after.balanceDue) - (before ? toHundredths(before.balanceDue) : 0n);
-    if (owed) {
-        await addToCustomer(db, {id: after.customerId, owed});
-    }
+    const rise = (figure: 'balanceDue' | 'refundDue'): Hundredths =>
+        toHundredths(after[figure]) - (before ? toHundredths(before[figure]) : 0n);
+    const change = {outstanding: rise('balanceDue'), credit: rise('refundDue')};
+    const kind = STATEMENT_KINDS.find(each => each === cause) ?? 'amended';
+    const billed = billOf(after) === billOf(before) ? undefined : {kind, orderId: after.id, paymentId: null};
+    await changeBalances(call, after.customerId, change, billed);
+    await addToTotals(call, {outstanding: 0n, credit: change.credit});
 }

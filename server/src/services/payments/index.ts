@@ -1,1 +1,6 @@
-export {listPayments, recordPayment} from './payments';
+export {useCredit} from './credit';
+export {getPayment} from './detail';
+export {getAccount} from './dues';
+export {listPayments} from './listing';
+export {recordPayment, recordRefund, reversePayment} from './recording';
+export {listStatement} from './statement';

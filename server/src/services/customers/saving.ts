@@ -1,0 +1,179 @@
+import {can, type newCustomer, OPEN_STATUSES, Problem} from '@feed-erp/domain';
+import type {z} from 'zod';
+import {anyOf} from '../../db/fragments';
+import {newId} from '../../db/ids';
+import {preparedInsert} from '../../db/prepared';
+import type {Tables} from '../../db/tables';
+import {named, toHundredthsOrNull} from '../../db/values';
+import {findMember} from '../accounts/members';
+import {announce} from '../core/announce';
+import {requireInCompany, requireOwnership, type WriteCall} from '../core/call';
+import {invalid} from '../core/validation';
+import {addToTotals, insertStatementEntries} from '../payments/account';
+import {changeOpeningBalance, type OpeningChange} from '../payments/opening';
+import {inBatches} from './batches';
+import {logChanges} from './directory';
+
+type Row = Tables['customers'];
+type Fields = Omit<z.output<typeof newCustomer>, 'clientRequestId' | 'lastAttempt'>;
+
+/** A new customer, or with an `id` a change to one: a field that is left out keeps its value, while null clears it. */
+export type CustomerToSave = (Fields & {id?: undefined}) | (Partial<Fields> & {id: string});
+
+const SHOWN_ON_ORDERS = ['name', 'phone', 'locality', 'salesMemberId'] as const;
+
+const upsertCustomers = preparedInsert('customers', insert =>
+    insert.onConflict(conflict =>
+        conflict
+            .column('id')
+            .doUpdateSet(({ref}) => Object.fromEntries(CHANGEABLE.map(name => [name, ref(`excluded.${name}`)]))),
+    ),
+);
+
+const CHANGEABLE = [
+    ...SHOWN_ON_ORDERS,
+    ...(['sortKey', 'lat', 'lng', 'revision'] as const),
+    ...(['creditLimit', 'limitChangedBy', 'limitChangedAt', 'limitChangedFrom'] as const),
+    ...(['openingBalance', 'openingUnallocated', 'outstanding', 'credit', 'statementLength'] as const),
+];
+
+function blankCustomer({company, member, now}: WriteCall, id: string): Row {
+    return {
+        id,
+        companyId: company.id,
+        name: '',
+        sortKey: '',
+        phone: '',
+        locality: '',
+        lat: null,
+        lng: null,
+        creditLimit: null,
+        createdBy: member.id,
+        createdAt: now.toISOString(),
+        salesMemberId: member.id,
+        outstanding: 0n,
+        credit: 0n,
+        openingBalance: 0n,
+        openingUnallocated: 0n,
+        statementLength: 0n,
+        limitChangedBy: null,
+        limitChangedAt: null,
+        limitChangedFrom: null,
+        revision: 0n,
+    };
+}
+
+export function requireOwnCustomer(call: WriteCall, {salesMemberId}: Row): void {
+    requireOwnership(call, [salesMemberId], "Only this customer's Sales Executive, or an Administrator, can do this.");
+}
+
+function requireAdministrator({member}: WriteCall, deed: string): void {
+    if (!can(member, 'customer.manage')) {
+        throw new Problem('forbidden', `Only an Administrator can ${deed}.`);
+    }
+}
+
+export async function requireSalesMember(call: WriteCall, id: string, path: string): Promise<void> {
+    const member = await findMember(call, id);
+    if (!member.active || !can(member, 'customer.change')) {
+        throw invalid({path, message: `${member.name} is not an active Sales Executive or Administrator`});
+    }
+}
+
+/** Managers hear nothing of customers, but the orders in their queue carry some of the fields. */
+export async function announceOpenOrders(call: WriteCall, customerIds: readonly string[]): Promise<void> {
+    const rows = await call.db
+        .selectFrom('orders')
+        .select('warehouseId')
+        .distinct()
+        .where('customerId', 'in', anyOf(customerIds))
+        .where('status', 'in', OPEN_STATUSES)
+        .execute();
+    rows.forEach(({warehouseId}) => announce(call, {type: 'order.changed', warehouseId}));
+}
+
+function withFields({member, now}: WriteCall, before: Row, fields: CustomerToSave): Row {
+    const {name = before.name, phone = before.phone, locality = before.locality} = fields;
+    const {lat = before.lat, lng = before.lng, salesMemberId = before.salesMemberId} = fields;
+    const creditLimit = fields.creditLimit === undefined ? before.creditLimit : toHundredthsOrNull(fields.creditLimit);
+    const after = {
+        ...before,
+        ...named(name),
+        phone: phone ?? '',
+        locality: locality ?? '',
+        lat,
+        lng,
+        salesMemberId,
+        creditLimit,
+    };
+    return fields.id && creditLimit !== before.creditLimit
+        ? {...after, limitChangedBy: member.id, limitChangedAt: now.toISOString(), limitChangedFrom: before.creditLimit}
+        : after;
+}
+
+async function storedCustomers({db}: WriteCall, customers: readonly CustomerToSave[]): Promise<Map<string, Row>> {
+    const ids = customers.flatMap(({id}) => id ?? []);
+    const rows = await db.selectFrom('customers').selectAll().where('id', 'in', anyOf(ids)).execute();
+    return new Map(rows.map(row => [row.id, row]));
+}
+
+async function postOpeningBalances(call: WriteCall, openings: readonly OpeningChange[]): Promise<void> {
+    await inBatches(openings, batch =>
+        insertStatementEntries(
+            call.db,
+            batch.map(opening => opening.entry),
+        ),
+    );
+    const total = (figure: 'outstanding' | 'credit'): bigint =>
+        openings.reduce((sum, {change}) => sum + change[figure], 0n);
+    await addToTotals(call, {outstanding: total('outstanding'), credit: total('credit')});
+}
+
+/**
+ * Adds and changes any number of different customers in a few statements, with one event, and gives their ids. The
+ * first new one takes the call's `newRecordId`.
+ */
+export async function saveCustomers(call: WriteCall, customers: readonly CustomerToSave[]): Promise<string[]> {
+    const stored = await storedCustomers(call, customers);
+    const firstNew = customers.find(fields => !fields.id);
+    const rows: Row[] = [];
+    const openings: OpeningChange[] = [];
+    const salesMemberIds = new Set<string>();
+    const reworded: string[] = [];
+
+    for (const fields of customers) {
+        const before = fields.id
+            ? requireInCompany(call, 'customer', stored.get(fields.id))
+            : blankCustomer(call, fields === firstNew ? call.newRecordId : newId(call.now));
+        requireOwnCustomer(call, before);
+        const after = withFields(call, before, fields);
+        if (after.salesMemberId !== before.salesMemberId) {
+            requireAdministrator(call, "choose a customer's Sales Executive");
+            salesMemberIds.add(after.salesMemberId);
+        }
+        const openingBalance = toHundredthsOrNull(fields.openingBalance) ?? 0n;
+        if (fields.openingBalance !== undefined && openingBalance !== before.openingBalance) {
+            requireAdministrator(call, 'set an opening balance');
+            const opening = await changeOpeningBalance(call, before, openingBalance);
+            openings.push(opening);
+            Object.assign(after, opening.balances);
+        }
+        if (fields.id && SHOWN_ON_ORDERS.some(field => after[field] !== before[field])) {
+            reworded.push(fields.id);
+        }
+        rows.push(after);
+    }
+    for (const id of salesMemberIds) {
+        await requireSalesMember(call, id, 'salesMemberId');
+    }
+
+    const ids = rows.map(row => row.id);
+    const firstRevision = await logChanges(call, ids, {removed: false});
+    rows.forEach((row, index) => (row.revision = firstRevision + BigInt(index)));
+    await inBatches(rows, batch => upsertCustomers(call.db, batch));
+    await postOpeningBalances(call, openings);
+    if (reworded.length > 0) {
+        await announceOpenOrders(call, reworded);
+    }
+    return ids;
+}

@@ -1,0 +1,62 @@
+import {PAYMENT_METHOD_NAMES, type StatementKind} from '@feed-erp/domain';
+import {rowLimit} from '../../db/fragments';
+import {toFigure} from '../../db/values';
+import type {Query} from '../core/call';
+import {mapPage, pageFrom, writeCursor} from '../core/paging';
+import {findCustomerRow} from '../customers/records';
+import {readWholeCursor} from '../customers/cursors';
+import {noteOf} from '../orders/wording';
+import {numberOrNull} from './records';
+
+function titleOf(kind: StatementKind, number: string | null, amount: bigint): string {
+    const titles: Record<StatementKind, string> = {
+        opening: amount < 0n ? 'Opening advance' : 'Opening balance',
+        opening_corrected: 'Opening balance corrected',
+        booked: `${number} booked`,
+        amended: `${number} changed`,
+        returned: `Return on ${number}`,
+        closed: `${number} closed`,
+        cancelled: `${number} cancelled`,
+        payment: number ? `Payment on ${number}` : 'Payment',
+        refund: 'Refund',
+        reversal: amount < 0n ? 'Refund reversed' : 'Payment reversed',
+    };
+    return titles[kind];
+}
+
+export const listStatement: Query<'listStatement'> = async (call, {id, limit, cursor}) => {
+    const {statementLength} = await findCustomerRow(call, id);
+    const before = cursor ? readWholeCursor(cursor, 1).whole : statementLength + 1n;
+    const rows = await call.db
+        .selectFrom('statementEntries as entry')
+        .innerJoin('members', 'members.id', 'entry.byMemberId')
+        .leftJoin('orders', 'orders.id', 'entry.orderId')
+        .leftJoin('payments', 'payments.id', 'entry.paymentId')
+        .select(['entry.serial as place', 'entry.kind', 'entry.at', 'entry.amount', 'entry.balance'])
+        .select(['entry.orderId', 'entry.paymentId', 'members.name as byName', 'orders.year', 'orders.serial'])
+        .select(['payments.method', 'payments.reference', 'payments.reverseReason'])
+        .where('entry.customerId', '=', id)
+        .where('entry.serial', '<', before)
+        .orderBy('entry.serial', 'desc')
+        .limit(rowLimit(limit + 1))
+        .execute();
+    return mapPage(
+        pageFrom(rows, limit, row => writeCursor(String(row.place))),
+        row => ({
+            id: String(row.place),
+            kind: row.kind,
+            title: titleOf(row.kind, numberOrNull(row), row.amount),
+            note: noteOf(
+                row.method && PAYMENT_METHOD_NAMES[row.method],
+                row.reference,
+                row.kind === 'reversal' ? row.reverseReason : null,
+            ),
+            at: row.at,
+            byName: row.byName,
+            amount: toFigure(row.amount),
+            balance: toFigure(row.balance),
+            orderId: row.orderId,
+            paymentId: row.paymentId,
+        }),
+    );
+};
