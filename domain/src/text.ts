@@ -53,5 +53,3 @@ export function digitsOf(text: string): string {
 export function nationalNumber(phone: string): string {
     return digitsOf(phone).slice(-NATIONAL_NUMBER_LENGTH);
 }
-
-export * from './search';
