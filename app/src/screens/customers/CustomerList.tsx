@@ -1,36 +1,44 @@
-import {type Customer, type DirectoryEntry, isPositive} from '@feed-erp/domain';
-import {type ReactElement, type ReactNode, useMemo} from 'react';
-import {useStore} from 'zustand';
+import {absolute, amountOwed, type Customer, type DirectoryEntry, isNegative, ZERO} from '@feed-erp/domain';
+import type {ReactElement, ReactNode} from 'react';
+import {Row, type RowProps} from '../../components/Row';
 import {ItemList} from '../../containers/ItemList';
-import {Row} from '../../components/Row';
-import {type Read, useAll, useCached, usePages} from '../../hooks/useRead';
-import {useDebounced} from '../../hooks/useDebounced';
+import type {Read} from '../../hooks/useRead';
 import {useWorkspace} from '../../hooks/useWorkspace';
-import {dotted} from '../../utils/formats';
+import {dotted, type Formats} from '../../utils/formats';
+import type {ListedCustomer} from './useCustomers';
 
-type Listed = DirectoryEntry & Partial<Pick<Customer, 'outstanding'>>;
+export {useCustomers} from './useCustomers';
 
-const MATCHES_SHOWN = 20;
+function balanceOf(customer: Customer, {money}: Formats): Pick<RowProps, 'figure' | 'figureTone' | 'caption'> {
+    const owed = amountOwed(customer);
+    if (isNegative(owed)) {
+        return {figure: money(absolute(owed)), figureTone: 'good', caption: 'in credit'};
+    }
+    return owed === ZERO ? {caption: 'nothing owed'} : {figure: money(owed), caption: 'outstanding'};
+}
 
-/** Every customer by name, or the best matches for `text`: found on the device at once, with balances to follow. */
-export function useCustomers(text: string): Read<Listed[]> {
-    const {directory} = useWorkspace();
-    const everyone = usePages('listCustomers', {});
-    const synced = useCached('syncDirectory', {}, directory.sync);
-    const search = useStore(directory.state, state => state.search);
-    const wanted = text.trim();
-    const matches = useMemo(() => (wanted ? search?.(wanted).slice(0, MATCHES_SHOWN) : undefined), [search, wanted]);
-    const ids = useDebounced(matches?.map(({id}) => id).join());
-    const balances = useAll('listCustomers', ids ? {ids} : null).data;
-    const data = useMemo(
-        () => matches?.map(match => balances?.find(({id}) => id === match.id) ?? match),
-        [matches, balances],
+interface RowOptions {
+    customer: ListedCustomer;
+    detail?: string;
+    onChoose(customer: DirectoryEntry): void;
+}
+
+export function CustomerRow({customer, detail, onChoose}: RowOptions): ReactElement {
+    const {formats} = useWorkspace();
+    const {id, name, phone, locality} = customer;
+    return (
+        <Row
+            title={name}
+            subtitle={dotted(locality, phone)}
+            detail={detail}
+            {...('outstanding' in customer && balanceOf(customer, formats))}
+            onPress={() => onChoose({id, name, phone, locality})}
+        />
     );
-    return wanted ? {...synced, data} : everyone;
 }
 
 interface Props {
-    read: Read<Listed[]>;
+    read: Read<ListedCustomer[]>;
     searching: boolean;
     /** The button for an empty list. */
     add?: ReactNode;
@@ -38,24 +46,13 @@ interface Props {
 }
 
 export function CustomerList({read, searching, add, onChoose}: Props): ReactElement {
-    const {formats} = useWorkspace();
     const empty = searching
         ? {title: 'No customer matches', hint: 'Try part of the name, the town or the phone number.'}
         : {title: 'No customers yet', hint: 'Add a dealer or a farm to book their first order.'};
     return (
         // Rows are keyed by place, so that each letter typed updates them rather than building new ones.
         <ItemList read={read} empty={{...empty, action: add}} keyOf={(_, index) => String(index)}>
-            {({id, name, phone, locality, outstanding}) => (
-                <Row
-                    title={name}
-                    subtitle={dotted(locality, phone)}
-                    {...(outstanding &&
-                        (isPositive(outstanding)
-                            ? {figure: formats.money(outstanding), caption: 'outstanding'}
-                            : {caption: 'nothing owed'}))}
-                    onPress={() => onChoose({id, name, phone, locality})}
-                />
-            )}
+            {customer => <CustomerRow customer={customer} onChoose={onChoose} />}
         </ItemList>
     );
 }

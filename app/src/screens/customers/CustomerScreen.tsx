@@ -1,67 +1,45 @@
-import {can, type CustomerDetail, isPositive, Problem} from '@feed-erp/domain';
+import {can, Problem} from '@feed-erp/domain';
 import {type ReactElement, useState} from 'react';
-import {ActionButton} from '../../containers/ActionButton';
 import {Button, IconButton} from '../../components/Button';
 import {Choices} from '../../components/Choices';
-import {Block, Facts, Heading, Spread} from '../../components/Layout';
+import {Block, Heading, Spread} from '../../components/Layout';
+import {PhoneLink} from '../../components/PhoneLink';
 import {Awaiting} from '../../containers/Loaded';
 import {Screen} from '../../containers/Screen';
 import {usePages, useRead} from '../../hooks/useRead';
 import {useWorkspace} from '../../hooks/useWorkspace';
 import {type RouteProps, useAppNavigation} from '../../navigation/routes';
-import {describePoint, dotted} from '../../utils/formats';
 import {OrderList} from '../orders/OrderList';
 import {PaymentList} from '../payments/PaymentList';
+import {Statement} from '../payments/Statement';
+import {CustomerSummary} from './CustomerSummary';
 
 const HISTORIES = [
     {value: 'orders', label: 'Orders'},
     {value: 'payments', label: 'Payments'},
+    {value: 'statement', label: 'Statement'},
 ] as const;
-
-function Standing({customer, mayChange}: {customer: CustomerDetail; mayChange: boolean}): ReactElement {
-    const {id, name, outstanding, creditLimit, lat, lng} = customer;
-    const {formats} = useWorkspace();
-    const navigation = useAppNavigation();
-    return (
-        <Block flush>
-            <Facts
-                facts={[
-                    {label: 'Outstanding', value: formats.money(outstanding), strong: true},
-                    {label: 'Credit limit', value: creditLimit === null ? 'None' : formats.money(creditLimit)},
-                    lat !== null && lng !== null && {label: 'Location', value: describePoint(lat, lng)},
-                ]}
-            />
-            {mayChange && !customer.hasOrders && (
-                <ActionButton
-                    label="Delete customer"
-                    endpoint="deleteCustomer"
-                    input={{id}}
-                    describes={`deletion of ${name}`}
-                    warning={{title: `Delete ${name}?`, text: 'This cannot be undone.'}}
-                    onSaved={navigation.goBack}
-                />
-            )}
-        </Block>
-    );
-}
 
 /** Opens on what the list knew, so that New order is there at once, and without a signal too. */
 export function CustomerScreen({route: {params}}: RouteProps<'Customer'>): ReactElement {
     const {id} = params.customer;
     const {member} = useWorkspace();
     const navigation = useAppNavigation();
-    const [history, setHistory] = useState<'orders' | 'payments'>('orders');
+    const [history, setHistory] = useState<(typeof HISTORIES)[number]['value']>('orders');
     const read = useRead('getCustomer', {id});
     const orders = usePages('listOrders', {customerId: id});
     const payments = usePages('listPayments', {customerId: id});
     const detail = read.data;
     const {name, phone, locality} = detail ?? params.customer;
-    const mayChange = !!detail && can(member, 'customer.change', {ownerIds: [detail.createdBy]});
+    const mayChange = !!detail && can(member, 'customer.change', {ownerIds: [detail.salesMemberId]});
 
     const header = (
         <>
-            <Heading name={name} reference={dotted(locality, phone)} />
-            {detail && <Standing customer={detail} mayChange={mayChange} />}
+            <Heading name={name} reference={locality} />
+            <Block flush>
+                {!!phone && <PhoneLink phone={phone} />}
+                {detail && <CustomerSummary customer={detail} mayChange={mayChange} />}
+            </Block>
             {!detail && read.error instanceof Problem && <Awaiting read={read} />}
             <Choices label="History" choices={HISTORIES} value={history} onChange={setHistory} />
         </>
@@ -85,7 +63,6 @@ export function CustomerScreen({route: {params}}: RouteProps<'Customer'>): React
                     <Button
                         label="Record payment"
                         look="outlined"
-                        disabled={!detail || !isPositive(detail.outstanding)}
                         grow
                         onPress={() => navigation.navigate('RecordPayment', {customerId: id})}
                     />
@@ -96,16 +73,16 @@ export function CustomerScreen({route: {params}}: RouteProps<'Customer'>): React
                     />
                 </Spread>
             }>
-            {history === 'orders' ? (
+            {history === 'orders' && (
                 <OrderList
                     read={orders}
                     header={header}
                     ofOneCustomer
                     empty={{title: 'No orders yet', hint: 'Tap New order to book the first.'}}
                 />
-            ) : (
-                <PaymentList read={payments} header={header} ofOneCustomer />
             )}
+            {history === 'payments' && <PaymentList read={payments} header={header} ofOneCustomer />}
+            {history === 'statement' && <Statement customerId={id} header={header} />}
         </Screen>
     );
 }

@@ -1,42 +1,57 @@
-import {type Payment, PAYMENT_METHOD_NAMES} from '@feed-erp/domain';
+import type {Payment, PaymentDay} from '@feed-erp/domain';
 import type {ReactElement} from 'react';
-import {ItemList} from '../../containers/ItemList';
+import type {EmptyProps} from '../../components/Layout';
 import {Row, type RowProps} from '../../components/Row';
+import {ItemList} from '../../containers/ItemList';
 import type {Read} from '../../hooks/useRead';
 import {useWorkspace} from '../../hooks/useWorkspace';
 import {useAppNavigation} from '../../navigation/routes';
 import {dotted} from '../../utils/formats';
+import {describeDay, methodName, paymentTags} from './wording';
 
 export function PaymentRow({payment, subtitle, ...row}: RowProps & {payment: Payment}): ReactElement {
-    const {formats} = useWorkspace();
+    const {money} = useWorkspace().formats;
+    const navigation = useAppNavigation();
+    const {id, amount, fullAmount, method, reference} = payment;
     return (
         <Row
+            onPress={() => navigation.navigate('Payment', {id})}
             {...row}
-            subtitle={dotted(subtitle, payment.reference)}
-            figure={formats.money(payment.amount)}
-            caption={PAYMENT_METHOD_NAMES[payment.method]}
+            subtitle={dotted(subtitle, reference, amount !== fullAmount && `part of ${money(fullAmount)}`)}
+            figure={money(amount)}
+            caption={methodName(method)}
+            tags={paymentTags(payment)}
         />
     );
 }
 
 interface Props {
     read: Read<Payment[]>;
+    /** The totals for the days' headers. */
+    days?: PaymentDay[];
+    empty?: EmptyProps;
     header?: ReactElement;
     ofOneCustomer?: boolean;
 }
 
-const EMPTY = {title: 'No payments yet', hint: 'Open an order or a customer, and tap Record payment.'};
+const NO_PAYMENTS = {title: 'No payments yet', hint: 'Open an order or a customer, and tap Record payment.'};
 
-export function PaymentList({ofOneCustomer, ...list}: Props): ReactElement {
-    const navigation = useAppNavigation();
+export function PaymentList({ofOneCustomer, days, empty = NO_PAYMENTS, ...list}: Props): ReactElement {
+    const {formats} = useWorkspace();
     return (
-        <ItemList {...list} empty={EMPTY} dateOf={payment => payment.at}>
+        <ItemList
+            {...list}
+            empty={empty}
+            dateOf={payment => payment.at}
+            summaryOf={([{at}]) => {
+                const day = days?.find(({date}) => date === formats.dayKey(at));
+                return day && {total: formats.money(day.total), note: describeDay(day, formats)};
+            }}>
             {payment => (
                 <PaymentRow
                     payment={payment}
-                    title={ofOneCustomer ? payment.orderNumber : payment.customerName}
-                    subtitle={ofOneCustomer ? payment.byName : payment.orderNumber}
-                    onPress={() => navigation.navigate('Order', {id: payment.orderId})}
+                    title={ofOneCustomer ? (payment.orderNumber ?? 'On account') : payment.customerName}
+                    subtitle={dotted(!ofOneCustomer && payment.orderNumber, `by ${payment.byName}`)}
                 />
             )}
         </ItemList>

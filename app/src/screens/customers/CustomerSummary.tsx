@@ -1,0 +1,54 @@
+import {amountOwed, can, type CustomerDetail, type Figure, isPositive} from '@feed-erp/domain';
+import type {ReactElement} from 'react';
+import {Button} from '../../components/Button';
+import {Facts} from '../../components/Layout';
+import {Text} from '../../components/Text';
+import {ActionButton} from '../../containers/ActionButton';
+import {useWorkspace} from '../../hooks/useWorkspace';
+import {useAppNavigation} from '../../navigation/routes';
+import {describePoint} from '../../utils/formats';
+import {CreditOffer} from '../payments/CreditOffer';
+import {balanceFact} from '../payments/wording';
+
+/** What a customer owes, their terms, and what can be done about their credit. */
+export function CustomerSummary({customer, mayChange}: {customer: CustomerDetail; mayChange: boolean}): ReactElement {
+    const {id, name, creditLimit, creditLimitChange: change, lat, lng} = customer;
+    const {member, formats} = useWorkspace();
+    const navigation = useAppNavigation();
+    const limitOf = (limit: Figure | null, none: string): string => (limit === null ? none : formats.money(limit));
+    return (
+        <>
+            <Facts
+                facts={[
+                    {...balanceFact(amountOwed(customer), formats), strong: true},
+                    {label: 'Sales Executive', value: customer.salesMemberName},
+                    lat !== null && lng !== null && {label: 'Location', value: describePoint(lat, lng)},
+                    {label: 'Credit limit', value: limitOf(creditLimit, 'None')},
+                ]}
+            />
+            {change && (
+                <Text kind="note" color="muted">
+                    {`${change.byName} changed it from ${limitOf(change.from, 'no limit')} · ${formats.moment(change.at)}`}
+                </Text>
+            )}
+            <CreditOffer customerId={id} />
+            {isPositive(customer.credit) && can(member, 'payment.correct') && (
+                <Button
+                    label="Refund credit"
+                    look="outlined"
+                    onPress={() => navigation.navigate('Refund', {customerId: id})}
+                />
+            )}
+            {mayChange && customer.deletable && (
+                <ActionButton
+                    label="Delete customer"
+                    endpoint="deleteCustomer"
+                    input={{id}}
+                    describes={`deletion of ${name}`}
+                    warning={{title: `Delete ${name}?`, text: 'This cannot be undone.'}}
+                    onSaved={navigation.goBack}
+                />
+            )}
+        </>
+    );
+}

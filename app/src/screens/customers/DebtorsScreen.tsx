@@ -1,0 +1,41 @@
+import type {Debtor} from '@feed-erp/domain';
+import {DateTime} from 'luxon';
+import type {ReactElement} from 'react';
+import {ItemList} from '../../containers/ItemList';
+import {Screen} from '../../containers/Screen';
+import {usePages} from '../../hooks/useRead';
+import {useWorkspace} from '../../hooks/useWorkspace';
+import {useAppNavigation} from '../../navigation/routes';
+import {counted} from '../../utils/formats';
+import {CustomerRow} from './CustomerList';
+
+const EMPTY = {title: 'Nobody owes anything', hint: 'Customers with a balance to pay are listed here, largest first.'};
+
+export function DebtorsScreen(): ReactElement {
+    const {formats} = useWorkspace();
+    const navigation = useAppNavigation();
+    const read = usePages('listDebtors', {});
+
+    function ageOf({kind, at}: Debtor['oldestDue']): string {
+        const date = (dayKey: string): DateTime => DateTime.fromISO(dayKey, {zone: 'utc'});
+        const {days} = date(formats.today).diff(date(formats.dayKey(at)), 'days');
+        if (kind === 'opening') {
+            return days > 0 ? `over ${counted(days, 'day')} (opening balance)` : 'opening balance';
+        }
+        return days > 0 ? counted(days, 'day') : 'today';
+    }
+
+    return (
+        <Screen title="Customers who owe" read={read}>
+            <ItemList read={read} empty={EMPTY}>
+                {debtor => (
+                    <CustomerRow
+                        customer={debtor}
+                        detail={`Oldest due: ${ageOf(debtor.oldestDue)}`}
+                        onChoose={customer => navigation.navigate('Customer', {customer})}
+                    />
+                )}
+            </ItemList>
+        </Screen>
+    );
+}

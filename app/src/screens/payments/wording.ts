@@ -1,0 +1,63 @@
+import {
+    absolute,
+    type Figure,
+    isNegative,
+    isPositive,
+    type Payment,
+    PAYMENT_METHOD_NAMES,
+    type PaymentDay,
+    type PaymentMethod,
+    type PaymentPlan,
+} from '@feed-erp/domain';
+import type {Fact} from '../../components/Layout';
+import type {TagList} from '../../components/Tag';
+import {dotted, type Formats} from '../../utils/formats';
+
+/** A newer server may know more methods. */
+export function methodName(method: PaymentMethod): string {
+    return PAYMENT_METHOD_NAMES[method] ?? method;
+}
+
+export function isRefund({fullAmount}: Payment): boolean {
+    return isNegative(fullAmount);
+}
+
+export function paymentTags(payment: Payment): TagList {
+    return [
+        isRefund(payment) && {label: 'Refund', tone: 'attention'},
+        !!payment.reversedAt && {label: 'Reversed', tone: 'wrong'},
+    ];
+}
+
+/** What a customer owes, or else how far they are in credit. */
+export function balanceFact(owed: Figure, {money}: Formats): Fact {
+    return {label: isNegative(owed) ? 'In credit' : 'Outstanding', value: money(absolute(owed))};
+}
+
+export function balanceAfter(owed: Figure, formats: Formats): Fact {
+    const {label, value} = balanceFact(owed, formats);
+    return {label: `${label} after this`, value};
+}
+
+/** Where the money goes, and what is owed after it. */
+export function planFacts(plan: PaymentPlan, formats: Formats): (Fact | false)[] {
+    const {money} = formats;
+    return [
+        isPositive(plan.creditUsed) && {label: 'From their credit', value: money(plan.creditUsed)},
+        ...plan.allocations.map(({item, amount}) => ({
+            label: `Pays ${item.label}`,
+            value: amount === item.balanceDue ? money(amount) : `${money(amount)} of ${money(item.balanceDue)}`,
+        })),
+        isPositive(plan.toLaterDues) && {label: 'Pays later orders', value: money(plan.toLaterDues)},
+        isPositive(plan.advance) && {label: 'Kept as an advance', value: money(plan.advance), tone: 'attention'},
+        balanceAfter(plan.owedAfter, formats),
+    ];
+}
+
+/** A line for each collector, so that the cash to hand over can be read off, under one for all of them. */
+export function describeDay({byMethod, byCollector}: PaymentDay, {money}: Formats): string {
+    const line = (name: string, totals: PaymentDay['byMethod']): string =>
+        `${name}: ${dotted(...totals.map(({method, amount}) => `${methodName(method)} ${money(amount)}`.replace(/ /g, '\u00a0')))}`;
+    const collectors = byCollector.map(collector => line(collector.name, collector.byMethod));
+    return (collectors.length > 1 ? [line('Everyone', byMethod), ...collectors] : collectors).join('\n');
+}
