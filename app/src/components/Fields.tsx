@@ -37,7 +37,7 @@ export function FieldError({error}: {error?: string}): ReactElement | null {
     ) : null;
 }
 
-function Frame({label, hint, error, children}: FrameProps & {children: ReactNode}): ReactElement {
+export function FieldFrame({label, hint, error, children}: FrameProps & {children: ReactNode}): ReactElement {
     return (
         <View style={useStyles().frame}>
             <Text kind="label" aria-hidden>
@@ -65,7 +65,7 @@ export function TextBox(props: InputProps & {value: string; onChange(text: strin
     const selectOnFocus = useSelectOnFocus(props.value);
     const secret = keypad === 'password' || keypad === 'newPassword';
     return (
-        <Frame label={label} hint={hint} error={error}>
+        <FieldFrame label={label} hint={hint} error={error}>
             <View style={styles.line}>
                 <TextInput
                     {...KEYPADS[keypad]}
@@ -87,7 +87,7 @@ export function TextBox(props: InputProps & {value: string; onChange(text: strin
                     />
                 )}
             </View>
-        </Frame>
+        </FieldFrame>
     );
 }
 
@@ -112,7 +112,7 @@ export function SelectField({name, label, hint, choices, enabled, shouldUnregist
     const {field, fieldState} = useController({name, shouldUnregister});
     const unchosen = choices.some(({value}) => value === field.value) ? [] : [{value: '', label: 'Choose…'}];
     return (
-        <Frame label={label} hint={hint} error={fieldState.error?.message}>
+        <FieldFrame label={label} hint={hint} error={fieldState.error?.message}>
             <View style={styles.pickerFrame}>
                 <Picker
                     accessibilityLabel={label}
@@ -127,7 +127,7 @@ export function SelectField({name, label, hint, choices, enabled, shouldUnregist
                     ))}
                 </Picker>
             </View>
-        </Frame>
+        </FieldFrame>
     );
 }
 
