@@ -64,7 +64,7 @@ test('restarted with no way to the server, the app opens on its cache and its dr
     await sales.open('Orders');
     await expect(sales.button(/^Hill Dairy, SO-/)).toBeVisible();
     await expect(sales.text(/^Stale: as of /)).toBeVisible();
-    await sales.tap('Continue draft order');
+    await sales.tap(/^Draft for/);
     await expect(sales.field(QUANTITY)).toHaveValue('7');
     await expect(sales.button('Book order')).toBeDisabled();
 });

@@ -1,12 +1,11 @@
 import {fireEvent, screen} from '@testing-library/react-native';
-import {choose, field, fill, launch, launchAs, meanwhile, openTab, see, tap, title} from '../support/phone';
+import {choose, field, fill, launch, launchAs, meanwhile, openTab, see, tabs, tap, title} from '../support/phone';
 import {writeDraft} from '../support/steps';
 import {bookedOrder, company, host, inNewWorld, mash, starter} from '../support/world';
 
 // This file runs as Android and as iOS. Between them, its tests open every screen and save every form.
 inNewWorld();
 
-const tabs = () => screen.getAllByRole('tab').map(tab => tab.props.accessibilityLabel);
 const pick = (label, value) => meanwhile(() => fireEvent(field(label), 'valueChange', value));
 
 test('a new company opens on a dashboard of zeros and an empty catalogue', async () => {

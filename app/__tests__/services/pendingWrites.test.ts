@@ -1,3 +1,4 @@
+import {blankDraft, listDrafts, saveDraft} from '../../src/services/draft';
 import {signedInAs, workspaceOf} from '../support/workspace';
 import {allOrders, bookedOrder, company, elapse, failStorageOnce, fake, inNewWorld, starter} from '../support/world';
 
@@ -7,12 +8,16 @@ const SLOT = 'bookOrder ';
 let account, workspace;
 
 const pending = () => workspace.writes.state.getState()[SLOT];
-const draftedQuantities = () => workspace.draft.getState().lines.map(line => line.quantity);
+const draftedQuantities = () =>
+    listDrafts(workspace.draft.getState()).flatMap(({lines}) => lines.map(line => line.quantity));
 
 async function book(quantity) {
     const {customerId, warehouseId} = company;
     const lines = [{productId: starter.id, quantity}];
-    await workspace.draft.setState({lines});
+    await saveDraft(workspace.draft, {
+        ...blankDraft({id: customerId, name: 'Lake Dairy', phone: '', locality: ''}),
+        lines,
+    });
     return workspace.writes.submit({
         slot: SLOT,
         name: 'bookOrder',
@@ -51,7 +56,7 @@ test('nothing is sent that the device could not store first', async () => {
 test.each([
     ['setItem', /draft$/],
     ['removeItem', /write\|/],
-])('when %s fails after the reply, the order can still be settled', async (method, keys) => {
+])('when %s fails after the reply, the order can still be sent again', async (method, keys) => {
     const reply = fake.holdReply('bookOrder');
     const booking = book('40');
     await elapse(100);

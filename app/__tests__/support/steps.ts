@@ -21,7 +21,7 @@ export async function launchIntoDraft(quantities?: object) {
 
 export async function reopenDraft() {
     await openTab('Orders');
-    await tap('Continue draft order');
+    await tap(/^Draft for/);
 }
 
 /** As the manager, to the summary before dispatching 25 bags of an order for 40. */

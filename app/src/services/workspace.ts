@@ -1,4 +1,4 @@
-import {can, type OrderDetail} from '@feed-erp/domain';
+import {can, type Input, type OrderDetail} from '@feed-erp/domain';
 import type {QueryClient} from '@tanstack/react-query';
 import {AppState} from 'react-native';
 import {createStore, type StoreApi} from 'zustand';
@@ -8,7 +8,7 @@ import type {SignedIn} from './account';
 import {type Call, NoReply} from './api';
 import {type Connection, openConnection} from './connection';
 import {type Directory, eraseDirectory, openDirectory} from './directory';
-import {BLANK_DRAFT, type DraftStore, openDraft} from './draft';
+import {type DraftStore, openDraft, removeDraft} from './draft';
 import {type OpenOrders, restoreOpenOrders} from './openOrders';
 import {openPendingWrites, type PendingWrites} from './pendingWrites';
 import {openReadCache} from './readCache';
@@ -69,16 +69,16 @@ export async function openWorkspace({session, storage}: Omit<SignedIn, 'profile'
     ]);
     const refresher = createRefresher(cache.client);
 
-    const writes = await openPendingWrites(storage.work, call, async ({name, label}, outcome) => {
+    const writes = await openPendingWrites(storage.work, call, async ({name, input, label}, outcome) => {
         if (outcome.status === 'saved') {
             if (name === 'bookOrder') {
-                await draft.setState(BLANK_DRAFT);
+                await removeDraft(draft, (input as Input<'bookOrder'>).customerId);
             }
             for (const order of ordersIn(outcome.reply)) {
                 openOrders.put(order);
                 cache.client.setQueryData(orderKey(order), order);
             }
-            toast.setState({message: `${outcome.tooLateToWithdraw ? 'Already saved' : 'Done'}: ${label}`});
+            toast.setState({message: `${outcome.tooLateToWithdraw ? 'Done already' : 'Done'}: ${label}`});
         }
         if (outcome.status === 'refused') {
             openOrders.outdate();
