@@ -19,6 +19,8 @@ export type ById = Given<{id: string}>;
 type Insert<Table extends keyof Tables> = InsertQueryBuilder<Tables, Table, InsertResult>;
 
 const KEPT_ROW_COUNTS = 16;
+/** Keeps a statement within the 32,766 parameters that SQLite takes. */
+const ROWS_AT_ONCE = 500;
 
 class Slot {
     constructor(
@@ -69,7 +71,7 @@ export function prepared<Values extends object, Row>(
     return async (db, values) => (await run(db, [values])).rows;
 }
 
-/** The same for inserting whole rows, at least one. It gives how many were written. */
+/** The same for inserting any number of whole rows. It gives how many were written. */
 export function preparedInsert<Table extends keyof Tables>(
     table: Table,
     refine: (insert: Insert<Table>) => Insert<Table> = insert => insert,
@@ -77,5 +79,11 @@ export function preparedInsert<Table extends keyof Tables>(
     const run = preparedForRows<Tables[Table], unknown>((db, given) =>
         refine(db.insertInto(table).values(given as never)),
     );
-    return async (db, rows) => Number((await run(db, rows)).numAffectedRows);
+    return async (db, rows) => {
+        let written = 0;
+        for (let start = 0; start < rows.length; start += ROWS_AT_ONCE) {
+            written += Number((await run(db, rows.slice(start, start + ROWS_AT_ONCE))).numAffectedRows);
+        }
+        return written;
+    };
 }

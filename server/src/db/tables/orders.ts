@@ -1,4 +1,4 @@
-import type {OrderStatus, TimelineEntry} from '@feed-erp/domain';
+import type {OrderStatus, TimelineType, Unit} from '@feed-erp/domain';
 import type {Authored, CompanyRecord, Flag, Hundredths, Instant, Stocked} from './columns';
 
 export interface OrderTables {
@@ -16,11 +16,18 @@ export interface OrderTables {
         paidAmount: Hundredths;
         /** Whether a balance is due. */
         owing: Flag;
+        orderedBags: Hundredths;
+        orderedKg: Hundredths;
         remainingBags: Hundredths;
         remainingKg: Hundredths;
         clientRequestId: string;
         createdAt: Instant;
         cancelReason: string | null;
+        revision: bigint;
+        note: string | null;
+        deliverOn: string | null;
+        overLimit: Flag;
+        closedShort: Flag;
     };
     orderLines: Stocked & {
         orderId: string;
@@ -28,9 +35,42 @@ export interface OrderTables {
         quantity: Hundredths;
         unitPrice: Hundredths;
         dispatchedQty: Hundredths;
+        returnedQty: Hundredths;
+        productName: string;
+        unit: Unit;
+        bagWeightKg: Hundredths | null;
+        /** An amendment took it off the order. It stays, at 0, since an undone dispatch may name it. */
+        removed: Flag;
     };
-    timelineEntries: Authored & {orderId: string; id: string; type: TimelineEntry['type']; note: string};
-    dispatches: Authored & {id: string; orderId: string; vehicleNo: string; driverName: string};
+    timelineEntries: Authored & {
+        orderId: string;
+        id: string;
+        type: TimelineType;
+        note: string;
+        revision: bigint | null;
+    };
+    dispatches: CompanyRecord &
+        Authored & {
+            year: bigint;
+            serial: bigint;
+            /** The id of the load's first dispatch. */
+            loadId: string;
+            orderId: string;
+            customerId: string;
+            /** Where it left from. Once it is undone, the order may move elsewhere. */
+            warehouseId: string;
+            vehicleNo: string;
+            vehicleKey: string;
+            driverName: string;
+            driverPhone: string | null;
+            bags: Hundredths;
+            kg: Hundredths;
+            weightKg: Hundredths | null;
+            returnedSince: Flag;
+            undoneAt: Instant | null;
+            undoneBy: string | null;
+            undoReason: string | null;
+        };
     dispatchLines: {dispatchId: string; id: string; orderId: string; orderLineId: string; quantity: Hundredths};
     /** Each vehicle's latest dispatch from a warehouse. */
     vehicles: {
@@ -40,6 +80,7 @@ export interface OrderTables {
         dispatchId: string;
         vehicleNo: string;
         driverName: string;
+        driverPhone: string | null;
     };
 }
 

@@ -9,11 +9,23 @@ function ofStock(kept: string, totals: string): string {
 }
 
 function overLines(each: string): string {
-    return `select sum(${each}) from "orderLines" l join products p on p.id = l."productId" where l."orderId" = o.id`;
+    return `select sum(${each}) from "orderLines" l where l."orderId" = o.id`;
 }
 
 function remainder(unit: string): string {
-    return overLines(`case when ${OPEN} and p.unit = '${unit}' then l.quantity - l."dispatchedQty" else 0 end`);
+    return overLines(`case when ${OPEN} and l.unit = '${unit}' then l.quantity - l."dispatchedQty" else 0 end`);
+}
+
+function ordered(unit: string): string {
+    return overLines(`case when l.unit = '${unit}' then l.quantity else 0 end`);
+}
+
+const SENT_LINES = `"dispatchLines" g join "orderLines" l on l."orderId" = g."orderId" and l.id = g."orderLineId"`;
+
+/** `derived` is worked out over a dispatch's lines. */
+function ofDispatch(kept: string, derived: string): string {
+    return `select d.id, ${named(`'dispatch ' || d.serial || ' of ' || d.year`)}, ${kept} as kept,
+        coalesce((select ${derived} from ${SENT_LINES} where g."dispatchId" = d.id), 0) as derived from dispatches d`;
 }
 
 /** Sets what documents say was moved against the movements, for each document and product. */
@@ -43,18 +55,51 @@ export const GOODS_COMPARISONS: Comparison[] = [
     {
         figure: "a line's dispatched quantity",
         source: 'the dispatches',
-        query: `select ${ORDER}, l."dispatchedQty" as kept, coalesce((
+        query: `select ${ORDER}, l."dispatchedQty" as kept, -l."returnedQty" + coalesce((
                 select sum(g.quantity) from dispatches d join "dispatchLines" g on g."dispatchId" = d.id
-                where d."orderId" = o.id and g."orderLineId" = l.id
+                where d."orderId" = o.id and g."orderLineId" = l.id and d."undoneAt" is null
             ), 0) as derived from orders o join "orderLines" l on l."orderId" = o.id`,
     },
     {
         figure: 'the stock moved',
         source: 'its lines',
+        // An undone dispatch's movements cancel out, and a return's refer to its order.
         query: movedBy(
             'dispatch',
             `select g."dispatchId", l."productId", 0, -g.quantity
-                from "dispatchLines" g join "orderLines" l on l."orderId" = g."orderId" and l.id = g."orderLineId"`,
+                from ${SENT_LINES} join dispatches d on d.id = g."dispatchId" where d."undoneAt" is null
+                union all select "orderId", "productId", 0, "returnedQty" from "orderLines" where "returnedQty" <> 0`,
+        ),
+    },
+    {
+        figure: 'the quantity written off beyond what came back',
+        source: 'its returns',
+        query: `select ${ORDER}, t.excess as kept, 0 as derived from orders o join (
+                select m."orderId", -sum(m.quantity) - coalesce((
+                    select sum(l."returnedQty") from "orderLines" l
+                    where l."orderId" = m."orderId" and l."productId" = m."productId"
+                ), 0) as excess from "stockMovements" m
+                where m.type = 'adjustment' and m."orderId" is not null group by m."orderId", m."productId"
+            ) t on t."orderId" = o.id where t.excess > 0`,
+    },
+    {
+        figure: 'the number of bags',
+        source: 'its lines',
+        query: ofDispatch('d.bags', `sum(case when l.unit = 'bag' then g.quantity else 0 end)`),
+    },
+    {
+        figure: 'the number of kg',
+        source: 'its lines',
+        query: ofDispatch('d.kg', `sum(case when l.unit = 'kg' then g.quantity else 0 end)`),
+    },
+    {
+        figure: 'the weight',
+        source: 'its lines',
+        // An unknown weight counts as 0 on both sides.
+        query: ofDispatch(
+            'coalesce(d."weightKg", 0)',
+            `case when count(*) = count(case when l.unit = 'kg' then 1 else l."bagWeightKg" end) then
+                sum(case when l.unit = 'kg' then g.quantity else (g.quantity * l."bagWeightKg" + 50) / 100 end) end`,
         ),
     },
     {
@@ -73,6 +118,8 @@ export const GOODS_COMPARISONS: Comparison[] = [
         query: ofOrder('o.subtotal', overLines('(l.quantity * l."unitPrice" + 50) / 100')),
     },
     {figure: 'the total', source: 'the subtotal and discount', query: ofOrder('o.total', 'o.subtotal - o.discount')},
+    {figure: 'the number of bags ordered', source: 'the lines', query: ofOrder('o."orderedBags"', ordered('bag'))},
+    {figure: 'the number of kg ordered', source: 'the lines', query: ofOrder('o."orderedKg"', ordered('kg'))},
     {figure: 'the number of bags left', source: 'the lines', query: ofOrder('o."remainingBags"', remainder('bag'))},
     {figure: 'the number of kg left', source: 'the lines', query: ofOrder('o."remainingKg"', remainder('kg'))},
     {
@@ -80,9 +127,25 @@ export const GOODS_COMPARISONS: Comparison[] = [
         source: 'the lines',
         query: ofOrder(
             `case o.status when 'dispatched' then 2 when 'partially_dispatched' then 1 else 0 end`,
-            `select case when sum("dispatchedQty") = 0 then 0 when sum(quantity - "dispatchedQty") > 0 then 1 else 2 end
+            `select case when sum(quantity - "dispatchedQty") = 0 then 2 when sum("dispatchedQty") > 0 then 1 else 0 end
                 from "orderLines" where "orderId" = o.id`,
         ),
+        whole: true,
+    },
+    {
+        figure: 'the revision',
+        source: 'the timeline entries',
+        query: ofOrder(
+            'o.revision',
+            `select 1 + count(*) from "timelineEntries" t where t."orderId" = o.id and t.revision > 1`,
+        ),
+        whole: true,
+    },
+    {
+        figure: 'the last dispatch number',
+        source: 'the dispatches, counted,',
+        query: `select c.id, ${named(`c.name || ' in ' || d.year`)}, max(d.serial) as kept, count(*) as derived
+            from dispatches d join companies c on c.id = d."companyId" group by c.id, c.name, d.year`,
         whole: true,
     },
     {

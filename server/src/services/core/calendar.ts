@@ -6,10 +6,19 @@ export function localTime({now, company}: Pick<Call, 'now' | 'company'>): DateTi
     return DateTime.fromJSDate(now, {zone: company.timeZone});
 }
 
-/** The ids of records made today, in the company's time zone, lie between these two. */
-export function todaysIds(call: Call): {after: string; before: string} {
-    const local = localTime(call);
+/** Neither is included. */
+export interface IdRange {
+    after: string;
+    before: string;
+}
+
+/** The ids of records made on the day of `local`, in its time zone. */
+export function idsOfDay(local: DateTime): IdRange {
     return {after: idBoundary(local.startOf('day').toMillis()), before: idBoundary(local.endOf('day').toMillis() + 1)};
+}
+
+export function todaysIds(call: Call): IdRange {
+    return idsOfDay(localTime(call));
 }
 
 export function later(now: Date, milliseconds: number): string {

@@ -1,45 +1,94 @@
-import {can, type Dispatch, type OrderDetail, type TimelineEntry} from '@feed-erp/domain';
-import {anyOf} from '../../db/fragments';
-import {toFigure} from '../../db/values';
+import assert from 'node:assert';
+import {can, type OrderDetail, type TimelineEntry, type TimelineType} from '@feed-erp/domain';
+import {idSet, wanted} from '../../db/fragments';
+import {type Given, prepared} from '../../db/prepared';
 import {type Call, type Query, requireWarehouseReach} from '../core/call';
-import {paymentsOfOrder} from '../payments/payments';
-import {findOrder, linesOfOrder} from './records';
+import {firstWithin, groupBy} from '../core/lists';
+import {paymentsOfOrders} from '../payments/payments';
+import {dispatchesOfOrders} from './dispatchRecords';
+import {type OrderWithLines, ordersWithLines} from './records';
 
-const ABOUT_MONEY: readonly TimelineEntry['type'][] = ['payment', 'credit_confirmed'];
+/** Whether a member who may not read payments sees an entry. A new type does not compile until it is listed. */
+const SHOWN_WITHOUT_MONEY: Record<TimelineType, boolean> = {
+    booked: true,
+    amended: true,
+    dispatched: true,
+    undone: true,
+    returned: true,
+    cancelled: true,
+    closed: true,
+    credit_confirmed: false,
+    payment: false,
+    payment_moved: false,
+    payment_reversed: false,
+    refund: false,
+};
 
-export async function findDispatches({db}: Call, by: 'id' | 'orderId', id: string): Promise<Dispatch[]> {
-    const dispatches = await db.selectFrom('dispatches').selectAll().where(by, '=', id).orderBy('id').execute();
-    const rows = await db
-        .selectFrom('dispatchLines')
-        .select(['id', 'dispatchId', 'orderLineId', 'quantity'])
-        .where('dispatchId', 'in', anyOf(dispatches.map(dispatch => dispatch.id)))
-        .orderBy('id')
-        .execute();
-    const lines = rows.map(row => ({...row, quantity: toFigure(row.quantity)}));
-    return dispatches.map(dispatch => ({...dispatch, lines: lines.filter(line => line.dispatchId === dispatch.id)}));
+/** In characters: several hundred ordinary entries. */
+const TIMELINE_ROOM = 150_000;
+const ENTRY_OVERHEAD = 200;
+
+const selectEntries = prepared((db, {ids}: Given<{ids: string}>) =>
+    db
+        .selectFrom(wanted(ids))
+        .innerJoin('timelineEntries', 'timelineEntries.orderId', 'wanted.key')
+        .innerJoin('members', 'members.id', 'byMemberId')
+        .select(['orderId', 'timelineEntries.type', 'timelineEntries.revision', 'at', 'byMemberId', 'name', 'note'])
+        .orderBy('timelineEntries.id', 'desc'),
+);
+
+type EntryRow = Awaited<ReturnType<typeof selectEntries>>[number];
+
+function toEntry({type, revision, at, byMemberId, name, note}: EntryRow): TimelineEntry {
+    return {type, revision: revision === null ? null : Number(revision), at, byMemberId, byName: name, note};
 }
 
-function timelineOf({db}: Call, orderId: string): Promise<TimelineEntry[]> {
-    return db
-        .selectFrom('timelineEntries')
-        .innerJoin('members', 'members.id', 'byMemberId')
-        .select(['type', 'at', 'name as byName', 'note'])
-        .where('orderId', '=', orderId)
-        .orderBy('timelineEntries.id')
-        .execute();
+/** The booking and as many of the latest entries as there is room for, oldest first. */
+function timelineFrom(newestFirst: EntryRow[]): TimelineEntry[] {
+    const latest = firstWithin(newestFirst.slice(0, -1), TIMELINE_ROOM, row => ENTRY_OVERHEAD + row.note.length);
+    return [...newestFirst.slice(-1), ...latest.reverse()].map(toEntry);
+}
+
+/** Adds dispatches, payments and timeline to the orders, in the same few queries however many they are. */
+export async function withHistories(call: Call, orders: OrderWithLines[]): Promise<OrderDetail[]> {
+    const ids = orders.map(order => order.id);
+    const seesMoney = can(call.member, 'payment.read');
+    const rows = (await selectEntries(call.db, {ids: idSet(ids)})).filter(
+        row => seesMoney || SHOWN_WITHOUT_MONEY[row.type],
+    );
+    const entries = groupBy(rows, row => row.orderId);
+    // The timeline tells which orders have anything more to read. Most that are open have not.
+    const having = (kind: (row: EntryRow) => boolean): OrderWithLines[] =>
+        orders.filter(order => entries.get(order.id)?.some(kind));
+    const sent = having(row => row.type === 'dispatched');
+    const paid = having(row => !SHOWN_WITHOUT_MONEY[row.type]).map(order => order.id);
+    const dispatches = sent.length > 0 ? await dispatchesOfOrders(call, sent) : undefined;
+    const payments = paid.length > 0 ? await paymentsOfOrders(call, paid) : undefined;
+    return orders.map(order => ({
+        ...order,
+        dispatches: dispatches?.get(order.id) ?? [],
+        payments: payments?.get(order.id) ?? [],
+        timeline: timelineFrom(entries.get(order.id) ?? []),
+    }));
+}
+
+export async function withHistory(call: Call, order: OrderWithLines): Promise<OrderDetail> {
+    const [detail] = await withHistories(call, [order]);
+    assert(detail);
+    return detail;
+}
+
+/** In the order of `ids`. Refuses them all unless the member may read each. */
+export async function findOrderDetails(call: Call, ids: readonly string[]): Promise<OrderDetail[]> {
+    const orders = await ordersWithLines(call, ids);
+    orders.forEach(order => requireWarehouseReach({...call, action: 'order.read'}, order.warehouseId));
+    return withHistories(call, orders);
 }
 
 export async function findOrderDetail(call: Call, id: string): Promise<OrderDetail> {
-    const order = await findOrder(call, id);
-    requireWarehouseReach({...call, action: 'order.read'}, order.warehouseId);
-    const seesMoney = can(call.member, 'payment.read');
-    return {
-        ...order,
-        lines: await linesOfOrder(call, id),
-        dispatches: await findDispatches(call, 'orderId', id),
-        payments: seesMoney ? await paymentsOfOrder(call, id) : [],
-        timeline: (await timelineOf(call, id)).filter(entry => seesMoney || !ABOUT_MONEY.includes(entry.type)),
-    };
+    const [detail] = await findOrderDetails(call, [id]);
+    assert(detail);
+    return detail;
 }
 
 export const getOrder: Query<'getOrder'> = (call, {id}) => findOrderDetail(call, id);

@@ -1,6 +1,11 @@
+export {amendOrder} from './amending';
 export {bookOrder} from './booking';
 export {getOrder} from './detail';
-export {dispatchOrder} from './dispatching';
+export {createLoad, dispatchOrder} from './dispatching';
+export {getDispatch} from './dispatchRecords';
 export {cancelOrder, closeOrder} from './ending';
 export {listOrders} from './listing';
+export {listDispatches} from './register';
+export {returnGoods} from './returning';
+export {undoDispatch} from './undoing';
 export {listVehicles} from './vehicles';

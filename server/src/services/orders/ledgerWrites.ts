@@ -1,5 +1,7 @@
+import {isPositive, type Order, type OrderLine} from '@feed-erp/domain';
 import {type Given, prepared, preparedInsert} from '../../db/prepared';
 import type {Hundredths, Tables} from '../../db/tables';
+import {toFlag, toHundredths, toHundredthsOrNull} from '../../db/values';
 
 export const takeSerial = prepared((db, {companyId, year}: Given<{companyId: string; year: bigint}>) =>
     db
@@ -13,18 +15,48 @@ export const takeSerial = prepared((db, {companyId, year}: Given<{companyId: str
         .returning(['year', 'serial']),
 );
 
-export type ChangeableColumns = Pick<
-    Tables['orders'],
-    | 'subtotal'
-    | 'discount'
-    | 'total'
-    | 'paidAmount'
-    | 'remainingBags'
-    | 'remainingKg'
-    | 'status'
-    | 'cancelReason'
-    | 'owing'
->;
+type FixedColumns =
+    'id' | 'companyId' | 'year' | 'serial' | 'customerId' | 'salesMemberId' | 'clientRequestId' | 'createdAt';
+export type ChangeableColumns = Omit<Tables['orders'], FixedColumns>;
+
+export function changeableColumns(order: Order): ChangeableColumns {
+    return {
+        warehouseId: order.warehouseId,
+        status: order.status,
+        revision: BigInt(order.revision),
+        note: order.note,
+        deliverOn: order.deliverOn,
+        overLimit: toFlag(order.overLimit),
+        closedShort: toFlag(order.closedShort),
+        cancelReason: order.cancelReason,
+        subtotal: toHundredths(order.subtotal),
+        discount: toHundredths(order.discount),
+        total: toHundredths(order.total),
+        paidAmount: toHundredths(order.paidAmount),
+        owing: toFlag(isPositive(order.balanceDue)),
+        orderedBags: toHundredths(order.orderedBags),
+        orderedKg: toHundredths(order.orderedKg),
+        remainingBags: toHundredths(order.remainingBags),
+        remainingKg: toHundredths(order.remainingKg),
+    };
+}
+
+export function lineRow(line: OrderLine, warehouseId: string, removed: boolean): Tables['orderLines'] {
+    return {
+        id: line.id,
+        orderId: line.orderId,
+        productId: line.productId,
+        warehouseId,
+        productName: line.productName,
+        unit: line.unit,
+        bagWeightKg: toHundredthsOrNull(line.bagWeightKg),
+        unitPrice: toHundredths(line.unitPrice),
+        quantity: removed ? 0n : toHundredths(line.quantity),
+        dispatchedQty: toHundredths(line.dispatchedQty),
+        returnedQty: toHundredths(line.returnedQty),
+        removed: toFlag(removed),
+    };
+}
 
 export const insertOrders = preparedInsert('orders');
 
@@ -32,11 +64,19 @@ export const updateOrder = prepared((db, {id, ...columns}: Given<{id: string} & 
     db.updateTable('orders').set(columns).where('id', '=', id),
 );
 
+export const updatePaidAmount = prepared(
+    (db, {id, ...columns}: Given<Pick<Tables['orders'], 'id' | 'paidAmount' | 'owing'>>) =>
+        db.updateTable('orders').set(columns).where('id', '=', id),
+);
+
 export const upsertLines = preparedInsert('orderLines', insert =>
     insert.onConflict(conflict =>
         conflict.columns(['orderId', 'id']).doUpdateSet(({ref}) => ({
             quantity: ref('excluded.quantity'),
             dispatchedQty: ref('excluded.dispatchedQty'),
+            returnedQty: ref('excluded.returnedQty'),
+            warehouseId: ref('excluded.warehouseId'),
+            removed: ref('excluded.removed'),
         })),
     ),
 );

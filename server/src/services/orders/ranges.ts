@@ -1,7 +1,18 @@
+/**
+ * Finds a page of orders without reading the rest, however long the history.
+ *
+ * Orders are indexed three ways, by company, by warehouse and by customer, and each index goes on `status, owing, id`.
+ * For one status and one value of `owing` the entries are a range that is already in order of booking, since ids sort
+ * by time. Any filter is a choice among those eight ranges, so a page is their merge, stopped at the limit.
+ *
+ * Left to themselves the planners would sort every match, or walk the whole table by id. So the queries here name each
+ * range, and hide with `unindexed` any column whose index would mislead them.
+ */
 import {ORDER_STATUSES, type OrderStatus} from '@feed-erp/domain';
-import {sql} from 'kysely';
-import {anyOf, type Condition, type Direction, mergedRanges, rowLimit, unindexed} from '../../db/fragments';
+import {type Expression, type SelectQueryBuilder, sql} from 'kysely';
+import {anyOf, type Condition, type Direction, idSet, mergedRanges, rowLimit, unindexed} from '../../db/fragments';
 import type {Db} from '../../db/store';
+import type {Tables} from '../../db/tables';
 import type {Scope} from '../catalogue/warehouses';
 import type {Call} from '../core/call';
 
@@ -15,6 +26,10 @@ export interface OrderFilter {
     /** Bounds on the id, which are bounds on the time of booking. Neither is included. */
     after?: string;
     before?: string;
+    /** Only orders that this member booked, or that are their customers'. */
+    memberId?: string;
+    /** Tested on each order that the ranges give, so each should pass many, or come with narrow ranges. */
+    conditions?: readonly Condition[];
 }
 
 export interface OrderKey {
@@ -33,6 +48,10 @@ export function following(filter: OrderFilter, id: string | undefined): OrderFil
         : {...filter, before: id < before ? id : before};
 }
 
+export function narrowed(filter: OrderFilter, condition: Condition): OrderFilter {
+    return {...filter, conditions: [...(filter.conditions ?? []), condition]};
+}
+
 function statusesOf({statuses}: OrderFilter): OrderStatus[] {
     return ORDER_STATUSES.filter(status => statuses?.includes(status) ?? true);
 }
@@ -41,8 +60,23 @@ function owingsOf({unpaid}: OrderFilter): number[] {
     return unpaid ? [1] : [0, 1];
 }
 
-function within({after, before}: OrderFilter): Condition {
-    return sql`${after ? sql` and id > ${after}` : sql``}${before ? sql` and id < ${before}` : sql``}`;
+function ofMembersCustomers(memberId: string, customerId: Expression<string> = sql.ref('customerId')): Condition {
+    return sql`${customerId} in (select id from customers where customers."salesMemberId" = ${memberId})`;
+}
+
+/** All of the filter that does not choose a range, to follow another condition. */
+function within({after, before, memberId, conditions = []}: OrderFilter): Condition {
+    const all = [
+        after && sql`id > ${after}`,
+        before && sql`id < ${before}`,
+        memberId &&
+            sql`(${unindexed('salesMemberId')} = ${memberId} or ${ofMembersCustomers(memberId, unindexed('customerId'))})`,
+        ...conditions,
+    ];
+    return sql`${sql.join(
+        all.flatMap(condition => (condition ? sql` and ${condition}` : [])),
+        sql``,
+    )}`;
 }
 
 /** Naming every value of both columns lets an index be searched past them, down to the id. */
@@ -79,48 +113,84 @@ export async function firstOrders(db: Db, filter: OrderFilter, limit: number): P
  * Searches each customer's ranges. SQLite leaves a range at its first entry that cannot make the page, if it can see
  * that the order is the index's. PostgreSQL, shown the same, might walk every order by id instead.
  */
-export function firstOrdersOf(
-    {db, store}: Call,
-    filter: OrderFilter,
-    customerIds: string[],
-    limit: number,
-): Promise<OrderKey[]> {
+function firstAmong({db, store}: Call, filter: OrderFilter, customers: Condition, limit: number): Promise<OrderKey[]> {
     return db
         .selectFrom('orders')
         .select(['id', 'customerId'])
-        .where(ofCustomers(filter, sql`"customerId" in ${anyOf(customerIds)}`))
+        .where(ofCustomers(filter, customers))
         .where(inAnyRange(filter))
         .orderBy(store.engine === 'sqlite' ? 'id' : unindexed('id'), filter.direction)
         .limit(rowLimit(limit))
         .execute();
 }
 
-/** The orders with this serial, in one year or in any. */
-export function numberedOrders(
-    db: Db,
+export function firstOrdersOf(
+    call: Call,
     filter: OrderFilter,
-    {companyId, year, serial}: {companyId: string; year?: bigint; serial: bigint},
+    customerIds: string[],
+    limit: number,
 ): Promise<OrderKey[]> {
-    const {scope, customerId, direction} = filter;
-    const years = db.selectFrom('orderCounters').select('year').where('companyId', '=', companyId);
+    return firstAmong(call, filter, sql`"customerId" in ${anyOf(customerIds)}`, limit);
+}
+
+/** The orders that pass the filter, for a query that brings an index of its own. */
+function selectPassing(db: Db, filter: OrderFilter): SelectQueryBuilder<Tables, 'orders', OrderKey> {
+    const {scope, customerId} = filter;
     return db
         .selectFrom('orders')
         .select(['id', 'customerId'])
-        .where(where => where.and({companyId, serial}))
-        .where('year', 'in', year === undefined ? years : [year])
         .where(unindexed(scope.column), '=', scope.id)
         .$if(Boolean(customerId), query => query.where(unindexed('customerId'), '=', customerId ?? ''))
-        .where(sql<boolean>`(${inAnyRange(filter)}) is true`)
-        .orderBy(unindexed('id'), direction)
+        .where(sql<boolean>`(${inAnyRange(filter)}) is true`);
+}
+
+/**
+ * `firstOrders`, for any filter. Nearly all of history is in one range, dispatched and paid, where a member with few
+ * orders would be looked for to the end. So there their own bookings and their customers' orders are read instead.
+ */
+export async function firstListed(call: Call, filter: OrderFilter, limit: number): Promise<OrderKey[]> {
+    const {memberId, direction, after, before} = filter;
+    if (!memberId || filter.customerId || filter.unpaid || !statusesOf(filter).includes('dispatched')) {
+        return firstOrders(call.db, filter, limit);
+    }
+    const rest = {...filter, memberId: undefined};
+    const booked = await selectPassing(call.db, rest)
+        .where(sql<boolean>`"salesMemberId" = ${memberId}${within({scope: filter.scope, direction, after, before})}`)
+        .orderBy('id', direction)
+        .limit(rowLimit(limit))
+        .execute();
+    // Once their bookings fill the page, only their customers' orders among those can change it.
+    const [edge] = booked.slice(limit - 1);
+    const among = edge ? {...rest, [direction === 'asc' ? 'before' : 'after']: edge.id} : rest;
+    const others = await firstAmong(call, among, ofMembersCustomers(memberId), limit);
+    const keys = [...new Map([...booked, ...others].map(key => [key.id, key])).values()];
+    return keys.sort((a, b) => (a.id < b.id === (direction === 'asc') ? -1 : 1)).slice(0, limit);
+}
+
+/** The orders of one year that have any of these serials. */
+export function numberedOrders(
+    {db, company}: Call,
+    filter: OrderFilter,
+    {year, serials}: {year: bigint; serials: number[]},
+    limit: number,
+): Promise<OrderKey[]> {
+    return selectPassing(db, filter)
+        .where(where => where.and({companyId: company.id, year}))
+        .where('serial', 'in', sql<bigint>`(select cast(key as bigint) from json_each(${idSet(serials.map(String))}))`)
+        .orderBy(unindexed('id'), filter.direction)
+        .limit(rowLimit(limit))
         .execute();
 }
 
-export async function countOrders(db: Db, filter: OrderFilter): Promise<number> {
-    const {count} = await db
+/** Reads every order that passes, so the filter should be narrow. */
+export function sumOrders(db: Db, filter: OrderFilter): Promise<{count: bigint; total: bigint}> {
+    return db
         .selectFrom('orders')
-        .select(({fn}) => fn.countAll().as('count'))
+        .select(({fn}) => [
+            fn.countAll<bigint>().as('count'),
+            sql<bigint>`cast(coalesce(sum(total), 0) as bigint)`.as('total'),
+        ])
         .where(ownerOf(filter))
         .where(inAnyRange(filter))
         .executeTakeFirstOrThrow();
-    return Number(count);
 }

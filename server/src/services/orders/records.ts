@@ -6,15 +6,20 @@ import type {Db} from '../../db/store';
 import type {Tables} from '../../db/tables';
 import {toFigure, toFigureOrNull} from '../../db/values';
 import {type Call, requireInCompany} from '../core/call';
+import {groupBy} from '../core/lists';
 
-type OrderRow = Tables['orders'] & Pick<Order, 'customerName' | 'customerPhone' | 'customerLocality'>;
+type OrderRow = Tables['orders'] &
+    Pick<Order, 'customerName' | 'customerPhone' | 'customerLocality' | 'customerSalesMemberId'>;
+
+export type OrderWithLines = Order & {lines: OrderLine[]};
 
 function selectOrders(db: Db): SelectQueryBuilder<Tables, 'orders' | 'customers', OrderRow> {
     return db
         .selectFrom('orders')
         .innerJoin('customers', 'customers.id', 'orders.customerId')
         .selectAll('orders')
-        .select(['name as customerName', 'phone as customerPhone', 'locality as customerLocality']);
+        .select(['name as customerName', 'phone as customerPhone', 'locality as customerLocality'])
+        .select('customers.salesMemberId as customerSalesMemberId');
 }
 
 export function numberOf({year, serial}: {year: bigint; serial: bigint}): string {
@@ -34,13 +39,21 @@ function toOrder(row: OrderRow): Order {
         customerName: row.customerName,
         customerPhone: row.customerPhone,
         customerLocality: row.customerLocality,
+        customerSalesMemberId: row.customerSalesMemberId,
         warehouseId: row.warehouseId,
         salesMemberId: row.salesMemberId,
         status,
+        revision: Number(row.revision),
+        note: row.note,
+        deliverOn: row.deliverOn,
+        overLimit: Boolean(row.overLimit),
+        closedShort: Boolean(row.closedShort),
         subtotal: toFigure(row.subtotal),
         discount: toFigure(row.discount),
         total,
         paidAmount,
+        orderedBags: toFigure(row.orderedBags),
+        orderedKg: toFigure(row.orderedKg),
         remainingBags: toFigure(row.remainingBags),
         remainingKg: toFigure(row.remainingKg),
         clientRequestId: row.clientRequestId,
@@ -63,31 +76,45 @@ const selectWanted = prepared((db, {ids}: Given<{ids: string}>) =>
     selectOrders(db).innerJoin(wanted(ids), 'wanted.key', 'orders.id'),
 );
 
-/** In the order of `ids`, which must be known to be the company's. */
-export async function ordersWithIds({db}: Call, ids: string[]): Promise<Order[]> {
-    const rows = await selectWanted(db, {ids: idSet(ids)});
+/** In the order of `ids`. */
+export async function ordersWithIds(call: Call, ids: readonly string[]): Promise<Order[]> {
+    const rows = await selectWanted(call.db, {ids: idSet(ids)});
     const byId = new Map(rows.map(row => [row.id, row]));
-    return ids.map(id => toOrder(byId.get(id) as OrderRow));
+    return ids.map(id => toOrder(requireInCompany(call, 'order', byId.get(id))));
 }
 
-const selectLines = prepared((db, {id}: ById) =>
+const selectLines = prepared((db, {ids}: Given<{ids: string}>) =>
     db
-        .selectFrom('orderLines')
-        .innerJoin('products', 'products.id', 'orderLines.productId')
+        .selectFrom(wanted(ids))
+        .innerJoin('orderLines', 'orderLines.orderId', 'wanted.key')
         .selectAll('orderLines')
-        .select(['name as productName', 'unit', 'bagWeightKg'])
-        .where('orderId', '=', id)
+        .where('removed', '=', 0n)
         .orderBy('orderLines.id'),
 );
 
-/** In the order in which they were entered. */
-export async function linesOfOrder({db}: Call, orderId: string): Promise<OrderLine[]> {
-    const rows = await selectLines(db, {id: orderId});
-    return rows.map(({warehouseId, ...row}) => ({
-        ...row,
+function toLine(row: Tables['orderLines']): OrderLine {
+    return {
+        id: row.id,
+        orderId: row.orderId,
+        productId: row.productId,
+        productName: row.productName,
+        unit: row.unit,
         bagWeightKg: toFigureOrNull(row.bagWeightKg),
         quantity: toFigure(row.quantity),
         unitPrice: toFigure(row.unitPrice),
         dispatchedQty: toFigure(row.dispatchedQty),
-    }));
+        returnedQty: toFigure(row.returnedQty),
+    };
+}
+
+/** In the order of `ids`, each with its lines as they were entered. */
+export async function ordersWithLines(call: Call, ids: readonly string[]): Promise<OrderWithLines[]> {
+    const orders = await ordersWithIds(call, ids);
+    const lines = groupBy((await selectLines(call.db, {ids: idSet(ids)})).map(toLine), line => line.orderId);
+    return orders.map(order => Object.assign(order, {lines: lines.get(order.id) ?? []}));
+}
+
+export async function findOrderWithLines(call: Call, id: string): Promise<OrderWithLines> {
+    const [order] = await ordersWithLines(call, [id]);
+    return requireInCompany(call, 'order', order);
 }

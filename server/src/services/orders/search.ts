@@ -1,11 +1,24 @@
-import {fold, LIMITS} from '@feed-erp/domain';
+import {LIMITS, matchNumber, type NumberSearch, readNumberSearch} from '@feed-erp/domain';
+import {sql} from 'kysely';
+import type {Condition} from '../../db/fragments';
+import {idBoundary} from '../../db/ids';
+import {DAY_MS} from '../core/calendar';
 import type {Call} from '../core/call';
 import {searchCustomers} from '../customers/search';
 import {type Search, take} from '../customers/searchIndex';
-import {firstOrders, firstOrdersOf, following, numberedOrders, type OrderFilter, type OrderKey} from './ranges';
+import {
+    firstListed,
+    firstOrdersOf,
+    following,
+    narrowed,
+    numberedOrders,
+    type OrderFilter,
+    type OrderKey,
+} from './ranges';
+import {findOrder} from './records';
 
-/** `SO-2027-00012`, `so 2027 12`, `SO202700012`, `#00012` or `12`. */
-const ORDER_NUMBER = /^(?:so)?[\s#/-]*(?:(\d{4})(?:[\s/-]+|(?=\d{5})))?(\d{1,9})$/;
+type Finder = (filter: OrderFilter, limit: number) => Promise<OrderKey[]>;
+
 /** From this share of the customers up, reading orders in turn fills a page sooner than gathering each customer's. */
 const COMMON_SHARE = 0.02;
 /** Small at first, for a word that most customers match. The sum is twice what fills a page at the common share. */
@@ -22,7 +35,7 @@ async function readUntilFull(
     let lastId: string | undefined;
     for (const size of READING_BATCHES) {
         const batchSize = size * Math.max(1, Math.round(limit / LIMITS.defaultPageSize));
-        const batch = await firstOrders(call.db, following(filter, lastId), batchSize);
+        const batch = await firstListed(call, following(filter, lastId), batchSize);
         found.push(...batch.filter(order => search.finds(order.customerId)));
         if (found.length >= limit || batch.length < batchSize) {
             return found.slice(0, limit);
@@ -35,7 +48,7 @@ async function readUntilFull(
 async function ordersByCustomer(call: Call, filter: OrderFilter, typed: string, limit: number): Promise<OrderKey[]> {
     const search = await searchCustomers(call, typed);
     if (filter.customerId) {
-        return search.finds(filter.customerId) ? firstOrders(call.db, filter, limit) : [];
+        return search.finds(filter.customerId) ? firstListed(call, filter, limit) : [];
     }
     const commonFrom = Math.ceil(search.outOf * COMMON_SHARE);
     const few = take(search.matches(), commonFrom);
@@ -48,32 +61,85 @@ async function ordersByCustomer(call: Call, filter: OrderFilter, typed: string, 
     return firstOrdersOf(call, filter, customerIds, limit);
 }
 
-async function ordersByNumber(call: Call, filter: OrderFilter, search: string): Promise<OrderKey[]> {
-    const [, year, serial] = ORDER_NUMBER.exec(fold(search)) ?? [];
-    if (!serial) {
-        return [];
+/** Year by year, the orders with the serials that `serialsUpTo` picks from those in use. */
+function bySerials(call: Call, {year: typedYear}: NumberSearch, serialsUpTo: (last: number) => number[]): Finder {
+    return async (filter, limit) => {
+        const counters = await call.db
+            .selectFrom('orderCounters')
+            .select(['year', 'serial'])
+            .where('companyId', '=', call.company.id)
+            .orderBy('year', filter.direction)
+            .execute();
+        const found: OrderKey[] = [];
+        for (const {year, serial} of counters) {
+            if (found.length < limit && (!typedYear || typedYear === Number(year))) {
+                found.push(
+                    ...(await numberedOrders(call, filter, {year, serials: serialsUpTo(Number(serial))}, limit)),
+                );
+            }
+        }
+        return found.slice(0, limit);
+    };
+}
+
+/** `matchNumber` in SQL. The sums hide the columns from their index. */
+function hasNumberLike({year, digits = ''}: NumberSearch): Condition {
+    const ending = sql`serial % ${sql.lit(10 ** digits.length)} = ${sql.lit(Number(digits))}`;
+    return year ? sql`(year + 0 = ${sql.lit(year)} and ${ending})` : sql`(${ending})`;
+}
+
+/** A day's margin covers any time zone. */
+function aroundYear(filter: OrderFilter, year: number): OrderFilter {
+    const after = idBoundary(Math.max(0, Date.UTC(year, 0) - DAY_MS));
+    const before = idBoundary(Math.max(0, Date.UTC(year + 1, 0) + DAY_MS));
+    const later = following({...filter, direction: 'asc'}, after);
+    return {...following({...later, direction: 'desc'}, before), direction: filter.direction};
+}
+
+/** Orders whose numbers end in the digits, apart from that very number. With no digits, all of the year's. */
+function byPartOfNumber(call: Call, search: NumberSearch): Finder {
+    const {year, digits = ''} = search;
+    const [serial, step] = [Number(digits), 10 ** digits.length];
+    if (digits.length > 1) {
+        return bySerials(call, search, last =>
+            Array.from({length: Math.floor((last - serial) / step)}, (_, place) => serial + (place + 1) * step),
+        );
     }
-    const number = {companyId: call.company.id, year: year ? BigInt(year) : undefined, serial: BigInt(serial)};
-    return numberedOrders(call.db, filter, number);
+    // At least one order in ten matches, so reading them in turn soon fills a page.
+    const inPart: Condition = sql`${hasNumberLike(search)} and serial + 0 <> ${sql.lit(serial)}`;
+    return (filter, limit) => firstListed(call, narrowed(year ? aroundYear(filter, year) : filter, inPart), limit);
 }
 
 /**
- * The orders with that number, and then those of the customers that match. `12` is also part of many phone numbers,
- * and in one run by date their orders would bury the twelfth.
+ * The orders with that very number, then those whose numbers end so, and then those of the customers that match. `12`
+ * is also part of many phone numbers, and in one run by date their orders would bury the twelfth.
  */
 export async function searchOrders(
     call: Call,
     filter: OrderFilter,
-    search: string,
+    typed: string,
     {afterId, limit}: {afterId?: string; limit: number},
 ): Promise<OrderKey[]> {
-    const numbered = await ordersByNumber(call, filter, search);
-    const place = numbered.findIndex(order => order.id === afterId);
-    const pastNumbered = afterId !== undefined && place < 0;
-    const rest = pastNumbered ? following(filter, afterId) : filter;
-    const others = await ordersByCustomer(call, rest, search, limit + numbered.length);
-    return [
-        ...(pastNumbered ? [] : numbered.slice(place + 1)),
-        ...others.filter(order => !numbered.some(({id}) => id === order.id)),
-    ].slice(0, limit);
+    const number = readNumberSearch(typed);
+    if (!number || number.prefix === 'DN') {
+        return ordersByCustomer(call, following(filter, afterId), typed, limit);
+    }
+    const ranks: [rank: ReturnType<typeof matchNumber>, find: Finder][] = [
+        ['exact', bySerials(call, number, () => (number.digits ? [Number(number.digits)] : []))],
+        ['part', byPartOfNumber(call, number)],
+        [
+            undefined,
+            (rest, count) => ordersByCustomer(call, narrowed(rest, sql`not ${hasNumberLike(number)}`), typed, count),
+        ],
+    ];
+    const rankReached = afterId ? matchNumber(number, (await findOrder(call, afterId)).number) : 'exact';
+    const found: OrderKey[] = [];
+    for (const [rank, find] of ranks.slice(ranks.findIndex(([each]) => each === rankReached))) {
+        if (found.length < limit) {
+            found.push(
+                ...(await find(rank === rankReached ? following(filter, afterId) : filter, limit - found.length)),
+            );
+        }
+    }
+    return found;
 }

@@ -1,8 +1,8 @@
-import type {Dispatch, Vehicle} from '@feed-erp/domain';
+import {type Vehicle, vehicleKey} from '@feed-erp/domain';
 import {rowLimit} from '../../db/fragments';
 import {preparedInsert} from '../../db/prepared';
-import {sortKeyOf} from '../../db/values';
-import {scopeOf} from '../catalogue/warehouses';
+import type {Tables} from '../../db/tables';
+import {scopeOf, selectWarehousesIn} from '../catalogue/warehouses';
 import type {Query, WriteCall} from '../core/call';
 
 const RECENT_VEHICLES = 6;
@@ -13,31 +13,33 @@ const upsertVehicles = preparedInsert('vehicles', insert =>
             dispatchId: ref('excluded.dispatchId'),
             vehicleNo: ref('excluded.vehicleNo'),
             driverName: ref('excluded.driverName'),
+            driverPhone: ref('excluded.driverPhone'),
         })),
     ),
 );
 
-export async function rememberVehicle(call: WriteCall, warehouseId: string, dispatch: Dispatch): Promise<void> {
-    const {id: dispatchId, vehicleNo, driverName} = dispatch;
-    const key = sortKeyOf(vehicleNo).replace(/\s/g, '');
-    await upsertVehicles(call.db, [{warehouseId, key, companyId: call.company.id, dispatchId, vehicleNo, driverName}]);
+/** For the load that this call makes. */
+export async function rememberVehicle(call: WriteCall, warehouseId: string, vehicle: Vehicle): Promise<void> {
+    const {db, company, newRecordId: dispatchId} = call;
+    const key = vehicleKey(vehicle.vehicleNo);
+    await upsertVehicles(db, [{warehouseId, key, companyId: company.id, dispatchId, ...vehicle}]);
 }
 
 export const listVehicles: Query<'listVehicles'> = async (call, {warehouseId}) => {
-    const scope = await scopeOf(call, warehouseId);
-    const found = new Map<string, Vehicle>();
-    // A vehicle has a row for each warehouse that it has served, so one batch may hold fewer than it seems to.
-    for (let more = true; more && found.size < RECENT_VEHICLES;) {
-        const rows = await call.db
-            .selectFrom('vehicles')
-            .select(['key', 'vehicleNo', 'driverName'])
-            .where(scope.column, '=', scope.id)
-            .$if(found.size > 0, query => query.where('key', 'not in', [...found.keys()]))
-            .orderBy('dispatchId', 'desc')
-            .limit(rowLimit(RECENT_VEHICLES))
-            .execute();
-        rows.forEach(({key, ...vehicle}) => found.set(key, found.get(key) ?? vehicle));
-        more = rows.length === RECENT_VEHICLES;
+    const latest = call.db
+        .selectFrom('vehicles')
+        .selectAll()
+        .orderBy('dispatchId', 'desc')
+        .limit(rowLimit(RECENT_VEHICLES));
+    const rows: Tables['vehicles'][] = [];
+    for (const {id} of await selectWarehousesIn(call.db, await scopeOf(call, warehouseId)).execute()) {
+        rows.push(...(await latest.where('warehouseId', '=', id).execute()));
     }
-    return {items: [...found.values()].slice(0, RECENT_VEHICLES), nextCursor: null};
+    const items = rows
+        .sort((a, b) => (a.dispatchId < b.dispatchId ? 1 : -1))
+        // A vehicle has a row for each warehouse that it has served.
+        .filter((row, place) => rows.findIndex(other => other.key === row.key) === place)
+        .slice(0, RECENT_VEHICLES)
+        .map(({vehicleNo, driverName, driverPhone}) => ({vehicleNo, driverName, driverPhone}));
+    return {items, nextCursor: null};
 };

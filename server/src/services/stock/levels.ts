@@ -1,24 +1,36 @@
-import {describeAvailable, type Figure, Problem, type Shortage, ZERO} from '@feed-erp/domain';
+import assert from 'node:assert';
+import {describeAvailable, type Figure, Problem, type ProblemFacts, type Shortage, ZERO} from '@feed-erp/domain';
 import {idSet, wanted} from '../../db/fragments';
 import {newId} from '../../db/ids';
 import {type Given, prepared, preparedInsert} from '../../db/prepared';
 import type {Hundredths, Tables} from '../../db/tables';
 import {toHundredths} from '../../db/values';
 import {announce} from '../core/announce';
-import {authorship, type Call, requireInCompany, type WriteCall} from '../core/call';
+import {authorship, type Call, type WriteCall} from '../core/call';
 
 /** A product, and what one warehouse has of it. */
-type ProductStock = Tables['products'] & {levelId: string | null; onHand: Hundredths; reserved: Hundredths};
+export type ProductStock = Tables['products'] & {
+    warehouseId: string;
+    levelId: string | null;
+    onHand: Hundredths;
+    reserved: Hundredths;
+};
 export type WithStock<Line> = Line & {stock: ProductStock};
 
-interface Shift {
+/** What a movement says of itself. With no `refId`, it refers to itself. */
+export interface Cause extends Pick<Tables['stockMovements'], 'type' | 'note' | 'reference' | 'orderId'> {
+    id?: string;
+    refId?: string;
+}
+
+export interface Shift {
     /** Signed: what comes in or goes out. */
     move?: Figure;
     reserve?: Figure;
     release?: Figure;
+    /** Where lines move for different reasons, as in a load. */
+    cause?: Cause;
 }
-
-type Cause = Pick<Tables['stockMovements'], 'type' | 'refId' | 'note' | 'reference' | 'orderId'>;
 
 const selectStock = prepared((db, {warehouseId, productIds}: Given<{warehouseId: string; productIds: string}>) =>
     db
@@ -41,17 +53,27 @@ const upsertLevels = preparedInsert('stockLevels', insert =>
 
 const insertMovements = preparedInsert('stockMovements');
 
-/** Puts its product's stock on each line. No two lines may name one product. */
+/** Puts its product's stock on each line. What is `known`, having been read since the last shift, is not read again. */
 export async function withStock<Line extends {productId: string}>(
-    call: Call,
+    {db, company}: Call,
     warehouseId: string,
     lines: readonly Line[],
+    known: readonly ProductStock[] = [],
 ): Promise<WithStock<Line>[]> {
-    const rows = await selectStock(call.db, {warehouseId, productIds: idSet(lines.map(line => line.productId))});
-    const stocks = new Map(rows.map(row => [row.id, {...row, onHand: row.onHand ?? 0n, reserved: row.reserved ?? 0n}]));
-    return lines.map(line =>
-        Object.assign({}, line, {stock: requireInCompany(call, 'product', stocks.get(line.productId))}),
-    );
+    const stocks = new Map(known.filter(stock => stock.warehouseId === warehouseId).map(stock => [stock.id, stock]));
+    const missing = new Set(lines.map(line => line.productId).filter(id => !stocks.has(id)));
+    if (missing.size > 0) {
+        for (const row of await selectStock(db, {warehouseId, productIds: idSet([...missing])})) {
+            stocks.set(row.id, {...row, warehouseId, onHand: row.onHand ?? 0n, reserved: row.reserved ?? 0n});
+        }
+    }
+    return lines.map(line => {
+        const stock = stocks.get(line.productId);
+        if (stock?.companyId !== company.id) {
+            throw new Problem('not_found', 'That product was not found.', {productId: line.productId});
+        }
+        return {...line, stock};
+    });
 }
 
 export function requireUnarchived(lines: WithStock<unknown>[]): void {
@@ -65,52 +87,66 @@ export function requireUnarchived(lines: WithStock<unknown>[]): void {
     }
 }
 
-export function refuseShortages(shortages: Shortage[]): void {
+export function refuseShortages(shortages: Shortage[], facts?: ProblemFacts): void {
     if (shortages.length > 0) {
         const detail = shortages.map(({productName, available}) => `${productName}: ${describeAvailable(available)}`);
-        throw new Problem('insufficient_stock', detail.join('; '), {...shortages[0], shortages});
+        throw new Problem('insufficient_stock', detail.join('; '), {...shortages[0], shortages, ...facts});
     }
 }
 
 /**
- * The only way that stock changes. Whatever moves is written as a movement with `cause`, so that on-hand stays the
- * sum of the movements. The stock must have been read in this same call.
+ * The only way that stock changes. Whatever moves is written as a movement with its cause, so that on-hand stays the
+ * sum of the movements. Lines may share a product. Their stock must have been read in this call, since its last shift.
  */
 export async function shiftStock<Line>(
     call: WriteCall,
     warehouseId: string,
     lines: WithStock<Line>[],
     shiftOf: (line: Line) => Shift,
-    cause?: Cause,
+    sharedCause?: Cause,
 ): Promise<void> {
     const {db, now, company} = call;
-    const shifts = lines.map(line => {
-        const {move = ZERO, reserve = ZERO, release = ZERO} = shiftOf(line);
-        return {stock: line.stock, moved: toHundredths(move), reserved: toHundredths(reserve) - toHundredths(release)};
-    });
-    const levels = shifts.map(({stock, moved, reserved}) => ({
-        id: stock.levelId ?? newId(now),
-        productId: stock.id,
-        warehouseId,
-        onHand: stock.onHand + moved,
-        reserved: stock.reserved + reserved,
-    }));
-    await upsertLevels(db, levels);
-
-    const moves = shifts.filter(shift => shift.moved);
-    if (cause && moves.length > 0) {
-        const shared = {companyId: company.id, warehouseId, ...cause, ...authorship(call)};
-        const movementId = (): string => (cause.type === 'adjustment' ? cause.refId : newId(now));
-        await insertMovements(
-            db,
-            moves.map(({stock, moved}) => ({id: movementId(), productId: stock.id, quantity: moved, ...shared})),
-        );
+    const {byMemberId, at} = authorship(call);
+    const levels = new Map<string, Tables['stockLevels']>();
+    const movements: Tables['stockMovements'][] = [];
+    let changed = false;
+    for (const line of lines) {
+        const {id: productId, levelId, onHand, reserved} = line.stock;
+        const {move = ZERO, reserve = ZERO, release = ZERO, cause = sharedCause} = shiftOf(line);
+        const level = levels.get(productId) ?? {id: levelId ?? newId(now), productId, warehouseId, onHand, reserved};
+        const quantity = toHundredths(move);
+        level.onHand += quantity;
+        level.reserved += toHundredths(reserve) - toHundredths(release);
+        levels.set(productId, level);
+        changed ||= quantity !== 0n || reserve !== release;
+        if (quantity) {
+            assert(cause, 'Stock cannot move without a cause');
+            const {id = newId(now), refId = id, type, note, reference, orderId} = cause;
+            const companyId = company.id;
+            movements.push({
+                id,
+                companyId,
+                productId,
+                warehouseId,
+                type,
+                quantity,
+                refId,
+                note,
+                reference,
+                orderId,
+                byMemberId,
+                at,
+            });
+        }
     }
-    if (shifts.some(shift => shift.moved || shift.reserved)) {
+    await upsertLevels(db, [...levels.values()]);
+    await insertMovements(db, movements);
+
+    if (changed) {
         announce(call, {type: 'stock.changed', warehouseId});
     }
     // A first use fixes the product's unit and stops it being deleted, which the catalogue shows.
-    if (shifts.some(shift => !shift.stock.levelId)) {
+    if (lines.some(line => !line.stock.levelId)) {
         announce(call, {type: 'product.changed'});
     }
 }

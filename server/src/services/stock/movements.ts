@@ -1,4 +1,4 @@
-import {add, isNegative, type StockMovement} from '@feed-erp/domain';
+import {add, formatQuantity, isNegative, Problem, type StockMovement} from '@feed-erp/domain';
 import type {SelectQueryBuilder} from 'kysely';
 import {anyOf, rowLimit} from '../../db/fragments';
 import type {Db} from '../../db/store';
@@ -8,7 +8,7 @@ import {findProduct} from '../catalogue/products';
 import {activeWarehouse, scopeOf, selectWarehousesIn} from '../catalogue/warehouses';
 import type {Call, Command, Query} from '../core/call';
 import {pageFrom, readIdCursor} from '../core/paging';
-import {refuseShortages, shiftStock, withStock} from './levels';
+import {shiftStock, withStock} from './levels';
 
 type MovementRow = Tables['stockMovements'] & {byName: string};
 
@@ -20,8 +20,10 @@ function selectMovements(db: Db): SelectQueryBuilder<Tables, 'stockMovements' | 
         .select('name as byName');
 }
 
-function toMovement({companyId, quantity, ...plain}: MovementRow): StockMovement {
-    return {...plain, quantity: toFigure(quantity)};
+function toMovement(row: MovementRow): StockMovement {
+    const {id, warehouseId, productId, type, refId, byMemberId, at, byName, note, reference, orderId} = row;
+    const quantity = toFigure(row.quantity);
+    return {id, warehouseId, productId, type, quantity, refId, byMemberId, at, byName, note, reference, orderId};
 }
 
 async function findMovement({db}: Call, id: string): Promise<StockMovement> {
@@ -61,18 +63,15 @@ export const adjustStock: Command<'adjustStock'> = {
     async apply(call, {warehouseId, productId, quantity, reason}) {
         await activeWarehouse(call, warehouseId);
         const lines = await withStock(call, warehouseId, [{productId}]);
-        refuseShortages(
-            lines
-                .map(({stock}) => ({productId, productName: stock.name, available: toFigure(stock.onHand)}))
-                .filter(({available}) => isNegative(add(available, quantity))),
-        );
-        const cause = {
-            type: 'adjustment',
-            refId: call.newRecordId,
-            note: reason,
-            reference: null,
-            orderId: null,
-        } as const;
+        for (const {stock} of lines) {
+            const onHand = toFigure(stock.onHand);
+            if (isNegative(add(onHand, quantity))) {
+                const shortage = {productId, productName: stock.name, available: onHand, onHand};
+                const detail = `${stock.name}: ${formatQuantity(onHand, call.company.currency)} on hand`;
+                throw new Problem('insufficient_stock', detail, {...shortage, shortages: [shortage]});
+            }
+        }
+        const cause = {id: call.newRecordId, type: 'adjustment', note: reason, reference: null, orderId: null} as const;
         await shiftStock(call, warehouseId, lines, () => ({move: quantity}), cause);
         return findMovement(call, call.newRecordId);
     },

@@ -1,0 +1,98 @@
+/** Reads runs of the register from its index by warehouse. A company's register is its warehouses', merged. */
+import {add, type Cargo, type Figure, ZERO} from '@feed-erp/domain';
+import {type RawBuilder, type SelectQueryBuilder, sql} from 'kysely';
+import {type Condition, mergedRanges} from '../../db/fragments';
+import type {Tables} from '../../db/tables';
+import {toFigure, toFigureOrNull} from '../../db/values';
+import {type Scope, selectWarehousesIn} from '../catalogue/warehouses';
+import type {IdRange} from '../core/calendar';
+import type {Call} from '../core/call';
+
+const KEY_COLUMNS = ['id', 'year', 'orderId', 'customerId', 'vehicleKey'] as const;
+
+/** What a search needs to know of a dispatch. */
+export type DispatchKey = Pick<Tables['dispatches'], (typeof KEY_COLUMNS)[number]>;
+
+export async function warehouseIdsIn({db}: Call, scope: Scope): Promise<string[]> {
+    return scope.column === 'warehouseId'
+        ? [scope.id]
+        : (await selectWarehousesIn(db, scope).execute()).map(row => row.id);
+}
+
+function idBefore(before: string | undefined): Condition {
+    return before ? sql`id < ${before}` : sql`true`;
+}
+
+export async function latestDispatches(
+    {db}: Call,
+    warehouseIds: string[],
+    before: string | undefined,
+    limit: number,
+): Promise<DispatchKey[]> {
+    const ranges = warehouseIds.map((id): Condition => sql`"warehouseId" = ${id} and ${idBefore(before)}`);
+    const merged = mergedRanges<DispatchKey>('dispatches', [...KEY_COLUMNS], ranges, {direction: 'desc', limit});
+    return (await merged.execute(db)).rows;
+}
+
+export function totalCargo(parts: readonly Cargo[]): Cargo {
+    return parts.reduce(
+        (total, {bags, kg, weightKg}) => ({
+            bags: add(total.bags, bags),
+            kg: add(total.kg, kg),
+            weightKg: total.weightKg && weightKg && add(total.weightKg, weightKg),
+        }),
+        {bags: ZERO, kg: ZERO, weightKg: ZERO},
+    );
+}
+
+function total(expression: string): RawBuilder<bigint> {
+    return sql`cast(coalesce(sum(${sql.raw(expression)}), 0) as bigint)`;
+}
+
+function selectStanding(
+    {db}: Call,
+    warehouseIds: string[],
+    {after, before}: IdRange,
+): SelectQueryBuilder<Tables, 'dispatches', object> {
+    return db
+        .selectFrom('dispatches')
+        .where('warehouseId', 'in', warehouseIds)
+        .where('id', '>', after)
+        .where('id', '<', before)
+        .where('undoneAt', 'is', null);
+}
+
+/** All that left within `range` and was not undone. `knownKg` leaves out bags whose weight is unknown. */
+export async function cargoWithin(
+    call: Call,
+    warehouseIds: string[],
+    range: IdRange,
+): Promise<Cargo & {knownKg: Figure}> {
+    const row = await selectStanding(call, warehouseIds, range)
+        .select([
+            total('bags').as('bags'),
+            total('kg').as('kg'),
+            total('coalesce("weightKg", kg)').as('knownKg'),
+            total('case when "weightKg" is null then 1 end').as('unweighed'),
+        ])
+        .executeTakeFirstOrThrow();
+    const knownKg = toFigure(row.knownKg);
+    return {bags: toFigure(row.bags), kg: toFigure(row.kg), weightKg: row.unweighed ? null : knownKg, knownKg};
+}
+
+/** The same for the dispatches that a search finds. */
+export async function matchingCargoWithin(
+    call: Call,
+    warehouseIds: string[],
+    range: IdRange,
+    matches: (key: DispatchKey) => boolean,
+): Promise<Cargo> {
+    const rows = await selectStanding(call, warehouseIds, range)
+        .select([...KEY_COLUMNS, 'bags', 'kg', 'weightKg'])
+        .execute();
+    return totalCargo(
+        rows
+            .filter(matches)
+            .map(row => ({bags: toFigure(row.bags), kg: toFigure(row.kg), weightKg: toFigureOrNull(row.weightKg)})),
+    );
+}
