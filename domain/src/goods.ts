@@ -2,8 +2,6 @@ import {type Figure, multiply, sum} from './decimal';
 import type {Unit} from './entities/catalogue';
 import type {Cargo} from './entities/dispatches';
 
-export * from './dispatchRules';
-
 export interface Goods {
     unit: Unit;
     bagWeightKg: Figure | null;

@@ -4,7 +4,7 @@ import {idSet, wanted} from '../../db/fragments';
 import {type Given, prepared} from '../../db/prepared';
 import {type Call, type Query, requireWarehouseReach} from '../core/call';
 import {firstWithin, groupBy} from '../core/lists';
-import {paymentsOfOrders} from '../payments/payments';
+import {paymentsOfOrders} from '../payments/records';
 import {dispatchesOfOrders} from './dispatchRecords';
 import {type OrderWithLines, ordersWithLines} from './records';
 
