@@ -1,6 +1,6 @@
-import {field, fill, meanwhile, openTab, restart, see, seeNo, tap} from '../support/phone';
-import {launchIntoDraft, reopenDraft} from '../support/steps';
-import {allOrders, company, failStorageOnce, inNewWorld} from '../support/world';
+import {field, fill, meanwhile, openTab, restart, see, seeNo, tap, waitOutTheDeadline} from '../support/phone';
+import {launchIntoDraft, reopenDraft, setAirplaneMode} from '../support/steps';
+import {allOrders, company, failStorageOnce, fake, inNewWorld} from '../support/world';
 
 inNewWorld();
 
@@ -17,16 +17,74 @@ test('survives a restart exactly as typed, and is gone once booked', async () =>
     expect(await allOrders()).toMatchObject([{total: '3900.00'}]);
     await restart();
     await openTab('Orders');
-    seeNo('Continue draft order');
+    seeNo(/^Draft for/);
 });
 
-test("is not replaced by another customer's order without a question", async () => {
-    await company.addCustomer({name: 'Hill Poultry'});
-    await launchIntoDraft();
-    await tap('Cancel', 'Back', /^Hill Poultry/, 'New order', 'Continue that order');
-    see(/^Lake Dairy/, 'Total: ₹10,000');
-    await tap('Cancel', 'New order', 'Discard it and start for Hill Poultry');
-    see(/^Hill Poultry/, 'Total: ₹0');
+describe('for each customer', () => {
+    beforeEach(async () => {
+        await company.addCustomer({name: 'Hill Poultry'});
+        await launchIntoDraft();
+    });
+
+    async function draftForHill() {
+        await tap('Cancel', 'Back', /^Hill Poultry/, 'New order', 'Add product', /^Layer Mash/);
+        await fill({'Quantity of Layer Mash': '5'});
+    }
+
+    test('a round without signal loses none, and each is sent only by a tap', async () => {
+        await tap('Cancel');
+        await setAirplaneMode(true);
+        await openTab('Orders');
+        await tap('New order', /^Choose customer/, /^Hill Poultry/, 'Add product', /^Layer Mash/);
+        await fill({'Quantity of Layer Mash': '5', 'Note for the warehouse': 'Back gate'});
+        await restart();
+        await setAirplaneMode(false);
+        await openTab('Orders');
+        see(/^Draft for Lake Dairy, Calf Starter, ₹10,000, Not booked/, /^Draft for Hill Poultry, Layer Mash, ₹2,000/);
+        expect(fake.sent('bookOrder')).toEqual([]);
+
+        await tap(/^Draft for Hill Poultry/, 'Book order', 'Back');
+        expect(await allOrders()).toMatchObject([{customerName: 'Hill Poultry', note: 'Back gate'}]);
+        seeNo(/^Draft for Hill Poultry/);
+        see(/^Draft for Lake Dairy/);
+    });
+
+    test("one customer's unconfirmed booking does not hold up another's", async () => {
+        fake.timeOut('bookOrder', 'before');
+        await tap('Book order');
+        await waitOutTheDeadline();
+        await draftForHill();
+        await tap('Book order');
+        expect(await allOrders()).toMatchObject([{customerName: 'Hill Poultry', total: '2000.00'}]);
+
+        await openTab('Orders');
+        await tap(/^Draft for Lake Dairy.*Not confirmed/, 'Send again');
+        expect(await allOrders()).toMatchObject([{customerName: 'Lake Dairy'}, {customerName: 'Hill Poultry'}]);
+    });
+
+    test('a draft written for the wrong customer moves to the right one', async () => {
+        await tap(/^Lake Dairy/, /^Hill Poultry/, 'Cancel');
+        await openTab('Orders');
+        see(/^Draft for Hill Poultry, Calf Starter, ₹10,000/);
+        seeNo(/^Draft for Lake Dairy/);
+    });
+
+    test('choosing a customer who has a draft overwrites neither', async () => {
+        await draftForHill();
+        await tap(/^Hill Poultry/, /^Lake Dairy/, 'Open their draft');
+        see('Total: ₹10,000');
+        await tap('Cancel');
+        await openTab('Orders');
+        see(/^Draft for Lake Dairy.*₹10,000/, /^Draft for Hill Poultry.*₹2,000/);
+    });
+
+    test('discarding one leaves the others', async () => {
+        await draftForHill();
+        await tap('Discard this order', 'Discard', 'Cancel');
+        await openTab('Orders');
+        see(/^Draft for Lake Dairy/);
+        seeNo(/^Draft for Hill Poultry/);
+    });
 });
 
 test('keeps its warehouse when another is added', async () => {

@@ -9,6 +9,7 @@ import {
     type OrderLine,
     ownersOf,
     remainingOf,
+    weightOf,
 } from '@feed-erp/domain';
 import type {ReactElement} from 'react';
 import {ScrollView} from 'react-native';
@@ -24,6 +25,7 @@ import {useWorkspace} from '../../hooks/useWorkspace';
 import {type RouteProps, useAppNavigation} from '../../navigation/routes';
 import {dotted} from '../../utils/formats';
 import {productNote} from '../../utils/productNote';
+import {CreditOffer} from '../payments/CreditOffer';
 import {PaymentRow} from '../payments/PaymentList';
 import {OrderHeading} from './OrderHeading';
 import {Timeline} from './Timeline';
@@ -40,6 +42,7 @@ export function OrderScreen({route: {params}}: RouteProps<'Order'>): ReactElemen
 
 function Line({line, onChange}: {line: OrderLine; onChange?(): void}): ReactElement {
     const {measure, money, quantity} = useWorkspace().formats;
+    const weight = line.unit === 'bag' ? weightOf(line) : null;
     const complete = isPositive(line.quantity) && !isPositive(remainingOf(line));
     return (
         <Row
@@ -47,6 +50,7 @@ function Line({line, onChange}: {line: OrderLine; onChange?(): void}): ReactElem
             subtitle={`${measure(line.quantity, line.unit)} × ${money(line.unitPrice)} = ${money(lineTotal(line))}`}
             detail={dotted(
                 productNote(line),
+                weight && isPositive(weight) && `${measure(weight, 'kg')} in all`,
                 isPositive(line.returnedQty) && `${measure(line.returnedQty, line.unit)} returned`,
             )}
             figure={`${quantity(line.dispatchedQty)} of ${quantity(line.quantity)}`}
@@ -128,6 +132,7 @@ function Details({order, read}: {order: OrderDetail; read: Read<unknown>}): Reac
                 ))}
                 <Block>
                     <Bill order={order} />
+                    {mayPay && <CreditOffer customerId={customerId} />}
                     {mayCancel && (
                         <Button
                             label="Cancel order"
