@@ -37,9 +37,6 @@ export type DraftStore = StoreApi<Drafts>;
 
 const KEY = 'draft';
 
-/** @deprecated Use `removeDraft`. */
-export const BLANK_DRAFT = {drafts: []};
-
 export function blankDraft(customer: DirectoryEntry | null): Draft {
     return {customer, warehouseId: null, lines: [], discount: '', note: '', deliverOn: null};
 }
