@@ -18,13 +18,15 @@ const newPassword = typedPassword.refine(
 );
 
 /** A place's zone. Some engines also take an offset, such as `+05:30`, on which the others would fail. */
-export function isTimeZone(timeZone: string): boolean {
+export function isTimeZone(name: string): boolean {
     try {
-        return /^[a-z][^:]*$/i.test(timeZone) && Boolean(new Intl.DateTimeFormat('en', {timeZone}));
+        return /^[a-z][^:]*$/i.test(name) && Boolean(new Intl.DateTimeFormat('en', {timeZone: name}));
     } catch {
         return false;
     }
 }
+
+export const knownTimeZone = text.refine(isTimeZone, 'Not a known time zone');
 
 /** Hermes has no list of currencies, so on a phone the server is the one to refuse. */
 function isCurrency(code: string): boolean {
@@ -46,10 +48,10 @@ export const newCompany = passwordWrite.extend({
     name: text,
     email,
     password: newPassword,
-    timeZone: blankable(text.refine(isTimeZone, 'Not a known time zone')),
+    timeZone: blankable(knownTimeZone).describe("Without one, the server's own"),
 });
 
-export const companyChange = write.extend({name: text});
+export const companyChange = write.extend({name: text.optional()});
 
 export const credentials = z.object({email, password: typedPassword});
 
@@ -68,7 +70,7 @@ export const passwordChange = passwordWrite.extend({
     newPassword,
 });
 
-export const profileChange = write.extend({name: text});
+export const profileChange = write.extend({name: text.optional()});
 
 export const WAREHOUSE_NEEDED = 'Choose the warehouse that this manager runs';
 

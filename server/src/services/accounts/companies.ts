@@ -61,7 +61,7 @@ export const createCompany: Service<'createCompany', GuestCall> = (call, input) 
 
 export const changeCompany: Command<'changeCompany'> = {
     replay: async ({company}) => company,
-    async apply(call, {name}) {
+    async apply(call, {name = call.company.name}) {
         await call.db.updateTable('companies').set({name}).where('id', '=', call.company.id).execute();
         announce(call, {type: 'team.changed', id: call.company.id});
         return {...call.company, name};

@@ -6,7 +6,7 @@ export const getProfile: Query<'getProfile'> = async ({member, company}) => ({me
 
 export const changeProfile: Command<'changeProfile'> = {
     replay: async ({member}) => member,
-    async apply(call, {name}) {
+    async apply(call, {name = call.member.name}) {
         const {id} = call.member;
         await call.db.updateTable('members').set(named(name)).where('id', '=', id).execute();
         announceToAdmins(call, id, id);

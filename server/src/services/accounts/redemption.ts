@@ -39,7 +39,7 @@ async function findOffered(
         : undefined;
 }
 
-async function useCode(call: GuestCall, found: AccessCode, input: Redemption): Promise<SignIn> {
+async function spendCode(call: GuestCall, found: AccessCode, input: Redemption): Promise<SignIn> {
     const {id, companyId, email, role, warehouseId} = found;
     const {code, name, clientRequestId: passwordRequestId = null} = input;
     const password = {passwordHash: await hashPassword(input.password), passwordRequestId};
@@ -74,7 +74,7 @@ export const redeemCode: Service<'redeemCode', GuestCall> = async (call, input) 
     if (!found) {
         throw wrongCode();
     }
-    return useCode(call, found, input).catch(refusal =>
+    return spendCode(call, found, input).catch(refusal =>
         signInIfRepeated(call, {...input, email: found.email}, refusal),
     );
 };

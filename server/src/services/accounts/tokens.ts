@@ -6,7 +6,7 @@ import type {Store} from '../../db/store';
 import {DAY_MS, MINUTE_MS} from '../core/calendar';
 import type {Caller} from './identity';
 
-export const TOKEN_LIFE_MS = {access: 15 * MINUTE_MS, refresh: 30 * DAY_MS};
+export const TOKEN_LIFE_MS = {access: 15 * MINUTE_MS, refresh: 30 * DAY_MS, download: 2 * MINUTE_MS};
 type Use = keyof typeof TOKEN_LIFE_MS;
 
 export interface Claims extends Required<Caller> {
@@ -19,8 +19,11 @@ type Payload = Claims & {use: Use; exp: number};
 export interface Tokens {
     /** The refresh token lasts as long as its sign-in. */
     issue(claims: Claims, now: Date, signedInUntil: string): Pick<SignIn, 'accessToken' | 'refreshToken'>;
-    /** Nothing for a token that is forged, expired or meant for the other use. */
-    read(use: Use, token: string, now: Date): Claims | undefined;
+    /** For a link that a browser opens. It belongs to no sign-in. */
+    issueDownload(caller: Caller, now: Date): string;
+    /** Nothing for a token that is forged, expired or meant for another use. */
+    read(use: 'access' | 'refresh', token: string, now: Date): Claims | undefined;
+    read(use: 'download', token: string, now: Date): Caller | undefined;
 }
 
 const SECRET_NAME = 'tokens';
@@ -39,23 +42,24 @@ async function loadSecret(store: Store): Promise<string> {
 }
 
 function tokensSignedWith(key: string): Tokens {
-    const sign = createSigner({key, algorithm: 'HS256', noTimestamp: true});
+    const signer = createSigner({key, algorithm: 'HS256', noTimestamp: true});
+    const sign = (claims: Caller, use: Use, expiresAt: number): string =>
+        signer({...claims, use, exp: Math.floor(expiresAt / 1000)});
     // The library would judge expiry by the process's clock rather than the one passed in.
     const verify = createVerifier({key, algorithms: ['HS256'], ignoreExpiration: true});
     // A good signature stays good. Use and expiry are still checked on every call, as is the sign-in.
     const verified = new LruMap<Payload>(REMEMBERED_TOKENS);
     return {
         issue({companyId, memberId, signInId, generation}, now, signedInUntil) {
-            const token = (use: Use, expiresAt: number): string => {
-                const exp = Math.floor(expiresAt / 1000);
-                return sign({use, exp, companyId, memberId, signInId, generation});
-            };
+            const claims = {companyId, memberId, signInId, generation};
             return {
-                accessToken: token('access', now.getTime() + TOKEN_LIFE_MS.access),
-                refreshToken: token('refresh', Date.parse(signedInUntil)),
+                accessToken: sign(claims, 'access', now.getTime() + TOKEN_LIFE_MS.access),
+                refreshToken: sign(claims, 'refresh', Date.parse(signedInUntil)),
             };
         },
-        read(use, token, now) {
+        issueDownload: ({companyId, memberId}, now) =>
+            sign({companyId, memberId}, 'download', now.getTime() + TOKEN_LIFE_MS.download),
+        read(use: Use, token: string, now: Date) {
             try {
                 const claims: Payload = verified.get(token) ?? verify(token);
                 verified.set(token, claims);
