@@ -98,7 +98,7 @@ test("a new role and a deactivation reach the member's phone at once", async ({c
     await admin.tap('Back');
     await admin.tap('North');
     await insist(admin, 'Deactivate');
-    await expect(admin.question()).toContainText(/Not saved: deactivation of North.*manager/i);
+    await expect(admin.text(/^North cannot be deactivated.*manager/)).toBeVisible();
 });
 
 test('a reset code sets a new password, and a revoked invite is refused', async ({

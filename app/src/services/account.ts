@@ -21,12 +21,15 @@ export interface SignedIn {
 export interface AccountState {
     starting: boolean;
     signedIn?: SignedIn;
+    /** The sign-in's server. Before one, it is the address as last typed. */
     serverUrl: string;
     /** Why the last sign-in ended, if the member did not end it. */
     signOutReason?: string;
     rootWarning: boolean;
     start(): Promise<void>;
     enter<Name extends SignInEndpoint>(serverUrl: string, endpoint: Name, input: Input<Name>): Promise<void>;
+    setServerUrl(typed: string): void;
+    changePassword(input: Omit<Input<'changePassword'>, 'refreshToken'>): Promise<void>;
     signOut(): Promise<void>;
     dismissRootWarning(): void;
 }
@@ -98,6 +101,16 @@ export function createAccount(transport: Transport): Account {
                 };
                 await Promise.all([keep(secret), AsyncStorage.setItem(SERVER_KEY, serverUrl)]);
                 open(secret);
+            },
+
+            setServerUrl: serverUrl => set({serverUrl}),
+
+            async changePassword(input) {
+                const session = get().signedIn?.session;
+                if (!session) {
+                    throw new Error('Sign in to continue.');
+                }
+                await session.call('changePassword', {...input, refreshToken: session.current().refreshToken});
             },
 
             async signOut() {

@@ -1,5 +1,7 @@
 import type {Invite, Member, Product, Warehouse} from '@feed-erp/domain';
+import {ChangePasswordScreen} from '../../screens/account/ChangePasswordScreen';
 import {ProfileScreen} from '../../screens/account/ProfileScreen';
+import {ChangeNameScreen, RenameCompanyScreen} from '../../screens/account/RenameScreens';
 import {CatalogueScreen} from '../../screens/catalogue/CatalogueScreen';
 import {ProductFormScreen} from '../../screens/catalogue/ProductFormScreen';
 import {EditMemberScreen} from '../../screens/team/EditMemberScreen';
@@ -27,6 +29,9 @@ export const OFFICE_STACK: Screens<OfficeStackRoutes> = {
 };
 
 export type OfficeModalRoutes = {
+    ChangeName: undefined;
+    ChangePassword: undefined;
+    RenameCompany: undefined;
     ProductForm: {product: Product} | undefined;
     NewInvite: undefined;
     EditMember: {member: Member};
@@ -34,6 +39,9 @@ export type OfficeModalRoutes = {
 };
 
 export const OFFICE_MODALS: Screens<OfficeModalRoutes> = {
+    ChangeName: () => ChangeNameScreen,
+    ChangePassword: () => ChangePasswordScreen,
+    RenameCompany: () => RenameCompanyScreen,
     ProductForm: () => ProductFormScreen,
     NewInvite: () => NewInviteScreen,
     EditMember: () => EditMemberScreen,

@@ -1,78 +1,73 @@
-import {ENDPOINTS, type Input, Problem} from '@feed-erp/domain';
-import {type ReactElement, type ReactNode, useState} from 'react';
-import {FormProvider} from 'react-hook-form';
+import type {Input, Problem} from '@feed-erp/domain';
+import {type ReactElement, type ReactNode, useEffect} from 'react';
+import {FormProvider, useFormContext} from 'react-hook-form';
+import type {z} from 'zod';
 import {Button} from '../../components/Button';
-import {TextField} from '../../components/Fields';
-import {FormFrame} from '../../containers/FormScreen';
+import {TextBox} from '../../components/Fields';
 import {Block} from '../../components/Layout';
+import {FormFrame} from '../../containers/FormScreen';
 import {useAccount} from '../../hooks/useAccount';
-import {useCheckedForm} from '../../hooks/useCheckedForm';
 import {useLeaveGuard} from '../../hooks/useLeaveGuard';
+import {usePasswordForm} from '../../hooks/usePasswordForm';
 import type {SignInEndpoint} from '../../services/account';
-import {messageOf, NoReply} from '../../services/api';
 import {serverAddress} from '../../utils/serverAddress';
 
 interface Props<Name extends SignInEndpoint> {
     /** The screen's title and its button. */
     title: string;
     endpoint: Name;
+    /** Checks the values. */
+    schema: z.ZodObject;
     values: Input<Name>;
     /** Under the server address. */
     after?: ReactNode;
+    onRefused?(problem: Problem): void;
     children(submit: () => void): ReactNode;
 }
 
 const UNREACHABLE =
     'The server did not answer. Check the signal and the address, and that this device trusts its certificate.';
-const MAYBE_DONE = 'If it went through after all, sign in with your e-mail and this password.';
+const SAFE_TO_REPEAT = 'Then try again: it will not be done twice.';
+
+/** One address for all three forms: what is typed in one shows in the others. */
+function ServerAddressField(): ReactElement {
+    const {setValue, getFieldState, formState} = useFormContext();
+    const serverUrl = useAccount(state => state.serverUrl);
+    const setServerUrl = useAccount(state => state.setServerUrl);
+    const error = getFieldState('serverUrl', formState).error?.message;
+    const {isSubmitted} = formState;
+    useEffect(
+        () => setValue('serverUrl', serverUrl, {shouldValidate: isSubmitted}),
+        [setValue, serverUrl, isSubmitted],
+    );
+    return <TextBox label="Server address" keypad="address" value={serverUrl} error={error} onChange={setServerUrl} />;
+}
 
 /** What the three ways in share: the server address, the button, and errors that keep what was typed. */
-export function GuestForm<Name extends SignInEndpoint>({
-    title,
-    endpoint,
-    values,
-    after,
-    children,
-}: Props<Name>): ReactElement {
+export function GuestForm<Name extends SignInEndpoint>(props: Props<Name>): ReactElement {
+    const {title, endpoint, schema, values, after, onRefused, children} = props;
     const enter = useAccount(state => state.enter);
-    const lastServerUrl = useAccount(state => state.serverUrl);
-    const [failure, setFailure] = useState<string>();
-    const schema = ENDPOINTS[endpoint].body.extend({serverUrl: serverAddress});
-    const {form, fault, whenValid, markRefused} = useCheckedForm(schema, {...values, serverUrl: lastServerUrl});
-    const {isDirty, isSubmitting} = form.formState;
     const signingIn = endpoint === 'signIn';
-    useLeaveGuard(isDirty && !signingIn);
-
-    async function send(valid: object): Promise<void> {
-        const {serverUrl, ...input} = valid as {serverUrl: string};
-        try {
-            await enter(serverUrl, endpoint, input as Input<Name>);
-        } catch (error) {
-            if (error instanceof Problem) {
-                markRefused(error);
-            }
-            const unreachable = signingIn ? UNREACHABLE : `${UNREACHABLE} ${MAYBE_DONE}`;
-            setFailure(error instanceof NoReply ? unreachable : messageOf(error));
-        }
-    }
-
-    function submit(): void {
-        if (!isSubmitting) {
-            setFailure(undefined);
-            void whenValid(send);
-        }
-    }
+    const {form, failure, busy, submit} = usePasswordForm({
+        schema: schema.extend({serverUrl: serverAddress}),
+        values,
+        send: ({serverUrl, ...input}) => enter(String(serverUrl), endpoint, input as Input<Name>),
+        noReply: signingIn ? UNREACHABLE : `${UNREACHABLE} ${SAFE_TO_REPEAT}`,
+        onRefused,
+    });
+    const {dirtyFields} = form.formState;
+    useLeaveGuard(!signingIn && Object.keys(values).some(field => field in dirtyFields));
 
     return (
         <FormProvider {...form}>
             <FormFrame
                 title={title}
                 first={signingIn}
-                failure={failure ?? fault}
-                footer={<Button label={title} busy={isSubmitting} onPress={submit} />}>
+                failure={failure}
+                footer={<Button label={title} busy={busy} onPress={submit} />}>
                 <Block>
                     {children(submit)}
-                    <TextField name="serverUrl" label="Server address" keypad="address" />
+                    <ServerAddressField />
                     {after}
                 </Block>
             </FormFrame>

@@ -1,16 +1,19 @@
-import {ROLE_NAMES} from '@feed-erp/domain';
+import {can, ROLE_NAMES} from '@feed-erp/domain';
 import type {ReactElement} from 'react';
 import {ScrollView, StyleSheet, View} from 'react-native';
 import {Avatar} from 'react-native-paper';
 import {Button} from '../../components/Button';
-import {Block, Facts, Heading, SectionHeader} from '../../components/Layout';
+import {Block, Facts, Heading, SectionHeader, Spread} from '../../components/Layout';
 import {useAsk} from '../../components/Questions';
 import {Screen} from '../../containers/Screen';
 import {appVersion, deviceName} from '../../device/about';
 import {useAccount} from '../../hooks/useAccount';
 import {useWarehouses} from '../../hooks/useWarehouses';
 import {useWorkspace} from '../../hooks/useWorkspace';
+import {useAppNavigation} from '../../navigation/routes';
+import {listDrafts} from '../../services/draft';
 import {GUTTER, useColors} from '../../styles/theme';
+import {counted} from '../../utils/formats';
 
 function initialsOf(name: string): string {
     return name
@@ -26,13 +29,15 @@ export function ProfileScreen(): ReactElement {
     const signOut = useAccount(state => state.signOut);
     const warehouse = useWarehouses().nameOf(member.warehouseId);
     const ask = useAsk();
+    const navigation = useAppNavigation();
 
     async function confirmSignOut(): Promise<void> {
         const unconfirmed = Object.values(writes.state.getState()).flatMap(write => write?.label ?? []);
+        const drafts = listDrafts(draft.getState()).length;
         const warnings = [
             unconfirmed.length > 0 &&
                 `Not confirmed: ${unconfirmed.join('; ')}. Once you sign out, this device can no longer find out whether it was saved.`,
-            draft.getState().lines.length > 0 && 'Your unfinished order will be deleted from this device.',
+            drafts > 0 && `${counted(drafts, 'unfinished order')} will be deleted from this device.`,
         ];
         if (
             await ask({
@@ -61,6 +66,22 @@ export function ProfileScreen(): ReactElement {
                         <Heading name={member.name} reference={member.email} />
                     </View>
                 </View>
+                <Block flush>
+                    <Spread>
+                        <Button
+                            label="Change name"
+                            look="outlined"
+                            grow
+                            onPress={() => navigation.navigate('ChangeName')}
+                        />
+                        <Button
+                            label="Change password"
+                            look="outlined"
+                            grow
+                            onPress={() => navigation.navigate('ChangePassword')}
+                        />
+                    </Spread>
+                </Block>
                 <SectionHeader title={company.name} />
                 <Block>
                     <Facts
@@ -70,6 +91,13 @@ export function ProfileScreen(): ReactElement {
                             {label: 'Time zone', value: company.timeZone},
                         ]}
                     />
+                    {can(member, 'company.write') && (
+                        <Button
+                            label="Rename company"
+                            look="outlined"
+                            onPress={() => navigation.navigate('RenameCompany')}
+                        />
+                    )}
                 </Block>
                 <SectionHeader title="This device" />
                 <Block>

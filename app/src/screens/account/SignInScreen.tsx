@@ -1,3 +1,4 @@
+import {credentials} from '@feed-erp/domain';
 import type {ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
 import {Button} from '../../components/Button';
@@ -44,7 +45,12 @@ export function SignInScreen(): ReactElement {
     );
 
     return (
-        <GuestForm title="Sign in" endpoint="signIn" values={{email: '', password: ''}} after={otherWays}>
+        <GuestForm
+            title="Sign in"
+            endpoint="signIn"
+            schema={credentials}
+            values={{email: '', password: ''}}
+            after={otherWays}>
             {submit => (
                 <>
                     <Logo />

@@ -9,8 +9,8 @@ import {useAll} from '../../hooks/useRead';
 import {useSearch} from '../../hooks/useSearch';
 import {useWorkspace} from '../../hooks/useWorkspace';
 import {useAppNavigation} from '../../navigation/routes';
-import {dotted} from '../../utils/formats';
 import {ARCHIVED_TAG} from '../../utils/labels';
+import {productNote} from '../../utils/productNote';
 
 export function CatalogueScreen(): ReactElement {
     const {formats} = useWorkspace();
@@ -27,14 +27,11 @@ export function CatalogueScreen(): ReactElement {
             read={read}
             footer={<Button label="Add product" icon="plus" onPress={() => navigation.navigate('ProductForm')} />}>
             <SearchBox label="Search name or SKU" onChange={setText} />
-            <ItemList read={{...read, data}} empty={empty}>
+            <ItemList read={{...read, data, key: text}} empty={empty}>
                 {product => (
                     <Row
                         title={product.name}
-                        subtitle={dotted(
-                            product.sku,
-                            product.bagWeightKg && `${formats.quantity(product.bagWeightKg)} kg bag`,
-                        )}
+                        subtitle={productNote(product)}
                         tags={[product.archived && ARCHIVED_TAG]}
                         figure={formats.money(product.price)}
                         caption={`a ${product.unit}`}

@@ -4,6 +4,7 @@ import {useWatch} from 'react-hook-form';
 import {ActionButton} from '../../containers/ActionButton';
 import {choicesOf, SelectField, TextField} from '../../components/Fields';
 import {FormScreen} from '../../containers/FormScreen';
+import {SaveWithButton} from './SaveWithButton';
 import {Block} from '../../components/Layout';
 import {useWorkspace} from '../../hooks/useWorkspace';
 import {useWriteForm} from '../../hooks/useWriteForm';
@@ -51,11 +52,10 @@ export function ProductFormScreen({route: {params}}: RouteProps<'ProductForm'>):
                     hint="Stock is flagged as low when less than this is available."
                 />
                 {product && (
-                    <ActionButton
+                    <SaveWithButton
                         label={product.archived ? 'Restore product' : 'Archive product'}
-                        endpoint="changeProduct"
-                        input={{id: product.id, archived: !product.archived}}
-                        describes={`${product.archived ? 'restoring' : 'archiving'} of ${product.name}`}
+                        form={form}
+                        change={{archived: !product.archived}}
                         warning={
                             product.archived
                                 ? undefined
@@ -64,7 +64,6 @@ export function ProductFormScreen({route: {params}}: RouteProps<'ProductForm'>):
                                       text: 'It can no longer be booked. Open orders and receipts still finish.',
                                   }
                         }
-                        onSaved={form.close}
                     />
                 )}
                 {product && !product.used && (

@@ -22,7 +22,10 @@ export function InviteScreen({route: {params}}: RouteProps<'Invite'>): ReactElem
                 <Heading name={email} reference={dotted(ROLE_NAMES[role], useWarehouses().nameOf(warehouseId))} />
                 <Block flush>
                     {spent ? (
-                        <Notice tone="info" text="This invite has been accepted, revoked or has expired." />
+                        <Notice
+                            tone="info"
+                            text="This invite has been accepted, replaced or revoked, or has expired."
+                        />
                     ) : (
                         <CodeCard code={code} expiresAt={expiresAt} />
                     )}

@@ -1,16 +1,18 @@
-import {type Member, type ResetCode, ROLE_NAMES} from '@feed-erp/domain';
-import {type ReactElement, useState} from 'react';
+import {type Member, ROLE_NAMES} from '@feed-erp/domain';
+import type {ReactElement} from 'react';
 import {ScrollView} from 'react-native';
 import {ActionButton} from '../../containers/ActionButton';
 import {Button} from '../../components/Button';
 import {Block, Facts, Heading} from '../../components/Layout';
+import {useAsk} from '../../components/Questions';
 import {Loaded} from '../../containers/Loaded';
 import {Screen} from '../../containers/Screen';
-import {useAll} from '../../hooks/useRead';
+import {useAll, useRead} from '../../hooks/useRead';
 import {useWarehouses} from '../../hooks/useWarehouses';
 import {type RouteProps, useAppNavigation} from '../../navigation/routes';
+import {counted} from '../../utils/formats';
 import {DEACTIVATED_TAG} from '../../utils/labels';
-import {CodeCard} from './CodeCard';
+import {ResetCodeSection} from './ResetCodeSection';
 
 export function MemberScreen({route: {params}}: RouteProps<'Member'>): ReactElement {
     const read = useAll('listMembers', {});
@@ -29,7 +31,19 @@ function Details({member}: {member: Member}): ReactElement {
     const {id, name, email, role, active} = member;
     const navigation = useAppNavigation();
     const warehouse = useWarehouses().nameOf(member.warehouseId);
-    const [reset, setReset] = useState<ResetCode>();
+    const ask = useAsk();
+    const customerCount = useRead('countCustomersOf', {id}).data?.count ?? 0;
+    const customers = counted(customerCount, 'customer');
+    const handOver = (): void => navigation.navigate('Handover', {memberId: id});
+
+    async function offerHandover(saved: Member): Promise<void> {
+        const text = `${name} is deactivated, and is still the Sales Executive of ${customers}.`;
+        const question = {title: 'Hand their customers over?', text, confirm: 'Hand over', dismiss: 'Later'};
+        if (!saved.active && customerCount > 0 && (await ask(question))) {
+            handOver();
+        }
+    }
+
     return (
         <ScrollView>
             <Heading name={name} reference={email} tags={[!active && DEACTIVATED_TAG]} />
@@ -45,16 +59,8 @@ function Details({member}: {member: Member}): ReactElement {
                     look="outlined"
                     onPress={() => navigation.navigate('EditMember', {member})}
                 />
-                {active && (
-                    <ActionButton
-                        label="Issue password reset code"
-                        endpoint="issueResetCode"
-                        input={{id}}
-                        describes={`reset code for ${name}`}
-                        onSaved={setReset}
-                    />
-                )}
-                {active && reset && <CodeCard {...reset} />}
+                {customerCount > 0 && <Button label="Hand over customers" look="outlined" onPress={handOver} />}
+                {active && <ResetCodeSection member={member} />}
                 <ActionButton
                     label={active ? 'Deactivate' : 'Reactivate'}
                     endpoint="changeMember"
@@ -65,6 +71,7 @@ function Details({member}: {member: Member}): ReactElement {
                             ? {title: `Deactivate ${name}?`, text: 'They are signed out at once. Their history stays.'}
                             : undefined
                     }
+                    onSaved={offerHandover}
                 />
             </Block>
         </ScrollView>

@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
-import {ActionButton} from '../../containers/ActionButton';
 import {TextField} from '../../components/Fields';
 import {FormScreen} from '../../containers/FormScreen';
+import {SaveWithButton} from '../catalogue/SaveWithButton';
 import {Block} from '../../components/Layout';
 import {useWriteForm} from '../../hooks/useWriteForm';
 import type {RouteProps} from '../../navigation/routes';
@@ -21,17 +21,15 @@ export function WarehouseFormScreen({route: {params}}: RouteProps<'WarehouseForm
             <Block>
                 <TextField name="name" label="Name" autoFocus={!warehouse} />
                 {warehouse && (
-                    <ActionButton
+                    <SaveWithButton
                         label={warehouse.active ? 'Deactivate' : 'Reactivate'}
-                        endpoint="changeWarehouse"
-                        input={{id: warehouse.id, active: !warehouse.active}}
-                        describes={`${warehouse.active ? 'deactivation' : 'reactivation'} of ${warehouse.name}`}
+                        form={form}
+                        change={{active: !warehouse.active}}
                         warning={
                             warehouse.active
                                 ? {title: `Deactivate ${warehouse.name}?`, text: ONLY_WHEN_IDLE}
                                 : undefined
                         }
-                        onSaved={form.close}
                     />
                 )}
             </Block>
