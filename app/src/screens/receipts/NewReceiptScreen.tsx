@@ -1,6 +1,6 @@
-import {type Figure, type Unit, ZERO} from '@feed-erp/domain';
+import {type Figure, type Product, ZERO} from '@feed-erp/domain';
 import {type ReactElement, useState} from 'react';
-import {useFieldArray} from 'react-hook-form';
+import {useFieldArray, useWatch} from 'react-hook-form';
 import {Button} from '../../components/Button';
 import {SelectField, TextField} from '../../components/Fields';
 import {FormScreen} from '../../containers/FormScreen';
@@ -8,12 +8,16 @@ import {Block, SectionHeader} from '../../components/Layout';
 import {Loaded} from '../../containers/Loaded';
 import {ProductPicker} from '../../containers/ProductPicker';
 import {QuantityField} from '../../containers/QuantityField';
+import {Notice} from '../../components/Notice';
 import {Row} from '../../components/Row';
 import {useAll} from '../../hooks/useRead';
 import {useWarehouses} from '../../hooks/useWarehouses';
 import {useWorkspace} from '../../hooks/useWorkspace';
 import {useWriteForm} from '../../hooks/useWriteForm';
 import type {RouteProps} from '../../navigation/routes';
+import {productNote} from '../../utils/productNote';
+import {changeTo, type ProductSeen, seenAs} from './productSeen';
+import {useTwinReceipt} from './useTwinReceipt';
 
 const KINDS = {
     expected: {
@@ -36,7 +40,7 @@ const KINDS = {
 
 type Kind = (typeof KINDS)[keyof typeof KINDS];
 type Quantities = Partial<Record<Kind['field'], Figure>>;
-type Line = Quantities & {productId: string; productName: string; unit: Unit};
+type Line = Quantities & ProductSeen;
 
 export function NewReceiptScreen({route: {params}}: RouteProps<'NewReceipt'>): ReactElement {
     const kind = params.unplanned ? KINDS.unplanned : KINDS.expected;
@@ -52,12 +56,14 @@ function Form({kind: {title, endpoint, field, header, confirm, text}}: {kind: Ki
     const {choices, nameOf} = useWarehouses();
     const catalogue = useAll('listProducts', {});
     const [picking, setPicking] = useState(false);
+    const findTwin = useTwinReceipt();
     const onlyWarehouse = choices.length === 1 ? choices[0]?.value : undefined;
 
     const form = useWriteForm({
         endpoint,
         values: {warehouseId: onlyWarehouse ?? '', supplier: '', reference: '', lines: [] as Line[]},
         label: ({supplier, reference}) => `receipt ${reference} from ${supplier}`,
+        lookAlike: input => findTwin(input, ['pending', 'confirmed']),
         review: input => ({
             title: `${header} from ${input.supplier}`,
             text,
@@ -75,11 +81,25 @@ function Form({kind: {title, endpoint, field, header, confirm, text}}: {kind: Ki
     const lines = useFieldArray({control: form.form.control, name: 'lines'});
     const fields: (Line & {id: string})[] = lines.fields;
     const others = catalogue.data?.filter(({id, archived}) => !archived && !fields.some(line => line.productId === id));
+    const changes = fields.map(line => catalogue.data && changeTo(line, catalogue.data));
+    const warehouseId = useWatch({control: form.form.control, name: 'warehouseId'});
+    const deactivated = warehouseId !== '' && !choices.some(({value}) => value === warehouseId);
+    const blocked = deactivated || changes.some(Boolean);
+
+    function accept(index: number, product: Product): void {
+        lines.update(index, {...form.form.getValues(`lines.${index}`), ...seenAs(product)});
+    }
 
     return (
-        <FormScreen title={title} form={form} submitLabel="Review receipt">
+        <FormScreen
+            title={title}
+            form={{...form, blocked, fault: blocked ? 'Something has changed. Check what is marked in red.' : form.fault}}
+            submitLabel="Review receipt">
             <Block>
-                {!onlyWarehouse && <SelectField name="warehouseId" label="Warehouse" choices={choices} />}
+                {warehouseId !== onlyWarehouse && <SelectField name="warehouseId" label="Warehouse" choices={choices} />}
+                {deactivated && (
+                    <Notice tone="wrong" text={`${nameOf(warehouseId)} has been deactivated. Choose another warehouse.`} />
+                )}
                 <TextField name="supplier" label="Supplier" />
                 <TextField
                     name="reference"
@@ -89,30 +109,42 @@ function Form({kind: {title, endpoint, field, header, confirm, text}}: {kind: Ki
                 />
             </Block>
             <SectionHeader title={header} />
-            {fields.map(({id, productName, unit}, index) => (
+            {fields.map((line, index) => (
                 <QuantityField
-                    key={id}
+                    key={line.id}
                     name={`lines.${index}.${field}`}
-                    productName={productName}
-                    unit={unit}
+                    productName={line.productName}
+                    unit={line.unit}
+                    detail={productNote(line)}
                     autoFocus={!form.write.pending}
-                    onRemove={() => lines.remove(index)}
-                />
+                    onRemove={() => lines.remove(index)}>
+                    {() => {
+                        const change = changes[index];
+                        const product = change?.product;
+                        return change && (
+                            <Notice tone="wrong" text={change.text}>
+                                {product && (
+                                    <Button label="Accept" spoken={`Accept the change to ${line.productName}`} look="outlined" onPress={() => accept(index, product)} />
+                                )}
+                            </Notice>
+                        );
+                    }}
+                </QuantityField>
             ))}
             <Block>
                 <Button label="Add product" icon="plus" look="outlined" onPress={() => setPicking(true)} />
             </Block>
             {picking && (
                 <ProductPicker products={{...catalogue, data: others}} onClose={() => setPicking(false)}>
-                    {({id, name, sku, unit}) => (
+                    {product => (
                         <Row
-                            title={name}
-                            subtitle={sku}
+                            title={product.name}
+                            subtitle={productNote(product)}
                             cue="plus-circle-outline"
                             onPress={() => {
                                 setPicking(false);
                                 lines.append(
-                                    {productId: id, productName: name, unit, [field]: ''},
+                                    {...seenAs(product), [field]: ''},
                                     {shouldFocus: false},
                                 );
                             }}

@@ -1,4 +1,4 @@
-import type {Receipt} from '@feed-erp/domain';
+import type {Receipt, ReceiptLine} from '@feed-erp/domain';
 import type {ReactElement} from 'react';
 import {ItemList} from '../../containers/ItemList';
 import {type EmptyProps, Heading} from '../../components/Layout';
@@ -7,16 +7,38 @@ import type {Read} from '../../hooks/useRead';
 import {useWarehouses} from '../../hooks/useWarehouses';
 import {useWorkspace} from '../../hooks/useWorkspace';
 import {counted, dotted} from '../../utils/formats';
-import {RECEIPT_TAGS} from './receiptTags';
+import {productNote} from '../../utils/productNote';
+import {receiptTags} from './receiptTags';
+
+/** When it came or was turned away, or until then when it was recorded. */
+export function dateOf({decidedAt, createdAt}: Receipt): string {
+    return decidedAt ?? createdAt;
+}
 
 export function ReceiptHeading({receipt}: {receipt: Receipt}): ReactElement {
     const {formats} = useWorkspace();
     const reference = dotted(
         receipt.reference,
         useWarehouses().nameOf(receipt.warehouseId),
-        formats.day(receipt.createdAt),
+        formats.day(dateOf(receipt)),
     );
-    return <Heading name={receipt.supplier} reference={reference} tags={[RECEIPT_TAGS[receipt.status]]} />;
+    return <Heading name={receipt.supplier} reference={reference} tags={receiptTags(receipt)} />;
+}
+
+export function ReceiptLineRow({line}: {line: ReceiptLine}): ReactElement {
+    const {productName, unit, expectedQty, receivedQty} = line;
+    const {quantity, measure} = useWorkspace().formats;
+    const differs = receivedQty !== null && receivedQty !== expectedQty;
+    return (
+        <Row
+            title={productName}
+            detail={productNote(line)}
+            figure={measure(receivedQty ?? expectedQty, unit)}
+            expected={differs ? quantity(expectedQty) : undefined}
+            figureTone={differs ? 'attention' : undefined}
+            caption={receivedQty === null ? 'expected' : 'received'}
+        />
+    );
 }
 
 interface ListProps {
@@ -28,7 +50,7 @@ interface ListProps {
 export function ReceiptList({onOpen, ...list}: ListProps): ReactElement {
     const {choices, nameOf} = useWarehouses();
     return (
-        <ItemList {...list} dateOf={receipt => receipt.createdAt}>
+        <ItemList {...list} dateOf={dateOf}>
             {receipt => (
                 <Row
                     title={receipt.supplier}
@@ -37,7 +59,7 @@ export function ReceiptList({onOpen, ...list}: ListProps): ReactElement {
                         choices.length > 1 && nameOf(receipt.warehouseId),
                         counted(receipt.lines.length, 'product'),
                     )}
-                    tags={[RECEIPT_TAGS[receipt.status]]}
+                    tags={receiptTags(receipt)}
                     onPress={() => onOpen(receipt)}
                 />
             )}

@@ -1,32 +1,16 @@
-import type {ReceiptLine} from '@feed-erp/domain';
 import type {ReactElement} from 'react';
 import {ScrollView} from 'react-native';
 import {Button} from '../../components/Button';
 import {Block, SectionHeader} from '../../components/Layout';
 import {Loaded} from '../../containers/Loaded';
 import {Notice} from '../../components/Notice';
-import {Row} from '../../components/Row';
 import {Screen} from '../../containers/Screen';
 import {useRead} from '../../hooks/useRead';
 import {useWorkspace} from '../../hooks/useWorkspace';
 import {type RouteProps, useAppNavigation} from '../../navigation/routes';
 import {dotted} from '../../utils/formats';
-import {RECEIPT_TAGS} from './receiptTags';
-import {ReceiptHeading} from './ReceiptParts';
-
-function Line({line: {productName, unit, expectedQty, receivedQty}}: {line: ReceiptLine}): ReactElement {
-    const {quantity, measure} = useWorkspace().formats;
-    const differs = receivedQty !== null && receivedQty !== expectedQty;
-    return (
-        <Row
-            title={productName}
-            figure={measure(receivedQty ?? expectedQty, unit)}
-            expected={differs ? quantity(expectedQty) : undefined}
-            figureTone={differs ? 'attention' : undefined}
-            caption={receivedQty === null ? 'expected' : 'received'}
-        />
-    );
-}
+import {statusTag} from './receiptTags';
+import {ReceiptHeading, ReceiptLineRow} from './ReceiptParts';
 
 export function ReceiptScreen({route: {params}}: RouteProps<'Receipt'>): ReactElement {
     const {formats} = useWorkspace();
@@ -36,7 +20,7 @@ export function ReceiptScreen({route: {params}}: RouteProps<'Receipt'>): ReactEl
         <Loaded title="Receipt" reads={[read]}>
             {receipt => {
                 const {id, status, decidedAt, decidedByName, rejectReason} = receipt;
-                const {label, tone} = RECEIPT_TAGS[status];
+                const {label, tone} = statusTag(status);
                 return (
                     <Screen
                         title="Receipt"
@@ -62,7 +46,7 @@ export function ReceiptScreen({route: {params}}: RouteProps<'Receipt'>): ReactEl
                             )}
                             <SectionHeader title="Products" />
                             {receipt.lines.map(line => (
-                                <Line key={line.id} line={line} />
+                                <ReceiptLineRow key={line.id} line={line} />
                             ))}
                         </ScrollView>
                     </Screen>

@@ -11,7 +11,10 @@ import {useRead} from '../../hooks/useRead';
 import {useWorkspace} from '../../hooks/useWorkspace';
 import {useWriteForm} from '../../hooks/useWriteForm';
 import {type RouteProps, useAppNavigation} from '../../navigation/routes';
-import {ReceiptHeading} from './ReceiptParts';
+import {dotted} from '../../utils/formats';
+import {productNote} from '../../utils/productNote';
+import {ReceiptHeading, ReceiptLineRow} from './ReceiptParts';
+import {useTwinReceipt} from './useTwinReceipt';
 
 const TITLE = 'Receive';
 
@@ -23,14 +26,15 @@ export function ReceiveScreen({route: {params}}: RouteProps<'Receive'>): ReactEl
     );
 }
 
-function Line({line: {productName, unit, expectedQty}, name}: {line: ReceiptLine; name: string}): ReactElement {
+function Line({line, name}: {line: ReceiptLine; name: string}): ReactElement {
+    const {productName, unit, expectedQty} = line;
     const {quantity, measure} = useWorkspace().formats;
     return (
         <QuantityField
             name={name}
             productName={productName}
             unit={unit}
-            detail={`${measure(expectedQty, unit)} expected`}>
+            detail={dotted(`${measure(expectedQty, unit)} expected`, productNote(line))}>
             {(typed, fill) =>
                 typed === expectedQty ? (
                     <Notice tone="good" text="As expected" />
@@ -62,12 +66,14 @@ function Form({receipt}: {receipt: Receipt}): ReactElement {
     const {id, status, lines} = receipt;
     const {quantity, measure} = useWorkspace().formats;
     const navigation = useAppNavigation();
+    const findTwin = useTwinReceipt();
     const final = status !== 'pending';
     const form = useWriteForm({
         endpoint: 'confirmReceipt',
         subject: id,
         values: {lines: lines.map(line => ({receiptLineId: line.id, receivedQty: ''}))},
         label: () => `receipt ${receipt.reference} from ${receipt.supplier}`,
+        lookAlike: () => findTwin(receipt, ['confirmed']),
         review: input => ({
             title: 'Add this to stock?',
             text: 'A confirmed receipt is final.',
@@ -81,20 +87,21 @@ function Form({receipt}: {receipt: Receipt}): ReactElement {
         }),
         blocked: final,
     });
+    // Its own confirmation makes it final too, and that event can come before the reply.
+    const overtaken = final && !form.write.pending;
     return (
         <FormScreen
             title={TITLE}
             form={form}
             submitLabel="Review receipt"
             footer={
-                final &&
-                !form.write.pending && (
+                overtaken && (
                     <Notice tone="attention" text={`${receipt.decidedByName} has already ${status} this receipt.`} />
                 )
             }>
             <ReceiptHeading receipt={receipt} />
-            <SectionHeader title="How much came?" />
-            {lines.map((line, index) => (
+            <SectionHeader title={overtaken ? 'Products' : 'How much came?'} />
+            {lines.map((line, index) => overtaken ? <ReceiptLineRow key={line.id} line={line} /> : (
                 <Line key={line.id} line={line} name={`lines.${index}.receivedQty`} />
             ))}
             {!final && (

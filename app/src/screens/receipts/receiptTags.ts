@@ -1,8 +1,22 @@
-import type {ReceiptStatus} from '@feed-erp/domain';
-import type {TagProps} from '../../components/Tag';
+import {exceeds, type Receipt, type ReceiptStatus} from '@feed-erp/domain';
+import type {TagList, TagProps} from '../../components/Tag';
 
-export const RECEIPT_TAGS: Record<ReceiptStatus, TagProps> = {
+const STATUS_TAGS: Record<ReceiptStatus, TagProps> = {
     pending: {label: 'Pending', tone: 'attention'},
     confirmed: {label: 'Confirmed', tone: 'good'},
     rejected: {label: 'Rejected', tone: 'wrong'},
 };
+
+export function statusTag(status: ReceiptStatus): TagProps {
+    return STATUS_TAGS[status] ?? {label: status, tone: 'plain'};
+}
+
+export function receiptTags({status, lines}: Receipt): TagList {
+    const short = lines.some(({expectedQty, receivedQty}) => receivedQty && exceeds(expectedQty, receivedQty));
+    const over = lines.some(({expectedQty, receivedQty}) => receivedQty && exceeds(receivedQty, expectedQty));
+    return [
+        statusTag(status),
+        short && {label: 'Came short', tone: 'attention'},
+        over && {label: 'Came with extra', tone: 'attention'},
+    ];
+}

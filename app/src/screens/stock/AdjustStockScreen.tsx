@@ -1,4 +1,4 @@
-import {absolute, add, isNegative, type StockRow} from '@feed-erp/domain';
+import {absolute, add, exceeds, isNegative, readTypedNumber, type StockRow, subtract, ZERO} from '@feed-erp/domain';
 import type {ReactElement} from 'react';
 import {useController} from 'react-hook-form';
 import {Choices} from '../../components/Choices';
@@ -10,7 +10,8 @@ import {QuantityBox} from '../../containers/QuantityBox';
 import {useWorkspace} from '../../hooks/useWorkspace';
 import {useWriteForm} from '../../hooks/useWriteForm';
 import type {RouteProps} from '../../navigation/routes';
-import {StockSummary, useStockRow} from './StockSummary';
+import {StockSummary} from './StockSummary';
+import {useStockRow} from './useStockRow';
 
 const TITLE = 'Adjust stock';
 /** A phone's number pad may have no minus key, so the sign is a choice. */
@@ -28,30 +29,37 @@ export function AdjustStockScreen({route: {params}}: RouteProps<'AdjustStock'>):
 }
 
 function Form({row}: {row: StockRow}): ReactElement {
-    const {warehouseId, productId, productName, unit, onHand} = row;
+    const {warehouseId, productId, productName, unit, onHand, reserved} = row;
     const {measure} = useWorkspace().formats;
     const form = useWriteForm({
         endpoint: 'adjustStock',
         subject: `${warehouseId} ${productId}`,
         values: {warehouseId, productId, quantity: '-', reason: ''},
         label: () => `adjustment of ${productName}`,
-        review: ({quantity, reason}) => ({
+        review: ({quantity, reason}) => {
+            const after = add(onHand, quantity);
+            const short = exceeds(reserved, after) && measure(subtract(reserved, after), unit);
+            return {
             title: `Adjust ${productName}?`,
+            text: short ? `Booked orders hold ${measure(reserved, unit)}, so some of them could not be sent in full.` : undefined,
             facts: [
                 {label: isNegative(quantity) ? 'Remove' : 'Add', value: measure(absolute(quantity), unit)},
                 {label: 'Reason', value: reason},
-                {label: 'On hand after', value: measure(add(onHand, quantity), unit), strong: true},
+                {label: 'On hand after', value: measure(after, unit), strong: true},
+                short !== false && {label: 'Orders short by', value: short, strong: true, tone: 'wrong'},
             ],
             confirm: 'Confirm adjustment',
-        }),
+        };},
     });
     const {control} = form.form;
     const {field, fieldState} = useController({control, name: 'quantity'});
     const [sign, size] = [field.value.slice(0, 1), field.value.slice(1)];
     // A sign typed with the figure means the same as the choice above it.
     const type = (typed: string): void => field.onChange(/^[+-]/.test(typed) ? typed : sign + typed);
+    // Its own event can come before the reply, with the bags already taken off.
+    const tooMuch = !form.write.pending && isNegative(add(onHand, readTypedNumber(field.value).value ?? ZERO));
     return (
-        <FormScreen title={TITLE} form={form} submitLabel="Review adjustment">
+        <FormScreen title={TITLE} form={{...form, blocked: tooMuch}} submitLabel="Review adjustment">
             <StockSummary row={row} />
             <Choices
                 label="Direction"
@@ -63,7 +71,7 @@ function Form({row}: {row: StockRow}): ReactElement {
                 productName={productName}
                 unit={unit}
                 value={size}
-                error={fieldState.error?.message}
+                error={tooMuch ? `Only ${measure(onHand, unit)} on hand` : fieldState.error?.message}
                 onChange={type}
             />
             <Block>

@@ -8,24 +8,41 @@ import {usePages} from '../../hooks/useRead';
 import {useWorkspace} from '../../hooks/useWorkspace';
 import {type RouteProps, useAppNavigation} from '../../navigation/routes';
 import {dotted} from '../../utils/formats';
-import {StockSummary, useStockRow} from './StockSummary';
+import {StockSummary} from './StockSummary';
+import {useStockRow} from './useStockRow';
 
-const KINDS: Record<StockMovement['type'], {icon: string; lead: string}> = {
+interface Kind {icon: string; lead: string}
+
+const KINDS: Record<StockMovement['type'], Kind> = {
     receipt: {icon: 'tray-arrow-down', lead: 'Received from'},
     dispatch: {icon: 'truck-outline', lead: 'Dispatched to'},
     adjustment: {icon: 'tune-vertical', lead: 'Adjusted:'},
 };
+
+/** Goods that come back from a customer are written within the same three types. */
+const RETURNED: Kind = {icon: 'keyboard-return', lead: 'Returned by'};
+const UNDONE: Kind = {icon: 'undo', lead: 'Dispatch undone:'};
+/** For a type from a newer server. */
+const OTHER: Kind = {icon: 'swap-vertical', lead: 'Moved:'};
+
+function kindOf({type, quantity, orderId}: StockMovement): Kind {
+    if (type === 'dispatch' && !isNegative(quantity)) {
+        return UNDONE;
+    }
+    return type === 'receipt' && orderId ? RETURNED : (KINDS[type] ?? OTHER);
+}
 
 function MovementRow({movement}: {movement: StockMovement}): ReactElement {
     const {type, quantity, orderId, refId} = movement;
     const {member, formats} = useWorkspace();
     const navigation = useAppNavigation();
     const openOrder = orderId ? () => navigation.navigate('Order', {id: orderId}) : undefined;
-    const opensReceipt = type === 'receipt' && can(member, 'receipt.read');
+    const opensReceipt = type === 'receipt' && !orderId && can(member, 'receipt.read');
+    const {icon, lead} = kindOf(movement);
     return (
         <Row
-            icon={KINDS[type].icon}
-            title={`${KINDS[type].lead} ${movement.note}`}
+            icon={icon}
+            title={`${lead} ${movement.note}`}
             subtitle={`${dotted(movement.reference, formats.time(movement.at))}\nby ${movement.byName}`}
             figure={
                 isNegative(quantity) ? `−${formats.quantity(absolute(quantity))}` : `+${formats.quantity(quantity)}`
@@ -58,7 +75,7 @@ export function StockHistoryScreen({route: {params}}: RouteProps<'StockHistory'>
             }>
             <ItemList
                 read={read}
-                header={row && <StockSummary row={row} />}
+                header={row && <StockSummary row={row} onOpenReserved={() => navigation.navigate('ReservedOrders', params)} />}
                 empty={{title: 'No movements yet', hint: 'Stock comes in when a receipt is confirmed.'}}
                 dateOf={movement => movement.at}>
                 {movement => <MovementRow movement={movement} />}

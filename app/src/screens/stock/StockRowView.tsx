@@ -6,6 +6,7 @@ import {useWorkspace} from '../../hooks/useWorkspace';
 import {useAppNavigation} from '../../navigation/routes';
 import {dotted, type Formats} from '../../utils/formats';
 import {ARCHIVED_TAG} from '../../utils/labels';
+import {productNote} from '../../utils/productNote';
 
 export function stockTags({available, low, archived}: StockRow, formats: Formats): TagList {
     const short = isNegative(available);
@@ -14,6 +15,11 @@ export function stockTags({available, low, archived}: StockRow, formats: Formats
         low && !short && {label: 'Low stock', tone: 'attention'},
         archived && ARCHIVED_TAG,
     ];
+}
+
+/** `DP-50 · 50 kg bag · ₹250`. */
+export function describeProduct(row: StockRow, formats: Formats): string {
+    return dotted(productNote(row), formats.money(row.price));
 }
 
 export function stockKey({warehouseId, productId}: StockRow): string {
@@ -32,6 +38,7 @@ export function StockRowView({row, warehouse}: {row: StockRow; warehouse?: strin
                 `${formats.quantity(row.onHand)} on hand`,
                 `${formats.quantity(row.reserved)} reserved`,
             )}
+            detail={describeProduct(row, formats)}
             tags={stockTags(row, formats)}
             figure={formats.quantity(available)}
             figureTone={isNegative(available) ? 'wrong' : undefined}

@@ -10,7 +10,7 @@ import {useSearch} from '../../hooks/useSearch';
 import {useWarehouses} from '../../hooks/useWarehouses';
 import {stockKey, StockRowView} from './StockRowView';
 
-const nameOf = (row: StockRow): string => row.productName;
+const wordsOf = ({productName, sku}: StockRow): string => `${productName} ${sku}`;
 
 export function StockScreen(): ReactElement {
     const warehouses = useWarehouses();
@@ -19,7 +19,7 @@ export function StockScreen(): ReactElement {
     const warehouseId = chosenId ?? warehouses.currentId;
     const [text, setText] = useState('');
     const read = useAll('listStock', warehouseId ? {warehouseId} : null);
-    const data = useSearch(read.data, nameOf, text);
+    const data = useSearch(read.data, wordsOf, text);
     const noWarehouse = !warehouseId && warehouses.read.data !== undefined;
     const empty = text
         ? {title: 'No product matches', hint: 'Try fewer letters.'}
@@ -30,7 +30,7 @@ export function StockScreen(): ReactElement {
             <WarehouseChoices value={warehouseId} onChange={setChosenId} />
             <SectionHeader title={warehouses.nameOf(warehouseId) ?? 'Warehouse'} />
             <ItemList
-                read={warehouseId ? {...read, data} : {...warehouses.read, data: noWarehouse ? [] : undefined}}
+                read={warehouseId ? {...read, data, key: read.key + text} : {...warehouses.read, data: noWarehouse ? [] : undefined}}
                 empty={
                     noWarehouse ? {title: 'No active warehouse', hint: 'The Administrator adds one in Team.'} : empty
                 }
