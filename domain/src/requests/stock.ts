@@ -45,6 +45,7 @@ export const stockAdjustment = write.extend({
 
 export const levelQuery = stockQuery.extend({
     productId: blankable(recordId).describe('One product, even if it is archived and none is left'),
+    reserved: switchedOn.describe('Only what open orders hold some of'),
     low: switchedOn.describe('Only what is below its reorder level and not archived'),
 });
 

@@ -188,6 +188,14 @@ test("a stock row has its product's SKU, weight and price, and one product is li
     await refused((await testCompany(server)).admin.send('listStock', {productId: feed.id}), 'not_found');
 });
 
+test('stock can be narrowed to what orders hold', async () => {
+    const co = await testCompany(server);
+    await co.addProduct(9);
+    await co.addWarehouse();
+    const {feed} = await co.usualOrder();
+    assert.deepEqual(await co.admin.all('listStock', {reserved: true}), [await co.stockOf(feed)]);
+});
+
 test('low stock is paged, and the dashboard holds only its first page', async () => {
     const co = await testCompany(server);
     for (let index = 0; index < 7; index += 1) {

@@ -1,5 +1,9 @@
 import {DispatchQueueScreen} from '../../screens/dispatch/DispatchQueueScreen';
 import {DispatchSheetScreen} from '../../screens/dispatch/DispatchSheetScreen';
+import {RegisterScreen} from '../../screens/dispatch/RegisterScreen';
+import {ReturnGoodsScreen} from '../../screens/dispatch/ReturnGoodsScreen';
+import {SlipScreen} from '../../screens/dispatch/SlipScreen';
+import {UndoDispatchScreen} from '../../screens/dispatch/UndoDispatchScreen';
 import {IncomingScreen} from '../../screens/receipts/IncomingScreen';
 import {NewReceiptScreen} from '../../screens/receipts/NewReceiptScreen';
 import {ReceiptScreen} from '../../screens/receipts/ReceiptScreen';
@@ -7,6 +11,7 @@ import {ReceiptsScreen} from '../../screens/receipts/ReceiptsScreen';
 import {ReceiveScreen} from '../../screens/receipts/ReceiveScreen';
 import {RejectReceiptScreen} from '../../screens/receipts/RejectReceiptScreen';
 import {AdjustStockScreen} from '../../screens/stock/AdjustStockScreen';
+import {ReservedOrdersScreen} from '../../screens/stock/ReservedOrdersScreen';
 import {StockHistoryScreen} from '../../screens/stock/StockHistoryScreen';
 import {StockScreen} from '../../screens/stock/StockScreen';
 import type {Screens} from '../routes';
@@ -17,7 +22,10 @@ export type WarehouseStackRoutes = {
     Incoming: undefined;
     Stock: undefined;
     StockHistory: {warehouseId: string; productId: string};
+    ReservedOrders: {warehouseId: string; productId: string};
     DispatchQueue: undefined;
+    Register: {warehouseId?: string} | undefined;
+    Slip: {id: string; orderId: string};
 };
 
 export const WAREHOUSE_STACK: Screens<WarehouseStackRoutes> = {
@@ -26,11 +34,16 @@ export const WAREHOUSE_STACK: Screens<WarehouseStackRoutes> = {
     Incoming: () => IncomingScreen,
     Stock: () => StockScreen,
     StockHistory: () => StockHistoryScreen,
+    ReservedOrders: () => ReservedOrdersScreen,
     DispatchQueue: () => DispatchQueueScreen,
+    Register: () => RegisterScreen,
+    Slip: () => SlipScreen,
 };
 
 export type WarehouseModalRoutes = {
-    DispatchSheet: {orderId: string; warehouseId: string};
+    DispatchSheet: {warehouseId: string} & ({orderId: string} | {orderIds: string[]});
+    UndoDispatch: {id: string; orderId: string};
+    ReturnGoods: {id: string};
     AdjustStock: {warehouseId: string; productId: string};
     NewReceipt: {unplanned: boolean};
     Receive: {id: string};
@@ -39,6 +52,8 @@ export type WarehouseModalRoutes = {
 
 export const WAREHOUSE_MODALS: Screens<WarehouseModalRoutes> = {
     DispatchSheet: () => DispatchSheetScreen,
+    UndoDispatch: () => UndoDispatchScreen,
+    ReturnGoods: () => ReturnGoodsScreen,
     AdjustStock: () => AdjustStockScreen,
     NewReceipt: () => NewReceiptScreen,
     Receive: () => ReceiveScreen,

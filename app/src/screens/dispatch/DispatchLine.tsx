@@ -6,25 +6,40 @@ import {QuantityField} from '../../containers/QuantityField';
 import {Text} from '../../components/Text';
 import {useWorkspace} from '../../hooks/useWorkspace';
 import {dotted} from '../../utils/formats';
-import type {PlannedLine} from './plan';
+import {productNote} from '../../utils/productNote';
+import type {PlannedLine} from './load';
 
-export function DispatchLine({line, name}: {line: PlannedLine; name: string}): ReactElement {
+interface Props {
+    planned: PlannedLine;
+    /** Tells the line from another order's, on a sheet of several. */
+    orderNumber?: string;
+}
+
+export function DispatchLine({planned, orderNumber}: Props): ReactElement {
     const {quantity, measure} = useWorkspace().formats;
-    const {productName, unit, remaining, onHand, canGo} = line;
+    const {line, field, remaining, onHand, canGo} = planned;
+    const {productName, unit} = line;
+    const spokenName = orderNumber ? `${productName} for ${orderNumber}` : productName;
     const sent = isPositive(line.dispatchedQty) && `${quantity(line.dispatchedQty)} sent earlier`;
     return (
         <QuantityField
-            name={name}
+            name={field}
+            spokenName={spokenName}
             productName={productName}
             unit={unit}
-            detail={dotted(`${quantity(remaining)} to go`, sent, `${quantity(onHand)} on hand`)}>
+            detail={dotted(
+                `${quantity(remaining)} to go`,
+                sent,
+                onHand && `${quantity(onHand)} on hand`,
+                productNote(line),
+            )}>
             {(typed, fill) => {
                 if (typed && exceeds(typed, canGo)) {
                     return (
                         <Notice tone="wrong" title={`${quantity(canGo)} can go`}>
                             <Button
                                 label={`Take ${quantity(canGo)}`}
-                                spoken={`Take ${quantity(canGo)} of ${productName}`}
+                                spoken={`Take ${quantity(canGo)} of ${spokenName}`}
                                 look="outlined"
                                 onPress={() => fill(canGo)}
                             />

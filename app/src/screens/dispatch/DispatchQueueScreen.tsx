@@ -1,89 +1,151 @@
-import {isPositive, OPEN_STATUSES, type Order} from '@feed-erp/domain';
-import {type ReactElement, useEffect, useState} from 'react';
-import {IconButton} from '../../components/Button';
-import {Choices} from '../../components/Choices';
-import {ItemList} from '../../containers/ItemList';
-import {Row} from '../../components/Row';
-import {Screen} from '../../containers/Screen';
+import {cargoOf, customerWords, fold, LIMITS} from '@feed-erp/domain';
+import {type ReactElement, useEffect, useMemo, useState} from 'react';
+import {Button} from '../../components/Button';
+import {type Choice, Choices} from '../../components/Choices';
+import {Notice} from '../../components/Notice';
 import {SearchBox} from '../../components/SearchBox';
+import {ItemList} from '../../containers/ItemList';
+import {Screen} from '../../containers/Screen';
 import {WarehouseChoices} from '../../containers/WarehouseChoices';
-import {usePages} from '../../hooks/useRead';
-import {useDebounced} from '../../hooks/useDebounced';
+import {useOpenOrders} from '../../hooks/useOpenOrders';
+import {useRead} from '../../hooks/useRead';
+import {useSearch} from '../../hooks/useSearch';
 import {useWorkspace} from '../../hooks/useWorkspace';
 import {useAppNavigation} from '../../navigation/routes';
-import {describeWait, dotted} from '../../utils/formats';
+import {describeCargo} from './goods';
+import {LoadBar} from './LoadBar';
+import {usePendingDispatches} from './pendingDispatches';
+import {dueFirst, laterDay, planQueue, type QueuedOrder} from './queue';
+import {QueueRow} from './QueueRow';
+import {useOnHand} from './useOnHand';
+import {useTicks} from './useTicks';
 
-import {ORDER_TAGS} from '../../utils/labels';
-import {OrderList} from '../orders/OrderList';
-
-const VIEWS = [
-    {value: 'waiting', label: 'Waiting'},
-    {value: 'sent', label: 'Sent'},
-] as const;
-const QUERIES = {waiting: {status: OPEN_STATUSES.join(), sort: 'oldest'}, sent: {status: 'dispatched'}} as const;
-const EMPTY = {
-    waiting: {title: 'Nothing to dispatch', hint: 'Orders appear here as soon as they are booked.'},
-    sent: {title: 'Nothing sent yet', hint: 'Orders appear here once they have gone out in full.'},
-    search: {title: 'No order matches', hint: 'Try the last digits of the number, or part of the name.'},
-};
+const NOTHING = {title: 'Nothing to dispatch', hint: 'Orders appear here as soon as they are booked.'};
+const NO_MATCH = {title: 'No order matches', hint: 'Try the last digits of the number, or part of the name.'};
 const MINUTE_MS = 60_000;
-const LONG_WAIT_MS = 24 * 60 * MINUTE_MS;
 
-function QueueRow({order}: {order: Order}): ReactElement {
-    const {formats} = useWorkspace();
-    const navigation = useAppNavigation();
-    const {id, number, status, warehouseId, remainingBags, remainingKg} = order;
-    const [bags, kg] = [formats.measure(remainingBags, 'bag'), formats.measure(remainingKg, 'kg')];
-    const waited = Date.now() - Date.parse(order.createdAt);
-    return (
-        <Row
-            title={order.customerName}
-            subtitle={dotted(number, order.customerLocality)}
-            tags={[
-                {label: `Waiting ${describeWait(waited)}`, tone: waited < LONG_WAIT_MS ? 'plain' : 'wrong'},
-                status === 'partially_dispatched' && ORDER_TAGS[status],
-            ]}
-            figure={isPositive(remainingBags) ? bags : kg}
-            caption={isPositive(remainingBags) && isPositive(remainingKg) ? `+ ${kg} to go` : 'to go'}
-            action={
-                <IconButton
-                    label={`Details of ${number}`}
-                    icon="information-outline"
-                    onPress={() => navigation.navigate('Order', {id})}
-                />
-            }
-            onPress={() => navigation.navigate('DispatchSheet', {orderId: id, warehouseId})}
-        />
-    );
+const wordsOf = ({order}: QueuedOrder): string =>
+    customerWords({name: order.customerName, locality: order.customerLocality, phone: order.customerPhone});
+const numberOf = ({order}: QueuedOrder): string => order.number;
+const townOf = ({order}: QueuedOrder): string => fold(order.customerLocality);
+
+/** Each town with its number of orders, the one that has waited longest first. */
+function townsIn(queue: readonly QueuedOrder[] = []): Choice[] {
+    const towns = new Map<string, {name: string; count: number}>();
+    for (const queued of queue.filter(townOf)) {
+        const {name = queued.order.customerLocality, count = 0} = towns.get(townOf(queued)) ?? {};
+        towns.set(townOf(queued), {name, count: count + 1});
+    }
+    return [...towns].map(([value, {name, count}]) => ({value, label: `${name} (${count})`}));
+}
+
+/** The queue stays open all day, and its waiting times must move on. */
+function useMinutes(): number {
+    const [now, setNow] = useState(Date.now);
+    useEffect(() => {
+        const timer = setInterval(() => setNow(Date.now()), MINUTE_MS);
+        return () => clearInterval(timer);
+    }, []);
+    return now;
 }
 
 export function DispatchQueueScreen(): ReactElement {
-    const [view, setView] = useState<keyof typeof QUERIES>('waiting');
-    const [warehouseId, setWarehouseId] = useState('');
-    const [text, setText] = useState('');
-    const q = useDebounced(text.trim()) || undefined;
-    const read = usePages('listOrders', {...QUERIES[view], warehouseId, q});
-    const empty = EMPTY[q ? 'search' : view];
+    const {formats} = useWorkspace();
+    const {today} = formats;
+    const navigation = useAppNavigation();
+    const now = useMinutes();
+    const read = useOpenOrders();
+    const {onHand} = useOnHand();
+    const pending = usePendingDispatches();
+    const queue = useMemo(() => read.data && planQueue(read.data, onHand), [read.data, onHand]);
 
-    // The queue stays open all day, and its waiting times must move on.
-    const [, redraw] = useState(0);
-    useEffect(() => {
-        const timer = setInterval(() => redraw(Date.now()), MINUTE_MS);
-        return () => clearInterval(timer);
-    }, []);
+    const [warehouseId, setWarehouseId] = useState('');
+    const [chosenTown, setTown] = useState('');
+    const [text, setText] = useState('');
+    const inWarehouse = useMemo(
+        () =>
+            queue &&
+            dueFirst(
+                queue.filter(({order}) => !warehouseId || order.warehouseId === warehouseId),
+                today,
+            ),
+        [queue, warehouseId, today],
+    );
+    const towns = useMemo(() => townsIn(inWarehouse), [inWarehouse]);
+    const searching = text.trim() !== '';
+    // A search looks in every town, and a town whose last order has gone no longer narrows the queue.
+    const town = !searching && towns.some(({value}) => value === chosenTown) ? chosenTown : '';
+    const found = useSearch(inWarehouse, wordsOf, text, numberOf);
+    const shown = town ? found?.filter(queued => townOf(queued) === town) : found;
+
+    const {ticked, tick, clear} = useTicks(queue);
+    const loadFrom = ticked[0]?.order.warehouseId;
+    // Read ahead, so that the sheet opens with them.
+    const likely = loadFrom ?? shown?.[0]?.order.warehouseId;
+    useRead('listVehicles', likely ? {warehouseId: likely} : null);
+
+    function groupOf({order}: QueuedOrder): string {
+        const day = laterDay(order, today);
+        return day ? `For ${formats.date(day)}` : 'To send now';
+    }
 
     return (
-        <Screen title="Dispatch" read={read}>
+        <Screen
+            title="Dispatch"
+            read={read}
+            actions={
+                <Button label="Register" look="bare" onPress={() => navigation.navigate('Register', {warehouseId})} />
+            }
+            footer={
+                loadFrom !== undefined && (
+                    <LoadBar
+                        ticked={ticked}
+                        onClear={clear}
+                        onLoad={() =>
+                            navigation.navigate('DispatchSheet', {
+                                orderIds: ticked.map(({order}) => order.id),
+                                warehouseId: loadFrom,
+                            })
+                        }
+                    />
+                )
+            }>
             <SearchBox label="Search number or customer" onChange={setText} />
-            <Choices label="Orders" choices={VIEWS} value={view} onChange={setView} />
             <WarehouseChoices withAll value={warehouseId} onChange={setWarehouseId} />
-            {view === 'sent' ? (
-                <OrderList read={read} empty={empty} />
-            ) : (
-                <ItemList read={read} empty={empty} firstRows={7}>
-                    {order => <QueueRow order={order} />}
-                </ItemList>
+            {!searching && (towns.length > 1 || town !== '') && (
+                <Choices
+                    label="Town"
+                    choices={[{value: '', label: 'All towns'}, ...towns]}
+                    value={town}
+                    onChange={setTown}
+                />
             )}
+            {read.capped && (
+                <Notice strip tone="info" text="These are the oldest orders. Newer ones appear as these go out." />
+            )}
+            <ItemList
+                read={{...read, data: shown, key: [warehouseId, town, text].join()}}
+                empty={searching ? NO_MATCH : NOTHING}
+                keyOf={({order}) => order.id}
+                groupOf={searching ? undefined : groupOf}
+                summaryOf={group => ({total: describeCargo(cargoOf(group.flatMap(({goods}) => goods)), formats)})}
+                firstRows={6}>
+                {queued => {
+                    const {id, warehouseId: from} = queued.order;
+                    const fits = from === (loadFrom ?? from) && ticked.length < LIMITS.ordersInLoad;
+                    return (
+                        <QueueRow
+                            queued={queued}
+                            now={now}
+                            ticked={ticked.includes(queued)}
+                            tickable={fits && !pending.has(id)}
+                            ticking={ticked.length > 0}
+                            unconfirmed={!!pending.get(id)?.unconfirmed}
+                            onTick={tick}
+                        />
+                    );
+                }}
+            </ItemList>
         </Screen>
     );
 }

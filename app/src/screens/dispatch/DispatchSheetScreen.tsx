@@ -1,99 +1,115 @@
-import {
-    exceeds,
-    formatForTyping,
-    isOpen,
-    type OrderDetail,
-    readTypedNumber,
-    type StockRow,
-    ZERO,
-} from '@feed-erp/domain';
-import {type ReactElement, useState} from 'react';
-import {useWatch} from 'react-hook-form';
-import {Button} from '../../components/Button';
-import {FormScreen} from '../../containers/FormScreen';
-import {SectionHeader} from '../../components/Layout';
-import {Loaded} from '../../containers/Loaded';
+import {cargoOf, type OrderDetail} from '@feed-erp/domain';
+import {type ReactElement, type ReactNode, useEffect, useRef} from 'react';
+import {Block, Facts, SectionHeader} from '../../components/Layout';
 import {Notice} from '../../components/Notice';
-import {type Read, useAll, useRead} from '../../hooks/useRead';
-import {useWorkspace} from '../../hooks/useWorkspace';
-import {useWriteForm} from '../../hooks/useWriteForm';
+import {Text} from '../../components/Text';
+import {FormScreen} from '../../containers/FormScreen';
+import {Loaded} from '../../containers/Loaded';
+import {useOpenOrders, useOrder} from '../../hooks/useOpenOrders';
+import {type Read, useRead} from '../../hooks/useRead';
+import {useOffline, useWorkspace} from '../../hooks/useWorkspace';
 import type {RouteProps} from '../../navigation/routes';
-import {ORDER_TAGS} from '../../utils/labels';
-import {OrderHeading} from '../orders/OrderHeading';
-import {describeStep} from '../orders/Timeline';
-import {DispatchLine} from './DispatchLine';
-import {openLines, planLines, type PlannedLine, progressOf, summary} from './plan';
+import {counted, dotted} from '../../utils/formats';
+import {describeCargo} from './goods';
+import {goodsGoing} from './load';
+import {productFacts, weightFact} from './loadSummary';
+import {useMarkSeen} from './OrderNews';
+import {OrderOnSheet} from './OrderOnSheet';
+import {ChangedOrder, EarlierWrite} from './SheetNotices';
+import {type LoadProps, useLoadForm} from './useLoadForm';
+import {useOnHand} from './useOnHand';
 import {RecentVehicles, VehicleFields} from './VehicleFields';
 
-const TITLE = 'Dispatch';
-
+/** One sheet for a truck, whether it takes one order or many. It opens on the device's copy of them. */
 export function DispatchSheetScreen({route: {params}}: RouteProps<'DispatchSheet'>): ReactElement {
-    const read = useRead('getOrder', {id: params.orderId});
-    const stock = useAll('listStock', {warehouseId: params.warehouseId});
+    const ids = 'orderIds' in params ? params.orderIds : [params.orderId];
+    const title = ids.length > 1 ? 'Load truck' : 'Dispatch';
+    const read = useOpenOrders();
+    const stock = useOnHand().read;
+    const offline = useOffline();
+
+    // An order that is opened from its own screen may not be in the copy.
+    const [firstId] = ids;
+    const apart = useOrder(read.data?.some(({id}) => ids.includes(id)) ? undefined : firstId);
+    const queue = [...(read.data ?? []), ...(apart.data && !apart.error ? [apart.data] : [])];
+    const chosen = useRef<OrderDetail[]>([]);
+    if (chosen.current.length === 0) {
+        chosen.current = queue.filter(({id}) => ids.includes(id));
+    }
+
+    const orders = {...apart, data: chosen.current.length > 0 ? chosen.current : undefined};
     return (
-        <Loaded title={TITLE} form reads={[read, stock]}>
-            {(order, rows) => <Sheet order={order} stock={rows} read={read} />}
+        <Loaded title={title} modal reads={[orders, offline ? {...stock, data: []} : stock]}>
+            {opened => (
+                <Sheet title={title} read={read} warehouseId={params.warehouseId} chosen={opened} queue={queue} />
+            )}
         </Loaded>
     );
 }
 
-function filledIn(lines: PlannedLine[]): {orderLineId: string; quantity: string}[] {
-    return lines.map(({id, canGo}) => ({orderLineId: id, quantity: formatForTyping(canGo)}));
-}
-
-function Sheet({order, stock, read}: {order: OrderDetail; stock: StockRow[]; read: Read<unknown>}): ReactElement {
+function Sheet({title, read, ...props}: LoadProps & {title: string; read: Read<unknown>}): ReactElement {
     const {formats} = useWorkspace();
-    const vehicles = useRead('listVehicles', {warehouseId: order.warehouseId}).data?.items ?? [];
-    const lines = planLines(order, stock);
-    const [seen, setSeen] = useState(() => progressOf(order));
-    const changed = seen !== progressOf(order);
-    const open = isOpen(order.status);
+    const vehicles = useRead('listVehicles', {warehouseId: props.warehouseId}).data?.items ?? [];
+    const {form, load, changed, earlierWrite, warning, refill, leaveOff} = useLoadForm(props);
+    const goods = goodsGoing(load);
+    const several = load.length > 1;
+    const [firstChanged] = changed;
 
-    const form = useWriteForm({
-        endpoint: 'dispatchOrder',
-        subject: order.id,
-        values: {orderId: order.id, vehicleNo: '', driverName: '', lines: filledIn(lines)},
-        label: () => `dispatch of ${order.number}`,
-        review: input => summary(order, input, formats),
-        blocked: changed || !open,
-    });
-    const typed = useWatch({control: form.form.control, name: 'lines'});
-    const tooMuch = lines.some(({canGo}, index) =>
-        exceeds(readTypedNumber(typed[index]?.quantity ?? '').value ?? ZERO, canGo),
-    );
+    const markSeen = useMarkSeen();
+    useEffect(() => markSeen(load.map(({order, seenRevision}) => ({id: order.id, revision: seenRevision}))));
 
-    function refill(): void {
-        form.form.setValue('lines', filledIn(lines));
-        form.write.clearProblem();
-        setSeen(progressOf(order));
+    function footer(): ReactNode {
+        if (earlierWrite) {
+            return <EarlierWrite write={earlierWrite} />;
+        }
+        if (firstChanged) {
+            const {id} = firstChanged.planned.order;
+            return (
+                <ChangedOrder
+                    {...firstChanged}
+                    alone={!several}
+                    onRefill={() => refill(id)}
+                    onLeaveOff={() => leaveOff(id)}
+                    onClose={form.close}
+                />
+            );
+        }
+        return (
+            <>
+                <Text kind="strong">
+                    {dotted(several && counted(load.length, 'order'), describeCargo(cargoOf(goods), formats))}
+                </Text>
+                {vehicles.length > 0 && <RecentVehicles vehicles={vehicles} />}
+            </>
+        );
     }
 
-    // The sheet's own dispatch changes the order too, and its event can come before its reply.
-    const news = (changed || !open) && !form.write.pending && (
-        <Notice
-            tone="attention"
-            title={changed ? 'This order has changed' : `This order is ${ORDER_TAGS[order.status].label.toLowerCase()}`}
-            text={order.timeline
-                .filter(({type}) => type !== 'payment')
-                .slice(-1)
-                .map(describeStep)
-                .join()}>
-            {open && <Button label="Fill in what is left" look="outlined" onPress={refill} />}
-        </Notice>
-    );
-
+    // The notice of a change says more than the refusal that it caused.
+    const write = firstChanged ? {...form.write, problem: undefined} : form.write;
     return (
-        <FormScreen
-            title={TITLE}
-            read={read}
-            form={{...form, blocked: form.blocked || tooMuch}}
-            submitLabel="Review dispatch"
-            footer={news || (vehicles.length > 0 && <RecentVehicles vehicles={vehicles} />)}>
-            <OrderHeading order={order} />
-            <SectionHeader title="Going now" />
-            {openLines(lines).map(line => (
-                <DispatchLine key={line.id} line={line} name={`lines.${lines.indexOf(line)}.quantity`} />
+        <FormScreen title={title} read={read} form={{...form, write}} submitLabel="Review dispatch" footer={footer()}>
+            {several && (
+                <>
+                    <SectionHeader title="To fetch" />
+                    <Block>
+                        <Facts facts={[...productFacts(goods, formats), weightFact(goods, formats)]} />
+                    </Block>
+                </>
+            )}
+            {load.map((planned, index) => (
+                <OrderOnSheet
+                    key={planned.order.id}
+                    planned={planned}
+                    place={several ? `Order ${index + 1} of ${load.length}` : undefined}
+                    changed={changed.some(each => each.planned === planned)}
+                    onLeaveOff={() => leaveOff(planned.order.id)}
+                />
             ))}
+            {warning !== '' && (
+                <Block>
+                    <Notice tone="attention" text={warning} />
+                </Block>
+            )}
             <VehicleFields />
         </FormScreen>
     );

@@ -93,12 +93,21 @@ function Form({kind: {title, endpoint, field, header, confirm, text}}: {kind: Ki
     return (
         <FormScreen
             title={title}
-            form={{...form, blocked, fault: blocked ? 'Something has changed. Check what is marked in red.' : form.fault}}
+            form={{
+                ...form,
+                blocked,
+                fault: blocked ? 'Something has changed. Check what is marked in red.' : form.fault,
+            }}
             submitLabel="Review receipt">
             <Block>
-                {warehouseId !== onlyWarehouse && <SelectField name="warehouseId" label="Warehouse" choices={choices} />}
+                {warehouseId !== onlyWarehouse && (
+                    <SelectField name="warehouseId" label="Warehouse" choices={choices} />
+                )}
                 {deactivated && (
-                    <Notice tone="wrong" text={`${nameOf(warehouseId)} has been deactivated. Choose another warehouse.`} />
+                    <Notice
+                        tone="wrong"
+                        text={`${nameOf(warehouseId)} has been deactivated. Choose another warehouse.`}
+                    />
                 )}
                 <TextField name="supplier" label="Supplier" />
                 <TextField
@@ -121,12 +130,19 @@ function Form({kind: {title, endpoint, field, header, confirm, text}}: {kind: Ki
                     {() => {
                         const change = changes[index];
                         const product = change?.product;
-                        return change && (
-                            <Notice tone="wrong" text={change.text}>
-                                {product && (
-                                    <Button label="Accept" spoken={`Accept the change to ${line.productName}`} look="outlined" onPress={() => accept(index, product)} />
-                                )}
-                            </Notice>
+                        return (
+                            change && (
+                                <Notice tone="wrong" text={change.text}>
+                                    {product && (
+                                        <Button
+                                            label="Accept"
+                                            spoken={`Accept the change to ${line.productName}`}
+                                            look="outlined"
+                                            onPress={() => accept(index, product)}
+                                        />
+                                    )}
+                                </Notice>
+                            )
                         );
                     }}
                 </QuantityField>
@@ -143,10 +159,7 @@ function Form({kind: {title, endpoint, field, header, confirm, text}}: {kind: Ki
                             cue="plus-circle-outline"
                             onPress={() => {
                                 setPicking(false);
-                                lines.append(
-                                    {...seenAs(product), [field]: ''},
-                                    {shouldFocus: false},
-                                );
+                                lines.append({...seenAs(product), [field]: ''}, {shouldFocus: false});
                             }}
                         />
                     )}

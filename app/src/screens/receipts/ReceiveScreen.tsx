@@ -101,9 +101,13 @@ function Form({receipt}: {receipt: Receipt}): ReactElement {
             }>
             <ReceiptHeading receipt={receipt} />
             <SectionHeader title={overtaken ? 'Products' : 'How much came?'} />
-            {lines.map((line, index) => overtaken ? <ReceiptLineRow key={line.id} line={line} /> : (
-                <Line key={line.id} line={line} name={`lines.${index}.receivedQty`} />
-            ))}
+            {lines.map((line, index) =>
+                overtaken ? (
+                    <ReceiptLineRow key={line.id} line={line} />
+                ) : (
+                    <Line key={line.id} line={line} name={`lines.${index}.receivedQty`} />
+                ),
+            )}
             {!final && (
                 <Block>
                     <Button

@@ -1,5 +1,6 @@
 import {exceeds, type Receipt, type ReceiptStatus} from '@feed-erp/domain';
 import type {TagList, TagProps} from '../../components/Tag';
+import {tagOf} from '../../utils/labels';
 
 const STATUS_TAGS: Record<ReceiptStatus, TagProps> = {
     pending: {label: 'Pending', tone: 'attention'},
@@ -8,7 +9,7 @@ const STATUS_TAGS: Record<ReceiptStatus, TagProps> = {
 };
 
 export function statusTag(status: ReceiptStatus): TagProps {
-    return STATUS_TAGS[status] ?? {label: status, tone: 'plain'};
+    return tagOf(STATUS_TAGS, status);
 }
 
 export function receiptTags({status, lines}: Receipt): TagList {

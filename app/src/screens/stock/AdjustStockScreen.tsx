@@ -40,16 +40,19 @@ function Form({row}: {row: StockRow}): ReactElement {
             const after = add(onHand, quantity);
             const short = exceeds(reserved, after) && measure(subtract(reserved, after), unit);
             return {
-            title: `Adjust ${productName}?`,
-            text: short ? `Booked orders hold ${measure(reserved, unit)}, so some of them could not be sent in full.` : undefined,
-            facts: [
-                {label: isNegative(quantity) ? 'Remove' : 'Add', value: measure(absolute(quantity), unit)},
-                {label: 'Reason', value: reason},
-                {label: 'On hand after', value: measure(after, unit), strong: true},
-                short !== false && {label: 'Orders short by', value: short, strong: true, tone: 'wrong'},
-            ],
-            confirm: 'Confirm adjustment',
-        };},
+                title: `Adjust ${productName}?`,
+                text: short
+                    ? `Booked orders hold ${measure(reserved, unit)}, so some of them could not be sent in full.`
+                    : undefined,
+                facts: [
+                    {label: isNegative(quantity) ? 'Remove' : 'Add', value: measure(absolute(quantity), unit)},
+                    {label: 'Reason', value: reason},
+                    {label: 'On hand after', value: measure(after, unit), strong: true},
+                    short !== false && {label: 'Orders short by', value: short, strong: true, tone: 'wrong'},
+                ],
+                confirm: 'Confirm adjustment',
+            };
+        },
     });
     const {control} = form.form;
     const {field, fieldState} = useController({control, name: 'quantity'});

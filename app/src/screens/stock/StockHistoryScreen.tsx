@@ -11,7 +11,10 @@ import {dotted} from '../../utils/formats';
 import {StockSummary} from './StockSummary';
 import {useStockRow} from './useStockRow';
 
-interface Kind {icon: string; lead: string}
+interface Kind {
+    icon: string;
+    lead: string;
+}
 
 const KINDS: Record<StockMovement['type'], Kind> = {
     receipt: {icon: 'tray-arrow-down', lead: 'Received from'},
@@ -19,17 +22,13 @@ const KINDS: Record<StockMovement['type'], Kind> = {
     adjustment: {icon: 'tune-vertical', lead: 'Adjusted:'},
 };
 
-/** Goods that come back from a customer are written within the same three types. */
-const RETURNED: Kind = {icon: 'keyboard-return', lead: 'Returned by'};
-const UNDONE: Kind = {icon: 'undo', lead: 'Dispatch undone:'};
+/** An undo or a return, which its note tells apart. */
+const CAME_BACK: Kind = {icon: 'keyboard-return', lead: 'Back from'};
 /** For a type from a newer server. */
 const OTHER: Kind = {icon: 'swap-vertical', lead: 'Moved:'};
 
-function kindOf({type, quantity, orderId}: StockMovement): Kind {
-    if (type === 'dispatch' && !isNegative(quantity)) {
-        return UNDONE;
-    }
-    return type === 'receipt' && orderId ? RETURNED : (KINDS[type] ?? OTHER);
+function kindOf({type, quantity}: StockMovement): Kind {
+    return type === 'dispatch' && !isNegative(quantity) ? CAME_BACK : (KINDS[type] ?? OTHER);
 }
 
 function MovementRow({movement}: {movement: StockMovement}): ReactElement {
@@ -37,7 +36,7 @@ function MovementRow({movement}: {movement: StockMovement}): ReactElement {
     const {member, formats} = useWorkspace();
     const navigation = useAppNavigation();
     const openOrder = orderId ? () => navigation.navigate('Order', {id: orderId}) : undefined;
-    const opensReceipt = type === 'receipt' && !orderId && can(member, 'receipt.read');
+    const opensReceipt = type === 'receipt' && can(member, 'receipt.read');
     const {icon, lead} = kindOf(movement);
     return (
         <Row
@@ -75,7 +74,11 @@ export function StockHistoryScreen({route: {params}}: RouteProps<'StockHistory'>
             }>
             <ItemList
                 read={read}
-                header={row && <StockSummary row={row} onOpenReserved={() => navigation.navigate('ReservedOrders', params)} />}
+                header={
+                    row && (
+                        <StockSummary row={row} onOpenReserved={() => navigation.navigate('ReservedOrders', params)} />
+                    )
+                }
                 empty={{title: 'No movements yet', hint: 'Stock comes in when a receipt is confirmed.'}}
                 dateOf={movement => movement.at}>
                 {movement => <MovementRow movement={movement} />}

@@ -30,7 +30,11 @@ export function StockScreen(): ReactElement {
             <WarehouseChoices value={warehouseId} onChange={setChosenId} />
             <SectionHeader title={warehouses.nameOf(warehouseId) ?? 'Warehouse'} />
             <ItemList
-                read={warehouseId ? {...read, data, key: read.key + text} : {...warehouses.read, data: noWarehouse ? [] : undefined}}
+                read={
+                    warehouseId
+                        ? {...read, data, key: read.key + text}
+                        : {...warehouses.read, data: noWarehouse ? [] : undefined}
+                }
                 empty={
                     noWarehouse ? {title: 'No active warehouse', hint: 'The Administrator adds one in Team.'} : empty
                 }

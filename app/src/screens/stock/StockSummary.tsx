@@ -23,7 +23,17 @@ export function StockHeading({row}: {row: StockRow}): ReactElement {
     );
 }
 
-function Tile({label, value, tone, onPress}: {label: string; value: string; tone?: Tone; onPress?(): void}): ReactElement {
+function Tile({
+    label,
+    value,
+    tone,
+    onPress,
+}: {
+    label: string;
+    value: string;
+    tone?: Tone;
+    onPress?(): void;
+}): ReactElement {
     const styles = useStyles();
     const content = (
         <>

@@ -73,11 +73,14 @@ function onlyLow(levels: Levels): Levels {
     return levels.where(MAY_BE_LOW).where(LOW);
 }
 
-export const listStock: Query<'listStock'> = async (call, {warehouseId, productId, low, ...paging}) => {
+export const listStock: Query<'listStock'> = async (call, {warehouseId, productId, reserved, low, ...paging}) => {
     const all = selectLevels(call, await scopeOf(call, warehouseId));
-    const levels = productId
+    let levels = productId
         ? all.where('products.id', '=', (await findProduct(call, productId)).id)
         : all.where(STILL_STOCKED);
+    if (reserved) {
+        levels = levels.where('reserved', '>', 0n);
+    }
     return pageOfLevels(low ? onlyLow(levels) : levels, paging);
 };
 

@@ -1,0 +1,58 @@
+import type {OrderDetail} from '@feed-erp/domain';
+import type {ReactElement} from 'react';
+import {ScrollView, StyleSheet} from 'react-native';
+import {Button} from '../../components/Button';
+import {Notice} from '../../components/Notice';
+import {Text} from '../../components/Text';
+import {Unconfirmed} from '../../containers/Unconfirmed';
+import {useOrder} from '../../hooks/useOpenOrders';
+import {useWrite} from '../../hooks/useWrite';
+import type {PendingWrite} from '../../services/pendingWrites';
+import {dotted} from '../../utils/formats';
+import {OrderChanges} from '../orders/OrderChanges';
+import type {PlannedOrder} from './load';
+
+interface ChangedProps {
+    planned: PlannedOrder;
+    /** Missing once the order has left this warehouse's queue. */
+    current?: OrderDetail;
+    /** It is the only order on the sheet. */
+    alone: boolean;
+    onRefill(): void;
+    onLeaveOff(): void;
+    onClose(): void;
+}
+
+/** Says what has happened to an order since the sheet was filled in, and offers the one way on. */
+export function ChangedOrder({planned, current, alone, onRefill, onLeaveOff, onClose}: ChangedProps): ReactElement {
+    const {order, seenRevision} = planned;
+    const gone = useOrder(current ? undefined : order.id).data;
+    const latest = current ?? gone ?? order;
+    const without = alone ? {label: 'Close the sheet', onPress: onClose} : {label: 'Leave it off', onPress: onLeaveOff};
+    return (
+        <>
+            {!alone && <Text kind="strong">{dotted(order.customerName, order.number)}</Text>}
+            <ScrollView style={styles.changes}>
+                {latest.revision > seenRevision ? (
+                    <OrderChanges order={latest} seenRevision={seenRevision} />
+                ) : (
+                    <Notice tone="attention" text="This order is no longer in this warehouse's queue." />
+                )}
+            </ScrollView>
+            <Button look="outlined" {...(current ? {label: 'Fill in what is left', onPress: onRefill} : without)} />
+        </>
+    );
+}
+
+/** A write that may already have sent an order of this sheet. Nothing more goes until its outcome is known. */
+export function EarlierWrite({write}: {write: PendingWrite}): ReactElement {
+    const {name, slot, label} = write;
+    const {resend, withdraw} = useWrite(name, slot.slice(`${name} `.length));
+    return write.unconfirmed ? (
+        <Unconfirmed write={write} onResend={resend} onWithdraw={withdraw} />
+    ) : (
+        <Notice tone="attention" text={`The ${label} is still being sent.`} />
+    );
+}
+
+const styles = StyleSheet.create({changes: {maxHeight: 150}});

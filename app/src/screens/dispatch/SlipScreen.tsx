@@ -1,0 +1,115 @@
+import {can, canUndo, type Dispatch, UNDO_HOURS} from '@feed-erp/domain';
+import type {ReactElement} from 'react';
+import {ScrollView} from 'react-native';
+import {Button} from '../../components/Button';
+import {Block, Facts, Heading, SectionHeader} from '../../components/Layout';
+import {Notice} from '../../components/Notice';
+import {PhoneLink} from '../../components/PhoneLink';
+import {Text} from '../../components/Text';
+import {Loaded} from '../../containers/Loaded';
+import {Screen} from '../../containers/Screen';
+import {useOrder} from '../../hooks/useOpenOrders';
+import {type Read, usePages, useRead} from '../../hooks/useRead';
+import {useWarehouses} from '../../hooks/useWarehouses';
+import {useOffline, useWorkspace} from '../../hooks/useWorkspace';
+import {type RouteProps, useAppNavigation} from '../../navigation/routes';
+import {dotted} from '../../utils/formats';
+import {productFacts, weightFact} from './loadSummary';
+
+const TITLE = 'Slip';
+
+/** Without a signal, the order or the register that led here may be the only copy. */
+function useDispatch(id: string, orderId: string): Read<Dispatch> {
+    const offline = useOffline();
+    const read = useRead('getDispatch', {id});
+    const order = useOrder(offline ? orderId : undefined).data;
+    const register = usePages('listDispatches', offline ? {warehouseId: ''} : null).data;
+    const copies = [...(order?.dispatches ?? []), ...(register ?? [])];
+    return {...read, data: read.data ?? copies.find(dispatch => dispatch.id === id)};
+}
+
+/** Why a dispatch that stands can no longer be undone. */
+export function whyNotUndone({returnedSince}: Dispatch): string {
+    return returnedSince
+        ? 'Goods have come back on this order since, so this dispatch cannot be undone.'
+        : `After ${UNDO_HOURS} hours, only an Administrator can undo a dispatch.`;
+}
+
+function Slip({dispatch, read}: {dispatch: Dispatch; read: Read<unknown>}): ReactElement {
+    const {id, orderId, lines, undoneAt, customerPhone, orderNote} = dispatch;
+    const {member, company, formats} = useWorkspace();
+    const navigation = useAppNavigation();
+    const warehouse = useWarehouses().nameOf(dispatch.warehouseId);
+    const undoable = canUndo(member, dispatch, new Date());
+    const tooLate = !undoable && undoneAt === null && can(member, 'dispatch.undo', dispatch);
+    // A photograph is read on another day, so the date is never "Today".
+    const left = formats.fullMoment(dispatch.at);
+    return (
+        <Screen
+            title={TITLE}
+            read={read}
+            actions={
+                <>
+                    <Button label="Order" look="bare" onPress={() => navigation.navigate('Order', {id: orderId})} />
+                    {undoable && (
+                        <Button
+                            label="Undo"
+                            look="bare"
+                            danger
+                            onPress={() => navigation.navigate('UndoDispatch', {id, orderId})}
+                        />
+                    )}
+                </>
+            }>
+            <ScrollView>
+                {undoneAt !== null && (
+                    <Notice
+                        strip
+                        tone="wrong"
+                        title="Undone: these goods did not leave"
+                        text={dotted(`By ${dispatch.undoneByName}`, formats.moment(undoneAt), dispatch.undoReason)}
+                    />
+                )}
+                <SectionHeader title={dispatch.number} total={left} note={dotted(company.name, warehouse)} />
+                <Heading
+                    name={dispatch.customerName}
+                    reference={dotted(dispatch.customerLocality, dispatch.orderNumber)}
+                />
+                {!!(customerPhone || orderNote) && (
+                    <Block flush>
+                        {!!customerPhone && <PhoneLink phone={customerPhone} />}
+                        {!!orderNote && <Notice tone="info" title="Note" text={orderNote} />}
+                    </Block>
+                )}
+                <SectionHeader title="Goods" />
+                <Block>
+                    <Facts facts={[...productFacts(lines, formats), weightFact(lines, formats)]} />
+                </Block>
+                <SectionHeader title="Vehicle" />
+                <Block>
+                    <Facts
+                        facts={[
+                            {label: 'Number', value: dispatch.vehicleNo, strong: true},
+                            {label: 'Driver', value: dotted(dispatch.driverName, dispatch.driverPhone)},
+                            {label: 'Sent by', value: dispatch.byName},
+                        ]}
+                    />
+                    {tooLate && (
+                        <Text kind="note" color="muted">
+                            {whyNotUndone(dispatch)}
+                        </Text>
+                    )}
+                </Block>
+            </ScrollView>
+        </Screen>
+    );
+}
+
+export function SlipScreen({route: {params}}: RouteProps<'Slip'>): ReactElement {
+    const read = useDispatch(params.id, params.orderId);
+    return (
+        <Loaded title={TITLE} reads={[read]}>
+            {dispatch => <Slip dispatch={dispatch} read={read} />}
+        </Loaded>
+    );
+}

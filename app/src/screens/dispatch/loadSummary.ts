@@ -1,0 +1,76 @@
+import {cargoOf, totalWeight, type ValidInput} from '@feed-erp/domain';
+import type {Fact} from '../../components/Layout';
+import type {Question} from '../../components/Questions';
+import {counted, dotted, type Formats} from '../../utils/formats';
+import {byProduct, cargoFigures, listGoods, type NamedGoods} from './goods';
+import {goesInFull, goodsGoing, type leftShort, type PlannedOrder} from './load';
+
+const NAMED_SHORT_ORDERS = 3;
+
+export function productFacts(goods: readonly NamedGoods[], {measure}: Formats): Fact[] {
+    return byProduct(goods).map(each => ({
+        label: each.productName,
+        value: measure(each.quantity, each.unit),
+        strong: true,
+    }));
+}
+
+export function weightFact(goods: readonly NamedGoods[], {measure}: Formats): Fact | null {
+    const weight = totalWeight(goods);
+    return weight && {label: 'Weight', value: measure(weight, 'kg')};
+}
+
+/** Blank if no older order is left short. */
+export function describeShort(short: ReturnType<typeof leftShort>, formats: Formats): string {
+    const named = short
+        .slice(0, NAMED_SHORT_ORDERS)
+        .map(
+            ({order, missing}) =>
+                `${order.customerName}, ${order.number}, will be short of ${listGoods(missing, formats)}.`,
+        );
+    const more = short.length - named.length;
+    const lead = `This takes stock that ${short.length > 1 ? 'older orders need' : 'an older order needs'}.`;
+    return short.length > 0 ? [lead, ...named, ...(more ? [`So will ${more} more.`] : [])].join(' ') : '';
+}
+
+export function nameOfLoad(load: readonly PlannedOrder[], vehicleNo: string): string {
+    const [first] = load;
+    return first && load.length === 1
+        ? `dispatch of ${first.order.number}`
+        : `load of ${counted(load.length, 'order')} on ${vehicleNo}`;
+}
+
+function outcomeOf(load: readonly PlannedOrder[]): string {
+    const staying = load.filter(planned => !goesInFull(planned)).map(({order}) => order.number);
+    if (staying.length > 0) {
+        return `The rest of ${staying.join(', ')} stays in the queue.`;
+    }
+    return `This completes ${load.length === 1 ? load[0]?.order.number : 'all of them'}.`;
+}
+
+export function loadSummary(
+    load: readonly PlannedOrder[],
+    {vehicleNo, driverName, driverPhone}: ValidInput<'createLoad'>,
+    warning: string,
+    formats: Formats,
+): Question {
+    const goods = goodsGoing(load);
+    const single = load.length === 1 ? load[0] : undefined;
+    const drops = load.map(planned => ({
+        label: dotted(planned.order.customerName, planned.order.customerLocality),
+        value: cargoFigures(cargoOf(goodsGoing([planned])), formats).figure,
+        tone: goesInFull(planned) ? undefined : ('attention' as const),
+    }));
+    return {
+        title: single ? `Dispatch to ${single.order.customerName}?` : `Dispatch ${load.length} orders?`,
+        text: [outcomeOf(load), warning].filter(Boolean).join('\n\n'),
+        facts: [
+            ...productFacts(goods, formats),
+            weightFact(goods, formats),
+            {label: 'Vehicle', value: vehicleNo},
+            {label: 'Driver', value: dotted(driverName, driverPhone)},
+            ...(single ? [] : drops),
+        ],
+        confirm: 'Confirm dispatch',
+    };
+}
