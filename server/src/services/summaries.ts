@@ -1,8 +1,7 @@
 import {toFigure} from '../db/values';
 import {type Scope, scopeOf, selectWarehousesIn} from './catalogue/warehouses';
 import type {Call, Query} from './core/call';
-import {todaysIds} from './core/calendar';
-import {countOrders} from './orders/ranges';
+import {todaysTrade} from './orders/today';
 import {countLowStock, lowStock} from './stock/listing';
 
 async function runningFigures({db}: Call, scope: Scope): Promise<{awaitingDispatch: number; dueOnOrders: bigint}> {
@@ -22,7 +21,7 @@ export const getDashboard: Query<'getDashboard'> = async call => {
         .where('companyId', '=', call.company.id)
         .executeTakeFirst();
     return {
-        ordersToday: await countOrders(call.db, {scope, statuses: ['booked', 'partially_dispatched', 'dispatched'], direction: 'asc', ...todaysIds(call)}),
+        ...(await todaysTrade(call)),
         awaitingDispatch,
         unpaidBalance: toFigure(dueOnOrders + (totals?.otherDues ?? 0n)),
         credit: toFigure(totals?.credit ?? 0n),

@@ -25,7 +25,10 @@ test('a phone number finds its customers by its last ten digits, and no others',
     await co.addCustomer({name: 'No phone', phone: ''});
     await co.addCustomer({name: 'Twin', phone: '+91-9876543987'});
     const found = async (phone: string) => namesOf(await co.sales.all('listCustomers', {phone}));
-    assert.deepEqual([await found('098765 43987'), await found('43987'), await found('none')], [['Lake Dairy', 'Twin'], [], []]);
+    assert.deepEqual(
+        [await found('098765 43987'), await found('43987'), await found('none')],
+        [['Lake Dairy', 'Twin'], [], []],
+    );
 });
 
 test('only an Administrator sets an opening balance or a Sales Executive', async () => {
@@ -37,7 +40,10 @@ test('only an Administrator sets an opening balance or a Sales Executive', async
     await refused(co.admin.send('createCustomer', {name: 'A', salesMemberId: stranger}), 'not_found');
 
     const made = await co.addCustomer({openingBalance: '-1,500', salesMemberId: co.sales.member.id}, co.admin);
-    assert.deepEqual([made.openingBalance, made.credit, made.salesMemberName], ['-1500.00', '1500.00', 'Sales Executive']);
+    assert.deepEqual(
+        [made.openingBalance, made.credit, made.salesMemberName],
+        ['-1500.00', '1500.00', 'Sales Executive'],
+    );
     await refused(co.sales.send('changeCustomer', {id: made.id, openingBalance: null}), 'forbidden');
     // A client may send back all that it read.
     assert.deepEqual(await co.sales.run('changeCustomer', {...made, name: 'B'}), {...made, name: 'B'});
@@ -99,7 +105,10 @@ test('those who owe come largest first, net of credit, with their oldest due', a
     assert.deepEqual(idsOf(debtors), [others[0]?.id, co.customerId, others[2]?.id, others[1]?.id]);
     assert.deepEqual(
         debtors.slice(0, 2).map(debtor => debtor.oldestDue),
-        [{kind: 'opening', at: others[0]?.createdAt}, {kind: 'order', at: oldestUnpaid.createdAt}],
+        [
+            {kind: 'opening', at: others[0]?.createdAt},
+            {kind: 'order', at: oldestUnpaid.createdAt},
+        ],
     );
 });
 
@@ -107,12 +116,18 @@ test('a batch of customers is saved with their balances under one event', async 
     const co = await testCompany(server);
     const {store, clock} = server;
     const {member, company} = co.admin;
-    const added = Array.from({length: 450}, (_, index) => ({name: `Dealer ${index}`, openingBalance: index % 2 ? '-1.00' : '3.00'}));
+    const added = Array.from({length: 450}, (_, index) => ({
+        name: `Dealer ${index}`,
+        openingBalance: index % 2 ? '-1.00' : '3.00',
+    }));
     const rows = [...added, {id: co.customerId, openingBalance: '25.00'}] as CustomerToSave[];
     const notices: unknown[] = [];
     await store.write(company.id, db => {
         const [now, publish] = [clock.now(), (notice: unknown) => notices.push(notice)];
-        return saveCustomers({store, db, now, member, company, publish, action: 'customer.add', newRecordId: newId(now)}, rows);
+        return saveCustomers(
+            {store, db, now, member, company, publish, action: 'customer.add', newRecordId: newId(now)},
+            rows,
+        );
     });
     const {unpaidBalance, credit} = await co.admin.run('getDashboard');
     assert.deepEqual([notices.length, unpaidBalance, credit], [1, '700.00', '225.00']);
@@ -127,7 +142,12 @@ test('the books notice each figure of an account that is out', async () => {
     const ofCustomer = `"customerId" = '${co.customerId}'`;
     const tamperings = [
         ['customers', 'credit', `id = '${co.customerId}'`, /the credit is 40.01/],
-        ['customers', 'openingBalance', `id = '${co.customerId}'`, /the opening balance, orders, refunds and payments give -39.99/],
+        [
+            'customers',
+            'openingBalance',
+            `id = '${co.customerId}'`,
+            /the opening balance, orders, refunds and payments give -39.99/,
+        ],
         ['payments', 'unallocated', ofCustomer, /the unallocated part of a payment is 40.01/],
         ['allocations', 'amount', `"debtId" = '${co.customerId}'`, /left of the opening balance is 0.00/],
         ['statementEntries', 'balance', ofCustomer, /a balance on the statement is 100.01/],

@@ -61,7 +61,10 @@ test('credit stays put on a cancellation, and a lump sum uses it first, as its s
         {...plan, allocations: plan.allocations.map(({item, amount}) => [item.label, amount])},
         {
             creditUsed: '400.00',
-            allocations: [[number(2), '700.00'], [number(3), '500.00']],
+            allocations: [
+                [number(2), '700.00'],
+                [number(3), '500.00'],
+            ],
             toLaterDues: '0.00',
             advance: '100.00',
             owedAfter: '-100.00',
@@ -99,7 +102,13 @@ test('a refund takes the oldest credit, is due again if that bounces, and once r
     await refused(co.refund(1, co.sales), 'forbidden');
     assert.equal((await refused(co.refund(1500.01), 'overpayment')).credit, '1500.00');
     const refund = await accepted(co.refund(1200));
-    assert.deepEqual([await co.whereIs(older), await co.whereIs(newer)], [[['Refund', 1000], 0], [['Refund', 200], 300]]);
+    assert.deepEqual(
+        [await co.whereIs(older), await co.whereIs(newer)],
+        [
+            [['Refund', 1000], 0],
+            [['Refund', 200], 300],
+        ],
+    );
     await co.assertAccount(0, 300);
 
     await accepted(co.reverse(older), 200);
@@ -126,7 +135,13 @@ test('correcting an opening balance frees what was paid beyond it, newest first'
     const [older, newer] = [await co.collect(500), await co.collect(400)];
     assert.deepEqual(await co.whereIs(newer), [['Opening balance', 300], [number(1), 100], 0]);
     await co.setOpening(450);
-    assert.deepEqual([await co.whereIs(older), await co.whereIs(newer)], [[['Opening balance', 450], 50], [[number(1), 100], 300]]);
+    assert.deepEqual(
+        [await co.whereIs(older), await co.whereIs(newer)],
+        [
+            [['Opening balance', 450], 50],
+            [[number(1), 100], 300],
+        ],
+    );
     await co.assertAccount(900, 350);
     await co.setOpening(-50);
     await co.assertAccount(900, 850);

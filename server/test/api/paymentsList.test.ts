@@ -25,12 +25,16 @@ test("a page gives the whole of each of its days, in the company's zone, by meth
                 ...byCollector.map(each => `${each.name} ${each.total} in ${each.byMethod.map(({method}) => method)}`),
             ].join('; '),
         );
-    const eleventh = '2027-03-11 460.00; cash -40.00; cheque 500.00; Administrator -40.00 in cash; Sales Executive 500.00 in cheque';
-    const tenth = '2027-03-10 123.00; cash 103.00; upi 20.00; Administrator 3.00 in cash; Sales Executive 120.00 in cash,upi';
+    const eleventh =
+        '2027-03-11 460.00; cash -40.00; cheque 500.00; Administrator -40.00 in cash; Sales Executive 500.00 in cheque';
+    const tenth =
+        '2027-03-10 123.00; cash 103.00; upi 20.00; Administrator 3.00 in cash; Sales Executive 120.00 in cash,upi';
     assert.deepEqual(await days({limit: 4}), [eleventh, tenth]);
     const {nextCursor: cursor} = await co.sales.run('listPayments', {limit: 5});
     assert.deepEqual(await days({cursor}), [tenth]);
-    assert.deepEqual(await days({mine: 'true', limit: 1}), ['2027-03-11 500.00; cheque 500.00; Sales Executive 500.00 in cheque']);
+    assert.deepEqual(await days({mine: 'true', limit: 1}), [
+        '2027-03-11 500.00; cheque 500.00; Sales Executive 500.00 in cheque',
+    ]);
     assert.equal((await co.admin.all('listPayments', {mine: 'true', limit: 1})).length, 2);
 });
 
@@ -42,7 +46,8 @@ test('payments are found by customer, reference or order, in their own company',
     const onSecond = await accepted(co.pay(co.orders[1]!, 10));
     const ridge = await co.collect(7, {customerId, reference: 'chq004512'}, co.admin);
 
-    const found = async (input: Fields<'listPayments'>) => idsOf(await co.sales.all('listPayments', {limit: 1, ...input}));
+    const found = async (input: Fields<'listPayments'>) =>
+        idsOf(await co.sales.all('listPayments', {limit: 1, ...input}));
     const expected: [Fields<'listPayments'>, {id: string}[]][] = [
         [{q: 'lake'}, [onSecond, lump]],
         [{q: 'poultri'}, [ridge]],

@@ -24,7 +24,10 @@ async function loadRelease(store: Store) {
     await migrate(store, Object.fromEntries(Object.entries(MIGRATIONS).filter(([name]) => applied.includes(name))));
     for (const table of column("select name from sqlite_schema where type = 'table' and name not like 'kysely%'")) {
         for (const row of released.prepare(`select * from "${table}"`).all()) {
-            await store.db.insertInto(table as never).values(row as never).execute();
+            await store.db
+                .insertInto(table as never)
+                .values(row as never)
+                .execute();
         }
     }
     released.close();
@@ -50,7 +53,16 @@ test('payments of 0.1.0 read the same and can be reversed, and its refunds due b
     assert.equal(stored.length, 20);
     assert.deepEqual(
         items.map(({id, orderId, customerId, amount, method, reference, byMemberId, at}) => {
-            return {id, orderId, customerId, amount: BigInt(amount.replace('.', '')), method, reference, byMemberId, at};
+            return {
+                id,
+                orderId,
+                customerId,
+                amount: BigInt(amount.replace('.', '')),
+                method,
+                reference,
+                byMemberId,
+                at,
+            };
         }),
         stored,
     );
@@ -64,13 +76,22 @@ test('payments of 0.1.0 read the same and can be reversed, and its refunds due b
     assert.deepEqual([customer.credit, customer.salesMemberId], ['49200.00', customer.createdBy]);
     assert.equal((await run('getDashboard', {})).credit, '49200.00');
     assert.deepEqual(
-        (await run('listStatement', {id})).items.filter(row => row.orderId === orderId).map(row => [row.kind, row.amount]),
-        [['cancelled', '-98400.00'], ['payment', '-49200.00'], ['booked', '98400.00']],
+        (await run('listStatement', {id})).items
+            .filter(row => row.orderId === orderId)
+            .map(row => [row.kind, row.amount]),
+        [
+            ['cancelled', '-98400.00'],
+            ['payment', '-49200.00'],
+            ['booked', '98400.00'],
+        ],
     );
 
     for (const payment of items) {
         await run('reversePayment', {id: payment.id, reason: 'Bounced'});
     }
-    assert.deepEqual([(await run('getCustomer', {id})).credit, (await run('getOrder', {id: orderId})).paidAmount], ['0.00', '0.00']);
+    assert.deepEqual(
+        [(await run('getCustomer', {id})).credit, (await run('getOrder', {id: orderId})).paidAmount],
+        ['0.00', '0.00'],
+    );
     assert.deepEqual(await checkBooks(store), []);
 });

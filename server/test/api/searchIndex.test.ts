@@ -28,7 +28,10 @@ test('every version of the search index answers as a plain reading of its custom
                 items.forEach(item => customers.set(item.id, item));
                 index = index.with({items, removedIds, restart: false, since: String(since), more: false});
                 const wanted = [...customers.values()].filter(({name}) => terms.every(term => name.includes(term)));
-                return {search: index.search(terms.join(' ')), wanted: wanted.map(({id, name}) => `${name} ${id}`).sort()};
+                return {
+                    search: index.search(terms.join(' ')),
+                    wanted: wanted.map(({id, name}) => `${name} ${id}`).sort(),
+                };
             });
 
             for (const {search, wanted} of versions) {

@@ -21,7 +21,8 @@ export async function companyOwed(server: TestServer, ...totals: number[]) {
     const refund = (amount: number, by = admin) => by.send('recordRefund', {customerId, amount, method: 'cash'});
     const reverse = ({id}: Identified, by = admin) => by.send('reversePayment', {id, reason: 'Bounced'});
     const useCredit = () => sales.run('useCredit', {id: customerId});
-    const setOpening = (openingBalance: number | string | null) => admin.run('changeCustomer', {id: customerId, openingBalance});
+    const setOpening = (openingBalance: number | string | null) =>
+        admin.run('changeCustomer', {id: customerId, openingBalance});
     const dues = () => Promise.all(orders.map(async order => Number((await co.reload(order)).balanceDue)));
     const statement = async () => (await sales.all('listStatement', {id: customerId, limit: 2})).toReversed();
 
@@ -42,5 +43,18 @@ export async function companyOwed(server: TestServer, ...totals: number[]) {
         );
     }
 
-    return {...co, feed, orders, collect, refund, reverse, useCredit, setOpening, dues, statement, whereIs, assertAccount};
+    return {
+        ...co,
+        feed,
+        orders,
+        collect,
+        refund,
+        reverse,
+        useCredit,
+        setOpening,
+        dues,
+        statement,
+        whereIs,
+        assertAccount,
+    };
 }

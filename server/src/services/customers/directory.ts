@@ -4,7 +4,6 @@ import {preparedInsert} from '../../db/prepared';
 import {toFlag} from '../../db/values';
 import {announce} from '../core/announce';
 import type {Call, Query, WriteCall} from '../core/call';
-import {inBatches} from './batches';
 
 const BEGINNING = '0';
 const POSITION = /^(\d{1,15})\.([\da-f-]{36})$/;
@@ -27,7 +26,7 @@ export async function logChanges(
     const changes = customerIds.map((customerId, index) => {
         return {companyId: company.id, revision: first + BigInt(index), stamp, customerId, removed: toFlag(removed)};
     });
-    await inBatches(changes, batch => insertChanges(db, batch));
+    await insertChanges(db, changes);
     announce(call, {type: 'customer.changed', id: customerIds.length === 1 ? customerIds[0] : undefined});
     return first;
 }

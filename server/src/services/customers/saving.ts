@@ -11,7 +11,6 @@ import {requireInCompany, requireOwnership, type WriteCall} from '../core/call';
 import {invalid} from '../core/validation';
 import {addToTotals, insertStatementEntries} from '../payments/account';
 import {changeOpeningBalance, type OpeningChange} from '../payments/opening';
-import {inBatches} from './batches';
 import {logChanges} from './directory';
 
 type Row = Tables['customers'];
@@ -22,6 +21,13 @@ export type CustomerToSave = (Fields & {id?: undefined}) | (Partial<Fields> & {i
 
 const SHOWN_ON_ORDERS = ['name', 'phone', 'locality', 'salesMemberId'] as const;
 
+const CHANGEABLE = [
+    ...SHOWN_ON_ORDERS,
+    ...(['sortKey', 'lat', 'lng', 'revision'] as const),
+    ...(['creditLimit', 'limitChangedBy', 'limitChangedAt', 'limitChangedFrom'] as const),
+    ...(['openingBalance', 'openingUnallocated', 'outstanding', 'credit', 'statementLength'] as const),
+];
+
 const upsertCustomers = preparedInsert('customers', insert =>
     insert.onConflict(conflict =>
         conflict
@@ -29,13 +35,6 @@ const upsertCustomers = preparedInsert('customers', insert =>
             .doUpdateSet(({ref}) => Object.fromEntries(CHANGEABLE.map(name => [name, ref(`excluded.${name}`)]))),
     ),
 );
-
-const CHANGEABLE = [
-    ...SHOWN_ON_ORDERS,
-    ...(['sortKey', 'lat', 'lng', 'revision'] as const),
-    ...(['creditLimit', 'limitChangedBy', 'limitChangedAt', 'limitChangedFrom'] as const),
-    ...(['openingBalance', 'openingUnallocated', 'outstanding', 'credit', 'statementLength'] as const),
-];
 
 function blankCustomer({company, member, now}: WriteCall, id: string): Row {
     return {
@@ -118,11 +117,9 @@ async function storedCustomers({db}: WriteCall, customers: readonly CustomerToSa
 }
 
 async function postOpeningBalances(call: WriteCall, openings: readonly OpeningChange[]): Promise<void> {
-    await inBatches(openings, batch =>
-        insertStatementEntries(
-            call.db,
-            batch.map(opening => opening.entry),
-        ),
+    await insertStatementEntries(
+        call.db,
+        openings.map(opening => opening.entry),
     );
     const total = (figure: 'outstanding' | 'credit'): bigint =>
         openings.reduce((sum, {change}) => sum + change[figure], 0n);
@@ -170,7 +167,7 @@ export async function saveCustomers(call: WriteCall, customers: readonly Custome
     const ids = rows.map(row => row.id);
     const firstRevision = await logChanges(call, ids, {removed: false});
     rows.forEach((row, index) => (row.revision = firstRevision + BigInt(index)));
-    await inBatches(rows, batch => upsertCustomers(call.db, batch));
+    await upsertCustomers(call.db, rows);
     await postOpeningBalances(call, openings);
     if (reworded.length > 0) {
         await announceOpenOrders(call, reworded);

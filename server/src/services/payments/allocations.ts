@@ -4,8 +4,7 @@ import type {Hundredths} from '../../db/tables';
 import {toFigure, toHundredths} from '../../db/values';
 import {announce} from '../core/announce';
 import type {Call, WriteCall} from '../core/call';
-import type {TimelineNote} from '../orders/ledger';
-import {savePaidAmount} from './paidAmount';
+import {savePaidAmount, type TimelineNote} from '../orders/ledger';
 import {ordersWithIds} from '../orders/records';
 import {postToAccount} from './account';
 

@@ -1,15 +1,11 @@
 import {PAYMENT_METHODS, type PaymentDay, type PaymentMethod} from '@feed-erp/domain';
 import {sql} from 'kysely';
 import {toFigure} from '../../db/values';
-import {localTime, todaysIds} from '../core/calendar';
+import {type IdRange, idsOfDay, localTime} from '../core/calendar';
 import type {Call} from '../core/call';
 import {fitting, type PaymentFilter} from './filter';
 
-interface Day {
-    date: string;
-    after: string;
-    before: string;
-}
+type Day = IdRange & {date: string};
 
 interface Subtotal {
     method: PaymentMethod;
@@ -23,8 +19,8 @@ function daysOf(call: Call, newestFirst: readonly {id: string; at: string}[]): D
     for (const {id, at} of newestFirst) {
         const latest = days.at(-1);
         if (!latest || id < latest.after) {
-            const then = {...call, now: new Date(at)};
-            days.push({date: localTime(then).toFormat('yyyy-MM-dd'), ...todaysIds(then)});
+            const local = localTime({now: new Date(at), company: call.company});
+            days.push({date: local.toFormat('yyyy-MM-dd'), ...idsOfDay(local)});
         }
     }
     return days;
