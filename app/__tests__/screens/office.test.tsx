@@ -51,15 +51,18 @@ describe('before sign-in', () => {
     });
 
     test('a currency that does not exist is marked, also on an engine with no list of them', async () => {
-        jest.replaceProperty(Intl as {supportedValuesOf: unknown}, 'supportedValuesOf', undefined);
-        fake.refuse('createCompany', 'invalid_input', 'Currency: Unknown', {
-            errors: [{path: 'currency', message: 'Unknown'}],
-        });
-        await launch();
-        await tap('Create company');
-        await fill({...NEW_COMPANY, 'Currency code': 'RUP'});
-        await tap('Create company');
-        see('Unknown');
+        const {supportedValuesOf} = Intl;
+        Object.assign(Intl, {supportedValuesOf: undefined});
+        try {
+            await launch();
+            await tap('Create company');
+            await fill({...NEW_COMPANY, 'Currency code': 'RUP'});
+            await tap('Create company');
+        } finally {
+            Object.assign(Intl, {supportedValuesOf});
+        }
+        expect(fake.sent('createCompany')).toHaveLength(1);
+        see('Not a known currency. The Indian rupee is INR');
     });
 
     test('a device whose zone is an offset is asked for a zone', async () => {
