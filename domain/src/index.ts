@@ -9,6 +9,7 @@ export * from './entities/customers';
 export * from './entities/dispatches';
 export * from './entities/orders';
 export * from './entities/payments';
+export * from './entities/spreadsheets';
 export * from './entities/stock';
 export * from './entities/summaries';
 export * from './events';

@@ -4,6 +4,9 @@ export const LIMITS = {
     bodyBytes: 256 * 1024,
     /** A phone sends a write again for this long, and the server knows its request id for twice as long. */
     resendDays: 183,
+    importBytes: 5 * 1024 * 1024,
+    importRows: 20_000,
+    exportOrders: 150_000,
     lines: 200,
     ordersInLoad: 50,
     /** How many open orders a phone keeps, and so shows in the queue. */

@@ -21,6 +21,8 @@ export interface Formats {
     /** "Today", "Yesterday" or the date. */
     day(at: string | number): string;
     moment(at: string | number): string;
+    /** With the date written out, for what is photographed and read on another day. */
+    fullMoment(at: string | number): string;
     /** The company's date at that moment: `2027-01-08`. */
     dayKey(at: string | number): string;
     /** Such a date as "Today", "Tomorrow" or "Fri 8 Jan". */
@@ -91,6 +93,7 @@ export function createFormats({currency, timeZone}: Pick<Company, 'currency' | '
         time,
         day,
         moment: at => `${day(at)}, ${time(at)}`,
+        fullMoment: at => `${dayOf(at).date}, ${time(at)}`,
         dayKey: at => dayOf(at).key,
         date,
         msToMidnight: () => dayOf(Date.now()).until + 1 - Date.now(),

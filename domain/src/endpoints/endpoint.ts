@@ -20,10 +20,18 @@ interface Read extends Route {
     outdatedBy: readonly ChangeType[];
 }
 
+/** Answers with a workbook. A link to it can carry a download token in place of the header. */
+interface Download extends Route {
+    method: 'GET';
+    download: true;
+}
+
 interface Write extends Route {
     method: 'POST' | 'PATCH' | 'DELETE';
     /** In place of the usual limit. So large a body is read only once the caller's role has been checked. */
     bodyBytes?: number;
 }
 
-export type Endpoint = Read | Write;
+export type Endpoint = Read | Download | Write;
+
+export const WORKBOOK_TYPE = 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet';

@@ -7,10 +7,11 @@ import {DISPATCH_ENDPOINTS} from './dispatches';
 import {OPEN_ORDER_ENDPOINTS} from './openOrders';
 import {ORDER_ENDPOINTS} from './orders';
 import {PAYMENT_ENDPOINTS} from './payments';
+import {SPREADSHEET_ENDPOINTS} from './spreadsheets';
 import {STOCK_ENDPOINTS} from './stock';
 import {SUMMARY_ENDPOINTS} from './summaries';
 
-export type {Endpoint} from './endpoint';
+export {type Endpoint, WORKBOOK_TYPE} from './endpoint';
 
 /** The whole API. The server's routes, its OpenAPI document and the app's client all come from this table. */
 export const ENDPOINTS = {
@@ -23,16 +24,17 @@ export const ENDPOINTS = {
     ...DISPATCH_ENDPOINTS,
     ...PAYMENT_ENDPOINTS,
     ...SUMMARY_ENDPOINTS,
+    ...SPREADSHEET_ENDPOINTS,
     ...BACKUP_ENDPOINTS,
 };
 
 type Endpoints = typeof ENDPOINTS;
 export type EndpointName = keyof Endpoints;
-export type ReadName = {[Name in EndpointName]: Endpoints[Name]['method'] extends 'GET' ? Name : never}[EndpointName];
-export type PublicName = {
-    [Name in EndpointName]: Endpoints[Name]['action'] extends 'public' ? Name : never;
-}[EndpointName];
-export type WriteName = Exclude<EndpointName, ReadName | PublicName>;
+type NamesWith<Shape> = {[Name in EndpointName]: Endpoints[Name] extends Shape ? Name : never}[EndpointName];
+export type ReadName = NamesWith<{outdatedBy: unknown}>;
+export type DownloadName = NamesWith<{download: true}>;
+export type PublicName = NamesWith<{action: 'public'}>;
+export type WriteName = Exclude<EndpointName, ReadName | DownloadName | PublicName>;
 
 type PathInput<Name extends EndpointName> = Endpoints[Name]['path'] extends `${string}:id${string}`
     ? {id: string}

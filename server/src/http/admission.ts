@@ -19,8 +19,8 @@ declare module 'fastify' {
         lapsedMemberId: string | undefined;
     }
     interface FastifyContextConfig {
-        /** Where a route's token comes, if not in the header. The socket counts its own once it has one. */
-        tokenIn?: 'body' | 'socket' | 'nowhere';
+        /** Where a route's token comes, if not only in the header. The socket counts its own once it has one. */
+        tokenIn?: 'link' | 'body' | 'socket' | 'nowhere';
     }
 }
 
@@ -37,6 +37,12 @@ export function addressOf(request: FastifyRequest): string {
     }
     const given = (request.ip ?? '').replace(WITH_PORT, '$1$2');
     return normalizeIP(isIP(given) ? given : (request.socket.remoteAddress ?? ''));
+}
+
+/** A field of a query or body that has not been validated. */
+function textIn(fields: unknown, name: string): string {
+    const value: unknown = Object(fields)[name];
+    return typeof value === 'string' ? value : '';
 }
 
 /** A phone with an expired token has to hear 401 in order to renew it, whatever strangers at its address have sent. */
@@ -64,27 +70,24 @@ export async function admitRequests(app: FastifyInstance, {store, now}: Runtime,
 
     app.addHook('onRequest', async (request, reply) => {
         const {tokenIn} = request.routeOptions.config;
-        const token = !tokenIn && BEARER.exec(request.headers.authorization ?? '')?.[1];
+        const token = (!tokenIn || tokenIn === 'link') && BEARER.exec(request.headers.authorization ?? '')?.[1];
         if (token) {
             const tokens = await tokensOf(store);
             request.caller = tokens.read('access', token, now());
             request.lapsedMemberId = request.caller
                 ? undefined
                 : tokens.read('access', token, BEFORE_ANY_EXPIRY)?.memberId;
+        } else if (tokenIn === 'link') {
+            request.caller = (await tokensOf(store)).read('download', textIn(request.query, 'token'), now());
         }
-        if (perMinute > 0 && (!tokenIn || tokenIn === 'nowhere')) {
+        if (perMinute > 0 && tokenIn !== 'body' && tokenIn !== 'socket') {
             await refusePastLimit.call(app, request, reply);
         }
     });
     if (perMinute > 0) {
         app.addHook('preHandler', async (request, reply) => {
             if (request.routeOptions.config.tokenIn === 'body') {
-                const {refreshToken} = Object(request.body) as {refreshToken?: unknown};
-                request.caller = (await tokensOf(store)).read(
-                    'refresh',
-                    typeof refreshToken === 'string' ? refreshToken : '',
-                    now(),
-                );
+                request.caller = (await tokensOf(store)).read('refresh', textIn(request.body, 'refreshToken'), now());
                 await refusePastLimit.call(app, request, reply);
             }
         });

@@ -1,5 +1,14 @@
 import type {FastifyDynamicSwaggerOptions} from '@fastify/swagger';
-import {type Endpoint, problemDetails, reachOf, recordId, ROLE_NAMES, ROLES, SOCKET} from '@feed-erp/domain';
+import {
+    type Endpoint,
+    problemDetails,
+    reachOf,
+    recordId,
+    ROLE_NAMES,
+    ROLES,
+    SOCKET,
+    WORKBOOK_TYPE,
+} from '@feed-erp/domain';
 import type {FastifySchema} from 'fastify';
 import {jsonSchemaTransform, jsonSchemaTransformObject} from 'fastify-type-provider-zod';
 import {z} from 'zod';
@@ -43,7 +52,11 @@ function whoMay({action}: Endpoint): string {
     return `For: ${roles.join(', ')}.`;
 }
 
-function successes({reply, creates, action}: Endpoint): Record<number, z.ZodType> {
+function successes(endpoint: Endpoint): Record<number, object> {
+    const {reply, creates, action} = endpoint;
+    if ('download' in endpoint) {
+        return {200: {description: 'A workbook', content: {[WORKBOOK_TYPE]: {schema: z.file()}}}};
+    }
     if (!reply) {
         return {204: z.undefined().describe('Done')};
     }

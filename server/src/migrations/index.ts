@@ -4,6 +4,7 @@ import {addSignInSafety} from './20270106140000-sign-in-safety';
 import {addOrderChanges} from './20270106141000-order-changes';
 import {addCustomerAccounts} from './20270106142000-customer-accounts';
 import {nameRequestRecords} from './20270106143000-request-ids';
+import {createImports} from './20270106144000-imports';
 
 /** In order. A released migration is never edited: a change to the schema is a new one. */
 export const MIGRATIONS = {
@@ -13,4 +14,5 @@ export const MIGRATIONS = {
     '20270106141000-order-changes': addOrderChanges,
     '20270106142000-customer-accounts': addCustomerAccounts,
     '20270106143000-request-ids': nameRequestRecords,
+    '20270106144000-imports': createImports,
 };

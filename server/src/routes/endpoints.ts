@@ -1,9 +1,9 @@
-import {type Endpoint, type EndpointName, ENDPOINTS} from '@feed-erp/domain';
+import {type Endpoint, type EndpointName, ENDPOINTS, WORKBOOK_TYPE} from '@feed-erp/domain';
 import type {FastifyInstance, RouteShorthandOptions} from 'fastify';
 import {z} from 'zod';
 import {addressOf} from '../http/admission';
 import {describeEndpoint} from '../http/openapi';
-import type {Runtime} from '../services/core/call';
+import type {File, Runtime} from '../services/core/call';
 import {execute, requireRole} from '../services/execute';
 
 /** Before sign-in nothing is longer than a few fields and a token. */
@@ -24,6 +24,9 @@ function admissionOf(
     if (action === 'public') {
         const signedIn = body instanceof z.ZodObject && 'refreshToken' in body.shape;
         return {config: {tokenIn: signedIn ? 'body' : 'nowhere'}, bodyLimit: GUEST_BODY_BYTES};
+    }
+    if ('download' in endpoint) {
+        return {config: {tokenIn: 'link'}};
     }
     return 'bodyBytes' in endpoint
         ? {bodyLimit: endpoint.bodyBytes, onRequest: request => requireRole(runtime, request.caller, action)}
@@ -46,6 +49,13 @@ export function routeEndpoints(app: FastifyInstance, runtime: Runtime): void {
                     fields: endpoint.body ? body : query,
                 };
                 const {reply, repeated} = await execute(runtime, name, invocation);
+                if ('download' in endpoint) {
+                    const file = reply as File;
+                    return response
+                        .type(WORKBOOK_TYPE)
+                        .header('content-disposition', `attachment; filename="${file.name}"`)
+                        .send(file.bytes);
+                }
                 return response.code(statusOf(endpoint, repeated)).send(reply);
             },
         });

@@ -1,6 +1,7 @@
 import {
     type Action,
     can,
+    type DownloadName,
     type Endpoint,
     type EndpointName,
     ENDPOINTS,
@@ -17,10 +18,10 @@ import {
 import {newId} from '../db/ids';
 import type {Db, Store} from '../db/store';
 import {type Caller, identify, signInNeeded} from './accounts/identity';
-import {type Call, notFound, type Runtime, type WriteCall} from './core/call';
+import {type Call, notFound, NothingSaved, type ReadAsCaller, type Runtime, type WriteCall} from './core/call';
 import {claim, NOTHING_SAVED, repeatFieldsOf} from './core/requestIds';
 import {invalid, validate} from './core/validation';
-import {COMMANDS, GUEST_SERVICES, QUERIES} from './registry';
+import {COMMANDS, DOWNLOADS, GUEST_SERVICES, QUERIES} from './registry';
 
 export interface Invocation {
     caller?: Caller;
@@ -115,6 +116,9 @@ async function executeWrite(
     try {
         return await once(call => COMMANDS[name].apply(call, inputOf(endpoint, invocation)));
     } catch (error) {
+        if (error instanceof NothingSaved) {
+            return {reply: error.reply, repeated: false};
+        }
         if (error instanceof Problem && error.status < 500 && lastAttempt && clientRequestId) {
             // A delayed copy may have been accepted since the rollback, and then this repeats that.
             return refuseForGood(error);
@@ -142,10 +146,13 @@ export async function execute(runtime: Runtime, name: EndpointName, invocation: 
     if (method !== 'GET') {
         return executeWrite(runtime, name as WriteName, caller, invocation);
     }
-    return runtime.store.read(async db => {
-        const call = authorised(await openCall(runtime, db, caller, action));
-        return {reply: await QUERIES[name as ReadName](call, inputOf(endpoint, invocation)), repeated: false};
-    });
+    const read: ReadAsCaller = work =>
+        runtime.store.read(async db => work(authorised(await openCall(runtime, db, caller, action))));
+    const reply =
+        'download' in endpoint
+            ? await DOWNLOADS[name as DownloadName](read, await read(async () => inputOf(endpoint, invocation)))
+            : await read<unknown>(call => QUERIES[name as ReadName](call, inputOf(endpoint, invocation)));
+    return {reply, repeated: false};
 }
 
 export interface RunOptions {

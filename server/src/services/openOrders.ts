@@ -4,12 +4,12 @@ import {anyOf, rowLimit, unindexed} from '../db/fragments';
 import type {Tables} from '../db/tables';
 import {scopeOf} from './catalogue/warehouses';
 import type {Call, Query} from './core/call';
-import {findOrderDetail} from './orders/detail';
+import {findOrderDetails} from './orders/detail';
 
 type Versions = SelectQueryBuilder<Tables, 'orders' | 'customers', {id: string; version: string}>;
 
 /** Money leaves an order's revision alone, and its customer's name, town and phone are not stored with it. */
-const VERSION = sql<string>`orders.status || "remainingBags" || '.' || orders."paidAmount" || '.' || customers.revision`;
+const VERSION = sql<string>`orders.revision || '.' || orders."paidAmount" || '.' || customers.revision`;
 
 /** A Sales Executive may read every order, but keeps only those that they booked or whose customer is theirs. */
 function selectVersions({db, member}: Call): Versions {
@@ -21,7 +21,7 @@ function selectVersions({db, member}: Call): Versions {
         ? all.where(({or, eb}) =>
               or([
                   eb(unindexed('orders.salesMemberId'), '=', member.id),
-                  eb(unindexed('customers.createdBy'), '=', member.id),
+                  eb(unindexed('customers.salesMemberId'), '=', member.id),
               ]),
           )
         : all;
@@ -45,9 +45,7 @@ export const getOpenOrders: Query<'getOpenOrders'> = async (call, {ids}) => {
         .where('orders.id', 'in', anyOf(ids))
         .where(unindexed(`orders.${scope.column}`), '=', scope.id)
         .execute();
-    return {
-        items: await Promise.all(
-            rows.map(async ({id, version}) => ({version, order: await findOrderDetail(call, id)})),
-        ),
-    };
+    const versions = new Map(rows.map(({id, version}) => [id, version]));
+    const orders = await findOrderDetails(call, [...versions.keys()]);
+    return {items: orders.map(order => ({version: versions.get(order.id) ?? '', order}))};
 };

@@ -1,4 +1,4 @@
-import type {PublicName, ReadName, WriteName} from '@feed-erp/domain';
+import type {DownloadName, PublicName, ReadName, WriteName} from '@feed-erp/domain';
 import * as accounts from './accounts';
 import * as backups from './backups';
 import * as catalogue from './catalogue';
@@ -6,9 +6,10 @@ import * as customers from './customers';
 import * as openOrders from './openOrders';
 import * as orders from './orders';
 import * as payments from './payments';
+import * as spreadsheets from './spreadsheets';
 import * as stock from './stock';
 import * as summaries from './summaries';
-import type {Command, GuestCall, Query, Service} from './core/call';
+import type {Command, Download, GuestCall, Query, Service} from './core/call';
 
 /** Each area exports its services under the names of their endpoints. The types below ask for every one. */
 const SERVICES = {
@@ -19,10 +20,12 @@ const SERVICES = {
     ...openOrders,
     ...orders,
     ...payments,
+    ...spreadsheets,
     ...stock,
     ...summaries,
 };
 
 export const GUEST_SERVICES: {[Name in PublicName]: Service<Name, GuestCall>} = SERVICES;
 export const QUERIES: {[Name in ReadName]: Query<Name>} = SERVICES;
+export const DOWNLOADS: {[Name in DownloadName]: Download<Name>} = SERVICES;
 export const COMMANDS: {[Name in WriteName]: Command<Name>} = SERVICES;

@@ -4,11 +4,12 @@ import {
     type EndpointName,
     ENDPOINTS,
     type Input,
-    problemDetails,
     type ProblemDetails,
+    problemDetails,
     type Reply,
     requestFor,
     type SignIn,
+    WORKBOOK_TYPE,
 } from '@feed-erp/domain';
 import type {FastifyInstance, InjectOptions} from 'fastify';
 
@@ -30,6 +31,9 @@ export function clientOf(app: FastifyInstance, accessToken?: string, extra: Inje
         const headers = {...extra.headers, ...(accessToken && {authorization: `Bearer ${accessToken}`})};
         const {method, path, body: payload} = requestFor(name, input);
         const response = await app.inject({method, url: path, payload, ...extra, headers});
+        if (response.headers['content-type'] === WORKBOOK_TYPE) {
+            return {status: response.statusCode, headers: response.headers, body: response.rawPayload as never};
+        }
         const body = response.body ? response.json() : undefined;
         const schema = response.statusCode < 300 ? (ENDPOINTS[name] as Endpoint).reply : problemDetails;
         assert.deepEqual(body, schema?.parse(body));

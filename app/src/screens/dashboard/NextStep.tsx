@@ -16,6 +16,7 @@ export function NextStep(): ReactElement | null {
             hint: 'Each feed that you sell, with its price.',
             label: 'Add product',
             onPress: () => navigation.navigate('ProductForm'),
+            imports: 'products' as const,
         },
         {
             found: useRead('listReceipts', first && {...first, status: 'confirmed'}).data,
@@ -23,6 +24,7 @@ export function NextStep(): ReactElement | null {
             hint: 'What is in the warehouse now goes in as an unplanned receipt.',
             label: 'Enter stock',
             onPress: () => navigation.navigate('NewReceipt', {unplanned: true}),
+            imports: 'products' as const,
         },
         {
             found: useRead('listCustomers', first).data,
@@ -30,6 +32,7 @@ export function NextStep(): ReactElement | null {
             hint: 'Or invite a Sales Executive from Team, who adds their own.',
             label: 'Add customer',
             onPress: () => navigation.navigate('NewCustomer'),
+            imports: 'customers' as const,
         },
         {
             found: undefined,
@@ -41,7 +44,23 @@ export function NextStep(): ReactElement | null {
     ];
     const step = steps.find(({found}) => !found?.items.length);
     const known = step && (step.found || step === steps.at(-1));
+    const kind = step?.imports;
     return isNew && known ? (
-        <EmptyBox title={step.title} hint={step.hint} action={<Button label={step.label} onPress={step.onPress} />} />
+        <EmptyBox
+            title={step.title}
+            hint={step.hint}
+            action={
+                <>
+                    <Button label={step.label} onPress={step.onPress} />
+                    {kind && (
+                        <Button
+                            label="Import from a spreadsheet"
+                            look="outlined"
+                            onPress={() => navigation.navigate('Import', {kind})}
+                        />
+                    )}
+                </>
+            }
+        />
     ) : null;
 }

@@ -1,6 +1,7 @@
 import {
     type Action,
     can,
+    type DownloadName,
     type EndpointName,
     Problem,
     type Profile,
@@ -58,6 +59,24 @@ export interface Command<Name extends WriteName> {
     /** Answers a repeat. `id` is the path's id, or where the path has none, `newRecordId` of the first call. */
     replay(call: Call, id: string, newRecordId: string): Promise<Reply<Name>>;
 }
+
+/** Thrown by a write that has an answer but must leave no trace, not even of its request id: a dry run. */
+export class NothingSaved extends Error {
+    constructor(readonly reply: unknown) {
+        super('Nothing was saved.');
+    }
+}
+
+export interface File {
+    name: string;
+    bytes: Buffer;
+}
+
+/** Runs `work` as the caller, on a snapshot of its own. */
+export type ReadAsCaller = <Result>(work: (call: Call) => Promise<Result>) => Promise<Result>;
+
+/** Makes a file from many short reads, as one long one would keep SQLite's only connection from everyone else. */
+export type Download<Name extends DownloadName> = (read: ReadAsCaller, input: ValidInput<Name>) => Promise<File>;
 
 /** What a delete has to say to a repeat. */
 export async function nothing(): Promise<void> {}

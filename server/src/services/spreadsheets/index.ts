@@ -1,0 +1,2 @@
+export {downloadExport, downloadSample, getDownloadToken} from './downloads';
+export {importCustomers, importProducts} from './imports';

@@ -1,0 +1,49 @@
+import {formatQuantity, LIMITS, Problem, quantity} from '@feed-erp/domain';
+import {invalid} from '../../core/validation';
+
+/** A workbook's number reads in two ways: a SKU is what it shows, such as `0025`, and an amount is its value. */
+export interface Cell {
+    text: string;
+    figure?: string;
+    /** Why it cannot be read as either. */
+    fault?: string;
+}
+
+/** A row with at least one filled cell. */
+export interface SheetRow {
+    /** As the spreadsheet numbers it. */
+    number: number;
+    cells: (Cell | undefined)[];
+}
+
+export interface Sheet {
+    rows: SheetRow[];
+    /** Text that was cut into cells, so that a separator inside a value shifts the rest of its row. */
+    delimited: boolean;
+}
+
+export const HEADER_SEARCH_ROWS = 30;
+/** With the titles above the header and the totals below. */
+export const MOST_SHEET_ROWS = LIMITS.importRows + 2 * HEADER_SEARCH_ROWS;
+export const MOST_COLUMNS = 200;
+
+export function textCell(value: string): Cell | undefined {
+    const text = value.normalize('NFC').replace(/\s+/g, ' ').trim();
+    return text ? {text} : undefined;
+}
+
+export function unreadable(message: string): Problem {
+    return invalid({path: 'file', message});
+}
+
+export function tooManyRows(): Problem {
+    const most = formatQuantity(quantity.parse(LIMITS.importRows));
+    return new Problem('too_large', `A file can have ${most} rows at most. Import it in parts.`);
+}
+
+export function tooManyColumns(): Problem {
+    return new Problem(
+        'too_large',
+        `A file can have ${MOST_COLUMNS} columns at most. Delete those that are not needed.`,
+    );
+}

@@ -1,0 +1,120 @@
+import {Problem} from '@feed-erp/domain';
+import {unzipSync} from 'fflate';
+import {type Cell as StoredCell, cellRef, type CellValue, readXlsx, streamXlsxRows} from 'hucre/xlsx';
+import {format} from 'numfmt';
+import {
+    type Cell,
+    MOST_COLUMNS,
+    MOST_SHEET_ROWS,
+    type Sheet,
+    textCell,
+    tooManyColumns,
+    tooManyRows,
+    unreadable,
+} from './sheet';
+
+const MB = 1024 * 1024;
+/** Room for the most rows, in 30 columns. A sheet is read as a stream, and each other part whole. */
+const UNPACKED = {all: 32 * MB, besidesSheets: 6 * MB};
+/** The reader lays out every cell up to the last one that is filled. */
+const MOST_CELLS = 1_500_000;
+/** What deflating nothing gives. */
+const EMPTY_DEFLATED_BYTES = 2;
+const SHOWN_DIGITS = 15;
+
+function tooMuch(): Problem {
+    return new Problem('too_large', 'This workbook holds too much. Copy the rows to import into a new one.');
+}
+
+/** The reader stops at each part's declared size, but only if there is one, and never adds them up. */
+function requireBoundedZip(bytes: Uint8Array): void {
+    const unpacked = {all: 0, besidesSheets: 0};
+    unzipSync(bytes, {
+        filter({name, size, originalSize, compression}) {
+            unpacked.all += originalSize;
+            unpacked.besidesSheets += /\/(worksheets|media)\/[^/]+$/.test(name) ? 0 : originalSize;
+            const undeclared = size === 0 ? compression !== 0 : originalSize === 0 && size > EMPTY_DEFLATED_BYTES;
+            if (
+                (undeclared && !name.endsWith('/')) ||
+                unpacked.all > UNPACKED.all ||
+                unpacked.besidesSheets > UNPACKED.besidesSheets
+            ) {
+                throw tooMuch();
+            }
+            return false;
+        },
+    });
+}
+
+function isFilled(value: CellValue | undefined): boolean {
+    return value !== null && value !== undefined && value !== '';
+}
+
+/** From A1 to the last filled cell, found by a pass that stops as soon as it is past a limit. */
+async function usedRange(bytes: Uint8Array): Promise<string> {
+    let [filledRows, lastRow, lastColumn] = [0, 0, 0];
+    for await (const {index, values} of streamXlsxRows(bytes, {sheet: 0})) {
+        const last = values.findLastIndex(isFilled);
+        if (last >= 0) {
+            [filledRows, lastRow, lastColumn] = [filledRows + 1, Math.max(lastRow, index), Math.max(lastColumn, last)];
+        }
+        if (filledRows > MOST_SHEET_ROWS) {
+            throw tooManyRows();
+        }
+        if (lastColumn >= MOST_COLUMNS) {
+            throw tooManyColumns();
+        }
+        if ((lastRow + 1) * (lastColumn + 1) > MOST_CELLS) {
+            throw tooMuch();
+        }
+    }
+    return `A1:${cellRef(lastRow, lastColumn)}`;
+}
+
+/** Tally keeps Dr and Cr in the number's format, which can hold both, so only the number as shown says which. */
+function numberCell(value: number, numberFormat = 'General'): Cell {
+    const plain = String(Number(value.toPrecision(SHOWN_DIGITS)));
+    const shown = /^(general|@)$|e[+-]/i.test(numberFormat)
+        ? plain
+        : format(numberFormat, value, {throws: false}).trim();
+    const side = /(?:^|[^a-z])([dc]r)(?![a-z])/i.exec(shown)?.[1];
+    return {
+        text: /^[\d\s+()-]+$/.test(shown) ? shown : plain,
+        figure: side ? `${plain.replace('-', '')} ${side}` : plain,
+    };
+}
+
+function cellOf(value: CellValue, stored: StoredCell | undefined): Cell | undefined {
+    if (stored?.type === 'error') {
+        return {text: String(value), fault: `Has the error ${value}`};
+    }
+    if (value === null) {
+        return stored?.formula
+            ? {text: '=', fault: 'Has a formula with no saved result. Open the workbook and save it'}
+            : undefined;
+    }
+    if (value instanceof Date) {
+        return {
+            text: value.toJSON()?.slice(0, 10) ?? '',
+            fault: 'Has a date. Format the column as text or as a number',
+        };
+    }
+    return typeof value === 'number' ? numberCell(value, stored?.style?.numFmt) : textCell(String(value));
+}
+
+/** Reads the first sheet of an xlsx workbook. */
+export async function readWorkbook(bytes: Uint8Array): Promise<Sheet> {
+    try {
+        requireBoundedZip(bytes);
+        const [sheet] = (await readXlsx(bytes, {sheets: [0], range: await usedRange(bytes), readStyles: true})).sheets;
+        const rows = (sheet?.rows ?? []).map((values, row) => ({
+            number: row + 1,
+            cells: values.map((value, column) => cellOf(value, sheet?.cells?.get(`${row},${column}`))),
+        }));
+        return {rows: rows.filter(({cells}) => cells.some(Boolean)), delimited: false};
+    } catch (error) {
+        throw error instanceof Problem
+            ? error
+            : unreadable('It is damaged, or is not an xlsx workbook. Save it as xlsx again');
+    }
+}
