@@ -5,14 +5,14 @@ import {
     launchAs,
     meanwhile,
     openTab,
-    restart,
     see,
     seeNo,
     tap,
     title,
+    wait,
     waitOutTheDeadline,
 } from '../support/phone';
-import {launchIntoDraft, reopenDraft} from '../support/steps';
+import {launchIntoDraft} from '../support/steps';
 import {allOrders, bookedOrder, company, fake, inNewWorld, mash, starter} from '../support/world';
 
 inNewWorld();
@@ -86,8 +86,7 @@ describe('the note and the day', () => {
         await launchIntoDraft();
         await choose('Today');
         jest.setSystemTime(Date.now() + 24 * 3_600_000);
-        await restart();
-        await reopenDraft();
+        await wait(61_000);
         see('The delivery day has passed. Choose another.');
         await tap('Book order');
         expect(fake.sent('bookOrder')).toEqual([]);
@@ -100,7 +99,7 @@ test('only a short line asks what the other warehouses have, and one tap switche
     await launchIntoDraft();
     expect(fake.sent('listStock').filter(({path}) => path.includes('productId'))).toEqual([]);
     await fill({'Quantity of Calf Starter': '120'});
-    await meanwhile(() => undefined);
+    await wait();
     see('95 available', 'Depot has 200 bags');
     await tap('Switch to Depot for Calf Starter', 'Book order');
     expect(await allOrders()).toMatchObject([{warehouseId: annexId, orderedBags: '120.00'}]);

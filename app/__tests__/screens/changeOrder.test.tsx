@@ -98,8 +98,8 @@ describe('Change order', () => {
     });
 
     test('checks only the increase against stock', async () => {
-        await bookedOrder([starter, 50]);
         await openForm();
+        await meanwhile(() => bookedOrder([starter, 50]));
         seeNo(/^Take /);
         await fill({[STARTER]: '50'});
         see('5 more available');

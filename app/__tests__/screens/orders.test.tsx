@@ -47,8 +47,8 @@ describe('Orders', () => {
     });
 
     test("Today moves on at the company's midnight", async () => {
-        jest.setSystemTime(Date.parse('2027-03-10T18:29:50Z'));
         await bookedOrder([starter, 40]);
+        jest.setSystemTime(Date.parse('2027-03-10T18:29:50Z'));
         await launchIntoOrders();
         await choose('Today');
         see(/^Lake Dairy/);

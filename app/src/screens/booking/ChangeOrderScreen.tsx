@@ -22,12 +22,14 @@ function Form({current, productId}: {current: OrderDetail; productId?: string}):
             submitLabel="Review change"
             disabled={!open}
             notice={
-                <OrderChanges
-                    strip
-                    order={order}
-                    seenRevision={seenRevision}
-                    advice={open ? 'What you typed is kept below.' : 'It can no longer be changed.'}
-                />
+                !form.write.pending && (
+                    <OrderChanges
+                        strip
+                        order={order}
+                        seenRevision={seenRevision}
+                        advice={open ? 'What you typed is kept below.' : 'It can no longer be changed.'}
+                    />
+                )
             }
             focusedId={productId ?? (second ? undefined : first?.productId)}
         />

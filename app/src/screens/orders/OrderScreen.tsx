@@ -25,6 +25,7 @@ import {useWorkspace} from '../../hooks/useWorkspace';
 import {type RouteProps, useAppNavigation} from '../../navigation/routes';
 import {dotted} from '../../utils/formats';
 import {productNote} from '../../utils/productNote';
+import {ReturnButton} from '../dispatch/ReturnButton';
 import {CreditOffer} from '../payments/CreditOffer';
 import {PaymentRow} from '../payments/PaymentList';
 import {OrderHeading} from './OrderHeading';
@@ -133,6 +134,7 @@ function Details({order, read}: {order: OrderDetail; read: Read<unknown>}): Reac
                 <Block>
                     <Bill order={order} />
                     {mayPay && <CreditOffer customerId={customerId} />}
+                    <ReturnButton order={order} />
                     {mayCancel && (
                         <Button
                             label="Cancel order"
