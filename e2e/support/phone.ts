@@ -1,7 +1,9 @@
 import type {Locator, Page} from '@playwright/test';
-import {DOUBLE_TAP} from '../../app/src/styles/gestures';
 
 type Name = string | RegExp;
+
+/** What the app takes for a double tap, with a margin on the distance for a layout that is still moving. */
+const DOUBLE_TAP = {ms: 400, distance: 48};
 
 /** The app in a window, handled as a user does: by what the screen in front says. It counts the taps. */
 export class Phone {
@@ -55,7 +57,7 @@ export class Phone {
         const control = typeof target === 'string' || target instanceof RegExp ? this.button(target) : target;
         const point = await this.centreOf(control);
         // The app takes a tap that is quick and in the same place for a double tap, so a person's pause is kept there.
-        if (Math.hypot(point.x - this.lastTap.x, point.y - this.lastTap.y) < 1.5 * DOUBLE_TAP.distance) {
+        if (Math.hypot(point.x - this.lastTap.x, point.y - this.lastTap.y) < DOUBLE_TAP.distance) {
             await this.page.waitForTimeout(Math.max(0, this.lastTap.at + DOUBLE_TAP.ms - Date.now()));
         }
         await control.tap();

@@ -19,6 +19,7 @@ const KEYPADS = {
     phone: {inputMode: 'tel'},
     email: {...VERBATIM, inputMode: 'email', autoComplete: 'email'},
     address: {...VERBATIM, inputMode: 'url'},
+    cells: {...VERBATIM, multiline: true},
     password: {...VERBATIM, autoComplete: 'current-password'},
     newPassword: {...VERBATIM, autoComplete: 'new-password'},
 } as const satisfies Record<string, TextInputProps>;
@@ -77,6 +78,7 @@ export function TextBox(props: InputProps & {value: string; onChange(text: strin
                     secureTextEntry={secret && !revealed}
                     onChangeText={onChange}
                     style={styles.input}
+                    contentStyle={keypad === 'cells' && styles.cells}
                     outlineStyle={styles.outline}
                 />
                 {secret && (
@@ -101,15 +103,13 @@ interface SelectProps extends FrameProps {
     name: string;
     choices: readonly Choice[];
     enabled?: boolean;
-    /** What was chosen leaves the form when the field does. */
-    shouldUnregister?: boolean;
 }
 
 /** The platform's own picker, bound to the field `name` of the form around it. */
-export function SelectField({name, label, hint, choices, enabled, shouldUnregister}: SelectProps): ReactElement {
+export function SelectField({name, label, hint, choices, enabled}: SelectProps): ReactElement {
     const styles = useStyles();
     const {muted} = useColors();
-    const {field, fieldState} = useController({name, shouldUnregister});
+    const {field, fieldState} = useController({name});
     const unchosen = choices.some(({value}) => value === field.value) ? [] : [{value: '', label: 'Choose…'}];
     return (
         <FieldFrame label={label} hint={hint} error={fieldState.error?.message}>
@@ -139,6 +139,8 @@ const useStyles = themedStyles(colors => ({
     frame: {gap: 6},
     line: {flexDirection: 'row', alignItems: 'center'},
     input: {flex: 1, minWidth: 0, backgroundColor: colors.surface},
+    // It may hold thousands of pasted rows, and scrolls them inside itself.
+    cells: {height: 150, paddingTop: 12, paddingBottom: 12, textAlignVertical: 'top'},
     outline: {borderRadius: RADIUS},
     pickerFrame: {
         paddingHorizontal: 8,

@@ -1,6 +1,6 @@
 import type {ReactElement, ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {GUTTER, RADIUS, type Tone, useColors} from '../styles/theme';
+import {GUTTER, RADIUS, type Tone, TONE_ICONS, useColors} from '../styles/theme';
 import {Glyph} from './Glyph';
 import {LiveRegion} from './LiveRegion';
 import {Text} from './Text';
@@ -15,14 +15,6 @@ interface Props {
     children?: ReactNode;
 }
 
-const ICONS: Record<Tone, string> = {
-    good: 'check-circle',
-    attention: 'alert',
-    wrong: 'alert-circle',
-    info: 'information',
-    plain: 'information-outline',
-};
-
 export function Notice({tone, title, text, strip, children}: Props): ReactElement {
     const shades = useColors().tones[tone];
     return (
@@ -31,7 +23,7 @@ export function Notice({tone, title, text, strip, children}: Props): ReactElemen
                 role="alert"
                 spoken={[title, text].filter(Boolean).join('. ')}
                 style={[styles.message, !!text && styles.wordy]}>
-                <Glyph name={ICONS[tone]} size={20} color={shades.text} />
+                <Glyph name={TONE_ICONS[tone]} size={20} color={shades.text} />
                 <View style={styles.words}>
                     {!!title && (
                         <Text kind="strong" color={tone}>

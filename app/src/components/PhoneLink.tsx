@@ -1,3 +1,4 @@
+import {digitsOf, PHONE_MIN_DIGITS} from '@feed-erp/domain';
 import type {ReactElement} from 'react';
 import {Linking, StyleSheet} from 'react-native';
 import {Button} from './Button';
@@ -5,8 +6,9 @@ import {useAsk} from './Questions';
 
 /** The first number in what was typed, as a dialler takes it: digits, and a leading plus. */
 function dialable(phone: string): string {
-    const [first = ''] = phone.match(/\+?[\d(][\d\s().-]*/) ?? [];
-    return first.replace(/[^\d+]/g, '');
+    const runs = phone.match(/\+?[\p{Nd}\s().-]+/gu) ?? [];
+    const first = runs.find(run => digitsOf(run).length >= PHONE_MIN_DIGITS) ?? phone;
+    return `${first.startsWith('+') ? '+' : ''}${digitsOf(first)}`;
 }
 
 /** A phone number that opens the dialler on a tap. */

@@ -1,6 +1,8 @@
 import {useRef} from 'react';
 import type {GestureResponderEvent} from 'react-native';
-import {DOUBLE_TAP} from '../styles/gestures';
+
+/** Two taps lifted within this time, and this many points of each other, are one double tap. */
+const DOUBLE_TAP = {ms: 400, distance: 32};
 
 interface Tap {
     x: number;

@@ -20,6 +20,8 @@ import {Text} from '../components/Text';
 
 export interface QuantityBoxProps {
     productName: string;
+    /** For a screen reader, where several boxes hold the same product. */
+    spokenName?: string;
     unit: Unit;
     /** Under the name: the price, or what is expected. */
     detail?: ReactNode;
@@ -49,6 +51,7 @@ const LETS_SWIPES_THROUGH = Platform.select<TextInputProps>({
 /** One line of a document, with the quantity being decided in huge figures. */
 export function QuantityBox(props: QuantityBoxProps): ReactElement {
     const {productName, unit, detail, value, error, autoFocus, onChange, onRemove, children} = props;
+    const {spokenName = productName} = props;
     const styles = useStyles();
 
     const [focused, setFocused] = useState(false);
@@ -68,11 +71,11 @@ export function QuantityBox(props: QuantityBoxProps): ReactElement {
                         </Text>
                     )}
                 </View>
-                {onRemove && <IconButton label={`Remove ${productName}`} icon="close" onPress={onRemove} />}
+                {onRemove && <IconButton label={`Remove ${spokenName}`} icon="close" onPress={onRemove} />}
             </View>
             <View style={styles.across}>
                 <IconButton
-                    label={`One less of ${productName}`}
+                    label={`One less of ${spokenName}`}
                     icon="minus"
                     style={styles.step}
                     onPress={() => step(negate(ONE))}
@@ -81,7 +84,7 @@ export function QuantityBox(props: QuantityBoxProps): ReactElement {
                     <TextInput
                         {...selectOnFocus}
                         {...LETS_SWIPES_THROUGH}
-                        aria-label={`Quantity of ${productName}`}
+                        aria-label={`Quantity of ${spokenName}`}
                         value={value}
                         onChangeText={onChange}
                         onFocus={() => {
@@ -99,7 +102,7 @@ export function QuantityBox(props: QuantityBoxProps): ReactElement {
                     </Text>
                 </View>
                 <IconButton
-                    label={`One more of ${productName}`}
+                    label={`One more of ${spokenName}`}
                     icon="plus"
                     style={styles.step}
                     onPress={() => step(ONE)}

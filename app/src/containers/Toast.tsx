@@ -8,27 +8,38 @@ import {Text} from '../components/Text';
 import {useWorkspace} from '../hooks/useWorkspace';
 import {useInFront} from '../navigation/InFront';
 import type {Workspace} from '../services/workspace';
-import {useColors} from '../styles/theme';
+import {type Tone, TONE_ICONS, useColors} from '../styles/theme';
 
-const DONE = {tone: 'good', icon: 'check-circle', shownMs: 4_000} as const;
-const FAILED = {tone: 'wrong', icon: 'alert-circle', shownMs: 10_000} as const;
+interface Look {
+    tone: Tone;
+    shownMs: number;
+}
 
-const lookOf = (message: string): typeof DONE | typeof FAILED => (message.startsWith('Done') ? DONE : FAILED);
+const DONE: Look = {tone: 'good', shownMs: 4_000};
+const FAILED: Look = {tone: 'wrong', shownMs: 10_000};
+const NEWS: Look = {tone: 'info', shownMs: 6_000};
 
-/** "Done" belongs to the tab where the work was done. A failure follows the member, who may not have seen it. */
+function lookOf(message = ''): Look {
+    if (message.startsWith('Done')) {
+        return DONE;
+    }
+    return message.startsWith('Not saved') ? FAILED : NEWS;
+}
+
+/** "Done" belongs to the tab where the work was done. Anything else follows the member, who may not have seen it. */
 export function dismissDone(toast: Workspace['toast']): void {
-    if (lookOf(toast.getState().message ?? '') === DONE) {
+    if (lookOf(toast.getState().message) === DONE) {
         toast.setState({message: undefined});
     }
 }
 
-/** Says how a write ended, on a strip of its own under the screen's content, so that it hides no row. */
+/** Says how a write ended or what has just happened, on a strip of its own under the screen's content, so that it hides no row. */
 export function Toast(): ReactElement | null {
     const {tones} = useColors();
     const {toast} = useWorkspace();
     const inFront = useInFront();
     const message = useStore(toast, state => state.message);
-    const {tone, icon, shownMs} = lookOf(message ?? '');
+    const {tone, shownMs} = lookOf(message);
     const dismiss = (): void => toast.setState({message: undefined});
     // The snackbar's own timer would stop under a form, and the message would be back when the form closed.
     useEffect(() => {
@@ -46,7 +57,7 @@ export function Toast(): ReactElement | null {
             contentStyle={styles.content}
             style={[styles.strip, {backgroundColor: tones[tone].tint}]}>
             <LiveRegion role="status" spoken={message} style={styles.line}>
-                <Glyph name={icon} size={20} color={tones[tone].text} />
+                <Glyph name={TONE_ICONS[tone]} size={20} color={tones[tone].text} />
                 <Text kind="action" color={tone} style={styles.words}>
                     {message}
                 </Text>

@@ -6,6 +6,7 @@ import {type ComponentType, memo, type ReactElement, type ReactNode} from 'react
 import {screenLayout} from '../containers/ScreenBoundary';
 import {useAll} from '../hooks/useRead';
 import {useWorkspace} from '../hooks/useWorkspace';
+import {OrderNewsProvider} from '../screens/dispatch/OrderNews';
 import {navigationTheme} from '../styles/libraryThemes';
 import {useColors} from '../styles/theme';
 import {TAB_HOME} from './routes';
@@ -65,12 +66,14 @@ function RoleTabs(): ReactElement {
 
 export function MemberNavigator(): ReactElement {
     return (
-        <Root>
-            <Stack.Screen name="Tabs" component={RoleTabs} />
-            <Stack.Group screenOptions={MODAL} screenLayout={screenLayout}>
-                {screensOf(MODAL_SCREENS)}
-            </Stack.Group>
-        </Root>
+        <OrderNewsProvider>
+            <Root>
+                <Stack.Screen name="Tabs" component={RoleTabs} />
+                <Stack.Group screenOptions={MODAL} screenLayout={screenLayout}>
+                    {screensOf(MODAL_SCREENS)}
+                </Stack.Group>
+            </Root>
+        </OrderNewsProvider>
     );
 }
 

@@ -7,6 +7,7 @@ import {Text} from '../components/Text';
 import {dismissDone} from '../containers/Toast';
 import {useRead} from '../hooks/useRead';
 import {useWorkspace} from '../hooks/useWorkspace';
+import {useUnseenCount} from '../screens/dispatch/OrderNews';
 import {themedStyles, useColors} from '../styles/theme';
 import type {Tab} from './tabs';
 
@@ -22,6 +23,7 @@ export function TabBar({tabs, state, navigation, insets}: BottomTabBarProps & {t
     const styles = useStyles();
     const {primary, faint} = useColors();
     const {toast} = useWorkspace();
+    const unseenOrders = useUnseenCount();
     const workload = useRead('getWorkload', tabs.some(tab => tab.badge) ? {} : null).data;
     return (
         <View {...ROLES.bar} style={[styles.bar, {paddingBottom: insets.bottom}]}>
@@ -29,6 +31,7 @@ export function TabBar({tabs, state, navigation, insets}: BottomTabBarProps & {t
                 const {label, icon, badge} = tabs[index] as Tab;
                 const selected = index === state.index;
                 const waiting = (badge && workload?.[badge]) || 0;
+                const unseen = badge === 'awaitingDispatch' ? unseenOrders : 0;
                 const open = (): void => {
                     dismissDone(toast);
                     // A stack hears this and, if its tab is already selected, returns to its first screen.
@@ -40,15 +43,22 @@ export function TabBar({tabs, state, navigation, insets}: BottomTabBarProps & {t
                         key={route.key}
                         role={ROLES.tab}
                         aria-selected={selected}
-                        label={waiting ? `${label}, ${waiting} waiting` : label}
+                        label={[label, waiting && `${waiting} waiting`, unseen && `${unseen} new`]
+                            .filter(Boolean)
+                            .join(', ')}
                         onPress={open}
                         style={styles.tab}>
                         <Glyph name={icon} size={26} color={selected ? primary : faint} />
                         <Text kind="tag" color={selected ? 'primary' : 'muted'} maxFontSizeMultiplier={LARGEST_SCALE}>
                             {label}
                         </Text>
+                        {unseen > 0 && (
+                            <Text kind="tag" maxFontSizeMultiplier={1} style={[styles.badge, styles.news]}>
+                                New
+                            </Text>
+                        )}
                         {waiting > 0 && (
-                            <Text kind="tag" maxFontSizeMultiplier={LARGEST_SCALE} style={styles.badge}>
+                            <Text kind="tag" maxFontSizeMultiplier={LARGEST_SCALE} style={[styles.badge, styles.count]}>
                                 {waiting > LARGEST_BADGE ? `${LARGEST_BADGE}+` : waiting}
                             </Text>
                         )}
@@ -65,7 +75,6 @@ const useStyles = themedStyles(colors => ({
     badge: {
         position: 'absolute',
         top: 3,
-        left: '55%',
         minWidth: 20,
         paddingHorizontal: 5,
         paddingVertical: 2,
@@ -73,6 +82,7 @@ const useStyles = themedStyles(colors => ({
         overflow: 'hidden',
         textAlign: 'center',
         color: colors.surface,
-        backgroundColor: colors.tones.wrong.text,
     },
+    count: {left: '55%', backgroundColor: colors.tones.wrong.text},
+    news: {right: '62%', backgroundColor: colors.primary},
 }));

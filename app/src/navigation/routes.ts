@@ -4,6 +4,7 @@ import type {ComponentType} from 'react';
 import type {MoneyModalRoutes, MoneyStackRoutes} from './screens/money';
 import type {OfficeModalRoutes, OfficeStackRoutes} from './screens/office';
 import type {SellingModalRoutes, SellingStackRoutes} from './screens/selling';
+import type {SpreadsheetModalRoutes, SpreadsheetStackRoutes} from './screens/spreadsheets';
 import type {WarehouseModalRoutes, WarehouseStackRoutes} from './screens/warehouse';
 
 /** The first screen of every tab's stack. */
@@ -16,10 +17,18 @@ export const TAB_HOME = 'TabHome';
 export type Screens<Params> = {[Name in keyof Params]: () => ComponentType<{route: {params: Params[Name]}}>};
 
 /** Screens that any tab's stack can show. */
-export type StackRoutes = MoneyStackRoutes & OfficeStackRoutes & SellingStackRoutes & WarehouseStackRoutes;
+export type StackRoutes = MoneyStackRoutes &
+    OfficeStackRoutes &
+    SellingStackRoutes &
+    SpreadsheetStackRoutes &
+    WarehouseStackRoutes;
 
 /** Forms, which open over the tabs. */
-export type ModalRoutes = MoneyModalRoutes & OfficeModalRoutes & SellingModalRoutes & WarehouseModalRoutes;
+export type ModalRoutes = MoneyModalRoutes &
+    OfficeModalRoutes &
+    SellingModalRoutes &
+    SpreadsheetModalRoutes &
+    WarehouseModalRoutes;
 
 export type GuestRoutes = {SignIn: undefined; CreateCompany: undefined; AcceptInvite: undefined};
 

@@ -3,6 +3,14 @@ import {StyleSheet} from 'react-native';
 
 export type Tone = 'good' | 'attention' | 'wrong' | 'info' | 'plain';
 
+export const TONE_ICONS: Record<Tone, string> = {
+    good: 'check-circle',
+    attention: 'alert',
+    wrong: 'alert-circle',
+    info: 'information',
+    plain: 'information-outline',
+};
+
 export interface Colors {
     dark: boolean;
     surface: string;
