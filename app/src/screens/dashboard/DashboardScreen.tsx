@@ -1,3 +1,4 @@
+import {isPositive} from '@feed-erp/domain';
 import type {ReactElement} from 'react';
 import {ScrollView} from 'react-native';
 import {SectionHeader} from '../../components/Layout';
@@ -28,6 +29,7 @@ export function DashboardScreen(): ReactElement {
                         <Row
                             title="Booked today"
                             figure={String(figures.ordersToday)}
+                            caption={isPositive(figures.bookedToday) ? formats.money(figures.bookedToday) : undefined}
                             onPress={() => navigation.navigate('Orders', {filter: 'today'})}
                         />
                         <Row
@@ -35,15 +37,19 @@ export function DashboardScreen(): ReactElement {
                             figure={String(figures.awaitingDispatch)}
                             onPress={() => navigation.navigate('DispatchQueue')}
                         />
+                        <Row title="Dispatched today" figure={formats.measure(figures.dispatchedTodayKg, 'kg')} />
                         <Row
                             title="Unpaid balance"
                             figure={formats.money(figures.unpaidBalance)}
-                            onPress={() => navigation.navigate('Orders', {filter: 'unpaid'})}
+                            caption={
+                                isPositive(figures.credit) ? `${formats.money(figures.credit)} of credit` : undefined
+                            }
+                            onPress={() => navigation.navigate('Debtors')}
                         />
                         <Row
                             title="Low stock"
-                            figure={String(figures.lowStock.length)}
-                            figureTone={figures.lowStock.length ? 'wrong' : undefined}
+                            figure={String(figures.lowStockCount)}
+                            figureTone={figures.lowStockCount ? 'wrong' : undefined}
                             onPress={() => navigation.navigate('LowStock')}
                         />
                     </>

@@ -1,0 +1,34 @@
+import {screen} from '@testing-library/react-native';
+import {launchAs, see, tap, wait} from '../support/phone';
+import {bookedOrder, company, inNewWorld, starter} from '../support/world';
+
+inNewWorld();
+
+test("Dashboard shows the day's value and weight, and the new day after the company's midnight", async () => {
+    await company.dispatch(await bookedOrder([starter, 40]), [[starter, 25]]);
+    jest.setSystemTime(Date.parse('2027-03-10T23:59:45+05:30'));
+    await launchAs(company.admin);
+    see('Booked today, 1 ₹10,000', 'Dispatched today, 1,250 kg');
+    await wait(20_000);
+    see('Booked today, 0', 'Dispatched today, 0 kg', 'Waiting for dispatch, 1');
+});
+
+test('Unpaid balance opens those who owe, largest first, less their credit and with the age of the oldest due', async () => {
+    const cancelled = await bookedOrder([starter, 8]);
+    await company.pay(cancelled, 2_000);
+    await company.cancel(cancelled);
+    await bookedOrder([starter, 40]);
+    await company.addCustomer({name: 'Hill Poultry', phone: '', locality: '', openingBalance: 9_000}, company.admin);
+    await company.addCustomer({name: 'Paid Up Farm'});
+    jest.setSystemTime(Date.parse('2027-03-13T00:10:00+05:30'));
+    await launchAs(company.admin);
+    await tap('Unpaid balance, ₹19,000 ₹2,000 of credit');
+    expect(screen.getAllByRole('button', {name: /outstanding|owed/})).toEqual(
+        [
+            'Hill Poultry, ₹9,000 outstanding, Oldest due: over 3 days (opening balance)',
+            'Lake Dairy, Lakeside · 98765 43987, ₹8,000 outstanding, Oldest due: 3 days',
+        ].map(name => screen.getByRole('button', {name})),
+    );
+    await tap(/^Lake Dairy/);
+    see('Outstanding: ₹8,000', '₹2,000 of credit');
+});
