@@ -12,10 +12,11 @@ import {
 import type {Fact} from '../../components/Layout';
 import type {TagList} from '../../components/Tag';
 import {dotted, type Formats} from '../../utils/formats';
+import {inWords} from '../../utils/labels';
 
 /** A newer server may know more methods. */
 export function methodName(method: PaymentMethod): string {
-    return PAYMENT_METHOD_NAMES[method] ?? method;
+    return PAYMENT_METHOD_NAMES[method] ?? inWords(method);
 }
 
 export function isRefund({fullAmount}: Payment): boolean {
