@@ -37,7 +37,11 @@ export function DashboardScreen(): ReactElement {
                             figure={String(figures.awaitingDispatch)}
                             onPress={() => navigation.navigate('DispatchQueue')}
                         />
-                        <Row title="Dispatched today" figure={formats.measure(figures.dispatchedTodayKg, 'kg')} />
+                        <Row
+                            title="Dispatched today"
+                            figure={formats.measure(figures.dispatchedTodayKg, 'kg')}
+                            onPress={() => navigation.navigate('Register')}
+                        />
                         <Row
                             title="Unpaid balance"
                             figure={formats.money(figures.unpaidBalance)}
@@ -60,6 +64,9 @@ export function DashboardScreen(): ReactElement {
                 {TABS.sales.map(link)}
                 <SectionHeader title="Warehouse" />
                 {TABS.warehouse.map(link)}
+                <SectionHeader title="Spreadsheets" />
+                <Row icon="file-import-outline" title="Import" onPress={() => navigation.navigate('Import')} />
+                <Row icon="file-export-outline" title="Export" onPress={() => navigation.navigate('Export')} />
             </ScrollView>
         </Screen>
     );
