@@ -91,6 +91,7 @@ test("a new role and a deactivation reach the member's phone at once", async ({c
 
     await insist(admin, 'Deactivate');
     await expect(member.text(/deactivated/)).toBeVisible();
+    await admin.tap('Later');
     await admin.tap('Reactivate');
     await expect(admin.button('Deactivate')).toBeVisible();
     await member.signIn(company.sales.email, PASSWORD);
