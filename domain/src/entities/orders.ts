@@ -93,6 +93,7 @@ export const orderDetail = order.extend({
     dispatches: z.array(dispatch),
     payments: z.array(payment),
     timeline: z.array(timelineEntry).describe('Oldest first'),
+    abridged: z.literal(true).optional().describe('Its history is too long for one reply, which gives the latest'),
 });
 export type OrderDetail = z.infer<typeof orderDetail>;
 

@@ -32,6 +32,8 @@ test('a booking reserves its stock, and its reply is the order as it is later re
     assert.deepEqual(order.timeline, [
         {
             type: 'booked',
+            revision: 1,
+            byMemberId: co.sales.member.id,
             at: '2027-03-10T06:00:00.000Z',
             byName: 'Sales Executive',
             note: '40 bags Zinc Pellet, 2.5 kg Agri Salt',

@@ -11,8 +11,11 @@ const server = await serverOn(await freshStore());
 after(server.close);
 const {store} = server;
 const co = await testCompany(server);
-const {feed, order} = await co.usualOrder({discount: 100});
-await accepted(co.dispatch(order, [[feed, 25]]));
+const {feed, order} = await co.usualOrder();
+await accepted(co.amend(order, [[feed, 42]], {discount: 105}), 200);
+await accepted(co.undo(await accepted(co.dispatch(order, [[feed, 10]]))), 200);
+await accepted(co.dispatch(order, [[feed, 27]]));
+await accepted(co.takeBack(order, [], {lines: [{orderLineId: order.lines[0]?.id, quantity: 2, damagedQty: 1}]}), 200);
 await accepted(co.pay(order, 4000));
 
 /** The faults found while the damage stands. It is then rolled back. */
@@ -29,21 +32,34 @@ async function faultsAfter(damage: string) {
 const DAMAGE: [string, RegExp][] = [
     [
         'update "stockLevels" set "onHand" = "onHand" + 1',
-        /Calf Starter at Central.*on-hand is 75.01, but the movements give 75.00/,
+        /Calf Starter at Central.*on-hand is 74.01, but the movements give 74.00/,
     ],
     ['update "stockLevels" set reserved = 0', /reserved is 0.00, but the open orders give 15.00/],
-    [`delete from "stockMovements" where type = 'dispatch'`, /dispatch of Calf Starter.*moved is 0.00.* give -25.00/],
+    [`delete from "stockMovements" where type = 'dispatch'`, /dispatch of Calf Starter.*moved is 0.00.* give -27.00/],
     ['update "receiptLines" set "receivedQty" = 1', /receipt of Calf Starter.*moved is 100.00.* give 0.01/],
     [`update receipts set status = 'pending'`, /receipt of Calf Starter.*moved is 100.00.* give 0.00/],
-    ['delete from "dispatchLines"', /SO-2027-00001.*dispatched quantity is 25.00, but the dispatches give 0.00/],
-    ['delete from payments', /SO-2027-00001.*paid amount is 4000.00, but the payments give 0.00/],
+    ['delete from "dispatchLines"', /SO-2027-00001.*dispatched quantity is 25.00, but the dispatches give -2.00/],
+    ['delete from payments', /Lake Dairy.*what is owed is 5900.00.* give 9900.00/],
     ['update "orderLines" set "unitPrice" = 100', /subtotal is 10000.00, but the lines give 40.00/],
     ['update orders set discount = 0', /total is 9900.00.* give 10000.00/],
     ['update orders set "remainingBags" = 0', /bags left is 0.00/],
     ['update orders set "remainingKg" = 100', /kg left is 1.00/],
+    ['update orders set "orderedBags" = 0', /bags ordered is 0.00, but the lines give 40.00/],
+    ['update orders set "orderedKg" = 100', /kg ordered is 1.00/],
+    ['update orders set revision = 2', /revision is 2, but the timeline entries give 6/],
+    ['update dispatches set "undoneAt" = null', /dispatched quantity is 25.00, but the dispatches give 35.00/],
+    ['update "orderLines" set "returnedQty" = 300', /dispatch of Calf Starter.*moved is 2.00.* give 3.00/],
+    [
+        `update "stockMovements" set quantity = -300 where type = 'adjustment'`,
+        /written off beyond what came back is 1.00/,
+    ],
+    ['update dispatches set bags = 0', /dispatch 2 of 2027.*number of bags is 0.00, but its lines give 27.00/],
+    ['update dispatches set kg = 100', /number of kg is 1.00/],
+    ['update dispatches set "weightKg" = 100', /the weight is 1.00/],
+    ['update dispatches set serial = 3 where serial = 2', /last dispatch number is 3.* give 2/],
     ['update orders set owing = 0', /unpaid mark is 0/],
     [`update orders set status = 'booked'`, /stage of dispatch.* is 0, but the lines give 1/],
-    ['update customers set outstanding = 0', /Lake Dairy.*outstanding balance is 0.00, but the orders give 5900.00/],
+    ['update customers set outstanding = 0', /Lake Dairy.*outstanding balance is 0.00, but the dues give 5900.00/],
     ['update warehouses set "unpaidBalance" = 0', /Central.*unpaid balance is 0.00/],
     ['update warehouses set "openOrders" = 2', /count of open orders is 2, but the orders give 1/],
     ['update "orderCounters" set serial = 2', /Sample Feeds in 2027.*last order number is 2.* give 1/],

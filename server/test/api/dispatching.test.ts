@@ -123,7 +123,7 @@ test('the six latest vehicles are offered as typed, each once, with its last dri
     await accepted(co.dispatch(elsewhere, [[feed, 1]], {vehicleNo: 'V7'}, co.admin));
 
     const own = await co.manager.all('listVehicles');
-    assert.deepEqual(own[0], {vehicleNo: 'v3', driverName: 'Driver 7'});
+    assert.deepEqual(own[0], {vehicleNo: 'v3', driverName: 'Driver 7', driverPhone: null});
     assert.deepEqual(
         own.map(each => each.vehicleNo),
         ['v3', 'V 7', 'V 6', 'V 5', 'V 4', 'V 2'],

@@ -2,8 +2,8 @@ import assert from 'node:assert/strict';
 import {test} from 'node:test';
 import type {Order} from '@feed-erp/domain';
 import {newId} from '../../src/db/ids';
-import {accepted, idsOf} from '../support/client';
-import {testCompany} from '../support/company';
+import {accepted, idsOf, refused, together} from '../support/client';
+import {type Line, testCompany} from '../support/company';
 import {DAY, testServer} from '../support/server';
 
 const server = await testServer();
@@ -15,7 +15,7 @@ await accepted(co.receive([[feed, 1000]], {warehouseId: riverside}));
 
 // Enough idle customers that one match is rare and "idle" is common, which are searched in different ways.
 const customers = [
-    await co.addCustomer({name: 'Rare Poultry', phone: '77777', locality: 'Upland'}),
+    await co.addCustomer({name: 'Rare Poultry', phone: '77777', locality: 'Upland'}, co.admin),
     await co.addCustomer({name: 'Busy Goats', phone: '88128', locality: 'Upland'}),
     await co.addCustomer({name: 'Idle Once', phone: '77777', locality: 'Lowland'}),
 ];
@@ -28,14 +28,13 @@ server.clock.advance(-DAY);
 for (let index = 0; index < 60; index += 1) {
     server.clock.advance(index === 30 ? DAY : 0);
     const customerId = customers[index === 0 ? 2 : index % 2]?.id;
-    const order = await accepted(
-        co.book([[feed, 2]], {customerId, warehouseId: index % 3 ? co.warehouseId : riverside}),
-    );
+    const warehouseId = index % 3 ? co.warehouseId : riverside;
+    const order = await accepted(co.book([[feed, 2]], {customerId, warehouseId}, index % 4 ? co.admin : co.sales));
     if (index % 7 < 3) {
         await accepted(co.pay(order, index % 7 ? 500 : 100));
     }
     if (index % 5 === 1) {
-        await accepted(co.cancel(order), 200);
+        await accepted(co.cancel(order, co.admin), 200);
     } else if (index % 5 > 2) {
         await accepted(co.dispatch(order, [[feed, (index % 5) - 2]], {}, co.admin));
     }
@@ -52,6 +51,11 @@ const FILTERS: Choice[][] = [
     ],
     [ANY, [{warehouseId: riverside}, ({warehouseId}) => warehouseId === riverside]],
     [ANY, [{customerId: customers[1]?.id}, ({customerName}) => customerName === 'Busy Goats']],
+    [
+        ANY,
+        [{mine: true}, order => [order.salesMemberId, order.customerSalesMemberId].includes(co.sales.member.id)],
+        [{productId: feed.id}, ({remainingBags}) => remainingBags !== '0.00'],
+    ],
     [ANY, [{unpaid: true}, ({balanceDue}) => balanceDue !== '0.00']],
     [ANY, [{today: true}, ({createdAt}) => createdAt.startsWith('2027-03-10')]],
     [
@@ -101,6 +105,41 @@ test('digits that are also in a phone number give that order first, then those o
     }
 });
 
+test('an exact number comes first, then the numbers that end so, then customers, whatever the page size', async () => {
+    const numbered = [2, 52, 42, 32, 22, 12].map(serial => orders[serial - 1]!);
+    const others = orders.filter(order => order.customerPhone === '88128' && !numbered.includes(order)).toReversed();
+    for (const limit of [1, 4, 50]) {
+        assert.deepEqual(idsOf(await co.sales.all('listOrders', {q: '2', limit})), idsOf([...numbered, ...others]));
+    }
+});
+
+test('a year finds its orders, and a misspelt dealer is found', async () => {
+    assert.deepEqual(idsOf(await co.sales.all('listOrders', {q: 'SO-2027', limit: 25})), idsOf(orders).toReversed());
+    assert.deepEqual(await co.sales.all('listOrders', {q: 'SO-2026'}), []);
+    assert.deepEqual(await co.sales.all('listOrders', {q: 'DN-2027-00013'}), []);
+    const rare = orders.filter(order => order.customerName === 'Rare Poultry');
+    assert.deepEqual(idsOf(await co.sales.all('listOrders', {q: 'rare poltry', sort: 'oldest'})), idsOf(rare));
+});
+
+test('a list for one product gives the open orders that reserve it, and how much each does', async () => {
+    const other = await testCompany(server);
+    const [bran, salt] = [await other.addProduct(100), await other.addProduct(100)];
+    const both: Line[] = [
+        [bran, 10],
+        [salt, 5],
+    ];
+    const [partly, sent, dropped] = await together(3, () => accepted(other.book(both)));
+    await accepted(other.dispatch(partly!, [[bran, 4]]));
+    await accepted(other.dispatch(sent!, [[bran, 10]]));
+    await accepted(other.amend(dropped!, [[salt, 5]]), 200);
+    const listed = await other.manager.all('listOrders', {productId: bran.id});
+    assert.deepEqual(
+        listed.map(({id, reservedQty, orderedBags}) => [id, reservedQty, orderedBags]),
+        [[partly?.id, '6.00', '15.00']],
+    );
+    await refused(co.sales.send('listOrders', {productId: bran.id}), 'not_found');
+});
+
 test('a common word is still found under thousands of newer orders from other customers', async () => {
     const {db} = server.store;
     const model = await db.selectFrom('orders').selectAll().where('id', '=', orders[1]!.id).executeTakeFirstOrThrow();
@@ -110,7 +149,7 @@ test('a common word is still found under thousands of newer orders from other cu
         .where('orderId', '=', model.id)
         .executeTakeFirstOrThrow();
     // Copies of a cancelled order are far quicker to make than bookings, and move no stock or balance.
-    const unpaid = {...model, year: 2000n, paidAmount: 0n};
+    const unpaid = {...model, year: 2000n, paidAmount: 0n, revision: 1n};
     for (let batch = 0; batch < 12; batch += 1) {
         const copies = Array.from({length: 500}, (_, index) => ({
             ...unpaid,
@@ -125,4 +164,13 @@ test('a common word is still found under thousands of newer orders from other cu
     }
     await db.insertInto('orderCounters').values({companyId: model.companyId, year: 2000n, serial: 6000n}).execute();
     assert.deepEqual(idsOf(await co.sales.all('listOrders', {q: 'idle'})), [orders[0]?.id]);
+});
+
+test('"23" finds order 00123 after 00023, among the thousands that the test above made', async () => {
+    const numbersFor = async (q: string) =>
+        (await co.sales.all('listOrders', {q, limit: 20})).map(order => order.number);
+    const numbers = await numbersFor('23');
+    assert.deepEqual(numbers.slice(0, 3), ['SO-2027-00023', 'SO-2000-00023', 'SO-2000-05923']);
+    assert.deepEqual([numbers.length, numbers.at(-1)], [61, 'SO-2000-00123']);
+    assert.deepEqual(await numbersFor('5923'), ['SO-2000-05923']);
 });

@@ -1,5 +1,13 @@
 import assert from 'node:assert';
-import {can, type OrderDetail, type TimelineEntry, type TimelineType} from '@feed-erp/domain';
+import {
+    can,
+    type Dispatch,
+    LIMITS,
+    type OrderDetail,
+    type Payment,
+    type TimelineEntry,
+    type TimelineType,
+} from '@feed-erp/domain';
 import {idSet, wanted} from '../../db/fragments';
 import {type Given, prepared} from '../../db/prepared';
 import {type Call, type Query, requireWarehouseReach} from '../core/call';
@@ -49,6 +57,21 @@ function timelineFrom(newestFirst: EntryRow[]): TimelineEntry[] {
     return [...newestFirst.slice(-1), ...latest.reverse()].map(toEntry);
 }
 
+function toDetail(
+    order: OrderWithLines,
+    entries: EntryRow[] = [],
+    dispatches: Dispatch[] = [],
+    payments: Payment[] = [],
+): OrderDetail {
+    const timeline = timelineFrom(entries);
+    const detail = {...order, dispatches, payments: payments.slice(-LIMITS.pageSize), timeline};
+    const whole =
+        timeline.length === entries.length &&
+        payments.length <= LIMITS.pageSize &&
+        dispatches.length >= entries.filter(entry => entry.type === 'dispatched').length;
+    return whole ? detail : {...detail, abridged: true};
+}
+
 /** Adds dispatches, payments and timeline to the orders, in the same few queries however many they are. */
 export async function withHistories(call: Call, orders: OrderWithLines[]): Promise<OrderDetail[]> {
     const ids = orders.map(order => order.id);
@@ -64,12 +87,9 @@ export async function withHistories(call: Call, orders: OrderWithLines[]): Promi
     const paid = having(row => !SHOWN_WITHOUT_MONEY[row.type]).map(order => order.id);
     const dispatches = sent.length > 0 ? await dispatchesOfOrders(call, sent) : undefined;
     const payments = paid.length > 0 ? await paymentsOfOrders(call, paid) : undefined;
-    return orders.map(order => ({
-        ...order,
-        dispatches: dispatches?.get(order.id) ?? [],
-        payments: payments?.get(order.id) ?? [],
-        timeline: timelineFrom(entries.get(order.id) ?? []),
-    }));
+    return orders.map(order =>
+        toDetail(order, entries.get(order.id), dispatches?.get(order.id), payments?.get(order.id)),
+    );
 }
 
 export async function withHistory(call: Call, order: OrderWithLines): Promise<OrderDetail> {

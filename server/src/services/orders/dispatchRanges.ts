@@ -62,25 +62,27 @@ function selectStanding(
         .where('undoneAt', 'is', null);
 }
 
-/** All that left within `range` and was not undone. `knownKg` leaves out bags whose weight is unknown. */
-export async function cargoWithin(
-    call: Call,
-    warehouseIds: string[],
-    range: IdRange,
-): Promise<Cargo & {knownKg: Figure}> {
+/** All that left within `range` and was not undone. */
+export async function cargoWithin(call: Call, warehouseIds: string[], range: IdRange): Promise<Cargo> {
     const row = await selectStanding(call, warehouseIds, range)
-        .select([
-            total('bags').as('bags'),
-            total('kg').as('kg'),
-            total('coalesce("weightKg", kg)').as('knownKg'),
-            total('case when "weightKg" is null then 1 end').as('unweighed'),
-        ])
+        .select([total('bags').as('bags'), total('kg').as('kg'), total('"weightKg"').as('weightKg')])
+        .select(total('case when "weightKg" is null then 1 end').as('unweighed'))
         .executeTakeFirstOrThrow();
-    const knownKg = toFigure(row.knownKg);
-    return {bags: toFigure(row.bags), kg: toFigure(row.kg), weightKg: row.unweighed ? null : knownKg, knownKg};
+    return {bags: toFigure(row.bags), kg: toFigure(row.kg), weightKg: row.unweighed ? null : toFigure(row.weightKg)};
 }
 
-/** The same for the dispatches that a search finds. */
+/** The weight of the same, leaving out only the bags whose weight is unknown. */
+export async function knownWeightWithin(call: Call, warehouseIds: string[], range: IdRange): Promise<Figure> {
+    const ofWeighedLines = `select sum(case l.unit when 'kg' then g.quantity else (g.quantity * l."bagWeightKg" + 50) / 100 end)
+        from "dispatchLines" g join "orderLines" l on l."orderId" = g."orderId" and l.id = g."orderLineId"
+        where g."dispatchId" = dispatches.id`;
+    const {weightKg} = await selectStanding(call, warehouseIds, range)
+        .select(total(`coalesce("weightKg", (${ofWeighedLines}))`).as('weightKg'))
+        .executeTakeFirstOrThrow();
+    return toFigure(weightKg);
+}
+
+/** `cargoWithin`, for the dispatches that a search finds. */
 export async function matchingCargoWithin(
     call: Call,
     warehouseIds: string[],

@@ -1,11 +1,11 @@
-import {LIMITS, matchNumber, type NumberSearch, readNumberSearch} from '@feed-erp/domain';
+import {matchNumber, type NumberSearch, readNumberSearch} from '@feed-erp/domain';
 import {sql} from 'kysely';
 import type {Condition} from '../../db/fragments';
 import {idBoundary} from '../../db/ids';
 import {DAY_MS} from '../core/calendar';
 import type {Call} from '../core/call';
+import {type History, rowsOfMatches} from '../customers/histories';
 import {searchCustomers} from '../customers/search';
-import {type Search, take} from '../customers/searchIndex';
 import {
     firstListed,
     firstOrdersOf,
@@ -19,46 +19,16 @@ import {findOrder} from './records';
 
 type Finder = (filter: OrderFilter, limit: number) => Promise<OrderKey[]>;
 
-/** From this share of the customers up, reading orders in turn fills a page sooner than gathering each customer's. */
-const COMMON_SHARE = 0.02;
-/** Small at first, for a word that most customers match. The sum is twice what fills a page at the common share. */
-const READING_BATCHES = [128, 256, 512, 512, 512, 1024, 1024, 1024];
-
-/** Gives up, with nothing, when the matching customers have ordered far less than their share. */
-async function readUntilFull(
-    call: Call,
-    filter: OrderFilter,
-    search: Search,
-    limit: number,
-): Promise<OrderKey[] | undefined> {
-    const found: OrderKey[] = [];
-    let lastId: string | undefined;
-    for (const size of READING_BATCHES) {
-        const batchSize = size * Math.max(1, Math.round(limit / LIMITS.defaultPageSize));
-        const batch = await firstListed(call, following(filter, lastId), batchSize);
-        found.push(...batch.filter(order => search.finds(order.customerId)));
-        if (found.length >= limit || batch.length < batchSize) {
-            return found.slice(0, limit);
-        }
-        lastId = batch.at(-1)?.id;
-    }
-    return undefined;
-}
-
 async function ordersByCustomer(call: Call, filter: OrderFilter, typed: string, limit: number): Promise<OrderKey[]> {
     const search = await searchCustomers(call, typed);
     if (filter.customerId) {
         return search.finds(filter.customerId) ? firstListed(call, filter, limit) : [];
     }
-    const commonFrom = Math.ceil(search.outOf * COMMON_SHARE);
-    const few = take(search.matches(), commonFrom);
-    const common = few.length === commonFrom;
-    const read = common && (await readUntilFull(call, filter, search, limit));
-    if (read) {
-        return read;
-    }
-    const customerIds = Array.from(common ? search.matches() : few, match => match.id);
-    return firstOrdersOf(call, filter, customerIds, limit);
+    const history: History<OrderKey> = {
+        readAfter: (lastId, count) => firstListed(call, following(filter, lastId), count),
+        readOf: (customerIds, count) => firstOrdersOf(call, filter, customerIds, count),
+    };
+    return rowsOfMatches(history, search, limit);
 }
 
 /** Year by year, the orders with the serials that `serialsUpTo` picks from those in use. */

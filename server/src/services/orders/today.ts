@@ -3,7 +3,7 @@ import {toFigure} from '../../db/values';
 import {scopeOf} from '../catalogue/warehouses';
 import {todaysIds} from '../core/calendar';
 import type {Call} from '../core/call';
-import {cargoWithin, warehouseIdsIn} from './dispatchRanges';
+import {knownWeightWithin, warehouseIdsIn} from './dispatchRanges';
 import {sumOrders} from './ranges';
 
 export interface TodaysTrade {
@@ -18,6 +18,6 @@ export async function todaysTrade(call: Call): Promise<TodaysTrade> {
     const today = todaysIds(call);
     const statuses = ORDER_STATUSES.filter(status => status !== 'cancelled');
     const {count, total} = await sumOrders(call.db, {scope, statuses, direction: 'asc', ...today});
-    const {knownKg} = await cargoWithin(call, await warehouseIdsIn(call, scope), today);
-    return {ordersToday: Number(count), bookedToday: toFigure(total), dispatchedTodayKg: knownKg};
+    const dispatchedTodayKg = await knownWeightWithin(call, await warehouseIdsIn(call, scope), today);
+    return {ordersToday: Number(count), bookedToday: toFigure(total), dispatchedTodayKg};
 }
