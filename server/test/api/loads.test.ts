@@ -97,6 +97,7 @@ test('a refused load saves nothing, and names the order or product at fault', as
             by,
         );
 
+    const {admin: stranger} = await testCompany(server);
     const before = await dump(server.store);
     const short = await refused(beside(second, 21), 'insufficient_stock');
     assert.deepEqual([short.productId, short.available], [feed.id, '50.00']);
@@ -109,7 +110,7 @@ test('a refused load saves nothing, and names the order or product at fault', as
     await invalidAt(beside(second, 0), 'orders.1.lines');
     await invalidAt(co.load([]), 'orders');
     await refused(beside({...second, lines: first.lines}, 1), 'not_found');
-    await refused(beside(second, 1, (await testCompany(server)).admin), 'not_found');
+    await refused(beside(second, 1, stranger), 'not_found');
     assert.deepEqual(await dump(server.store), before);
     assert.equal((await accepted(beside(second, 20))).weightKg, null);
 });

@@ -21,6 +21,35 @@ export function todaysIds(call: Call): IdRange {
     return idsOfDay(localTime(call));
 }
 
+/** `2027-01-08`. */
+export function dayOf(local: DateTime): string {
+    return local.toFormat('yyyy-MM-dd');
+}
+
+export interface Day<Item> {
+    day: string;
+    range: IdRange;
+    items: Item[];
+}
+
+/** Groups records by the day on which they were made, in the company's time zone. */
+export function byDay<Item extends {id: string; at: string}>(
+    {company}: Call,
+    newestFirst: readonly Item[],
+): Day<Item>[] {
+    const days: Day<Item>[] = [];
+    for (const item of newestFirst) {
+        const current = days.at(-1);
+        if (current && item.id > current.range.after) {
+            current.items.push(item);
+        } else {
+            const local = localTime({now: new Date(item.at), company});
+            days.push({day: dayOf(local), range: idsOfDay(local), items: [item]});
+        }
+    }
+    return days;
+}
+
 export function later(now: Date, milliseconds: number): string {
     return new Date(now.getTime() + milliseconds).toISOString();
 }

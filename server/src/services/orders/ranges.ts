@@ -194,7 +194,3 @@ export function sumOrders(db: Db, filter: OrderFilter): Promise<{count: bigint; 
         .where(inAnyRange(filter))
         .executeTakeFirstOrThrow();
 }
-
-export async function countOrders(db: Db, filter: OrderFilter): Promise<number> {
-    return Number((await sumOrders(db, filter)).count);
-}

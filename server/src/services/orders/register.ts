@@ -1,31 +1,11 @@
-import {type Cargo, type DayTotal, type Dispatch, standingDispatches} from '@feed-erp/domain';
+import {type Cargo, type DayTotal, standingDispatches} from '@feed-erp/domain';
 import {scopeOf} from '../catalogue/warehouses';
-import {type IdRange, idsOfDay, localTime} from '../core/calendar';
-import type {Call, Query} from '../core/call';
+import {byDay, type IdRange} from '../core/calendar';
+import type {Query} from '../core/call';
 import {readIdCursor} from '../core/paging';
 import {cargoWithin, latestDispatches, matchingCargoWithin, totalCargo, warehouseIdsIn} from './dispatchRanges';
 import {dispatchRows, fitting, toDispatches} from './dispatchRecords';
 import {searchDispatches} from './dispatchSearch';
-
-interface Day {
-    day: string;
-    range: IdRange;
-    dispatches: Dispatch[];
-}
-
-function byDay({company}: Call, newestFirst: Dispatch[]): Day[] {
-    const days: Day[] = [];
-    for (const dispatch of newestFirst) {
-        const current = days.at(-1);
-        if (current && dispatch.id > current.range.after) {
-            current.dispatches.push(dispatch);
-        } else {
-            const local = localTime({now: new Date(dispatch.at), company});
-            days.push({day: local.toFormat('yyyy-MM-dd'), range: idsOfDay(local), dispatches: [dispatch]});
-        }
-    }
-    return days;
-}
 
 export const listDispatches: Query<'listDispatches'> = async (call, {warehouseId, q, limit, cursor}) => {
     const warehouseIds = await warehouseIdsIn(call, await scopeOf(call, warehouseId));
@@ -42,7 +22,7 @@ export const listDispatches: Query<'listDispatches'> = async (call, {warehouseId
             ? matchingCargoWithin(call, warehouseIds, range, search.matches)
             : cargoWithin(call, warehouseIds, range);
     const days: DayTotal[] = [];
-    for (const {day, range, dispatches} of byDay(call, items)) {
+    for (const {day, range, items: dispatches} of byDay(call, items)) {
         // Only the first and last days can run on to another page.
         const runsOn = [before, ids[items.length]].some(id => id && id > range.after && id < range.before);
         const {bags, kg, weightKg} = runsOn ? await wholeDay(range) : totalCargo(standingDispatches(dispatches));

@@ -16,7 +16,7 @@ import {
 } from '@feed-erp/domain';
 import {newId} from '../../db/ids';
 import {toFigure, toFigureOrNull} from '../../db/values';
-import {localTime} from '../core/calendar';
+import {dayOf, localTime} from '../core/calendar';
 import type {Call} from '../core/call';
 import {invalid} from '../core/validation';
 import {refuseShortages, requireUnarchived, type WithStock} from '../stock/levels';
@@ -26,7 +26,7 @@ type Booking = ValidInput<'bookOrder'>;
 export type WantedLine = WithStock<Booking['lines'][number]>;
 
 export function requireDayNotPast(call: Call, deliverOn: string | null | undefined): void {
-    if (deliverOn && deliverOn < localTime(call).toFormat('yyyy-MM-dd')) {
+    if (deliverOn && deliverOn < dayOf(localTime(call))) {
         throw invalid({path: 'deliverOn', message: 'That day has passed'});
     }
 }
