@@ -51,7 +51,7 @@ function inTwoRows<Field>(upper: SheetRow, lower: SheetRow, fieldOf: Lookup<Fiel
         spanning = top || spanning;
         const header = `${top} ${bottom}`.trim();
         const [together, own] = [fieldOf(header), fieldOf(bottom)];
-        const group = own && !together ? fieldOf(spanning) : undefined;
+        const group = own && !(top && together) ? fieldOf(spanning) : undefined;
         joined ||= !!group || (!!together && !!top && !!headerKey(bottom));
         holdsRecord ||= !!fieldOf(top) && !together && !own && !/^(qty|quantity|value|amount)$/.test(headerKey(bottom));
         return {index, header, field: together ?? own, group};
