@@ -89,8 +89,8 @@ test('the sheet says when its order changes, and sends nothing until that is see
     await expect(manager.text('This order has changed')).toBeVisible();
     await expect(manager.button('Review dispatch')).toBeDisabled();
     await manager.tap('Fill in what is left');
-    await expect(manager.field(QUANTITY)).toHaveValue('15');
-    await dispatchBags(manager);
+    await expect(manager.field(QUANTITY)).toHaveValue('10');
+    await dispatchBags(manager, '15');
     await expect(manager.text('Nothing to dispatch')).toBeVisible();
     expect((await company.admin.get(`/orders/${order.id}`)).dispatches).toHaveLength(2);
 });

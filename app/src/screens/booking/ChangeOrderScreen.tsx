@@ -1,17 +1,17 @@
 import {isOpen, type OrderDetail} from '@feed-erp/domain';
 import type {ReactElement} from 'react';
 import {Loaded} from '../../containers/Loaded';
+import {useBeforeWrite} from '../../hooks/useBeforeWrite';
 import {useOrder} from '../../hooks/useOpenOrders';
 import type {RouteProps} from '../../navigation/routes';
 import {OrderChanges} from '../orders/OrderChanges';
-import {useOrderBeforeWrite} from '../orders/useOrderBeforeWrite';
 import {BookingForm} from './BookingForm';
 import {useAmendment} from './useAmendment';
 
 const TITLE = 'Change order';
 
 function Form({current, productId}: {current: OrderDetail; productId?: string}): ReactElement {
-    const order = useOrderBeforeWrite(current, 'amendOrder');
+    const order = useBeforeWrite(current, 'amendOrder', current.id);
     const {form, seenRevision} = useAmendment(order);
     const open = isOpen(order.status);
     const [first, second] = form.draft.lines;

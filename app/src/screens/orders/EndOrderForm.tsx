@@ -4,13 +4,13 @@ import {Button} from '../../components/Button';
 import {Notice} from '../../components/Notice';
 import {Loaded} from '../../containers/Loaded';
 import {ReasonForm} from '../../containers/ReasonForm';
+import {useBeforeWrite} from '../../hooks/useBeforeWrite';
 import {useOrder} from '../../hooks/useOpenOrders';
 import {useWorkspace} from '../../hooks/useWorkspace';
 import {ORDER_TAGS, tagOf} from '../../utils/labels';
 import {OrderChanges} from './OrderChanges';
 import {OrderHeading} from './OrderHeading';
 import {overpaidWarning} from './overpaid';
-import {useOrderBeforeWrite} from './useOrderBeforeWrite';
 
 interface Props {
     id: string;
@@ -34,7 +34,7 @@ function Form({
     ...write
 }: Props & {current: OrderDetail}): ReactElement {
     const {formats} = useWorkspace();
-    const order = useOrderBeforeWrite(current, write.endpoint);
+    const order = useBeforeWrite(current, write.endpoint, current.id);
     const [seenRevision, setSeenRevision] = useState(order.revision);
     const changed = order.revision > seenRevision;
     const tooLate =

@@ -157,7 +157,10 @@ function Details({order, read}: {order: OrderDetail; read: Read<unknown>}): Reac
                 {order.payments.map(payment => (
                     <PaymentRow key={payment.id} payment={payment} title={formats.moment(payment.at)} />
                 ))}
-                <SectionHeader title="Timeline" />
+                <SectionHeader
+                    title="Timeline"
+                    note={order.abridged ? 'Some earlier entries are left out.' : undefined}
+                />
                 <Timeline entries={order.timeline} />
             </ScrollView>
         </Screen>

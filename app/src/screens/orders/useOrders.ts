@@ -1,12 +1,12 @@
-import {customerWords, type Input, isPositive, type Order, ORDER_STATUSES, ownersOf} from '@feed-erp/domain';
+import {type Input, isPositive, type Order, ORDER_STATUSES, ownersOf} from '@feed-erp/domain';
 import {useMemo} from 'react';
 import {useDebounced} from '../../hooks/useDebounced';
 import {useOpenOrders} from '../../hooks/useOpenOrders';
 import {type Read, usePages} from '../../hooks/useRead';
-import {useSearch} from '../../hooks/useSearch';
 import {useOffline, useWorkspace} from '../../hooks/useWorkspace';
 import type {OrderFilter} from '../../navigation/screens/selling';
 import type {Formats} from '../../utils/formats';
+import {useOrderSearch} from './useOrderSearch';
 
 /** A filter as the server is asked for it, and as the device applies it without a signal. */
 interface Rule {
@@ -32,14 +32,6 @@ function ruleOf(filter: OrderFilter, memberId: string, {dayKey}: Formats): Rule 
     }
 }
 
-function wordsOf({customerName, customerLocality, customerPhone}: Order): string {
-    return customerWords({name: customerName, locality: customerLocality, phone: customerPhone});
-}
-
-function numberOf({number}: Order): string {
-    return number;
-}
-
 /** Newest first. Where an order is in several lists, the last one's copy counts. */
 function together(...lists: (Order[] | undefined)[]): Order[] | undefined {
     const byId = new Map(lists.flatMap(list => list ?? []).map(order => [order.id, order]));
@@ -60,7 +52,7 @@ export function useOrders(filter: OrderFilter, text: string): Read<Order[]> {
         () => (offline ? together(unsearched.data, listed.data, open.data)?.filter(rule.fits) : undefined),
         [offline, unsearched.data, listed.data, open.data, rule],
     );
-    const data = useSearch(onDevice, wordsOf, text, numberOf);
+    const data = useOrderSearch(onDevice, text);
     const times = [unsearched, listed, open].map(({asOf}) => asOf).filter(Boolean);
     return offline ? {...listed, data, asOf: times.length ? Math.min(...times) : 0, more: undefined} : listed;
 }
