@@ -66,38 +66,50 @@ function nearestMatcher(term: string, words: string[]): Matcher {
 /**
  * The one search rule: a key must hold every typed word, in any order, and misspellings are allowed for when none
  * does. Keep the result while `keys` stand, as it remembers their words. Keys added since can be given with the text.
+ * A caller with an index gives `narrowed`, which may leave out any key that lacks one of the terms. Every match
+ * holds the matcher's `foundTerms`.
  */
-export function createMatchers(keys: readonly string[]): (text: string, addedKeys?: readonly string[]) => Matcher {
+export function createMatchers(
+    keys: readonly string[],
+    narrowed: (terms: readonly string[]) => Iterable<string> = () => keys,
+): (text: string, addedKeys?: readonly string[]) => Matcher & {foundTerms: readonly string[]} {
     let vocabulary: string[] | undefined;
 
     return (text, addedKeys = []) => {
-        const findsAny = (matches: Matcher): boolean => keys.some(matches) || addedKeys.some(matches);
+        function findsAny(matches: Matcher, foundTerms: readonly string[]): boolean {
+            for (const key of narrowed(foundTerms)) {
+                if (matches(key)) {
+                    return true;
+                }
+            }
+            return addedKeys.some(matches);
+        }
         const terms = searchTerms(text);
         const asTyped = allOf(terms.map(termMatcher));
-        if (!terms.some(mayBeMisspelt) || findsAny(asTyped)) {
-            return asTyped;
+        if (!terms.some(mayBeMisspelt) || findsAny(asTyped, terms)) {
+            return Object.assign(asTyped, {foundTerms: terms});
         }
 
+        const foundTerms = terms.filter(term => !mayBeMisspelt(term) || findsAny(termMatcher(term), [term]));
         const corrected = terms.map(term =>
-            mayBeMisspelt(term) && !findsAny(termMatcher(term))
-                ? nearestMatcher(term, (vocabulary ??= vocabularyOf(keys)).concat(vocabularyOf(addedKeys)))
-                : termMatcher(term),
+            foundTerms.includes(term)
+                ? termMatcher(term)
+                : nearestMatcher(term, (vocabulary ??= vocabularyOf(keys)).concat(vocabularyOf(addedKeys))),
         );
-        if (terms.length === 1 || findsAny(allOf(corrected))) {
-            return allOf(corrected);
+        if (terms.length === 1 || findsAny(allOf(corrected), foundTerms)) {
+            return Object.assign(allOf(corrected), {foundTerms});
         }
 
         // A slip can spell another record's word. So each word in turn is looked for among the keys that hold the rest.
-        return anyOf(
-            terms.flatMap((term, place) => {
-                if (!mayBeMisspelt(term)) {
-                    return [];
-                }
-                const others = allOf(corrected.filter((_, other) => other !== place));
-                const candidates = keys.filter(others).concat(addedKeys.filter(others));
-                return allOf([nearestMatcher(term, vocabularyOf(candidates)), others]);
-            }),
-        );
+        const withOneSlip = terms.flatMap((term, place) => {
+            if (!mayBeMisspelt(term)) {
+                return [];
+            }
+            const others = allOf(corrected.filter((_, other) => other !== place));
+            const candidates = [...narrowed(foundTerms.filter(found => found !== term)), ...addedKeys].filter(others);
+            return allOf([nearestMatcher(term, vocabularyOf(candidates)), others]);
+        });
+        return Object.assign(anyOf(withOneSlip), {foundTerms: foundTerms.filter(term => !mayBeMisspelt(term))});
     };
 }
 
