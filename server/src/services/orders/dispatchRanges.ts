@@ -36,10 +36,10 @@ export async function latestDispatches(
 
 export function totalCargo(parts: readonly Cargo[]): Cargo {
     return parts.reduce(
-        (total, {bags, kg, weightKg}) => ({
-            bags: add(total.bags, bags),
-            kg: add(total.kg, kg),
-            weightKg: total.weightKg && weightKg && add(total.weightKg, weightKg),
+        (soFar, {bags, kg, weightKg}) => ({
+            bags: add(soFar.bags, bags),
+            kg: add(soFar.kg, kg),
+            weightKg: soFar.weightKg && weightKg && add(soFar.weightKg, weightKg),
         }),
         {bags: ZERO, kg: ZERO, weightKg: ZERO},
     );
