@@ -44,7 +44,7 @@ export function Row(props: RowProps): ReactElement {
     const body = (
         <>
             <View style={styles.columns}>
-                <View style={styles.words}>
+                <View style={[styles.words, checkbox && styles.narrowWords]}>
                     <Text>{title}</Text>
                     {!!subtitle && (
                         <Text kind="note" color="muted">
@@ -126,6 +126,7 @@ const useStyles = themedStyles(colors => ({
     columns: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 8},
     // With less room than this for the words, the figure drops under them.
     words: {flexGrow: 1, flexShrink: 1, flexBasis: 130 * PixelRatio.getFontScale(), gap: 2},
+    narrowWords: {flexBasis: 112 * PixelRatio.getFontScale()},
     figures: {marginLeft: 'auto', maxWidth: '100%'},
     right: {textAlign: 'right'},
 }));
