@@ -16,7 +16,7 @@ const on = (platform, files) => ({
 });
 
 module.exports = {
-    projects: [on('android', '**/*'), on('ios', 'screens/tour')],
+    projects: [on('android', '**/*'), on('ios', '{screens/tour,phone/!(*.android)}')],
     // The first test of a run also waits for React Native to be compiled.
     testTimeout: 180_000,
     // Each file leaves a copy of React Native behind in its worker.

@@ -9,7 +9,12 @@ jest.mock('react-native-permissions', () => require('react-native-permissions/mo
 jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);
 
 // These libraries ship no mock. Only their native halves are replaced, so their own JavaScript still runs.
-const {NativeModules} = require('react-native');
+const {NativeModules, TextInput} = require('react-native');
 Object.assign(NativeModules, require('./nativeModules'));
+
+// React Native's stand-in for a text field lacks this command.
+TextInput.prototype.setSelection = function (start, end) {
+    this.selection = {start, end};
+};
 
 require('./flattening');

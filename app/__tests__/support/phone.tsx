@@ -15,10 +15,13 @@ export async function launch() {
     await wait();
 }
 
-/** Kills the app, with whatever it had under way, and starts it again. */
-export async function restart() {
+/** Kills the app, with whatever it had under way, and starts it again, at once or later. */
+export async function restart(closedMs = 0) {
+    const reopenedAt = Date.now() + closedMs;
     fake.abandon();
+    // This also sets the clock back to its start.
     jest.clearAllTimers();
+    jest.setSystemTime(reopenedAt);
     await act(async () => screen.unmount());
     await launch();
 }

@@ -88,6 +88,20 @@ test('both platforms carry every font', () => {
     assert.deepEqual(named('ios/FeedErp/Info.plist', fontFile).sort(), [ICON_FONT, ...textFonts].sort());
 });
 
+test('both platforms declare what the device code uses', () => {
+    const permissions = named(`${ANDROID_MAIN}/AndroidManifest.xml`, /"android\.permission\.(\w+)"/g);
+    assert.deepEqual(permissions.sort(), ['ACCESS_COARSE_LOCATION', 'ACCESS_FINE_LOCATION', 'INTERNET', 'VIBRATE']);
+
+    // The App Store refuses an upload that links a request with no usage text, though the app never makes it.
+    const library = join(MODULES, 'react-native-geolocation-service/ios/LocationProvider.swift');
+    const usageKeys: Record<string, string> = {Always: 'LocationAlwaysAndWhenInUse', WhenInUse: 'LocationWhenInUse'};
+    const explained = named('ios/FeedErp/Info.plist', /<key>NS(\w+)UsageDescription<\/key>\s*<string>\w/g);
+    assert.deepEqual(
+        named(library, /\.request(\w+)Authorization\(/g).filter(level => !explained.includes(usageKeys[level] ?? '')),
+        [],
+    );
+});
+
 test('both platforms start the component that index.js registers', () => {
     const {name} = JSON.parse(read('app.json')) as {name: string};
     assert.deepEqual(named('ios/FeedErp/SceneDelegate.swift', /withModuleName: "(\w+)"/g), [name]);
