@@ -194,3 +194,14 @@ export function sumOrders(db: Db, filter: OrderFilter): Promise<{count: bigint; 
         .where(inAnyRange(filter))
         .executeTakeFirstOrThrow();
 }
+
+/** Reads only an index. */
+export async function countOrders(db: Db, filter: OrderFilter): Promise<number> {
+    const {count} = await db
+        .selectFrom('orders')
+        .select(({fn}) => fn.countAll().as('count'))
+        .where(ownerOf(filter))
+        .where(inAnyRange(filter))
+        .executeTakeFirstOrThrow();
+    return Number(count);
+}
