@@ -39,6 +39,7 @@ export function BookingLine({form, line, error, autoFocus, onChange, onRemove}: 
     const {offer, order} = form;
     const product = offer.productOf(line.productId);
     const booked = bookedLineOf(order, line.productId);
+    const note = productNote({sku: product?.sku, bagWeightKg: line.bagWeightKg});
     const counted = countLine(line);
     const weight = line.unit === 'bag' ? weightOf(counted) : null;
     const unreadable = line.quantity.trim() ? readTypedNumber(line.quantity).fault : undefined;
@@ -57,12 +58,14 @@ export function BookingLine({form, line, error, autoFocus, onChange, onRemove}: 
         <QuantityBox
             productName={line.productName}
             unit={line.unit}
-            detail={[
-                productNote({sku: product?.sku, bagWeightKg: line.bagWeightKg}),
-                dotted(`${money(line.unitPrice)} a ${line.unit}`, goneOut, !short && stock),
-            ]
-                .filter(Boolean)
-                .join('\n')}
+            detail={
+                <>
+                    {note && `${note}\n`}
+                    <Text kind="label">
+                        {dotted(`${money(line.unitPrice)} a ${line.unit}`, goneOut, !short && stock)}
+                    </Text>
+                </>
+            }
             value={line.quantity}
             error={error ?? unreadable}
             autoFocus={autoFocus}

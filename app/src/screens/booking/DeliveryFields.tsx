@@ -1,9 +1,7 @@
 import {DateTime} from 'luxon';
 import type {ReactElement} from 'react';
-import {View} from 'react-native';
 import {Choices} from '../../components/Choices';
-import {FieldError, TextBox} from '../../components/Fields';
-import {Text} from '../../components/Text';
+import {FieldFrame, TextBox} from '../../components/Fields';
 import {useToday} from '../../hooks/useToday';
 import {useWorkspace} from '../../hooks/useWorkspace';
 import type {OrderForm} from './useOrderForm';
@@ -18,11 +16,10 @@ export function DeliveryFields({form: {draft, change, errorAt}}: {form: OrderFor
     const days = [...new Set([...coming, draft.deliverOn ?? []].flat())].sort();
     return (
         <>
-            <View>
-                {/* The chosen chip may be scrolled out of sight. */}
-                <Text kind="label">{`Delivery day${draft.deliverOn ? `: ${formats.date(draft.deliverOn)}` : ''}`}</Text>
+            <FieldFrame label="Delivery day" error={errorAt('deliverOn')}>
                 <Choices
                     flush
+                    wrap
                     label="Delivery day"
                     choices={[
                         {value: '', label: 'Any day'},
@@ -31,8 +28,7 @@ export function DeliveryFields({form: {draft, change, errorAt}}: {form: OrderFor
                     value={draft.deliverOn ?? ''}
                     onChange={day => change({deliverOn: day || null})}
                 />
-                <FieldError error={errorAt('deliverOn')} />
-            </View>
+            </FieldFrame>
             <TextBox
                 label="Note for the warehouse"
                 keypad="sentence"

@@ -1,7 +1,7 @@
 import {exceeds, type Figure, isPositive} from '@feed-erp/domain';
 import type {ReactElement} from 'react';
 import {Button} from '../../components/Button';
-import {Spread} from '../../components/Layout';
+import {Notice} from '../../components/Notice';
 import {Text} from '../../components/Text';
 import {useAll} from '../../hooks/useRead';
 import {useWorkspace} from '../../hooks/useWorkspace';
@@ -32,17 +32,16 @@ export function OtherWarehouses({form, line, ceiling}: Props): ReactElement | nu
         <>
             {stocked.length === 0 && <Text color="muted">No other warehouse has any.</Text>}
             {stocked.map(({id, name, available}) => (
-                <Spread key={id}>
-                    <Text>{`${name} has ${measure(available, line.unit)}`}</Text>
+                <Notice key={id} tone="info" title={`${name} has ${measure(available, line.unit)}`}>
                     {form.mayMove && exceeds(available, ceiling) && (
                         <Button
-                            label={`Switch to ${name}`}
+                            label="Switch"
                             spoken={`Switch to ${name} for ${line.productName}`}
                             look="outlined"
                             onPress={() => form.change({warehouseId: id})}
                         />
                     )}
-                </Spread>
+                </Notice>
             ))}
         </>
     );

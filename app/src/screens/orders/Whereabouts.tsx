@@ -1,13 +1,15 @@
 import {canUndo, type Dispatch, isOpen, type OrderDetail, standingDispatches} from '@feed-erp/domain';
 import type {ReactElement} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {View} from 'react-native';
 import {Button} from '../../components/Button';
-import {SectionHeader} from '../../components/Layout';
+import {SectionHeader, Spread} from '../../components/Layout';
 import {PhoneLink} from '../../components/PhoneLink';
 import {Row} from '../../components/Row';
+import {Text} from '../../components/Text';
 import {useWarehouses} from '../../hooks/useWarehouses';
 import {useWorkspace} from '../../hooks/useWorkspace';
 import {useAppNavigation} from '../../navigation/routes';
+import {GUTTER, hairline, themedStyles} from '../../styles/theme';
 import {dotted} from '../../utils/formats';
 import {describeGoods} from './describeGoods';
 
@@ -43,6 +45,7 @@ function latestDispatch(order: OrderDetail): Dispatch | undefined {
 /** Where the goods are: on the last vehicle that left, and what still waits at the warehouse. */
 export function Whereabouts({order}: {order: OrderDetail}): ReactElement | null {
     const {formats} = useWorkspace();
+    const styles = useStyles();
     const warehouse = useWarehouses().nameOf(order.warehouseId) ?? 'the warehouse';
     const latest = latestDispatch(order);
     const waiting = isOpen(order.status);
@@ -53,15 +56,12 @@ export function Whereabouts({order}: {order: OrderDetail}): ReactElement | null 
             <SectionHeader title="Delivery" />
             {latest && <DispatchRow dispatch={latest} />}
             {!!latest?.driverPhone && (
-                <Row
-                    icon="steering"
-                    title="Driver"
-                    action={
-                        <View style={styles.phone}>
-                            <PhoneLink phone={latest.driverPhone} />
-                        </View>
-                    }
-                />
+                <View style={styles.driver}>
+                    <Spread>
+                        <Text color="muted">Driver's phone</Text>
+                        <PhoneLink phone={latest.driverPhone} />
+                    </Spread>
+                </View>
             )}
             {waiting && (
                 <Row
@@ -90,4 +90,4 @@ export function OtherDispatches({order}: {order: OrderDetail}): ReactElement {
     );
 }
 
-const styles = StyleSheet.create({phone: {flexShrink: 1, paddingRight: 12}});
+const useStyles = themedStyles(colors => ({driver: {paddingHorizontal: GUTTER, ...hairline(colors)}}));
