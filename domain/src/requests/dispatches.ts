@@ -6,6 +6,9 @@ import {blankable, linesOf, merging, quantityOrZero, recordId, text, write} from
 import {revision} from './orders';
 import {stockQuery} from './queries';
 
+/** A row of the register is a whole slip, and an open register is fetched again after each colleague's change. */
+const REGISTER_PAGE_SIZE = 30;
+
 export const vehicleForm = z.object({
     vehicleNo: text,
     driverName: text,
@@ -38,5 +41,6 @@ export const newLoad = write.extend({
 });
 
 export const dispatchQuery = stockQuery.extend({
+    limit: stockQuery.shape.limit.unwrap().default(REGISTER_PAGE_SIZE),
     q: blankable(text).describe("A vehicle, what finds the customer, or the dispatch's or order's number"),
 });

@@ -102,6 +102,7 @@ drop table companyYears;
 create unique index dispatchesByNumber on dispatches (companyId, year, serial);
 create index dispatchesByWarehouse on dispatches (warehouseId, id);
 create index dispatchesByVehicle on dispatches (warehouseId, vehicleKey, id);
+create index dispatchesByCustomer on dispatches (customerId, id, warehouseId);
 
 drop index vehiclesByCompany;
 delete from vehicles;

@@ -1,35 +1,55 @@
 import {type NumberSearch, PHONE_MIN_DIGITS, readNumberSearch, vehicleKey} from '@feed-erp/domain';
-import {sql} from 'kysely';
+import {type Expression, sql} from 'kysely';
 import {anyOf, type Condition, rowLimit, unindexed} from '../../db/fragments';
 import type {Call} from '../core/call';
+import {type History, rowsOfMatches} from '../customers/histories';
 import {searchCustomers} from '../customers/search';
-import {take} from '../customers/searchIndex';
 import {type DispatchKey, latestDispatches} from './dispatchRanges';
+import {newestFirst} from './dispatchRecords';
 
-/** One thing that typed text may mean: a vehicle, a customer or a number. */
-interface Meaning {
-    matches(key: DispatchKey): boolean;
-    /** The same through an index, which reads every dispatch that it finds. */
-    condition(): Condition;
-    /** It may find so many that the latest dispatches fill a page sooner. */
-    broad: boolean;
-}
+type Found = Pick<DispatchKey, 'id' | 'customerId'>;
 
+/** A search of the register, or one thing that its text may mean: a vehicle, a customer or a number. */
 export interface DispatchSearch {
     matches(key: DispatchKey): boolean;
-    /** The ids of the newest that match. */
-    latestIds(before: string | undefined, limit: number): Promise<string[]>;
+    /** The newest that match. */
+    latest(before: string | undefined, limit: number): Promise<Found[]>;
 }
 
-/** More vehicles or customers than this make a search broad. */
-const FEW = 5;
-/** A broad search reads this many pages of the register before it turns to the indexes. */
-const PAGES_TO_READ = 40;
-const MOST_TO_READ = 4_000;
+/** The call, and the warehouses whose dispatches it searches. */
+interface Register extends Call {
+    warehouseIds: string[];
+}
+
+/** With more vehicles than this, the latest dispatches are likely to fill a page sooner than each vehicle's. */
+const FEW_VEHICLES = 8;
+const LATEST_TO_READ = 1_000;
 /** One or two digits are somewhere in nearly every vehicle's number, so they are looked for only at its end. */
 const FEW_DIGITS = /^\d{1,2}$/;
 
-async function asVehicle({db}: Call, warehouseIds: string[], typed: string): Promise<Meaning[]> {
+/**
+ * The newest that meet a condition with an index of its own, which goes on in order of `id`, or of `column`. SQLite
+ * leaves each range early if it can see that order. PostgreSQL, shown it, might walk every dispatch by id instead.
+ */
+function latestWhere(
+    {db, store, warehouseIds}: Register,
+    condition: Condition,
+    {before, limit, column}: {before: string | undefined; limit: number; column?: 'serial'},
+): Promise<Found[]> {
+    const id: Expression<string> = store.engine === 'sqlite' && !column ? sql.ref('id') : unindexed('id');
+    return db
+        .selectFrom('dispatches')
+        .select(['id', 'customerId'])
+        .where(condition)
+        .where(unindexed('warehouseId'), 'in', warehouseIds)
+        .$if(before !== undefined, query => query.where(id, '<', before ?? ''))
+        .orderBy(column ?? id, 'desc')
+        .limit(rowLimit(limit))
+        .execute();
+}
+
+async function asVehicle(register: Register, typed: string): Promise<DispatchSearch[]> {
+    const {db, warehouseIds} = register;
     const part = vehicleKey(typed);
     const rows = await db
         .selectFrom('vehicles')
@@ -38,38 +58,44 @@ async function asVehicle({db}: Call, warehouseIds: string[], typed: string): Pro
         .where(sql<boolean>`replace(key, ${part}, '') <> key`)
         .execute();
     const keys = new Set(rows.map(row => row.key).filter(key => !FEW_DIGITS.test(part) || key.endsWith(part)));
-    const meaning: Meaning = {
-        matches: dispatch => keys.has(dispatch.vehicleKey),
-        condition: () => sql`"warehouseId" in (${sql.join(warehouseIds)}) and "vehicleKey" in ${anyOf([...keys])}`,
-        broad: keys.size > FEW,
-    };
-    return keys.size > 0 ? [meaning] : [];
+    const matches = (dispatch: DispatchKey): boolean => keys.has(dispatch.vehicleKey);
+
+    async function latest(before: string | undefined, limit: number): Promise<Found[]> {
+        const recent =
+            keys.size > FEW_VEHICLES ? await latestDispatches(register, warehouseIds, before, LATEST_TO_READ) : [];
+        const found = recent.filter(matches);
+        const condition: Condition = sql`"warehouseId" in (${sql.join(warehouseIds)}) and "vehicleKey" in ${anyOf([...keys])}`;
+        return found.length >= limit ? found.slice(0, limit) : latestWhere(register, condition, {before, limit});
+    }
+    return keys.size > 0 ? [{matches, latest}] : [];
 }
 
-async function asCustomer(call: Call, typed: string): Promise<Meaning[]> {
+async function asCustomer(register: Register, typed: string): Promise<DispatchSearch[]> {
     // A few digits mean a vehicle or a number, though some customer's phone has them too.
-    if (/^\d+$/.test(vehicleKey(typed)) && vehicleKey(typed).length < PHONE_MIN_DIGITS) {
+    const bare = vehicleKey(typed);
+    if (/^\d*$/.test(bare) && bare.length < PHONE_MIN_DIGITS) {
         return [];
     }
-    const search = await searchCustomers(call, typed);
-    const found = take(search.matches(), FEW + 1).length;
-    const meaning: Meaning = {
-        matches: dispatch => search.finds(dispatch.customerId),
-        condition() {
-            const customerIds = Array.from(search.matches(), customer => customer.id);
-            return sql`"orderId" in (select id from orders where "customerId" in ${anyOf(customerIds)})`;
-        },
-        broad: found > FEW,
-    };
-    return found > 0 ? [meaning] : [];
+    const search = await searchCustomers(register, typed);
+
+    function latest(before: string | undefined, limit: number): Promise<Found[]> {
+        const history: History<Found> = {
+            readAfter: (lastId, count) => latestDispatches(register, register.warehouseIds, lastId ?? before, count),
+            readOf: (customerIds, count) =>
+                latestWhere(register, sql`"customerId" in ${anyOf(customerIds)}`, {before, limit: count}),
+        };
+        return rowsOfMatches(history, search, limit);
+    }
+    return [{matches: dispatch => search.finds(dispatch.customerId), latest}];
 }
 
-/** The ids of the records with that serial, in that year or in any since the company's first order. */
-async function numbered(
-    {db, company, now}: Call,
+/** The dispatches with that serial, or of the orders with it, in that year or in any since the company's first order. */
+async function withSerial(
+    register: Register,
     table: 'orders' | 'dispatches',
     {year, digits = ''}: NumberSearch,
-): Promise<string[]> {
+): Promise<DispatchSearch[]> {
+    const {db, company, now} = register;
     const counters = await db.selectFrom('orderCounters').select('year').where('companyId', '=', company.id).execute();
     const last = now.getUTCFullYear() + 1;
     const first = Math.min(last, ...counters.map(counter => Number(counter.year)));
@@ -81,66 +107,53 @@ async function numbered(
         .where('year', 'in', years.map(BigInt))
         .where('serial', '=', BigInt(digits))
         .execute();
-    return rows.map(row => row.id);
-}
-
-function withIds(column: 'id' | 'orderId', ids: string[]): Meaning[] {
-    const meaning: Meaning = {
+    const ids = rows.map(row => row.id);
+    const column = table === 'orders' ? 'orderId' : 'id';
+    const search: DispatchSearch = {
         matches: dispatch => ids.includes(dispatch[column]),
-        condition: () => sql`${sql.ref(column)} in (${sql.join(ids)})`,
-        broad: false,
+        latest: (before, limit) =>
+            latestWhere(register, sql`${sql.ref(column)} in (${sql.join(ids)})`, {before, limit}),
     };
-    return ids.length > 0 ? [meaning] : [];
+    return ids.length > 0 ? [search] : [];
 }
 
-async function asNumber(call: Call, typed: string): Promise<Meaning[]> {
-    const search = readNumberSearch(typed);
-    if (search?.digits) {
+async function asNumber(register: Register, typed: string): Promise<DispatchSearch[]> {
+    const number = readNumberSearch(typed);
+    if (number?.digits) {
         return [
-            ...(search.prefix === 'SO' ? [] : withIds('id', await numbered(call, 'dispatches', search))),
-            ...(search.prefix === 'DN' ? [] : withIds('orderId', await numbered(call, 'orders', search))),
+            ...(number.prefix === 'SO' ? [] : await withSerial(register, 'dispatches', number)),
+            ...(number.prefix === 'DN' ? [] : await withSerial(register, 'orders', number)),
         ];
     }
-    if (search?.prefix !== 'DN' || !search.year) {
+    if (number?.prefix !== 'DN' || !number.year) {
         return [];
     }
-    const year = BigInt(search.year);
-    const condition = (): Condition => sql`"companyId" = ${call.company.id} and year = ${year}`;
-    return [{matches: dispatch => dispatch.year === year, condition, broad: true}];
+    const year = BigInt(number.year);
+    const ofYear: Condition = sql`"companyId" = ${register.company.id} and year = ${year}`;
+    return [
+        {
+            matches: dispatch => dispatch.year === year,
+            latest: (before, limit) => latestWhere(register, ofYear, {before, limit, column: 'serial'}),
+        },
+    ];
 }
 
+/** Finds whatever fits any meaning of the text, in one run by time, so that the register keeps its days. */
 export async function searchDispatches(call: Call, warehouseIds: string[], typed: string): Promise<DispatchSearch> {
+    const register = {...call, warehouseIds};
     const meanings = [
-        ...(await asVehicle(call, warehouseIds, typed)),
-        ...(await asCustomer(call, typed)),
-        ...(await asNumber(call, typed)),
+        ...(await asVehicle(register, typed)),
+        ...(await asCustomer(register, typed)),
+        ...(await asNumber(register, typed)),
     ];
-    const matches = (key: DispatchKey): boolean => meanings.some(meaning => meaning.matches(key));
-
-    async function latestIds(before: string | undefined, limit: number): Promise<string[]> {
-        if (meanings.some(meaning => meaning.broad)) {
-            const count = Math.min(limit * PAGES_TO_READ, MOST_TO_READ);
-            const latest = await latestDispatches(call, warehouseIds, before, count);
-            const found = latest.filter(matches);
-            if (found.length >= limit || latest.length < count) {
-                return found.slice(0, limit).map(key => key.id);
+    return {
+        matches: key => meanings.some(meaning => meaning.matches(key)),
+        async latest(before, limit) {
+            const found = new Map<string, Found>();
+            for (const meaning of meanings) {
+                (await meaning.latest(before, limit)).forEach(each => found.set(each.id, each));
             }
-        }
-        const ids = new Set<string>();
-        for (const meaning of meanings) {
-            const rows = await call.db
-                .selectFrom('dispatches')
-                .select('id')
-                .where(meaning.condition())
-                .where(unindexed('warehouseId'), 'in', warehouseIds)
-                .$if(before !== undefined, query => query.where(unindexed('id'), '<', before ?? ''))
-                .orderBy(unindexed('id'), 'desc')
-                .limit(rowLimit(limit))
-                .execute();
-            rows.forEach(row => ids.add(row.id));
-        }
-        return [...ids].sort().reverse().slice(0, limit);
-    }
-
-    return {matches, latestIds};
+            return [...found.values()].sort(newestFirst).slice(0, limit);
+        },
+    };
 }

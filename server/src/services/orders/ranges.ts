@@ -8,7 +8,7 @@
  * Left to themselves the planners would sort every match, or walk the whole table by id. So the queries here name each
  * range, and hide with `unindexed` any column whose index would mislead them.
  */
-import {ORDER_STATUSES, type OrderStatus} from '@feed-erp/domain';
+import {isOpen, ORDER_STATUSES, type OrderStatus} from '@feed-erp/domain';
 import {type Expression, type SelectQueryBuilder, sql} from 'kysely';
 import {anyOf, type Condition, type Direction, idSet, mergedRanges, rowLimit, unindexed} from '../../db/fragments';
 import type {Db} from '../../db/store';
@@ -54,6 +54,11 @@ export function narrowed(filter: OrderFilter, condition: Condition): OrderFilter
 
 function statusesOf({statuses}: OrderFilter): OrderStatus[] {
     return ORDER_STATUSES.filter(status => statuses?.includes(status) ?? true);
+}
+
+/** Whether its ranges hold few orders, however long the history: one customer's, or only those that are open. */
+export function isNarrow(filter: OrderFilter): boolean {
+    return Boolean(filter.customerId) || statusesOf(filter).every(isOpen);
 }
 
 function owingsOf({unpaid}: OrderFilter): number[] {
@@ -145,12 +150,12 @@ function selectPassing(db: Db, filter: OrderFilter): SelectQueryBuilder<Tables, 
 }
 
 /**
- * `firstOrders`, for any filter. Nearly all of history is in one range, dispatched and paid, where a member with few
- * orders would be looked for to the end. So there their own bookings and their customers' orders are read instead.
+ * `firstOrders`, for any filter. In the ranges of finished orders, a member who has few would be looked for to the end
+ * of history. So there the orders that they booked and those of their customers are each read from an index, and merged.
  */
 export async function firstListed(call: Call, filter: OrderFilter, limit: number): Promise<OrderKey[]> {
     const {memberId, direction, after, before} = filter;
-    if (!memberId || filter.customerId || filter.unpaid || !statusesOf(filter).includes('dispatched')) {
+    if (!memberId || isNarrow(filter) || filter.unpaid) {
         return firstOrders(call.db, filter, limit);
     }
     const rest = {...filter, memberId: undefined};

@@ -11,9 +11,10 @@ export const listDispatches: Query<'listDispatches'> = async (call, {warehouseId
     const warehouseIds = await warehouseIdsIn(call, await scopeOf(call, warehouseId));
     const before = readIdCursor(cursor);
     const search = q ? await searchDispatches(call, warehouseIds, q) : undefined;
-    const ids = search
-        ? await search.latestIds(before, limit + 1)
-        : (await latestDispatches(call, warehouseIds, before, limit + 1)).map(key => key.id);
+    const found = await (search
+        ? search.latest(before, limit + 1)
+        : latestDispatches(call, warehouseIds, before, limit + 1));
+    const ids = found.map(key => key.id);
     const items = await toDispatches(call, fitting(await dispatchRows(call, ids.slice(0, limit))));
     const nextCursor = ids.length > items.length ? (items.at(-1)?.id ?? null) : null;
 

@@ -10,6 +10,7 @@ import {
     firstListed,
     firstOrdersOf,
     following,
+    isNarrow,
     narrowed,
     numberedOrders,
     type OrderFilter,
@@ -70,14 +71,14 @@ function aroundYear(filter: OrderFilter, year: number): OrderFilter {
 function byPartOfNumber(call: Call, search: NumberSearch): Finder {
     const {year, digits = ''} = search;
     const [serial, step] = [Number(digits), 10 ** digits.length];
-    if (digits.length > 1) {
-        return bySerials(call, search, last =>
-            Array.from({length: Math.floor((last - serial) / step)}, (_, place) => serial + (place + 1) * step),
-        );
-    }
-    // At least one order in ten matches, so reading them in turn soon fills a page.
+    const serialsUpTo = (last: number): number[] =>
+        Array.from({length: Math.floor((last - serial) / step)}, (_, place) => serial + (place + 1) * step);
     const inPart: Condition = sql`${hasNumberLike(search)} and serial + 0 <> ${sql.lit(serial)}`;
-    return (filter, limit) => firstListed(call, narrowed(year ? aroundYear(filter, year) : filter, inPart), limit);
+    // Where one order in ten matches, or there are few to read, reading them in turn beats looking up each number.
+    return (filter, limit) =>
+        digits.length <= 1 || isNarrow(filter)
+            ? firstListed(call, narrowed(year ? aroundYear(filter, year) : filter, inPart), limit)
+            : bySerials(call, search, serialsUpTo)(filter, limit);
 }
 
 /**
