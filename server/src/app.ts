@@ -6,11 +6,12 @@ import {LIMITS} from '@feed-erp/domain';
 import fastify, {type FastifyInstance, type FastifyServerOptions, LogController} from 'fastify';
 import type {Store} from './db/store';
 import {routeEndpoints} from './routes/endpoints';
-import {routeSocket} from './routes/socket';
+import {routeSocket, SOCKET_OPTIONS} from './routes/socket';
 import {routeStatus} from './routes/status';
 import {routeWeb} from './routes/web';
 import type {Clock, Signup} from './services/core/call';
 import {admitRequests} from './http/admission';
+import {refuseWritesByWrongClock} from './http/clockCheck';
 import {answerError, noSuchRoute} from './http/errors';
 import {OPENAPI} from './http/openapi';
 
@@ -26,12 +27,14 @@ export interface AppOptions {
     webRoot?: string;
     logger?: FastifyServerOptions['logger'];
     now?: Clock;
+    /** Refuse writes while the clock is behind the books. */
+    checkClock?: boolean;
 }
 
 const DEFAULT_RATE_LIMIT = 600;
 const REQUEST_TIMEOUT_MS = 60_000;
-/** A client sends only its token, and one that does not answer a close must not hold up a shutdown. */
-const SOCKET_OPTIONS = {maxPayload: 4096, closeTimeout: 1000};
+/** A query may name 500 ids, which is past Node's own 16 KB. */
+const HEADER_BYTES = 32 * 1024;
 
 /** For a weak signal. Only lists reach the threshold, and the quickest level gets most of the gain. */
 const COMPRESSION: FastifyCompressOptions = {
@@ -52,11 +55,11 @@ function readBody(body: string): unknown {
 
 /** The whole server, not yet listening. */
 export function buildApp(options: AppOptions): FastifyInstance {
-    const {store, https = null, signup, trustProxy, webRoot, logger} = options;
+    const {store, https, signup, trustProxy, webRoot, logger} = options;
     const {rateLimit = DEFAULT_RATE_LIMIT, now = () => new Date()} = options;
     const runtime = {store, now, signup, limitNewCompanies: rateLimit > 0};
     const app: FastifyInstance = fastify({
-        https,
+        https: https ? {maxHeaderSize: HEADER_BYTES, ...https} : null,
         logger,
         trustProxy,
         logController: new LogController({disableRequestLogging: true}),
@@ -86,6 +89,9 @@ export function buildApp(options: AppOptions): FastifyInstance {
         routeStatus(api, store);
         await api.register(async limited => {
             await admitRequests(limited, runtime, rateLimit);
+            if (options.checkClock) {
+                await refuseWritesByWrongClock(limited, runtime);
+            }
             routeEndpoints(limited, runtime);
             routeSocket(limited, runtime);
         });

@@ -3,7 +3,9 @@ import {type DataSource, openLive, requireCurrent, using} from '../operations/da
 import {dataFolder} from '../operations/dataFolder';
 import {attempt, Failure} from '../operations/failure';
 import {issueResetCodeByEmail} from '../services/accounts/resetCodes';
+import {resetMark} from '../services/core/clock';
 import type {Settings} from './options';
+import {restoreReport} from './restoreReport';
 import {exitTidilyOnSignal} from './signals';
 
 // Each command imports its operation when it runs, which keeps them out of a running server's memory.
@@ -28,14 +30,13 @@ export async function backup(where: Where, file: string): Promise<void> {
     exitTidilyOnSignal();
     const {backUp} = await import('../operations/backup');
     await backUp(sourceOf(where), resolve(file));
-    console.log(`Backed up to ${resolve(file)}. Keep it private: it has the server's keys.`);
+    console.log(`Backed up to ${resolve(file)}. It has all of the books, so keep it private.`);
 }
 
 export async function restore({data}: Settings<'data'>, file: string): Promise<void> {
     exitTidilyOnSignal();
     const {restoreBackup} = await import('../operations/restore');
-    await restoreBackup(resolve(file), dataFolder(data));
-    console.log(`Restored into ${resolve(data)}`);
+    console.log(restoreReport(await restoreBackup(resolve(file), dataFolder(data)), resolve(data)));
 }
 
 export async function resetPassword(where: Where, email: string): Promise<void> {
@@ -45,6 +46,27 @@ export async function resetPassword(where: Where, email: string): Promise<void> 
     });
     console.log(`Enter this with a new password on "Accept invite". It works once, until ${expiresAt}.`);
     console.log(`Code: ${code}`);
+}
+
+export async function remove(
+    settings: Where & Settings<'backupDir' | 'confirm' | 'dumped'>,
+    email: string,
+): Promise<void> {
+    exitTidilyOnSignal();
+    const {removeCompany} = await import('../operations/removal');
+    const source = sourceOf(settings);
+    const backupDir = resolve(settings.backupDir ?? source.folder.dailyBackups);
+    const removed = await removeCompany(source, {...settings, email, backupDir});
+    console.log(`Removed ${removed.name}.${removed.backup ? ` The data as it was is in ${removed.backup}` : ''}`);
+}
+
+export async function acceptClock(where: Where): Promise<void> {
+    const now = new Date();
+    await using(openLive(sourceOf(where), {mustExist: true}), database => {
+        requireCurrent(database);
+        return resetMark(database.store, now.getTime());
+    });
+    console.log(`The server now takes writes from ${now.toISOString()} on. What it has recorded keeps its dates.`);
 }
 
 export async function move({data, databaseUrl}: Where): Promise<void> {

@@ -27,6 +27,11 @@ const OPTIONS = {
         help: 'a PostgreSQL database, in place of SQLite in the data folder',
         schema: z.url({protocol: /^postgres(ql)?$/, error: 'must look like postgres://user@host/database'}).optional(),
     },
+    backupDir: {
+        value: 'dir',
+        help: 'where daily backups go, in place of backups in the data folder',
+        schema: path.optional(),
+    },
     host: {
         value: 'address',
         help: 'the address to listen on; 0.0.0.0 lets phones in',
@@ -43,6 +48,8 @@ const OPTIONS = {
     key: {value: 'file', help: "that certificate's private key (PEM)", schema: path.optional()},
     signup: {help: 'take any number of companies, not only the first', schema: toggle},
     noSignup: {help: 'refuse every new company, even the first', schema: toggle},
+    confirm: {value: 'name', help: 'the name of the company to remove', schema: z.string().optional()},
+    dumped: {help: 'say that the PostgreSQL database has just been backed up', schema: toggle},
     rateLimit: {
         value: 'number',
         help: 'requests a minute for a member or address; 0 lifts this and the limit on new companies',

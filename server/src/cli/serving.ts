@@ -4,8 +4,8 @@ import {ROLE_NAMES, ROLES} from '@feed-erp/domain';
 import {dataFolder} from '../operations/dataFolder';
 import {withScratchFolder} from '../operations/durableFiles';
 import {attempt} from '../operations/failure';
+import {openForServing} from '../operations/servedDatabase';
 import {type ServerSettings, startServer} from '../operations/server';
-import {openUpgraded} from '../operations/upgrade';
 import {bannerOf} from './banner';
 import {stopSignal} from './signals';
 
@@ -31,13 +31,13 @@ export async function demo(settings: Serving): Promise<void> {
         ...ROLES.map(role => `  ${ROLE_NAMES[role].padEnd(19)}${DEMO_EMAILS[role]}`),
         `Password: ${password}`,
     ];
-    const stopping = stopSignal();
+    const stopping = stopSignal('SIGHUP');
     await attempt(`Cannot run the demo in ${tmpdir()}`, () =>
         withScratchFolder(tmpdir(), async scratch => {
             const folder = dataFolder(scratch);
-            const store = await openUpgraded({folder});
+            const store = await openForServing({folder});
             await seedDemo(store, {password}).finally(() => store.close());
-            await serveUntil(stopping, {...settings, folder}, signIns);
+            await serveUntil(stopping, {...settings, folder, noBackups: true}, signIns);
         }),
     );
 }

@@ -46,7 +46,7 @@ export async function orphansIn(db: Db): Promise<string[]> {
     return rows.map(({table, parent}) => `a row of ${table} refers to a missing row of ${parent}`);
 }
 
-async function refuseOrphans(db: Db): Promise<void> {
+export async function refuseOrphans(db: Db): Promise<void> {
     const [orphan] = await orphansIn(db);
     if (orphan) {
         throw new Error(orphan);
@@ -57,7 +57,7 @@ async function refuseOrphans(db: Db): Promise<void> {
  * Lets a migration rebuild a SQLite table in the usual way: create, copy, drop the old one, rename the new one.
  * SQLite ignores this setting inside a transaction, so a migration cannot make it for itself.
  */
-async function withoutForeignKeys<Result>(db: Db, work: () => Promise<Result>): Promise<Result> {
+export async function withoutForeignKeys<Result>(db: Db, work: () => Promise<Result>): Promise<Result> {
     await sql`pragma foreign_keys = off`.execute(db);
     try {
         return await work();

@@ -1,3 +1,4 @@
+import {setTimeout as sleep} from 'node:timers/promises';
 import Database from 'better-sqlite3';
 import {
     CompiledQuery,
@@ -12,6 +13,7 @@ import {
     type TransactionSettings,
 } from 'kysely';
 import {LruMap} from 'toad-cache';
+import {watchFiles} from './sqliteFiles';
 import {createChannel, type Notice, type Store, unavailable} from './store';
 import type {Tables} from './tables';
 
@@ -20,19 +22,36 @@ export interface SqliteOptions {
     mustExist?: boolean;
     /** Refuse every write. The file must exist. */
     readOnly?: boolean;
+    /** Refuse writes once the file has been deleted or replaced. Every write must then go through `write`. */
+    watched?: boolean;
 }
 
 const CACHED_STATEMENTS = 400;
 /** At the default of 1,000, one dispatch in thirty would wait for the log to be copied into the database. */
 const PAGES_BETWEEN_CHECKPOINTS = 4_000;
+/** The log grows for as long as a backup reads, and would otherwise stay that large. */
+const KEPT_LOG_BYTES = 64 * 1024 * 1024;
+const LOCK_WAIT_MS = 3_000;
+const LOCK_RETRY_MS = 10;
 const OUTAGE = /^SQLITE_(FULL|IOERR|BUSY|READONLY|CANTOPEN|NOMEM)/;
 const BEGIN_READ = CompiledQuery.raw('begin');
 const BEGIN_WRITE = CompiledQuery.raw('begin immediate');
 
 /** A plain BEGIN takes the write lock late, and fails outright if another process has written since. */
 class EagerlyLockingDriver extends SqliteDriver {
+    constructor(
+        database: SqliteDatabase,
+        private readonly beforeWrite?: () => void,
+    ) {
+        super({database});
+    }
+
     override async beginTransaction(connection: DatabaseConnection, settings?: TransactionSettings): Promise<void> {
-        await connection.executeQuery(settings?.accessMode === 'read only' ? BEGIN_READ : BEGIN_WRITE);
+        const reading = settings?.accessMode === 'read only';
+        if (!reading) {
+            this.beforeWrite?.();
+        }
+        await connection.executeQuery(reading ? BEGIN_READ : BEGIN_WRITE);
     }
 }
 
@@ -63,36 +82,59 @@ function withStatementCache(database: Database.Database): SqliteDatabase {
     };
 }
 
-function dialectFor(database: Database.Database): Dialect {
+function dialectFor(database: Database.Database, beforeWrite?: () => void): Dialect {
     return {
-        createDriver: () => new EagerlyLockingDriver({database: withStatementCache(database)}),
+        createDriver: () => new EagerlyLockingDriver(withStatementCache(database), beforeWrite),
         createAdapter: () => new TransactionalDdlAdapter(),
         createQueryCompiler: () => new SqliteQueryCompiler(),
         createIntrospector: db => new SqliteIntrospector(db),
     };
 }
 
-function rethrow(error: unknown): never {
-    throw error instanceof Database.SqliteError && OUTAGE.test(error.code) ? unavailable(error) : error;
+export function isLocked(error: unknown): boolean {
+    return error instanceof Database.SqliteError && error.code.startsWith('SQLITE_BUSY');
+}
+
+/**
+ * Waits for another process's lock between turns of the event loop, where SQLite's own wait would stop the whole
+ * server. A transaction meets a lock only as it begins, so nothing is done twice.
+ */
+async function patiently<Result>(transaction: () => Promise<Result>): Promise<Result> {
+    for (let deadline: number | undefined; ; await sleep(LOCK_RETRY_MS)) {
+        try {
+            return await transaction();
+        } catch (error) {
+            deadline ??= performance.now() + LOCK_WAIT_MS;
+            if (!isLocked(error) || performance.now() > deadline) {
+                throw error instanceof Database.SqliteError && OUTAGE.test(error.code) ? unavailable(error) : error;
+            }
+        }
+    }
 }
 
 /** Opens a database file, or with `:memory:` a database that lasts until it is closed. */
-export function openSqlite(file: string, {mustExist = false, readOnly = false}: SqliteOptions = {}): Store {
+export function openSqlite(file: string, {mustExist = false, readOnly = false, watched}: SqliteOptions = {}): Store {
     const database = new Database(file, {fileMustExist: mustExist, readonly: readOnly}).defaultSafeIntegers();
+    let checkFiles: (() => void) | undefined;
     try {
         if (!readOnly) {
             database.pragma('journal_mode = WAL');
         }
         // Under WAL the default syncs only at checkpoints, so a power cut would lose acknowledged writes.
         database.pragma('synchronous = FULL');
+        // On macOS a plain sync stops at the drive's own cache.
+        database.pragma('fullfsync = ON');
         database.pragma(`wal_autocheckpoint = ${PAGES_BETWEEN_CHECKPOINTS}`);
+        database.pragma(`journal_size_limit = ${KEPT_LOG_BYTES}`);
         database.pragma('foreign_keys = ON');
         database.pragma('temp_store = MEMORY');
+        checkFiles = watched ? watchFiles(database) : undefined;
+        database.pragma('busy_timeout = 0');
     } catch (error) {
         database.close();
         throw error;
     }
-    const db = new Kysely<Tables>({dialect: dialectFor(database)});
+    const db = new Kysely<Tables>({dialect: dialectFor(database, checkFiles)});
     const {deliver, subscribe} = createChannel();
 
     return {
@@ -102,14 +144,13 @@ export function openSqlite(file: string, {mustExist = false, readOnly = false}: 
         // SQLite has one writer at a time, which covers every named lock.
         async write(_lock, work) {
             const notices: Notice[] = [];
-            const result = await db
-                .transaction()
-                .execute(transaction => work(transaction, notice => notices.push(notice)))
-                .catch(rethrow);
+            const result = await patiently(() =>
+                db.transaction().execute(transaction => work(transaction, notice => notices.push(notice))),
+            );
             notices.forEach(deliver);
             return result;
         },
-        read: work => db.transaction().setAccessMode('read only').execute(work).catch(rethrow),
+        read: work => patiently(() => db.transaction().setAccessMode('read only').execute(work)),
         async close() {
             await db.destroy();
             // Kysely closes the file only if it has run a query.

@@ -44,6 +44,13 @@ export function createChannel(): Pick<Store, 'subscribe'> & {deliver: Publish} {
     };
 }
 
-export function unavailable(cause: unknown): Problem {
-    return Object.assign(new Problem('unavailable', 'The server cannot use its database. Try again shortly.'), {cause});
+export function unavailable(
+    cause: unknown,
+    detail = 'The server cannot use its database. Try again shortly.',
+): Problem {
+    return Object.assign(new Problem('unavailable', detail), {cause});
+}
+
+export function isOutage(error: unknown): boolean {
+    return error instanceof Problem && error.code === 'unavailable';
 }

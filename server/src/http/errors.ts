@@ -1,5 +1,5 @@
 import {STATUS_CODES} from 'node:http';
-import {LIMITS, Problem, type ProblemDetails} from '@feed-erp/domain';
+import {Problem, type ProblemDetails} from '@feed-erp/domain';
 import type {FastifyBaseLogger, FastifyReply, FastifyRequest} from 'fastify';
 import {RateLimited} from '../services/accounts/strikes';
 
@@ -16,13 +16,17 @@ export function logFailure(log: FastifyBaseLogger, error: unknown, route?: strin
     log.error({route, code, stack}, message);
 }
 
-function asProblem(error: unknown): Problem {
+function describeSize(bytes: number): string {
+    return bytes < 1024 ** 2 ? `${Math.floor(bytes / 1024)} KB` : `${Math.floor((bytes / 1024 ** 2) * 10) / 10} MB`;
+}
+
+function asProblem(error: unknown, request: FastifyRequest): Problem {
     if (error instanceof Problem) {
         return error;
     }
     const {statusCode = 500} = error as {statusCode?: number};
     if (statusCode === 413) {
-        return new Problem('too_large', `A request can be ${LIMITS.bodyBytes / 1024} KB at most.`);
+        return new Problem('too_large', `This request can be ${describeSize(request.routeOptions.bodyLimit)} at most.`);
     }
     if (statusCode === 403 || statusCode === 404 || statusCode === 414) {
         return noSuchRoute();
@@ -34,7 +38,7 @@ function asProblem(error: unknown): Problem {
 }
 
 export function answerError(error: unknown, request: FastifyRequest, reply: FastifyReply): void {
-    const problem = asProblem(error);
+    const problem = asProblem(error, request);
     const {status, code, message: detail, facts} = problem;
     if (status >= 500) {
         logFailure(request.log, error, request.routeOptions.url);

@@ -11,31 +11,41 @@ import {VERSION} from './version';
 const FORMAT = 1;
 const MANIFEST = 'feed-erp-backup.json';
 
-/** What a backup holds beside its manifest. The authority is absent where the operator brings a certificate. */
+/** What a backup holds beside its manifest. The authority may be absent. */
 export const ARCHIVED = [LAYOUT.authorityKey, LAYOUT.authority, LAYOUT.database] as const;
 
 const anyManifest = z.looseObject({format: z.number()});
-const manifest = z.object({sha256: z.partialRecord(z.enum(ARCHIVED), z.string())});
+const manifest = z.object({createdAt: z.iso.datetime(), sha256: z.partialRecord(z.enum(ARCHIVED), z.string())});
+
+const READ_BYTES = 1024 * 1024;
+
+export interface Contents {
+    createdAt: Date;
+    names: string[];
+}
 
 async function checksumsIn(folder: string): Promise<Record<string, string>> {
     const checksums: Record<string, string> = {};
     for (const name of ARCHIVED.filter(each => existsSync(join(folder, each)))) {
         const hash = createHash('sha256');
-        await pipeline(createReadStream(join(folder, name)), hash);
+        await pipeline(createReadStream(join(folder, name), {highWaterMark: READ_BYTES}), hash);
         checksums[name] = hash.digest('hex');
     }
     return checksums;
 }
 
-/** Writes `file`: a gzipped tar of a manifest and the ARCHIVED files that `folder` has. */
-export async function pack(folder: string, file: string, now: Date): Promise<void> {
+/** Writes `file`: a tar of a manifest and the ARCHIVED files that `folder` has. */
+export async function pack(folder: string, file: string, now: Date, {gzip}: {gzip: boolean}): Promise<void> {
     const sha256 = await checksumsIn(folder);
     const description = {format: FORMAT, release: VERSION, createdAt: now.toISOString(), sha256};
     writeFileSync(join(folder, MANIFEST), `${JSON.stringify(description, null, 4)}\n`);
-    await tar.create({file, cwd: folder, gzip: true, portable: true, strict: true}, [MANIFEST, ...Object.keys(sha256)]);
+    await tar.create({file, cwd: folder, gzip, follow: true, portable: true, strict: true}, [
+        MANIFEST,
+        ...Object.keys(sha256),
+    ]);
 }
 
-async function extractAndVerify(file: string, folder: string): Promise<string[]> {
+async function extractAndVerify(file: string, folder: string): Promise<Contents> {
     const known: string[] = [MANIFEST, ...ARCHIVED];
     tar.extract({
         file,
@@ -53,17 +63,17 @@ async function extractAndVerify(file: string, folder: string): Promise<string[]>
     if (described.format > FORMAT) {
         throw new Failure(`${file} has backup format ${described.format}, which needs a newer release.`);
     }
-    const {sha256} = manifest.parse(described);
+    const {createdAt, sha256} = manifest.parse(described);
     const found = await checksumsIn(folder);
     const wrong = ARCHIVED.find(name => found[name] !== sha256[name]);
     if (wrong || !found[LAYOUT.database]) {
         throw new Error(wrong ? `${wrong} does not match its checksum` : 'it has no database');
     }
-    return Object.keys(found);
+    return {createdAt: new Date(createdAt), names: Object.keys(found)};
 }
 
-/** Unpacks `file` into the empty `folder`, checks every file against the manifest, and gives their names. */
-export function unpack(file: string, folder: string): Promise<string[]> {
+/** Unpacks `file` into the empty `folder`, and checks every file against the manifest. */
+export function unpack(file: string, folder: string): Promise<Contents> {
     return extractAndVerify(file, folder).catch(error => {
         // A full disk says nothing against the backup.
         if (error instanceof Failure || 'syscall' in error) {

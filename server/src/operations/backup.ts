@@ -1,31 +1,69 @@
-import {copyFileSync, existsSync, mkdirSync, statSync} from 'node:fs';
+import {X509Certificate} from 'node:crypto';
+import {copyFileSync, existsSync, mkdirSync, readFileSync, statfsSync, statSync, symlinkSync} from 'node:fs';
 import {dirname, join} from 'node:path';
 import {sql} from 'kysely';
 import type {Store} from '../db/store';
+import {hasConstraints} from '../tls/identity';
 import {looksLikeArchive, pack} from './archive';
-import {type DataSource, openSqliteIn, refuseEmpty, usesPostgres, using} from './database';
+import {eraseCredentials} from './credentials';
+import {type DataSource, hasCompany, openSqliteIn, refuseEmpty, usesPostgres, using} from './database';
 import {type DataFolder, dataFolder} from './dataFolder';
 import {putInPlace, withScratchFolder} from './durableFiles';
 import {attempt, Failure} from './failure';
 
+/** The copy, its archive, and some room for the server if it shares the disk. */
+const ROOM_PER_BYTE = 1.5;
+
+function requireRoom(folder: DataFolder, place: string): void {
+    const {bavail, bsize} = statfsSync(place);
+    const [needed, free] = [statSync(folder.database).size * ROOM_PER_BYTE, bavail * bsize];
+    if (free < needed) {
+        throw new Error(`it needs ${Math.ceil(needed / 2 ** 20)} MB free there, and has ${Math.floor(free / 2 ** 20)}`);
+    }
+}
+
+/** The key of an authority with no limits can pose as any site to the phones, so it never leaves the data folder. */
+function copyAuthority(folder: DataFolder, copy: DataFolder): void {
+    if (
+        [folder.authority, folder.authorityKey].every(existsSync) &&
+        hasConstraints(new X509Certificate(readFileSync(folder.authority)))
+    ) {
+        mkdirSync(dirname(copy.authority));
+        copyFileSync(folder.authority, copy.authority);
+        copyFileSync(folder.authorityKey, copy.authorityKey);
+    }
+}
+
 /** The work is done beside `file`, so that a backup to another disk cannot fill the one that the server writes to. */
-export function writeBackup(store: Store, folder: DataFolder, file: string): Promise<void> {
+function writeArchive(
+    folder: DataFolder,
+    file: string,
+    options: {gzip: boolean},
+    copyDatabase: (copy: DataFolder) => void | Promise<void>,
+): Promise<void> {
     return attempt(`Cannot write the backup ${file}`, () =>
         withScratchFolder(dirname(file), async scratch => {
-            const copy = dataFolder(scratch);
-            // One read transaction, so the copy is of a single moment and no writer waits for it.
-            await sql`vacuum into ${copy.database}`.execute(store.db);
-            mkdirSync(dirname(copy.authority));
-            for (const part of ['authorityKey', 'authority'] as const) {
-                if (existsSync(folder[part])) {
-                    copyFileSync(folder[part], copy[part]);
-                }
-            }
-            const draft = join(scratch, 'backup.tar.gz');
-            await pack(scratch, draft, new Date());
+            const [copy, draft, now] = [dataFolder(scratch), join(scratch, 'draft'), new Date()];
+            requireRoom(folder, scratch);
+            await copyDatabase(copy);
+            copyAuthority(folder, copy);
+            await pack(scratch, draft, now, options);
             putInPlace(draft, file);
         }),
     );
+}
+
+export function writeBackup(store: Store, folder: DataFolder, file: string): Promise<void> {
+    return writeArchive(folder, file, {gzip: true}, async copy => {
+        // One read transaction, so the copy is of a single moment and no writer waits for it.
+        await sql`vacuum into ${copy.database}`.execute(store.db);
+        await eraseCredentials(copy);
+    });
+}
+
+/** Many times as quick, for a database that nothing has open. It stays in the data folder, as it has the credentials. */
+export function packAsItIs(folder: DataFolder, file: string): Promise<void> {
+    return writeArchive(folder, file, {gzip: false}, copy => symlinkSync(folder.database, copy.database));
 }
 
 async function mayReplace(file: string): Promise<boolean> {
@@ -44,8 +82,11 @@ export async function backUp(source: DataSource, file: string): Promise<void> {
     if (!(await attempt(`Cannot write the backup ${file}`, () => mayReplace(file)))) {
         throw new Failure(`${file} already exists and is not a backup. Choose another name.`);
     }
-    await using(openSqliteIn(folder, {mustExist: true, readOnly: true}), database => {
+    await using(openSqliteIn(folder, {mustExist: true, readOnly: true}), async database => {
         refuseEmpty(database);
-        return writeBackup(database.store, folder, file);
+        if (existsSync(file) && !(await hasCompany(database))) {
+            throw new Failure(`There is no company in ${database.name}, so ${file} was not replaced.`);
+        }
+        await writeBackup(database.store, folder, file);
     });
 }

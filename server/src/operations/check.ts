@@ -15,7 +15,7 @@ async function damageIn(db: Db): Promise<string[]> {
 
 /** A sentence for each fault. It changes nothing, and can run beside a server. */
 export function findFaults(source: DataSource): Promise<string[]> {
-    return using(openLive(source, {mustExist: true, readOnly: true}), async database => {
+    return using(openLive(source, {mustExist: true, readOnly: true, untimed: true}), async database => {
         requireCurrent(database);
         const {store} = database;
         return [...(store.engine === 'sqlite' ? await store.read(damageIn) : []), ...(await checkBooks(store))];

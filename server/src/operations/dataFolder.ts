@@ -10,6 +10,11 @@ export const LAYOUT = {
     authorityKey: 'tls/ca-key.pem',
     serverCertificate: 'tls/server.pem',
     copiesBeforeUpgrade: 'before-upgrade',
+    dailyBackups: 'backups',
+    /** Locked for as long as a server uses the SQLite database. */
+    serverLock: 'server.lock',
+    /** Says that there has been a database here, so that its loss is not taken for a first start. */
+    sqliteMarker: 'uses-sqlite.txt',
     /** Says that the live data is elsewhere, so that no command takes an old SQLite file here for it. */
     postgresMarker: 'uses-postgresql.txt',
 } as const;

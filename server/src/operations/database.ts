@@ -1,8 +1,10 @@
-import {existsSync} from 'node:fs';
+import {existsSync, statSync} from 'node:fs';
 import {sql} from 'kysely';
+import {rowLimit} from '../db/fragments';
 import {type MigrationState, migrationState} from '../db/migrate';
+import type {PostgresOptions} from '../db/postgres';
 import {openSqlite, type SqliteOptions} from '../db/sqlite';
-import type {Store} from '../db/store';
+import type {Db, Store} from '../db/store';
 import type {DataFolder} from './dataFolder';
 import {writeWhole} from './durableFiles';
 import {attempt, Failure} from './failure';
@@ -31,18 +33,29 @@ function open(name: string, connect: () => Store | Promise<Store>): Promise<Data
     });
 }
 
+export function lostDatabase(name: string, how: string): Failure {
+    return new Failure(
+        `${name} ${how}, so the data is not where it was. Put it back, or bring in the newest backup with ` +
+            '"feed-erp restore FILE --data NEW_DIR". To start afresh, name a new folder with --data.',
+    );
+}
+
 export function openSqliteIn(folder: DataFolder, options: SqliteOptions = {}): Promise<Database> {
     if (options.mustExist && !existsSync(folder.database)) {
         throw new Failure(`There is no data in ${folder.root}. Name the server's data folder with --data.`);
     }
+    // Opening it would make it a new database, and delete a log that may hold the last copy of something.
+    if (statSync(folder.database, {throwIfNoEntry: false})?.size === 0) {
+        throw lostDatabase(folder.database, 'is empty');
+    }
     return open(folder.database, () => openSqlite(folder.database, options));
 }
 
-export function openPostgresAt(url: string): Promise<Database> {
+export function openPostgresAt(url: string, options?: PostgresOptions): Promise<Database> {
     const {host, pathname} = new URL(url);
     return open(`the PostgreSQL database ${host}${pathname}`, async () => {
         const {openPostgres} = await import('../db/postgres');
-        return openPostgres(url);
+        return openPostgres(url, options);
     });
 }
 
@@ -58,10 +71,20 @@ export async function markAsUsingPostgres(folder: DataFolder): Promise<void> {
     }
 }
 
+export async function markAsUsingSqlite({sqliteMarker}: DataFolder): Promise<void> {
+    if (!existsSync(sqliteMarker)) {
+        const text = 'This folder has had a database. While this file is here, feed-erp does not start an empty one.\n';
+        await attempt(`Cannot write ${sqliteMarker}`, () => writeWhole(sqliteMarker, text));
+    }
+}
+
 /** Opens whichever database holds the live data. */
-export function openLive({folder, databaseUrl}: DataSource, options?: SqliteOptions): Promise<Database> {
+export function openLive(
+    {folder, databaseUrl}: DataSource,
+    options?: SqliteOptions & PostgresOptions,
+): Promise<Database> {
     if (databaseUrl) {
-        return openPostgresAt(databaseUrl);
+        return openPostgresAt(databaseUrl, options);
     }
     if (usesPostgres({folder})) {
         throw new Failure(
@@ -96,6 +119,14 @@ export function refuseEmpty({name, schema}: Database): void {
     }
 }
 
+export async function firstCompanyId(db: Db): Promise<string | undefined> {
+    return (await db.selectFrom('companies').select('id').orderBy('id').limit(rowLimit(1)).executeTakeFirst())?.id;
+}
+
+export async function hasCompany({store, schema}: Database): Promise<boolean> {
+    return schema.applied.length > 0 && (await store.read(firstCompanyId)) !== undefined;
+}
+
 export function requireCurrent(database: Database): void {
     refuseNewer(database);
     refuseEmpty(database);
@@ -109,6 +140,7 @@ export function holdExclusively({store, name}: Database): Promise<void> {
     return attempt(`Stop the server that is using ${name} first`, async () => {
         await sql`pragma busy_timeout = 500`.execute(store.db);
         await sql`pragma locking_mode = exclusive`.execute(store.db);
-        await store.write('exclusive', async () => undefined);
+        await sql`begin immediate`.execute(store.db);
+        await sql`commit`.execute(store.db);
     });
 }

@@ -1,8 +1,22 @@
-import {closeSync, fsyncSync, linkSync, mkdtempSync, openSync, renameSync, rmSync, writeFileSync} from 'node:fs';
+import {
+    closeSync,
+    fsyncSync,
+    linkSync,
+    mkdtempSync,
+    openSync,
+    readdirSync,
+    renameSync,
+    rmSync,
+    statSync,
+    writeFileSync,
+} from 'node:fs';
 import {basename, dirname, join} from 'node:path';
 
 export const PRIVATE_FOLDER = 0o700;
 const PRIVATE_FILE = 0o600;
+/** The number is the owner's process id, which the first release left out. */
+const SCRATCH_NAME = /^\.feed-erp-(?:(\d+)-)?\w{6}$/;
+const UNOWNED_SCRATCH_MS = 3_600_000;
 
 interface Placing {
     /** Throw EEXIST rather than replace a file. */
@@ -18,12 +32,35 @@ function syncToDisk(path: string): void {
     }
 }
 
+function isRunning(pid: number): boolean {
+    try {
+        return process.kill(pid, 0);
+    } catch (error) {
+        return (error as NodeJS.ErrnoException).code !== 'ESRCH';
+    }
+}
+
+/** A process that was killed leaves its scratch folder, which may hold a whole copy of the database. */
+export function removeAbandonedScratch(parent: string): void {
+    for (const name of readdirSync(parent)) {
+        const [isScratch, owner] = SCRATCH_NAME.exec(name) ?? [];
+        const path = join(parent, name);
+        const found = isScratch && statSync(path, {throwIfNoEntry: false});
+        if (found && found.uid === process.getuid?.()) {
+            if (owner ? !isRunning(Number(owner)) : Date.now() - found.mtimeMs > UNOWNED_SCRATCH_MS) {
+                rmSync(path, {recursive: true, force: true});
+            }
+        }
+    }
+}
+
 /** Lends `work` a private folder inside `parent`, and removes it afterwards, even if the process exits first. */
 export async function withScratchFolder<Result>(
     parent: string,
     work: (scratch: string) => Result | Promise<Result>,
 ): Promise<Result> {
-    const scratch = mkdtempSync(join(parent, '.feed-erp-'));
+    removeAbandonedScratch(parent);
+    const scratch = mkdtempSync(join(parent, `.feed-erp-${process.pid}-`));
     const remove = (): void => rmSync(scratch, {recursive: true, force: true});
     process.once('exit', remove);
     try {

@@ -5,6 +5,7 @@ import {TABLE_NAMES} from '../db/tables';
 import {checkBooks} from '../services/books';
 import {
     type Database,
+    firstCompanyId,
     holdExclusively,
     markAsUsingPostgres,
     openPostgresAt,
@@ -48,7 +49,7 @@ async function copyAll(from: Db, target: Database): Promise<number> {
     await migrate(target.store);
     return target.store.write('move', async to => {
         await sql`lock table ${tables} in exclusive mode`.execute(to);
-        if (await to.selectFrom('companies').select('id').limit(1).executeTakeFirst()) {
+        if (await firstCompanyId(to)) {
             throw new Failure(`Nothing was moved: ${target.name} already has a company. Name an empty database.`);
         }
         // A server that was started on it has left its own signing secret, and sign-ins need the old one.
@@ -71,7 +72,7 @@ export function moveToPostgres(folder: DataFolder, databaseUrl: string): Promise
     return using(openSqliteIn(folder, {mustExist: true}), async source => {
         requireCurrent(source);
         await holdExclusively(source);
-        const rows = await using(openPostgresAt(databaseUrl), target =>
+        const rows = await using(openPostgresAt(databaseUrl, {untimed: true}), target =>
             attempt('Nothing was moved', () => copyAll(source.store.db, target)),
         );
         await markAsUsingPostgres(folder);

@@ -1,10 +1,18 @@
 import {existsSync, mkdirSync, readFileSync, rmSync} from 'node:fs';
 import {dirname, join} from 'node:path';
 import {unpack} from './archive';
-import {openSqliteIn, refuseNewer, using} from './database';
+import {eraseCredentials} from './credentials';
+import {markAsUsingSqlite, openSqliteIn, refuseNewer, using} from './database';
 import {type DataFolder, dataFolder} from './dataFolder';
 import {PRIVATE_FOLDER, putInPlace, withScratchFolder} from './durableFiles';
 import {attempt, Failure} from './failure';
+import {type LastNumbers, lastNumbersIn} from './lastNumbers';
+
+export interface Restored {
+    createdAt: Date;
+    companies: LastNumbers[];
+    hasAuthority: boolean;
+}
 
 interface Placement {
     from: string;
@@ -39,23 +47,29 @@ function placeAllOrNone(files: Placement[]): void {
  * Nothing reaches the data folder until the whole backup has been checked, and the database goes in last. The same
  * authority may already be there, as it is when only the database was lost or a restore was cut short.
  */
-export async function restoreBackup(file: string, folder: DataFolder): Promise<void> {
+export async function restoreBackup(file: string, folder: DataFolder): Promise<Restored> {
     if (!existsSync(file)) {
         throw new Failure(`There is no backup at ${file}.`);
     }
     // SQLite would replay a leftover log into the restored file.
     refuseToOverwrite([folder.database, `${folder.database}-wal`, folder.postgresMarker].find(existsSync));
-    await attempt(`Cannot restore ${file} into ${folder.root}`, () =>
+    return attempt(`Cannot restore ${file} into ${folder.root}`, () =>
         withScratchFolder(nearestExisting(folder.root), async scratch => {
-            const names = await unpack(file, scratch);
-            await using(openSqliteIn(dataFolder(scratch), {readOnly: true}), ({schema}) =>
-                refuseNewer({name: file, schema}),
-            );
+            const {createdAt, names} = await unpack(file, scratch);
+            const copy = dataFolder(scratch);
+            const companies = await using(openSqliteIn(copy, {readOnly: true}), ({store, schema}) => {
+                refuseNewer({name: file, schema});
+                return store.read(lastNumbersIn);
+            });
+            // Whatever was signed out or withdrawn after the backup would otherwise work again.
+            await eraseCredentials(copy);
             const wanted = names
                 .map(name => ({from: join(scratch, name), to: join(folder.root, name)}))
                 .filter(({from, to}) => !existsSync(to) || !readFileSync(to).equals(readFileSync(from)));
             refuseToOverwrite(wanted.map(({to}) => to).find(existsSync));
             placeAllOrNone(wanted);
+            await markAsUsingSqlite(folder);
+            return {createdAt, companies, hasAuthority: existsSync(folder.authority)};
         }),
     );
 }

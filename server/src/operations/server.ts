@@ -1,25 +1,26 @@
 import type {X509Certificate} from 'node:crypto';
 import type {Server} from 'node:https';
-import {type AddressInfo, isIPv6, type Socket} from 'node:net';
+import {type AddressInfo, isIPv6} from 'node:net';
 import type {FastifyInstance} from 'fastify';
 import {buildApp} from '../app';
+import {cutDeadConnections} from '../http/connections';
 import type {Signup} from '../services/core/call';
 import type {Identity} from '../tls/identity';
 import {localIdentity} from '../tls/localIdentity';
 import {addressesOf, certificateNames} from '../tls/names';
 import {ownIdentity} from '../tls/ownIdentity';
 import {keepRenewed} from '../tls/renewal';
-import {type DataSource, markAsUsingPostgres} from './database';
+import {type ChoreSettings, startChores} from './chores';
+import type {DataSource} from './database';
 import {type DataFolder, makeWritable} from './dataFolder';
-import {attempt, Failure, reasonOf} from './failure';
-import {openUpgraded} from './upgrade';
+import {removeAbandonedScratch} from './durableFiles';
+import {attempt, Failure} from './failure';
+import {lockFolder} from './folderLock';
+import {openForServing} from './servedDatabase';
 
 export const AUTHORITY_PATH = '/ca.crt';
 
-/** How long requests under way get to finish when the server stops. */
-const GRACE_MS = 3_000;
-
-export interface ServerSettings extends DataSource {
+export interface ServerSettings extends DataSource, ChoreSettings {
     host: string;
     port: number;
     webRoot: string;
@@ -65,22 +66,19 @@ function offerAuthority(app: FastifyInstance, authority: X509Certificate): void 
     );
 }
 
-/** A phone that has lost its signal never closes its connection, and would hold the stop up. */
-function cutLingeringConnections(app: FastifyInstance): void {
-    const sockets = new Set<Socket>();
-    app.server.on('connection', socket => sockets.add(socket.once('close', () => sockets.delete(socket))));
-    app.addHook('preClose', async () => {
-        setTimeout(() => sockets.forEach(socket => socket.destroy()), GRACE_MS).unref();
-    });
-}
-
-export async function startServer(settings: ServerSettings): Promise<RunningServer> {
-    const {folder, host, port, webRoot, rateLimit, trustProxy} = settings;
+/** Each part that it starts puts what undoes it into `undo`. */
+async function startParts(settings: ServerSettings, undo: (() => unknown)[]): Promise<Omit<RunningServer, 'stop'>> {
+    const {folder, databaseUrl, host, port, webRoot, rateLimit, trustProxy} = settings;
     await makeWritable(folder);
+    if (!databaseUrl) {
+        undo.push(await lockFolder(folder));
+    }
+    removeAbandonedScratch(folder.root);
+    const store = await openForServing(settings);
+    undo.push(() => store.close());
+
     const identity = await loadIdentity(settings);
     const {cert, key, authority} = identity;
-
-    const store = await openUpgraded(settings);
     const app = buildApp({
         store,
         https: {cert, key},
@@ -89,36 +87,37 @@ export async function startServer(settings: ServerSettings): Promise<RunningServ
         trustProxy,
         webRoot,
         logger: {level: 'warn', stream: process.stderr},
+        checkClock: true,
     });
-    cutLingeringConnections(app);
+    undo.push(() => app.close());
+    cutDeadConnections(app);
     if (authority) {
         offerAuthority(app, authority);
     }
-    const stop = async (): Promise<void> => {
-        await app.close();
-        await store.close();
-    };
-    try {
-        if (store.engine === 'postgres') {
-            await markAsUsingPostgres(folder);
-        }
-        await app.ready();
-        await attempt(`Cannot listen on ${host} port ${port}`, () => app.listen({host, port}));
-    } catch (error) {
-        await stop();
-        throw error;
-    }
+    await app.ready();
+    await attempt(`Cannot listen on ${host} port ${port}`, () => app.listen({host, port}));
 
     const {server, log} = app;
-    keepRenewed(
-        server as Server,
-        identity,
-        () => loadIdentity(settings),
-        error => log.error(`The certificate was not renewed. ${reasonOf(error)}`),
-    );
+    undo.push(startChores(store, settings, log));
+    keepRenewed(server as Server, identity, () => loadIdentity(settings), log);
     const bound = (server.address() as AddressInfo).port;
     const urls = [...(settings.names ?? []), ...addressesOf(host)].map(
         name => `https://${isIPv6(name) ? `[${name}]` : name}:${bound}`,
     );
-    return {urls, host, folder, authority, stop};
+    return {urls, host, folder, authority};
+}
+
+export async function startServer(settings: ServerSettings): Promise<RunningServer> {
+    const undo: (() => unknown)[] = [];
+    const stop = async (): Promise<void> => {
+        for (const step of undo.splice(0).reverse()) {
+            await step();
+        }
+    };
+    try {
+        return {...(await startParts(settings, undo)), stop};
+    } catch (error) {
+        await stop();
+        throw error;
+    }
 }

@@ -1,38 +1,53 @@
 import {mkdirSync} from 'node:fs';
 import {join} from 'node:path';
+import {sql} from 'kysely';
 import {migrate} from '../db/migrate';
-import type {Store} from '../db/store';
-import {type Database, type DataSource, holdExclusively, openLive, refuseNewer} from './database';
+import {type Database, type DataSource, holdExclusively, openLive, using} from './database';
 import type {DataFolder} from './dataFolder';
 import {PRIVATE_FOLDER} from './durableFiles';
 import {attempt} from './failure';
 
+/**
+ * A migration may rewrite gigabytes in one transaction. A write-ahead log would take every page twice, and sorting in
+ * memory would take more than a small machine has. The next opening sets these back.
+ */
+const FOR_MIGRATING = ['journal_mode = delete', 'temp_store = file', 'cache_size = -131072'];
+
 /** Named after the schema that it holds, so that an upgrade which keeps failing does not fill the disk. */
-async function backUpBeforeUpgrade(database: Database, folder: DataFolder): Promise<void> {
-    const {writeBackup} = await import('./backup');
-    const file = join(folder.copiesBeforeUpgrade, `${database.schema.applied.at(-1)}.tar.gz`);
+async function backUpBeforeUpgrade(folder: DataFolder, schemaName: string): Promise<void> {
+    const {packAsItIs} = await import('./backup');
+    const file = join(folder.copiesBeforeUpgrade, `${schemaName}.tar`);
+    console.log(`Upgrading the database, after copying it as it is to ${file}`);
     mkdirSync(folder.copiesBeforeUpgrade, {recursive: true, mode: PRIVATE_FOLDER});
-    await writeBackup(database.store, folder, file);
-    console.log(`Upgrading the database. The data as it was is in ${file}`);
+    await packAsItIs(folder, file);
 }
 
-async function upgrade(database: Database, folder: DataFolder): Promise<void> {
-    refuseNewer(database);
-    await attempt(`Cannot upgrade ${database.name}, which is unchanged`, async () => {
-        if (database.store.engine === 'sqlite' && database.schema.applied.length > 0) {
-            await holdExclusively(database);
-            await backUpBeforeUpgrade(database, folder);
+async function applyMigrations(database: Database): Promise<void> {
+    const {store, schema} = database;
+    if (store.engine === 'sqlite') {
+        await holdExclusively(database);
+        for (const setting of FOR_MIGRATING) {
+            await sql.raw(`pragma ${setting}`).execute(store.db);
         }
-        await migrate(database.store);
-    });
+    }
+    const started = performance.now();
+    const report = (step: string): void =>
+        console.log(`  ${Math.round((performance.now() - started) / 1000)} s  ${step}`);
+    await migrate(store, undefined, schema.applied.length > 0 ? report : undefined);
 }
 
-/** Opens the live database with this release's schema, creating or upgrading it as needed. */
-export async function openUpgraded(source: DataSource): Promise<Store> {
-    const database = await openLive(source);
-    if (database.schema.pending.length === 0 && database.schema.unknown.length === 0) {
-        return database.store;
-    }
-    await upgrade(database, source.folder).finally(() => database.store.close());
-    return (await openLive(source)).store;
+/** Brings the live database, which this process must not have open, to this release's schema. */
+export function upgrade(source: DataSource, {name, schema}: Pick<Database, 'name' | 'schema'>): Promise<void> {
+    const what = `Cannot upgrade ${name}, which is unchanged`;
+    return attempt(what, async () => {
+        const last = schema.applied.at(-1);
+        if (last && source.databaseUrl) {
+            console.log('Upgrading the database');
+        } else if (last) {
+            // Closing the only connection moves the log into the file, which is then whole by itself.
+            await using(openLive(source), holdExclusively);
+            await backUpBeforeUpgrade(source.folder, last);
+        }
+        await using(openLive(source, {untimed: true}), database => attempt(what, () => applyMigrations(database)));
+    });
 }

@@ -3,6 +3,9 @@ import {createHash, createPublicKey, type KeyObject, webcrypto} from 'node:crypt
 import {isIP} from 'node:net';
 import * as x509 from '@peculiar/x509';
 
+// Bundled apart from this module, the library would load before the polyfill above.
+export {constraintsFor, constraintsOf, namesBeyond} from './constraints';
+
 const ALGORITHM = {name: 'ECDSA', namedCurve: 'P-256', hash: 'SHA-256'};
 const DAY_MS = 86_400_000;
 const AUTHORITY_DAYS = 20 * 365;
@@ -47,10 +50,11 @@ async function sign({name, key, days, extensions}: Subject, authorityKey: KeyObj
     return `${certificate.toString('pem')}\n`;
 }
 
-export function issueAuthority(key: KeyObject, now: Date): Promise<string> {
+export function issueAuthority(key: KeyObject, now: Date, constraints?: x509.Extension): Promise<string> {
     const extensions = [
         new x509.BasicConstraintsExtension(true, 0, true),
         new x509.KeyUsagesExtension(x509.KeyUsageFlags.keyCertSign, true),
+        ...(constraints ? [constraints, new x509.ExtendedKeyUsageExtension([x509.ExtendedKeyUsage.serverAuth])] : []),
     ];
     return sign({name: authorityName(key), key, days: AUTHORITY_DAYS, extensions}, key, now);
 }

@@ -22,11 +22,23 @@ export function isLoopback(host: string): boolean {
     return LOOPBACK.includes(host);
 }
 
-/** Every name that the server's certificate must carry. */
-export function certificateNames(host: string, extraNames: string[]): string[] {
-    const machine = hostname();
-    const names = [...LOOPBACK, machine, `${machine.split('.')[0]}.local`, ...addressesOf(host), ...extraNames];
+export interface CertificateNames {
+    /** The operator's own, which the certificate must carry. */
+    given: string[];
+    /** Those and the machine's, which it carries where the authority allows. */
+    wanted: string[];
+    /** Those and the addresses that the server does not listen on yet, for a new authority to allow. */
+    foreseen: string[];
+}
+
+function tidied(names: string[]): string[] {
     return [...new Set(names.map(name => name.toLowerCase()))].filter(
         name => hostNameOrAddress.safeParse(name).success,
     );
+}
+
+export function certificateNames(host: string, given: string[]): CertificateNames {
+    const machine = hostname();
+    const wanted = [...LOOPBACK, machine, `${machine.split('.')[0]}.local`, ...addressesOf(host), ...given];
+    return {given: tidied(given), wanted: tidied(wanted), foreseen: tidied([...wanted, ...addressesOf('::')])};
 }

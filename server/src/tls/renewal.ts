@@ -1,4 +1,5 @@
 import type {Server} from 'node:tls';
+import {reasonOf} from '../operations/failure';
 import type {Identity} from './identity';
 
 const CHECK_EVERY_MS = 60_000;
@@ -11,16 +12,30 @@ export function keepRenewed(
     server: Server,
     first: Identity,
     load: () => Promise<Identity>,
-    report: (error: unknown) => void,
+    log: Record<'warn' | 'error', (message: string) => void>,
 ): void {
     let inUse = first.cert;
+    let warnedOf = '';
+    const warnOfNames = ({leftOut = []}: Identity): void => {
+        const names = leftOut.join(', ');
+        if (names && names !== warnedOf) {
+            log.warn(`The certificate leaves out ${names}, for which the local authority cannot vouch.`);
+        }
+        warnedOf = names;
+    };
     const renew = async (): Promise<void> => {
-        const {cert, key} = await load();
+        const identity = await load();
+        const {cert, key} = identity;
+        warnOfNames(identity);
         if (cert !== inUse) {
             server.setSecureContext({cert, key});
             inUse = cert;
         }
     };
-    const timer = setInterval(() => renew().catch(report), CHECK_EVERY_MS).unref();
+    warnOfNames(first);
+    const timer = setInterval(
+        () => renew().catch(error => log.error(`The certificate was not renewed. ${reasonOf(error)}`)),
+        CHECK_EVERY_MS,
+    ).unref();
     server.once('close', () => clearInterval(timer));
 }

@@ -1,1 +1,1 @@
-export {};
+export {getBackupStatus} from './status';

@@ -1,0 +1,85 @@
+import {execFile} from 'node:child_process';
+import {mkdirSync, rmSync} from 'node:fs';
+import {constants, setPriority} from 'node:os';
+import {join} from 'node:path';
+import type {Store} from '../db/store';
+import {type BackupRecord, reportBackups} from '../services/backups/status';
+import {DAY_MS, MINUTE_MS} from '../services/core/calendar';
+import {backupName, backupsIn, surplusAmong} from './backupFiles';
+import {firstCompanyId} from './database';
+import type {DataFolder} from './dataFolder';
+import {PRIVATE_FOLDER, removeAbandonedScratch} from './durableFiles';
+import {reasonOf} from './failure';
+import {repeat} from './repeat';
+
+const WAIT_MS = {afterStart: 1_000, forCompany: 5_000, betweenLooks: MINUTE_MS, afterFailure: 15 * MINUTE_MS};
+const GIVE_UP_MS = 6 * 60 * MINUTE_MS;
+
+/** In a process of its own, which takes neither the server's event loop nor, for good, its memory. */
+function runBackupCommand(folder: DataFolder, file: string, signal: AbortSignal): Promise<void> {
+    const args = [...process.execArgv, process.argv[1] ?? '', 'backup', file, '--data', folder.root];
+    return new Promise((resolve, reject) => {
+        const child = execFile(
+            process.execPath,
+            args,
+            {timeout: GIVE_UP_MS, killSignal: 'SIGKILL'},
+            (error, _out, said) => {
+                signal.removeEventListener('abort', kill);
+                return error
+                    ? reject(new Error(said.trim() || `it ended with ${error.signal ?? error.code}`))
+                    : resolve();
+            },
+        );
+        // While it copies, it would not hear a gentler signal.
+        const kill = (): boolean => child.kill('SIGKILL');
+        signal.addEventListener('abort', kill);
+        if (child.pid) {
+            setPriority(child.pid, constants.priority.PRIORITY_LOW);
+        }
+    });
+}
+
+/** Backs a SQLite database up into `directory` whenever the last backup is a day old. Gives a way to stop. */
+export function backUpDaily(
+    store: Store,
+    folder: DataFolder,
+    directory: string,
+    report: (message: string) => void,
+): () => Promise<void> {
+    const record: BackupRecord = {failed: false};
+    reportBackups(store, record);
+
+    async function backUpIfDue(series: string, signal: AbortSignal): Promise<void> {
+        mkdirSync(directory, {recursive: true, mode: PRIVATE_FOLDER});
+        const now = new Date();
+        record.lastAt = backupsIn(directory, series, now)[0]?.madeAt.toJSDate();
+        if (record.lastAt && now.getTime() - record.lastAt.getTime() < DAY_MS) {
+            return;
+        }
+        signal.throwIfAborted();
+        await runBackupCommand(folder, join(directory, backupName(series, now)), signal).finally(() =>
+            removeAbandonedScratch(directory),
+        );
+        record.lastAt = now;
+        surplusAmong(backupsIn(directory, series, now)).forEach(({name}) => rmSync(join(directory, name)));
+    }
+
+    return repeat(WAIT_MS.afterStart, async signal => {
+        try {
+            // A write, since that fails once the files at the database's path are no longer the server's.
+            const companyId = await store.write('backup', firstCompanyId);
+            if (!companyId) {
+                return WAIT_MS.forCompany;
+            }
+            await backUpIfDue(companyId.slice(-8), signal);
+            record.failed = false;
+            return WAIT_MS.betweenLooks;
+        } catch (error) {
+            if (!signal.aborted) {
+                record.failed = true;
+                report(`The daily backup failed: ${reasonOf(error)}`);
+            }
+            return WAIT_MS.afterFailure;
+        }
+    });
+}
