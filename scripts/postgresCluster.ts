@@ -47,7 +47,7 @@ export async function startCluster(): Promise<Cluster> {
         },
     };
     process.once('exit', cluster.remove);
-    exitTidilyOnSignal();
+    exitTidilyOnSignal('SIGHUP');
 
     writeFileSync(passwordFile, password);
     if (user) {

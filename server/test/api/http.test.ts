@@ -6,9 +6,10 @@ import {test} from 'node:test';
 import {brotliCompressSync, gunzipSync} from 'node:zlib';
 import {ENDPOINTS} from '@feed-erp/domain';
 import {sql} from 'kysely';
+import {reportBackups} from '../../src/services/backups/status';
 import {accepted, refused} from '../support/client';
 import {newEmail, PASSWORD, testCompany} from '../support/company';
-import {testServer} from '../support/server';
+import {DAY, testServer} from '../support/server';
 import {listen} from '../support/socket';
 import {dump} from '../support/store';
 
@@ -57,6 +58,32 @@ test('an empty body is an empty object, and any other that is not an object is r
         assert.equal((await post('/warehouses', payload)).json().detail, 'The request must be a JSON object.');
     }
     assert.equal((await post('/warehouses', 'name=Annex', 'application/x-www-form-urlencoded')).statusCode, 400);
+});
+
+test("a body that is too large is told its own route's limit", async () => {
+    const detailOf = async (url: string) => (await post(url, ' '.repeat(300 * 1024))).json().detail;
+    assert.equal(await detailOf('/warehouses'), 'This request can be 256 KB at most.');
+    assert.equal(await detailOf('/auth/login'), 'This request can be 16 KB at most.');
+});
+
+test('backups are overdue after two days, and none are made unless something reports them', async t => {
+    const own = await testServer({}, t);
+    const {admin} = await testCompany(own);
+    const quiet = {automatic: false, lastAt: null, overdue: false, failed: false};
+    assert.deepEqual(await admin.run('getBackupStatus'), quiet);
+    for (const [days, overdue] of [
+        [1.9, false],
+        [2.1, true],
+    ] as const) {
+        const lastAt = new Date(own.clock.now().getTime() - days * DAY);
+        reportBackups(own.store, {lastAt, failed: false});
+        assert.deepEqual(await admin.run('getBackupStatus'), {
+            ...quiet,
+            automatic: true,
+            lastAt: lastAt.toISOString(),
+            overdue,
+        });
+    }
 });
 
 test('fields that a client may not set are ignored', async () => {

@@ -126,6 +126,7 @@ test('SQLite syncs every commit, also when an existing file is opened again', as
             store.db,
         );
         assert.deepEqual(rows, [{journal_mode: 'wal', synchronous: 2n, foreign_keys: 1n}]);
+        assert.deepEqual((await sql`pragma fullfsync`.execute(store.db)).rows, [{fullfsync: 1n}]);
         await store.close();
     }
 });

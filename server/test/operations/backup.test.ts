@@ -1,18 +1,23 @@
 import assert from 'node:assert/strict';
-import {cpSync, mkdirSync, readdirSync, readFileSync, rmSync, statSync, writeFileSync} from 'node:fs';
+import {spawnSync} from 'node:child_process';
+import {cpSync, existsSync, mkdirSync, readdirSync, readFileSync, rmSync, statSync, writeFileSync} from 'node:fs';
 import {dirname, join} from 'node:path';
 import {describe, test} from 'node:test';
+import Database from 'better-sqlite3';
 import * as tar from 'tar';
-import {clientOf} from './support/client';
+import {packAsItIs} from '../../src/operations/backup';
+import {dataFolder} from '../../src/operations/dataFolder';
+import {companyFields, newEmail, PASSWORD} from '../support/company';
+import {clientOf, signIn} from './support/client';
 import {fails, scratch, serve, succeeds, withFileSizeLimit} from './support/command';
-import {contentsOf, FIXTURES, FROM_THE_FUTURE, restored, tamper} from './support/folders';
-import {Ledger, openShop} from './support/trade';
+import {contentsOf, FIXTURES, FROM_THE_FUTURE, opened, restored, tamper} from './support/folders';
+import {dispatchOf, Ledger, openShop} from './support/trade';
 
 const BACKUP = join(FIXTURES, '0.1.0/backup.tar.gz');
 const newFile = () => join(scratch(), 'feed.backup');
 
 describe('backup', () => {
-    test('taken under load restores whole, with the same authority and sign-ins', async t => {
+    test('taken under load restores whole, with the same authority', async t => {
         const [data, file, ledger, enough] = [scratch(), newFile(), new Ledger(), new AbortController()];
         const server = await serve(t, data);
         const shop = await openShop(server);
@@ -30,11 +35,54 @@ describe('backup', () => {
         const copy = await restored(file);
         await succeeds(['check', '--data', copy]);
         const asBefore = {port: (await serve(t, copy)).port, ca: server.ca};
-        const kept = new Set((await shop.at(asBefore).list('/orders')).map(order => order.id));
+        const admin = await signIn(asBefore, shop.email);
+        const kept = new Set((await admin.list('/orders')).map(order => order.id));
         assert.ok(before.every(id => kept.has(id)));
-        await clientOf(asBefore).post('/auth/refresh', {refreshToken: shop.refreshToken});
-        const next = await shop.at(asBefore).post('/orders', shop.booking());
+        const next = await admin.post('/orders', shop.booking());
         assert.equal(Number(next.number.split('-')[2]), kept.size + 1);
+    });
+
+    test('holds nothing that signs a token or opens an account', async t => {
+        const [data, file] = [scratch(), newFile()];
+        const server = await serve(t, data);
+        const {code} = await (await openShop(server)).at(server).post('/invites', {email: newEmail(), role: 'admin'});
+        const live = new Database(join(data, 'feed-erp.sqlite'), {readonly: true});
+        const secret = live.prepare("select value from secrets where name = 'tokens'").pluck().get() as string;
+        live.close();
+
+        await succeeds(['backup', file, '--data', data]);
+
+        const bytes = readFileSync(join(await opened(file), 'feed-erp.sqlite'));
+        assert.deepEqual(
+            [code, secret, 'Test Dairy'].map(text => bytes.includes(text)),
+            [false, false, true],
+        );
+    });
+
+    test('leaves out the key of an authority with no limits, and its restore says so', async () => {
+        const [data, file] = [await restored(BACKUP), newFile()];
+        assert.ok(existsSync(join(data, 'tls/ca-key.pem')));
+        await succeeds(['backup', file, '--data', data]);
+        assert.deepEqual(readdirSync(await opened(file)), ['feed-erp-backup.json', 'feed-erp.sqlite']);
+        assert.match(await succeeds(['restore', file, '--data', scratch()]), /has no certificate authority/);
+    });
+
+    test('clears away what a killed one left, and not the work of one that is running', async () => {
+        const [data, file] = [await restored(BACKUP), newFile()];
+        const [killed, running] = [spawnSync('true').pid, process.pid].map(pid => `.feed-erp-${pid}-AbC123`);
+        for (const name of [killed, running]) {
+            cpSync(data, join(dirname(file), name), {recursive: true});
+        }
+        await succeeds(['backup', file, '--data', data]);
+        assert.deepEqual(readdirSync(dirname(file)), [running, 'feed.backup']);
+    });
+
+    test('of a database with no company replaces no backup', async t => {
+        const [data, file] = [scratch(), newFile()];
+        await (await serve(t, data)).stop();
+        cpSync(BACKUP, file);
+        await fails(['backup', file, '--data', data], ['no company', 'was not replaced']);
+        assert.deepEqual(readFileSync(file), readFileSync(BACKUP));
     });
 
     test('replaces an earlier backup, and no other file', async () => {
@@ -73,6 +121,47 @@ describe('backup', () => {
 });
 
 describe('restore', () => {
+    test('says when the backup was made, its last numbers and what to redo', async t => {
+        const [data, file] = [scratch(), newFile()];
+        const server = await serve(t, data);
+        const shop = await openShop(server);
+        await shop.at(server).post('/orders', shop.booking());
+        const order = await shop.at(server).post('/orders', shop.booking());
+        const dispatch = await shop.at(server).post('/dispatches', dispatchOf(order, 1));
+        await succeeds(['backup', file, '--data', data]);
+        const {createdAt} = JSON.parse(readFileSync(join(await opened(file), 'feed-erp-backup.json'), 'utf8'));
+
+        const printed = await succeeds(['restore', file, '--data', scratch()]);
+
+        const numbers = `${companyFields().companyName}: last order ${order.number}, last dispatch ${dispatch.number}\n`;
+        for (const words of [createdAt, numbers, 'Enter again every later order', 'must sign in again']) {
+            assert.ok(printed.includes(words), `"${words}" is not in: ${printed}`);
+        }
+        assert.match(await succeeds(['restore', BACKUP, '--data', scratch()]), /last order SO-\d{4}-\d{5}\n/);
+    });
+
+    test('revives no sign-in and no code, even from an archive that has them', async t => {
+        const [folder, file] = [dataFolder(scratch()), newFile()];
+        const server = await serve(t, folder.root);
+        const shop = await openShop(server);
+        const {code} = await shop.at(server).post('/invites', {email: newEmail(), role: 'admin'});
+        await server.stop();
+        await packAsItIs(folder, file);
+
+        const again = await serve(t, await restored(file));
+
+        const replies = [
+            await shop.at(again).send('GET', '/me'),
+            await clientOf(again).send('POST', '/auth/refresh', {refreshToken: shop.refreshToken}),
+            await clientOf(again).send('POST', '/invites/accept', {code, password: PASSWORD, name: 'Late'}),
+        ];
+        assert.deepEqual(
+            replies.map(reply => reply.status),
+            [401, 401, 404],
+        );
+        await signIn(again, shop.email);
+    });
+
     async function refuses(file: string, words: string, options?) {
         const parent = scratch();
         await fails(['restore', file, '--data', join(parent, 'data')], [file, words], options);
@@ -80,8 +169,7 @@ describe('restore', () => {
     }
 
     async function repacked(change: (folder: string) => void) {
-        const [folder, file] = [scratch(), newFile()];
-        await tar.extract({file: BACKUP, cwd: folder});
+        const [folder, file] = [await opened(BACKUP), newFile()];
         change(folder);
         await tar.create({file, cwd: folder, gzip: true}, readdirSync(folder));
         return file;

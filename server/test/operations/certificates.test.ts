@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import {X509Certificate} from 'node:crypto';
+import {createPrivateKey, generateKeyPairSync, X509Certificate} from 'node:crypto';
 import {once} from 'node:events';
 import {existsSync, readFileSync, rmSync, writeFileSync} from 'node:fs';
 import type {AddressInfo} from 'node:net';
@@ -7,15 +7,18 @@ import {join} from 'node:path';
 import {describe, test} from 'node:test';
 import {setImmediate as nextTurn} from 'node:timers/promises';
 import {connect, createServer} from 'node:tls';
-import {dataFolder} from '../../src/operations/dataFolder';
+import {type DataFolder, dataFolder} from '../../src/operations/dataFolder';
+import {issueServer} from '../../src/tls/issue';
 import {localIdentity} from '../../src/tls/localIdentity';
 import {addressesOf, certificateNames} from '../../src/tls/names';
 import {keepRenewed} from '../../src/tls/renewal';
 import {type Address, clientOf} from './support/client';
 import {fails, scratch, serve} from './support/command';
+import {FIXTURES, restored} from './support/folders';
 
 const DAY_MS = 86_400_000;
-const NAMES = ['127.0.0.1', 'localhost'];
+const namesOf = (wanted: string[]) => ({given: [], wanted, foreseen: wanted});
+const NAMES = namesOf(['127.0.0.1', 'localhost']);
 const inDays = days => new Date(Date.now() + days * DAY_MS);
 
 /** The certificate that a client sees once it has accepted it for `servername`. */
@@ -61,13 +64,13 @@ describe('the local authority', () => {
         assert.equal((await shownBy(second)).serialNumber, serialNumber);
         await second.stop();
 
-        const {port} = await serve(t, data, ['--names', 'Feed.example.test, 192.0.2.7']);
-        const renamed = await shownBy({port, ca: first.ca}, 'feed.example.test');
-        assert.equal(renamed.checkIP('192.0.2.7'), '192.0.2.7');
+        const {port} = await serve(t, data, ['--names', '192.168.7.7, 100.64.0.9']);
+        const renamed = await shownBy({port, ca: first.ca});
+        assert.equal(renamed.checkIP('192.168.7.7'), '192.168.7.7');
     });
 
     test('names the addresses of a server that listens on every interface', () => {
-        const names = certificateNames('0.0.0.0', []);
+        const names = certificateNames('0.0.0.0', []).wanted;
         assert.ok(addressesOf('0.0.0.0').every(address => names.includes(address)));
         assert.ok(!names.includes('0.0.0.0'));
     });
@@ -84,13 +87,95 @@ describe('the local authority', () => {
 
     test('stays trusted if ca.pem is lost, and is never silently replaced if its key is', async t => {
         const folder = dataFolder(scratch());
-        const {authority} = await localIdentity(folder, NAMES, new Date());
+        const {authority} = await localIdentity(folder, certificateNames('127.0.0.1', []), new Date());
         rmSync(folder.authority);
+        rmSync(folder.serverCertificate);
         const server = await serve(t, folder.root);
         assert.ok((await shownBy({...server, ca: authority!.toString()})).verify(authority!.publicKey));
 
+        await server.stop();
         rmSync(folder.authorityKey);
         await fails(['serve', '--data', folder.root], ['ca-key.pem is missing']);
+    });
+});
+
+describe("a new authority's limits", () => {
+    /** Whether a client that trusts the folder's authority accepts a certificate made with its key for `name`. */
+    async function vouchesFor({authority, authorityKey}: DataFolder, name: string) {
+        const {privateKey} = generateKeyPairSync('ec', {namedCurve: 'P-256'});
+        const cert = await issueServer(privateKey, [name], createPrivateKey(readFileSync(authorityKey)), new Date());
+        const server = createServer({cert, key: privateKey.export({type: 'pkcs8', format: 'pem'})});
+        await once(server.listen(0, '127.0.0.1'), 'listening');
+        const {port} = server.address() as AddressInfo;
+        const socket = connect({
+            host: '127.0.0.1',
+            port,
+            ca: readFileSync(authority),
+            checkServerIdentity: () => undefined,
+        });
+        const accepted = await once(socket, 'secureConnect').then(
+            () => true,
+            error => {
+                assert.match(error.message, /subtree violation/);
+                return false;
+            },
+        );
+        socket.destroy();
+        server.close();
+        return accepted;
+    }
+
+    test('are private addresses and the names that it was made with, also once it is renewed', async () => {
+        const folder = dataFolder(scratch());
+        const own = ['localhost', 'shop', 'feed.example.test', '192.0.2.7', '2001:db8::7'];
+        const inside = [...own, '10.1.2.3', '172.31.0.1', '192.168.1.9', '100.127.0.1', '127.0.0.1', '::1', 'fd00::9'];
+        const outside = [
+            'bank.example',
+            'example.test',
+            'bank.shop',
+            '192.0.2.8',
+            '172.32.0.1',
+            '100.128.0.1',
+            '2001:db8::8',
+        ];
+        await localIdentity(folder, namesOf(own), inDays(-21 * 365));
+
+        const {leftOut} = await localIdentity(folder, namesOf([...inside, ...outside]), new Date());
+
+        assert.deepEqual(leftOut, outside);
+        for (const name of [...inside, ...outside]) {
+            assert.equal(await vouchesFor(folder, name), inside.includes(name), name);
+        }
+    });
+
+    test('leave a name that the machine has gained out of the certificate, with a warning', async t => {
+        const folder = dataFolder(scratch());
+        await localIdentity(folder, NAMES, new Date());
+        rmSync(folder.serverCertificate);
+        const server = await serve(t, folder.root);
+        const gained = certificateNames('127.0.0.1', []).wanted.find(name => name.endsWith('.local'))!;
+
+        assert.equal((await shownBy(server)).checkHost(gained), undefined);
+        assert.match((await server.stop()).stderr, new RegExp(`leaves out .*${gained}`));
+    });
+
+    test('stop a start whose --names are beyond them, and say what to do', async t => {
+        const data = scratch();
+        const first = await serve(t, data, ['--names', 'Feed.example.test']);
+        await shownBy(first, 'feed.example.test');
+        await first.stop();
+        await fails(
+            ['serve', '--data', data, '--names', 'feed.example.test,other.example.test'],
+            ['vouch for other.example.test,', 'delete'],
+        );
+    });
+
+    test('are not put on an authority that phones already trust', async t => {
+        const data = await restored(join(FIXTURES, '0.1.0/backup.tar.gz'));
+        const trusted = readFileSync(dataFolder(data).authority, 'utf8');
+        const server = await serve(t, data, ['--names', 'feed.example.test']);
+        assert.equal(server.ca, trusted);
+        await shownBy(server, 'feed.example.test');
     });
 });
 
@@ -111,7 +196,7 @@ test('a running server takes up a renewed certificate, and keeps the old one whi
         await nextTurn();
     };
     load.mock.mockImplementationOnce(() => Promise.reject(new Error('disk full')));
-    keepRenewed(server, ageing, load, report);
+    keepRenewed(server, ageing, load, {error: report, warn: report});
 
     await aMinutePasses();
     assert.deepEqual([report.mock.callCount(), await daysLeft()], [1, 16]);

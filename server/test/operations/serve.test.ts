@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import {randomUUID} from 'node:crypto';
 import {once} from 'node:events';
 import {existsSync, readdirSync, statSync, writeFileSync} from 'node:fs';
 import {connect} from 'node:net';
@@ -36,6 +37,20 @@ describe('serve', () => {
         assert.deepEqual(await shop.at({port, ca: first.ca}).get(`/orders/${order.id}`), order);
     });
 
+    test('carries on when its terminal is closed', async t => {
+        const server = await serve(t, scratch());
+        process.kill(server.pid, 'SIGHUP');
+        await openShop(server);
+        assert.equal((await server.stop()).status, 0);
+    });
+
+    test('takes a query with the most ids that it allows', async t => {
+        const server = await serve(t, scratch());
+        const shop = await openShop(server);
+        const ids = [shop.booking().customerId, ...Array.from({length: 499}, () => randomUUID())];
+        assert.equal((await shop.at(server).list('/customers', {ids: ids.join()})).length, 1);
+    });
+
     for (const signal of ['SIGTERM', 'SIGINT'] as const) {
         test(`stops cleanly on ${signal}, with a socket open and a client that has gone silent`, async t => {
             const data = scratch();
@@ -49,7 +64,8 @@ describe('serve', () => {
             const {status, stderr} = await server.stop(signal);
 
             assert.deepEqual({status, stderr}, {status: 0, stderr: ''});
-            assert.deepEqual(readdirSync(data), ['feed-erp.sqlite', 'tls']);
+            const left = readdirSync(data).filter(name => name !== 'backups');
+            assert.deepEqual(left, ['feed-erp.sqlite', 'server.lock', 'tls', 'uses-sqlite.txt']);
         });
     }
 });
@@ -71,8 +87,29 @@ describe('settings', () => {
         assert.equal(await signUp(server), 201);
     });
 
-    test('--no-signup refuses a new company', async t => {
-        assert.equal(await signUp(await serve(t, scratch(), ['--no-signup'])), 403);
+    for (const [flags, statuses] of [
+        [[], [201, 403]],
+        [['--signup'], [201, 201]],
+        [['--no-signup'], [403, 403]],
+        [
+            ['--no-signup', '--signup'],
+            [403, 403],
+        ],
+    ] as const) {
+        test(`with [${flags}], two new companies are answered ${statuses}`, async t => {
+            const server = await start(t, ['serve', ...flags]);
+            assert.deepEqual([await signUp(server), await signUp(server)], statuses);
+        });
+    }
+
+    test('an empty TZ makes a company that can tell the day', async t => {
+        const server = await serve(t, scratch(), [], {env: {TZ: ''}});
+        const {company, accessToken} = await clientOf(server).post('/companies', {
+            ...companyFields(),
+            timeZone: undefined,
+        });
+        assert.equal(company.timeZone, 'UTC');
+        assert.equal((await clientOf(server, accessToken).get('/dashboard')).ordersToday, 0);
     });
 
     for (const [option, value] of [

@@ -35,7 +35,7 @@ test('a start upgrades older data, after a backup that restores it as it was', a
     const {root, copiesBeforeUpgrade} = await olderData();
     await fails(['check', '--data', root], ['older release', 'feed-erp serve']);
 
-    await serve(t, root);
+    assert.match((await serve(t, root)).banner, /^Upgrading the database.*\n(.*\n)* +\d+ s +Checking references\n/);
 
     assert.deepEqual(await stateOf(root), {...AS_IT_WAS, applied: Object.keys(MIGRATIONS)});
     await succeeds(['check', '--data', root]);

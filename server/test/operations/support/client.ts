@@ -8,17 +8,28 @@ import {PASSWORD} from '../../support/company';
 export interface Address {
     port: number;
     ca?: string;
+    /** For a server whose wrong clock has misdated its certificate. */
+    rejectUnauthorized?: false;
 }
 
 /** Talks to a server on loopback, checking its certificate as a phone would. */
-export function clientOf({port, ca}: Address, accessToken?: string, options: RequestOptions = {}) {
+export function clientOf({port, ca, rejectUnauthorized}: Address, accessToken?: string, options: RequestOptions = {}) {
     async function send(method: string, path: string, body?: object) {
         const headers = {
             ...(accessToken && {authorization: `Bearer ${accessToken}`}),
             ...(body && {'content-type': 'application/json'}),
             ...options.headers,
         };
-        const sent = request({host: '127.0.0.1', port, ca, method, path, ...options, headers});
+        const sent = request({
+            host: '127.0.0.1',
+            port,
+            ca,
+            rejectUnauthorized: rejectUnauthorized ?? true,
+            method,
+            path,
+            ...options,
+            headers,
+        });
         sent.on('error', () => undefined).end(body && JSON.stringify(body));
         const [reply] = (await once(sent, 'response')) as [IncomingMessage];
         const content = await text(reply);

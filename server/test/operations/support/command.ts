@@ -5,6 +5,7 @@ import {mkdtempSync, readFileSync, rmSync, writeFileSync} from 'node:fs';
 import {tmpdir} from 'node:os';
 import {join} from 'node:path';
 import type {TestContext} from 'node:test';
+import {setTimeout as sleep} from 'node:timers/promises';
 import {fileURLToPath} from 'node:url';
 
 export const REPOSITORY = fileURLToPath(new URL('../../../..', import.meta.url));
@@ -99,4 +100,37 @@ export function withFileSizeLimit(kilobytes: number, {logIsFull = false} = {}): 
     // The shell counts in blocks of 512 bytes.
     const script = `ulimit -f ${kilobytes * 2} && exec "$@" ${logIsFull ? '2>>log' : ''}`;
     return {cwd, command: ['sh', '-c', script, 'sh', ...BUILT_COMMAND]};
+}
+
+/** The built command, with a clock that is `milliseconds` ahead of the machine's. */
+export function withClockAhead(milliseconds: number): Launch {
+    const preload = `const Real = Date, now = () => Real.now() + ${milliseconds};
+        globalThis.Date = new Proxy(Real, {
+            construct: (_, given, target) => Reflect.construct(Real, given.length ? given : [now()], target),
+            get: (_, name) => (name === 'now' ? now : Real[name]),
+        });`;
+    const [node, command] = BUILT_COMMAND;
+    return {command: [node, '--import', `data:text/javascript,${encodeURIComponent(preload)}`, command]};
+}
+
+/** The built command, which dies rather than let its heap grow past 200 MB. */
+export const WITH_MEMORY_CAP: Launch = {env: {NODE_OPTIONS: '--max-old-space-size=200'}};
+
+/** Gives the first truthy answer of `probe`. */
+export async function until<Answer>(probe: () => Answer | Promise<Answer>, what: string, seconds = 60) {
+    for (const end = performance.now() + seconds * 1000; performance.now() < end; await sleep(25)) {
+        const answer = await probe();
+        if (answer) {
+            return answer;
+        }
+    }
+    return assert.fail(`Gave up waiting for ${what}`);
+}
+
+/** Gives what `work` gives, and fails if that takes longer than `seconds`. */
+export async function within<Result>(seconds: number, work: Promise<Result>) {
+    const started = performance.now();
+    const result = await work;
+    assert.ok(performance.now() - started < seconds * 1000, `It took ${Math.round(performance.now() - started)} ms`);
+    return result;
 }
