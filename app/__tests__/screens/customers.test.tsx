@@ -158,7 +158,7 @@ test("all of a member's customers are handed over at once", async () => {
     await company.addCustomer({name: 'Hill Poultry'});
     await launchAs(company.admin);
     await openTab('Team');
-    await tap(new RegExp(company.sales.member.email), 'Hand over customers', 'Review handover');
+    await tap('Sales Executive, Sales Executive', 'Hand over customers', 'Review handover');
     see('Required');
     await pick('New Sales Executive', other.member.id);
     await tap('Review handover');
