@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
+import {runEndpoint} from '../../src/services/execute';
 import {companyOwed} from '../support/accounts';
 import {accepted, type Fields, idsOf} from '../support/client';
 import {MINUTE, testServer} from '../support/server';
@@ -36,6 +37,28 @@ test("a page gives the whole of each of its days, in the company's zone, by meth
         '2027-03-11 500.00; cheque 500.00; Sales Executive 500.00 in cheque',
     ]);
     assert.equal((await co.admin.all('listPayments', {mine: 'true', limit: 1})).length, 2);
+});
+
+test('a day in the middle of a page leaves out what is reversed, as the first and last do', async () => {
+    const co = await companyOwed(server);
+    const actor = co.sales.member;
+    for (const day of [1, 2, 3]) {
+        const now = () => new Date(`2027-04-0${day}T06:00:00.000Z`);
+        const collect = (amount: number) =>
+            runEndpoint(
+                server.store,
+                'recordPayment',
+                {customerId: co.customerId, amount, method: 'upi'},
+                {actor, now},
+            );
+        await collect(day);
+        await accepted(co.reverse(await collect(100)), 200);
+    }
+    const {days} = await co.sales.run('listPayments');
+    assert.deepEqual(
+        days.map(({date, total}) => `${date} ${total}`),
+        ['2027-04-03 3.00', '2027-04-02 2.00', '2027-04-01 1.00'],
+    );
 });
 
 test('payments are found by customer, reference or order, in their own company', async () => {

@@ -20,8 +20,8 @@ export const listCustomers: Query<'listCustomers'> = async (call, {q, phone, ids
     }
 
     const [sortKey = '', id = ''] = cursor ? readCursor(cursor, 2) : [];
-    const matches = (await searchCustomers(call, q ?? '')).matches({sortKey, id});
     const number = phone && nationalNumber(phone);
+    const matches = (await searchCustomers(call, q ?? number ?? '')).matches({sortKey, id});
     const wanted = ids && new Set(ids);
     const rest = take(
         matches,

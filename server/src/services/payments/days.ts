@@ -1,70 +1,60 @@
-import {PAYMENT_METHODS, type PaymentDay, type PaymentMethod} from '@feed-erp/domain';
-import {sql} from 'kysely';
+import {PAYMENT_METHODS, type PaymentDay} from '@feed-erp/domain';
+import {DateTime} from 'luxon';
 import {toFigure} from '../../db/values';
-import {type IdRange, idsOfDay, localTime} from '../core/calendar';
+import {idsOfDay, localTime} from '../core/calendar';
 import type {Call} from '../core/call';
+import {groupBy} from '../core/lists';
 import {fitting, type PaymentFilter} from './filter';
+import type {PaymentRow} from './records';
 
-type Day = IdRange & {date: string};
+type Subtotal = Pick<PaymentRow, 'method' | 'byMemberId' | 'byName' | 'amount'>;
 
-interface Subtotal {
-    method: PaymentMethod;
-    byMemberId: string;
-    name: string;
-    amount: bigint;
+function totalOf(rows: readonly Subtotal[]): PaymentDay['total'] {
+    return toFigure(rows.reduce((total, row) => total + row.amount, 0n));
 }
 
-function daysOf(call: Call, newestFirst: readonly {id: string; at: string}[]): Day[] {
-    const days: Day[] = [];
-    for (const {id, at} of newestFirst) {
-        const latest = days.at(-1);
-        if (!latest || id < latest.after) {
-            const local = localTime({now: new Date(at), company: call.company});
-            days.push({date: local.toFormat('yyyy-MM-dd'), ...idsOfDay(local)});
-        }
-    }
-    return days;
+function byMethodOf(rows: readonly Subtotal[]): PaymentDay['byMethod'] {
+    return PAYMENT_METHODS.flatMap(method => {
+        const own = rows.filter(row => row.method === method);
+        return own.length > 0 ? {method, amount: totalOf(own)} : [];
+    });
 }
 
-function totalsOf(rows: readonly Subtotal[]): Pick<PaymentDay, 'total' | 'byMethod'> {
-    const total = (some: readonly Subtotal[]): PaymentDay['total'] =>
-        toFigure(some.reduce((sum, row) => sum + row.amount, 0n));
-    return {
-        total: total(rows),
-        byMethod: PAYMENT_METHODS.flatMap(method => {
-            const own = rows.filter(row => row.method === method);
-            return own.length > 0 ? {method, amount: total(own)} : [];
-        }),
-    };
+function toDay(date: string, rows: readonly Subtotal[]): PaymentDay {
+    const byCollector = Array.from(
+        groupBy(rows, row => row.byMemberId),
+        ([memberId, own]) => ({memberId, name: own[0]?.byName ?? '', total: totalOf(own), byMethod: byMethodOf(own)}),
+    ).sort((a, b) => a.name.localeCompare(b.name));
+    return {date, total: totalOf(rows), byMethod: byMethodOf(rows), byCollector};
 }
 
-/** The totals of the whole of each day that these payments touch. */
+function wholeDay({db, company}: Call, filter: PaymentFilter, date: string): Promise<Subtotal[]> {
+    const {after, before} = idsOfDay(DateTime.fromISO(date, {zone: company.timeZone}));
+    const sums = db
+        .selectFrom('payments')
+        .select(({fn}) => ['method', 'byMemberId', fn.sum<bigint>('amount').as('amount')])
+        .where(fitting({...filter, before}))
+        .where('id', '>', after)
+        .where('reversedAt', 'is', null)
+        .groupBy(['method', 'byMemberId']);
+    return db
+        .selectFrom(sums.as('sums'))
+        .innerJoin('members', 'members.id', 'byMemberId')
+        .select(['method', 'byMemberId', 'name as byName', 'amount'])
+        .execute();
+}
+
+/** The totals of the whole of each day on a page. Only its first and last days can run on to another. */
 export async function paymentDays(
     call: Call,
     filter: PaymentFilter,
-    newestFirst: readonly {id: string; at: string}[],
+    page: readonly PaymentRow[],
 ): Promise<PaymentDay[]> {
-    const days = daysOf(call, newestFirst);
-    const [first, last] = [days[0], days.at(-1)];
-    if (!first || !last) {
-        return [];
+    const byDate = groupBy(page, ({at}) => localTime({now: new Date(at), company: call.company}).toISODate() ?? '');
+    const days: PaymentDay[] = [];
+    for (const [date, rows] of byDate) {
+        const atEdge = days.length === 0 || days.length === byDate.size - 1;
+        days.push(toDay(date, atEdge ? await wholeDay(call, filter, date) : rows.filter(row => !row.reversedAt)));
     }
-    const whens = days.map((day, place) => sql`when id > ${day.after} then ${sql.lit(place)}`);
-    const {rows} = await sql<Subtotal & {place: bigint | number}>`
-        select sums.*, members.name from (
-            select case ${sql.join(whens, sql` `)} end as place, method, "byMemberId", sum(amount) as amount from payments
-            where ${fitting({...filter, before: first.before})} and id > ${last.after} and "reversedAt" is null
-            group by 1, 2, 3
-        ) sums join members on members.id = sums."byMemberId" order by members."sortKey", members.id`.execute(call.db);
-
-    return days.map(({date}, place) => {
-        const ofDay = rows.filter(row => Number(row.place) === place);
-        const collectors = new Map(ofDay.map(row => [row.byMemberId, row.name]));
-        const byCollector = Array.from(collectors, ([memberId, name]) => ({
-            memberId,
-            name,
-            ...totalsOf(ofDay.filter(row => row.byMemberId === memberId)),
-        }));
-        return {date, byCollector, ...totalsOf(ofDay)};
-    });
+    return days;
 }
