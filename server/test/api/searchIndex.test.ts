@@ -6,13 +6,17 @@ import {SearchIndex} from '../../src/services/customers/searchIndex';
 
 const letters = (minLength: number, maxLength: number) =>
     fc.string({unit: fc.constantFrom('a', 'b', 'c', 'd', 'ड'), minLength, maxLength});
-const IDS = Array.from({length: 60}, (_, id) => String(id));
-/** A name, or null for a delete. */
-const batch = fc.uniqueArray(fc.tuple(fc.constantFrom(...IDS), fc.option(letters(1, 4))), {
-    selector: ([id]) => id,
-    maxLength: 40,
-    size: 'max',
-});
+const IDS = Array.from({length: 600}, (_, id) => String(id));
+/** A name, or null for a delete. Some batches stay among the recent changes, and some are too large to. */
+const batch = fc.oneof(
+    ...[5, 400].map(maxLength =>
+        fc.uniqueArray(fc.tuple(fc.constantFrom(...IDS), fc.option(letters(1, 4))), {
+            selector: ([id]) => id,
+            maxLength,
+            size: 'max',
+        }),
+    ),
+);
 
 test('every version of the search index answers as a plain reading of its customers would', () => {
     // Terms of two letters are neither initials nor long enough to be corrected.
