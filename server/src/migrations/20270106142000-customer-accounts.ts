@@ -137,4 +137,9 @@ export const addCustomerAccounts: Migration = async (db, engine, progress) => {
     await runDdl(db, engine, STATEMENTS);
     progress("Working out customers' credit");
     await runDdl(db, engine, BALANCES);
+    if (engine === 'postgres') {
+        await sql`alter table customers alter column "salesMemberId" set not null`.execute(db);
+        // Until it has looked at the new tables, it plans as if they were small.
+        await sql`analyze customers, payments, allocations, "statementEntries"`.execute(db);
+    }
 };

@@ -1,4 +1,4 @@
-import {type RawBuilder, sql, type SqlBool} from 'kysely';
+import {sql} from 'kysely';
 import {type Condition, unindexed} from '../../db/fragments';
 
 export interface PaymentFilter {
@@ -10,13 +10,17 @@ export interface PaymentFilter {
     before?: string;
 }
 
-const NARROWEST_FIRST = ['customerId', 'byMemberId', 'companyId'] as const;
-
-/** Lets the planner use only the narrowest index, or with `indexed` false none, for a query that has a better one. */
+/**
+ * Lets the planner use only the narrowest index. A query that has a better one, and keeps to the company by itself,
+ * turns `indexed` off. No condition is repeated, as PostgreSQL would expect few rows and sort them all.
+ */
 export function fitting(filter: PaymentFilter, {indexed} = {indexed: true}): Condition {
-    const conditions: RawBuilder<SqlBool>[] = NARROWEST_FIRST.filter(column => filter[column]).map((column, place) => {
+    const given = (['customerId', 'byMemberId'] as const).filter(column => filter[column]);
+    const columns = indexed && given.length === 0 ? (['companyId'] as const) : given;
+    const conditions = columns.map((column, place) => {
         const name = `payments.${column}`;
         return sql`${indexed && place === 0 ? sql.ref(name) : unindexed(name)} = ${filter[column]}`;
     });
-    return sql`${sql.join(conditions, sql` and `)}${filter.before ? sql` and payments.id < ${filter.before}` : sql``}`;
+    const page = filter.before ? sql`payments.id < ${filter.before}` : sql`true`;
+    return sql`${sql.join([...conditions, page], sql` and `)}`;
 }

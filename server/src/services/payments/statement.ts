@@ -1,5 +1,4 @@
 import {PAYMENT_METHOD_NAMES, type StatementKind} from '@feed-erp/domain';
-import {rowLimit} from '../../db/fragments';
 import {toFigure} from '../../db/values';
 import type {Query} from '../core/call';
 import {mapPage, pageFrom, writeCursor} from '../core/paging';
@@ -37,8 +36,9 @@ export const listStatement: Query<'listStatement'> = async (call, {id, limit, cu
         .select(['payments.method', 'payments.reference', 'payments.reverseReason'])
         .where('entry.customerId', '=', id)
         .where('entry.serial', '<', before)
+        // Serials have no gaps, so this is a page and one row more.
+        .where('entry.serial', '>=', before - BigInt(limit + 1))
         .orderBy('entry.serial', 'desc')
-        .limit(rowLimit(limit + 1))
         .execute();
     return mapPage(
         pageFrom(rows, limit, row => writeCursor(String(row.place))),
