@@ -52,7 +52,9 @@ export async function restoreBackup(file: string, folder: DataFolder): Promise<R
         throw new Failure(`There is no backup at ${file}.`);
     }
     // SQLite would replay a leftover log into the restored file.
-    refuseToOverwrite([folder.database, `${folder.database}-wal`, folder.postgresMarker].find(existsSync));
+    refuseToOverwrite(
+        [...['', '-wal', '-journal'].map(suffix => folder.database + suffix), folder.postgresMarker].find(existsSync),
+    );
     return attempt(`Cannot restore ${file} into ${folder.root}`, () =>
         withScratchFolder(nearestExisting(folder.root), async scratch => {
             const {createdAt, names} = await unpack(file, scratch);

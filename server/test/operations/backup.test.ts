@@ -221,7 +221,7 @@ describe('restore', () => {
         assert.deepEqual(readdirSync(data), []);
     });
 
-    for (const existing of ['feed-erp.sqlite', 'feed-erp.sqlite-wal', 'tls/ca.pem']) {
+    for (const existing of ['feed-erp.sqlite', 'feed-erp.sqlite-wal', 'feed-erp.sqlite-journal', 'tls/ca.pem']) {
         test(`never overwrites ${existing}`, async () => {
             const data = scratch();
             mkdirSync(join(data, 'tls'));

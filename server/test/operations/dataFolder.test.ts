@@ -22,7 +22,8 @@ const BACKUP = join(FIXTURES, '0.1.0/backup.tar.gz');
 
 async function runningShop(t) {
     const folder = dataFolder(scratch());
-    const server = await serve(t, folder.root, ['--backup-dir', scratch()]);
+    // Where no backup can be made, so that none has the files open while a test compares them.
+    const server = await serve(t, folder.root, ['--backup-dir', '/dev/null']);
     const shop = await openShop(server);
     const book = () => shop.at(server).send('POST', '/orders', shop.booking());
     return {folder, server, shop, book};
