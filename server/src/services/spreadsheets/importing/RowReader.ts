@@ -6,6 +6,7 @@ import type {Column, Headers} from './header';
 /** What a spreadsheet writes in an empty cell of an accounting column. */
 const NOTHING = /^[-–—]+$/;
 const EXPONENT = /^\d([.,]\d+)?e\+\d+$/i;
+const CUT_SHORT = 'The spreadsheet has cut these digits short. Format the column as text, and type them again';
 const QUOTED_LENGTH = 40;
 
 /** Reads one row's fields through the forms' own schemas. A field that is blank or at fault reads as undefined. */
@@ -60,18 +61,13 @@ export class RowReader<Field extends string> {
     /** The same for a phone number or a code, whose last digits a spreadsheet drops when it takes them for a number. */
     code(field: Field): string | undefined {
         const text = this.text(field)?.replace(/^'|^="(.*)"$/, '$1');
-        return text && EXPONENT.test(text)
-            ? this.refuse(
-                  field,
-                  'The spreadsheet has cut these digits short. Format the column as text, and type them again',
-              )
-            : text;
+        return text && EXPONENT.test(text) ? this.refuse(field, CUT_SHORT) : text;
     }
 
     /** The cell as a number would be typed, with whatever stands beside it. */
     figure(field: Field): string | undefined {
         const cell = this.cell(field);
-        return cell?.figure ?? cell?.text;
+        return cell?.figure ?? (EXPONENT.test(cell?.text ?? '') ? this.refuse(field, CUT_SHORT) : cell?.text);
     }
 
     check<Value>(field: Field, schema: z.ZodType<Value>, given: string | undefined): NonNullable<Value> | undefined {

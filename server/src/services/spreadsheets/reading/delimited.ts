@@ -3,12 +3,13 @@ import {CsvError, parse} from 'csv-parse/sync';
 import {detectDelimiter} from 'hucre/csv';
 import {
     type Cell,
+    MOST_CELLS,
     MOST_COLUMNS,
     MOST_SHEET_ROWS,
     type Sheet,
     type SheetRow,
     textCell,
-    tooManyColumns,
+    tooManyCells,
     tooManyRows,
     unreadable,
 } from './sheet';
@@ -32,16 +33,17 @@ export function readDelimited(bytes: Uint8Array): Sheet {
     const text = legacyHookDecode(bytes, 'utf-8').trimEnd();
     const delimiter = detectDelimiter(text.slice(0, LONGEST_ROW));
     const rows: SheetRow[] = [];
-    let number = 0;
+    let [number, filled] = [0, 0];
 
     function take(values: string[]): null {
         number += 1;
         const cells = values.map(cellOf);
-        if (cells.findLastIndex(Boolean) >= MOST_COLUMNS) {
-            throw tooManyColumns();
+        filled += cells.filter(Boolean).length;
+        if (cells.findLastIndex(Boolean) >= MOST_COLUMNS || filled > MOST_CELLS) {
+            throw tooManyCells();
         }
         // Empty rows count for less, as a sheet that was formatted far down is saved with them.
-        if ((cells.some(Boolean) && rows.push({number, cells}) > MOST_SHEET_ROWS) || number > 5 * MOST_SHEET_ROWS) {
+        if ((cells.some(Boolean) && rows.push({number, cells}) > MOST_SHEET_ROWS) || number > 2 * MOST_SHEET_ROWS) {
             throw tooManyRows();
         }
         return null;

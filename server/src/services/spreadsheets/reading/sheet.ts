@@ -26,6 +26,7 @@ export const HEADER_SEARCH_ROWS = 30;
 /** With the titles above the header and the totals below. */
 export const MOST_SHEET_ROWS = LIMITS.importRows + 2 * HEADER_SEARCH_ROWS;
 export const MOST_COLUMNS = 200;
+export const MOST_CELLS = 25 * MOST_SHEET_ROWS;
 
 export function textCell(value: string): Cell | undefined {
     const text = value.normalize('NFC').replace(/\s+/g, ' ').trim();
@@ -41,9 +42,9 @@ export function tooManyRows(): Problem {
     return new Problem('too_large', `A file can have ${most} rows at most. Import it in parts.`);
 }
 
-export function tooManyColumns(): Problem {
+export function tooManyCells(): Problem {
     return new Problem(
         'too_large',
-        `A file can have ${MOST_COLUMNS} columns at most. Delete those that are not needed.`,
+        'This file has too many cells. Delete the columns that are not needed, or import it in parts.',
     );
 }

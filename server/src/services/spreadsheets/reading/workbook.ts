@@ -4,20 +4,19 @@ import {type Cell as StoredCell, cellRef, type CellValue, readXlsx, streamXlsxRo
 import {format} from 'numfmt';
 import {
     type Cell,
+    MOST_CELLS,
     MOST_COLUMNS,
     MOST_SHEET_ROWS,
     type Sheet,
     textCell,
-    tooManyColumns,
+    tooManyCells,
     tooManyRows,
     unreadable,
 } from './sheet';
 
 const MB = 1024 * 1024;
-/** Room for the most rows, in 30 columns. A sheet is read as a stream, and each other part whole. */
-const UNPACKED = {all: 32 * MB, besidesSheets: 6 * MB};
-/** The reader lays out every cell up to the last one that is filled. */
-const MOST_CELLS = 1_500_000;
+/** Room for the most rows, at their widest. A sheet is read as a stream, and each other part whole. */
+const UNPACKED = {all: 28 * MB, besidesSheets: 4 * MB};
 /** What deflating nothing gives. */
 const EMPTY_DEFLATED_BYTES = 2;
 const SHOWN_DIGITS = 15;
@@ -61,11 +60,9 @@ async function usedRange(bytes: Uint8Array): Promise<string> {
         if (filledRows > MOST_SHEET_ROWS) {
             throw tooManyRows();
         }
-        if (lastColumn >= MOST_COLUMNS) {
-            throw tooManyColumns();
-        }
-        if ((lastRow + 1) * (lastColumn + 1) > MOST_CELLS) {
-            throw tooMuch();
+        // The reader lays out every cell up to the last that is filled.
+        if (lastColumn >= MOST_COLUMNS || (lastRow + 1) * (lastColumn + 1) > MOST_CELLS) {
+            throw tooManyCells();
         }
     }
     return `A1:${cellRef(lastRow, lastColumn)}`;
