@@ -96,6 +96,13 @@ describe('the queue', () => {
         see('Back gate', 'Quantity of Calf Starter');
     });
 
+    test('two products of one name are told apart by their bags', async () => {
+        const small = await company.addProduct(9, {name: 'Calf Starter', bagWeightKg: 10});
+        await bookedOrder([starter, 5], [small, 2]);
+        await launchIntoQueue();
+        see('5 Calf Starter (50 kg bag), 2 Calf Starter (10 kg bag)');
+    });
+
     test("an Administrator cannot tick two warehouses' orders", async () => {
         const warehouseId = await company.addWarehouse();
         await company.receive([[mash, 5]], {warehouseId});

@@ -47,8 +47,8 @@ describe('the register', () => {
         await launchIntoRegister();
         await setAirplaneMode(true);
         await tap(/^Lake Dairy/);
-        see('DN-2027-00001', /^Wed 10 Mar 2027/, 'Lake Dairy', /^Lakeside/, 'Call 98765 43987', 'Back gate');
-        see('Calf Starter: 20 bags', 'Weight: 1,000 kg', 'Number: MH 15 XX 0101');
+        see('DN-2027-00001', /^Wed 10 Mar 2027/, 'Lake Dairy', /^Lakeside · 98765 43987/, 'Back gate');
+        see('Calf Starter (50 kg bag): 20 bags', 'Weight: 1,000 kg', 'Vehicle: MH 15 XX 0101');
         seeNo(/₹/);
     });
 });

@@ -21,18 +21,14 @@ export function DispatchLine({planned, orderNumber}: Props): ReactElement {
     const {productName, unit} = line;
     const spokenName = orderNumber ? `${productName} for ${orderNumber}` : productName;
     const sent = isPositive(line.dispatchedQty) && `${quantity(line.dispatchedQty)} sent earlier`;
+    const progress = dotted(`${quantity(remaining)} to go`, sent, onHand && `${quantity(onHand)} on hand`);
     return (
         <QuantityField
             name={field}
             spokenName={spokenName}
             productName={productName}
             unit={unit}
-            detail={dotted(
-                `${quantity(remaining)} to go`,
-                sent,
-                onHand && `${quantity(onHand)} on hand`,
-                productNote(line),
-            )}>
+            detail={[productNote(line), progress].filter(Boolean).join('\n')}>
             {(typed, fill) => {
                 if (typed && exceeds(typed, canGo)) {
                     return (

@@ -1,4 +1,4 @@
-import {cargoOf, customerWords, fold, LIMITS} from '@feed-erp/domain';
+import {cargoOf, fold, LIMITS} from '@feed-erp/domain';
 import {type ReactElement, useEffect, useMemo, useState} from 'react';
 import {Button} from '../../components/Button';
 import {type Choice, Choices} from '../../components/Choices';
@@ -9,9 +9,9 @@ import {Screen} from '../../containers/Screen';
 import {WarehouseChoices} from '../../containers/WarehouseChoices';
 import {useOpenOrders} from '../../hooks/useOpenOrders';
 import {useRead} from '../../hooks/useRead';
-import {useSearch} from '../../hooks/useSearch';
 import {useWorkspace} from '../../hooks/useWorkspace';
 import {useAppNavigation} from '../../navigation/routes';
+import {useOrderSearch} from '../orders/useOrderSearch';
 import {describeCargo} from './goods';
 import {LoadBar} from './LoadBar';
 import {usePendingDispatches} from './pendingDispatches';
@@ -24,17 +24,14 @@ const NOTHING = {title: 'Nothing to dispatch', hint: 'Orders appear here as soon
 const NO_MATCH = {title: 'No order matches', hint: 'Try the last digits of the number, or part of the name.'};
 const MINUTE_MS = 60_000;
 
-const wordsOf = ({order}: QueuedOrder): string =>
-    customerWords({name: order.customerName, locality: order.customerLocality, phone: order.customerPhone});
-const numberOf = ({order}: QueuedOrder): string => order.number;
-const townOf = ({order}: QueuedOrder): string => fold(order.customerLocality);
+const townOf = (order: QueuedOrder): string => fold(order.customerLocality);
 
 /** Each town with its number of orders, the one that has waited longest first. */
 function townsIn(queue: readonly QueuedOrder[] = []): Choice[] {
     const towns = new Map<string, {name: string; count: number}>();
-    for (const queued of queue.filter(townOf)) {
-        const {name = queued.order.customerLocality, count = 0} = towns.get(townOf(queued)) ?? {};
-        towns.set(townOf(queued), {name, count: count + 1});
+    for (const order of queue.filter(townOf)) {
+        const {name = order.customerLocality, count = 0} = towns.get(townOf(order)) ?? {};
+        towns.set(townOf(order), {name, count: count + 1});
     }
     return [...towns].map(([value, {name, count}]) => ({value, label: `${name} (${count})`}));
 }
@@ -66,7 +63,7 @@ export function DispatchQueueScreen(): ReactElement {
         () =>
             queue &&
             dueFirst(
-                queue.filter(({order}) => !warehouseId || order.warehouseId === warehouseId),
+                queue.filter(order => !warehouseId || order.warehouseId === warehouseId),
                 today,
             ),
         [queue, warehouseId, today],
@@ -75,16 +72,16 @@ export function DispatchQueueScreen(): ReactElement {
     const searching = text.trim() !== '';
     // A search looks in every town, and a town whose last order has gone no longer narrows the queue.
     const town = !searching && towns.some(({value}) => value === chosenTown) ? chosenTown : '';
-    const found = useSearch(inWarehouse, wordsOf, text, numberOf);
-    const shown = town ? found?.filter(queued => townOf(queued) === town) : found;
+    const found = useOrderSearch(inWarehouse, text);
+    const shown = town ? found?.filter(order => townOf(order) === town) : found;
 
     const {ticked, tick, clear} = useTicks(queue);
-    const loadFrom = ticked[0]?.order.warehouseId;
+    const loadFrom = ticked[0]?.warehouseId;
     // Read ahead, so that the sheet opens with them.
-    const likely = loadFrom ?? shown?.[0]?.order.warehouseId;
+    const likely = loadFrom ?? shown?.[0]?.warehouseId;
     useRead('listVehicles', likely ? {warehouseId: likely} : null);
 
-    function groupOf({order}: QueuedOrder): string {
+    function groupOf(order: QueuedOrder): string {
         const day = laterDay(order, today);
         return day ? `For ${formats.date(day)}` : 'To send now';
     }
@@ -103,7 +100,7 @@ export function DispatchQueueScreen(): ReactElement {
                         onClear={clear}
                         onLoad={() =>
                             navigation.navigate('DispatchSheet', {
-                                orderIds: ticked.map(({order}) => order.id),
+                                orderIds: ticked.map(order => order.id),
                                 warehouseId: loadFrom,
                             })
                         }
@@ -126,18 +123,18 @@ export function DispatchQueueScreen(): ReactElement {
             <ItemList
                 read={{...read, data: shown, key: [warehouseId, town, text].join()}}
                 empty={searching ? NO_MATCH : NOTHING}
-                keyOf={({order}) => order.id}
+                keyOf={order => order.id}
                 groupOf={searching ? undefined : groupOf}
                 summaryOf={group => ({total: describeCargo(cargoOf(group.flatMap(({goods}) => goods)), formats)})}
                 firstRows={6}>
-                {queued => {
-                    const {id, warehouseId: from} = queued.order;
+                {order => {
+                    const {id, warehouseId: from} = order;
                     const fits = from === (loadFrom ?? from) && ticked.length < LIMITS.ordersInLoad;
                     return (
                         <QueueRow
-                            queued={queued}
+                            order={order}
                             now={now}
-                            ticked={ticked.includes(queued)}
+                            ticked={ticked.includes(order)}
                             tickable={fits && !pending.has(id)}
                             ticking={ticked.length > 0}
                             unconfirmed={!!pending.get(id)?.unconfirmed}

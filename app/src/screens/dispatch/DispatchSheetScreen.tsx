@@ -29,8 +29,9 @@ export function DispatchSheetScreen({route: {params}}: RouteProps<'DispatchSheet
     const offline = useOffline();
 
     // An order that is opened from its own screen may not be in the copy.
-    const [firstId] = ids;
-    const apart = useOrder(read.data?.some(({id}) => ids.includes(id)) ? undefined : firstId);
+    const inCopy = useRef(false);
+    inCopy.current ||= !!read.data?.some(({id}) => ids.includes(id));
+    const apart = useOrder(inCopy.current ? undefined : ids[0]);
     const queue = [...(read.data ?? []), ...(apart.data && !apart.error ? [apart.data] : [])];
     const chosen = useRef<OrderDetail[]>([]);
     if (chosen.current.length === 0) {

@@ -18,7 +18,7 @@ interface Props {
 /** The running total of the ticked orders, and what to fetch for them. */
 export function LoadBar({ticked, onClear, onLoad}: Props): ReactElement {
     const {formats} = useWorkspace();
-    const goods = ticked.flatMap(queued => queued.goods);
+    const goods = ticked.flatMap(order => order.goods);
     return (
         <>
             <ScrollView style={styles.totals}>

@@ -7,7 +7,7 @@ import {useWorkspace} from '../../hooks/useWorkspace';
 import {useAppNavigation} from '../../navigation/routes';
 import {describeWait, dotted, type Formats} from '../../utils/formats';
 import {ORDER_TAGS} from '../../utils/labels';
-import {cargoFigures, listGoods} from './goods';
+import {byProduct, cargoFigures, listGoods} from './goods';
 import {useMarkSeen, useNewsOf} from './OrderNews';
 import type {QueuedOrder} from './queue';
 
@@ -31,7 +31,7 @@ function waitTag({createdAt}: OrderDetail, now: number): TagProps {
 }
 
 interface Props {
-    queued: QueuedOrder;
+    order: QueuedOrder;
     now: number;
     ticked: boolean;
     /** It can join the orders that are ticked. */
@@ -43,9 +43,8 @@ interface Props {
     onTick(order: OrderDetail, ticked: boolean): void;
 }
 
-export const QueueRow = memo(({queued, now, ticked, tickable, ticking, unconfirmed, onTick}: Props): ReactElement => {
-    const {order, goods, cargo, shortages} = queued;
-    const {id, number, status, warehouseId, note} = order;
+export const QueueRow = memo(({order, now, ticked, tickable, ticking, unconfirmed, onTick}: Props): ReactElement => {
+    const {id, number, status, warehouseId, note, goods, cargo, shortages} = order;
     const {formats} = useWorkspace();
     const navigation = useAppNavigation();
     const news = useNewsOf(order);
@@ -70,7 +69,7 @@ export const QueueRow = memo(({queued, now, ticked, tickable, ticking, unconfirm
             title={order.customerName}
             subtitle={dotted(number, order.customerLocality)}
             {...cargoFigures(cargo, formats)}
-            detail={listGoods(goods, formats) + (note ? `\n“${note}”` : '')}
+            detail={listGoods(byProduct(goods), formats) + (note ? `\n“${note}”` : '')}
             tags={[
                 news && {label: news, tone: 'info'},
                 unconfirmed && {label: 'Not confirmed', tone: 'attention'},

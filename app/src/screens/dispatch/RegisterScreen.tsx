@@ -14,7 +14,7 @@ import {useWorkspace} from '../../hooks/useWorkspace';
 import {type RouteProps, useAppNavigation} from '../../navigation/routes';
 import {GUTTER, themedStyles, useColors} from '../../styles/theme';
 import {dotted, type Formats} from '../../utils/formats';
-import {cargoFigures, describeCargo, listGoods} from './goods';
+import {byProduct, cargoFigures, describeCargo, listGoods} from './goods';
 
 const NOTHING = {title: 'Nothing has left yet', hint: 'Every dispatch is listed here, under its day and its truck.'};
 const NO_MATCH = {
@@ -66,8 +66,8 @@ function DispatchRow({dispatch}: {dispatch: Dispatch}): ReactElement {
     return (
         <Row
             title={dispatch.customerName}
-            subtitle={dotted(number, dispatch.customerLocality, formats.time(dispatch.at))}
-            detail={listGoods(dispatch.lines, formats)}
+            subtitle={dotted(number, dispatch.customerLocality)}
+            detail={dotted(formats.time(dispatch.at), listGoods(byProduct(dispatch.lines), formats))}
             {...(undoneAt === null && figures)}
             tags={[undoneAt !== null && {label: 'Undone', tone: 'wrong'}]}
             onPress={() => navigation.navigate('Slip', {id, orderId})}

@@ -29,6 +29,7 @@ import {productNote} from '../../utils/productNote';
 import {OrderChanges} from '../orders/OrderChanges';
 import {OrderHeading} from '../orders/OrderHeading';
 import {returnSummary} from './returnSummary';
+import {FooterScroll} from './SheetNotices';
 
 const TITLE = 'Return goods';
 
@@ -114,12 +115,18 @@ function Form({current}: {current: OrderDetail}): ReactElement {
             form={{...form, blocked: form.blocked || tooMuch}}
             submitLabel="Review return"
             footer={
-                <>
-                    <OrderChanges order={order} seenRevision={seenRevision}>
-                        {allowed && <Button label="Carry on" look="outlined" onPress={carryOn} />}
-                    </OrderChanges>
-                    {!allowed && <Notice tone="wrong" text={refusal} />}
-                </>
+                (changed || !allowed) && (
+                    <>
+                        <FooterScroll>
+                            <OrderChanges order={order} seenRevision={seenRevision} />
+                        </FooterScroll>
+                        {allowed ? (
+                            <Button label="Carry on" look="outlined" onPress={carryOn} />
+                        ) : (
+                            <Notice tone="wrong" text={refusal} />
+                        )}
+                    </>
+                )
             }>
             <OrderHeading order={order} />
             <SectionHeader title="How much came back?" />

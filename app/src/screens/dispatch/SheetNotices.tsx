@@ -1,5 +1,5 @@
 import type {OrderDetail} from '@feed-erp/domain';
-import type {ReactElement} from 'react';
+import type {ReactElement, ReactNode} from 'react';
 import {ScrollView, StyleSheet} from 'react-native';
 import {Button} from '../../components/Button';
 import {Notice} from '../../components/Notice';
@@ -11,6 +11,11 @@ import type {PendingWrite} from '../../services/pendingWrites';
 import {dotted} from '../../utils/formats';
 import {OrderChanges} from '../orders/OrderChanges';
 import type {PlannedOrder} from './load';
+
+/** Keeps a long notice in a footer from crowding out the form. */
+export function FooterScroll({children}: {children: ReactNode}): ReactElement {
+    return <ScrollView style={styles.scroll}>{children}</ScrollView>;
+}
 
 interface ChangedProps {
     planned: PlannedOrder;
@@ -32,13 +37,13 @@ export function ChangedOrder({planned, current, alone, onRefill, onLeaveOff, onC
     return (
         <>
             {!alone && <Text kind="strong">{dotted(order.customerName, order.number)}</Text>}
-            <ScrollView style={styles.changes}>
+            <FooterScroll>
                 {latest.revision > seenRevision ? (
                     <OrderChanges order={latest} seenRevision={seenRevision} />
                 ) : (
                     <Notice tone="attention" text="This order is no longer in this warehouse's queue." />
                 )}
-            </ScrollView>
+            </FooterScroll>
             <Button look="outlined" {...(current ? {label: 'Fill in what is left', onPress: onRefill} : without)} />
         </>
     );
@@ -55,4 +60,4 @@ export function EarlierWrite({write}: {write: PendingWrite}): ReactElement {
     );
 }
 
-const styles = StyleSheet.create({changes: {maxHeight: 150}});
+const styles = StyleSheet.create({scroll: {maxHeight: 150}});

@@ -4,7 +4,6 @@ import {ScrollView} from 'react-native';
 import {Button} from '../../components/Button';
 import {Block, Facts, Heading, SectionHeader} from '../../components/Layout';
 import {Notice} from '../../components/Notice';
-import {PhoneLink} from '../../components/PhoneLink';
 import {Text} from '../../components/Text';
 import {Loaded} from '../../containers/Loaded';
 import {Screen} from '../../containers/Screen';
@@ -14,6 +13,7 @@ import {useWarehouses} from '../../hooks/useWarehouses';
 import {useOffline, useWorkspace} from '../../hooks/useWorkspace';
 import {type RouteProps, useAppNavigation} from '../../navigation/routes';
 import {dotted} from '../../utils/formats';
+import {withBagWeight} from './goods';
 import {productFacts, weightFact} from './loadSummary';
 
 const TITLE = 'Slip';
@@ -73,23 +73,15 @@ function Slip({dispatch, read}: {dispatch: Dispatch; read: Read<unknown>}): Reac
                 <SectionHeader title={dispatch.number} total={left} note={dotted(company.name, warehouse)} />
                 <Heading
                     name={dispatch.customerName}
-                    reference={dotted(dispatch.customerLocality, dispatch.orderNumber)}
+                    reference={`${dotted(dispatch.customerLocality, customerPhone)}\n${dispatch.orderNumber}`.trim()}
                 />
-                {!!(customerPhone || orderNote) && (
-                    <Block flush>
-                        {!!customerPhone && <PhoneLink phone={customerPhone} />}
-                        {!!orderNote && <Notice tone="info" title="Note" text={orderNote} />}
-                    </Block>
-                )}
-                <SectionHeader title="Goods" />
-                <Block>
-                    <Facts facts={[...productFacts(lines, formats), weightFact(lines, formats)]} />
-                </Block>
-                <SectionHeader title="Vehicle" />
-                <Block>
+                <Block flush>
+                    {!!orderNote && <Notice tone="info" text={orderNote} />}
                     <Facts
                         facts={[
-                            {label: 'Number', value: dispatch.vehicleNo, strong: true},
+                            ...productFacts(lines.map(withBagWeight), formats),
+                            weightFact(lines, formats),
+                            {label: 'Vehicle', value: dispatch.vehicleNo, strong: true},
                             {label: 'Driver', value: dotted(dispatch.driverName, dispatch.driverPhone)},
                             {label: 'Sent by', value: dispatch.byName},
                         ]}

@@ -11,7 +11,7 @@ import {useBeforeWrite} from '../../hooks/useBeforeWrite';
 import {useOrder} from '../../hooks/useOpenOrders';
 import {useWorkspace} from '../../hooks/useWorkspace';
 import {useWriteForm} from '../../hooks/useWriteForm';
-import type {RouteProps} from '../../navigation/routes';
+import {type RouteProps, useAppNavigation} from '../../navigation/routes';
 import {dotted} from '../../utils/formats';
 import {OrderChanges} from '../orders/OrderChanges';
 import {productFacts} from './loadSummary';
@@ -26,7 +26,8 @@ interface Props {
 
 function Form(current: Props): ReactElement {
     const {order, dispatch} = useBeforeWrite(current, 'undoDispatch', current.dispatch.id);
-    const {member, formats} = useWorkspace();
+    const {member, formats, reads} = useWorkspace();
+    const navigation = useAppNavigation();
     const [seenRevision, setSeenRevision] = useState(order.revision);
     const changed = order.revision > seenRevision;
     const undoable = canUndo(member, dispatch, new Date());
@@ -36,6 +37,11 @@ function Form(current: Props): ReactElement {
         values: {reason: ''},
         extraInput: () => ({expectedRevision: seenRevision}),
         label: () => `undoing of ${dispatch.number}`,
+        onSaved(undone) {
+            // The slip underneath must not offer Undo again while it is fetched.
+            reads.setQueryData(['getDispatch', {id: undone.id}], undone);
+            navigation.goBack();
+        },
         blocked: changed || !undoable,
     });
     const reference = dotted(dispatch.number, dispatch.vehicleNo, formats.moment(dispatch.at));

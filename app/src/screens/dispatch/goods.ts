@@ -1,11 +1,17 @@
 import {add, type Cargo, type Goods, isPositive, type OrderDetail, type OrderLine, remainingOf} from '@feed-erp/domain';
 import {dotted, type Formats} from '../../utils/formats';
+import {productNote} from '../../utils/productNote';
 
 export type NamedGoods = Goods & Pick<OrderLine, 'productId' | 'productName'>;
 
 /** The lines that have something left, each with that as its quantity. */
 export function goodsToGo({lines}: OrderDetail): OrderLine[] {
     return lines.map(line => ({...line, quantity: remainingOf(line)})).filter(line => isPositive(line.quantity));
+}
+
+export function withBagWeight(goods: NamedGoods): NamedGoods {
+    const note = productNote({bagWeightKg: goods.bagWeightKg});
+    return note ? {...goods, productName: `${goods.productName} (${note})`} : goods;
 }
 
 /** One entry for each product: what has to be fetched from the stacks. */
@@ -15,7 +21,10 @@ export function byProduct(goods: readonly NamedGoods[]): NamedGoods[] {
         const earlier = totals.get(each.productId);
         totals.set(each.productId, earlier ? {...earlier, quantity: add(earlier.quantity, each.quantity)} : each);
     }
-    return [...totals.values()];
+    const products = [...totals.values()];
+    const hasTwin = (each: NamedGoods): boolean =>
+        products.some(other => other !== each && other.productName === each.productName);
+    return products.map(each => (hasTwin(each) ? withBagWeight(each) : each));
 }
 
 /** `40 Calf Starter, 12.5 kg Molasses`. */

@@ -12,7 +12,7 @@ import {
     subtract,
     ZERO,
 } from '@feed-erp/domain';
-import {byProduct, goodsToGo} from './goods';
+import {byProduct} from './goods';
 import {planQueue} from './queue';
 import type {OnHand} from './useOnHand';
 
@@ -151,7 +151,10 @@ export function goesInFull({lines}: PlannedOrder): boolean {
     return lines.every(({going, remaining}) => !exceeds(remaining, going));
 }
 
-/** The older orders that would be short of a product that the load takes, each with what it would be missing. */
+/**
+ * The older orders that would be short of a product that the load takes, each with what it would be missing. The load
+ * and the queue are of one warehouse, oldest first.
+ */
 export function leftShort(
     load: readonly PlannedOrder[],
     queue: readonly OrderDetail[],
@@ -165,13 +168,9 @@ export function leftShort(
     };
     const overtaken = (line: OrderLine): boolean =>
         going.some(({orderId, productId}) => productId === line.productId && orderId > line.orderId);
-    const others = queue.filter(
-        order =>
-            order.warehouseId === load[0]?.order.warehouseId &&
-            !load.some(planned => planned.order.id === order.id) &&
-            goodsToGo(order).some(line => taken.has(line.productId)),
-    );
+    const newest = load[load.length - 1]?.order.id ?? '';
+    const others = queue.filter(({id}) => id < newest && !load.some(({order}) => order.id === id));
     return planQueue(others, after)
-        .map(({order, shortages}) => ({order, missing: shortages.filter(overtaken)}))
+        .map(order => ({order, missing: order.shortages.filter(overtaken)}))
         .filter(({missing}) => missing.length > 0);
 }

@@ -11,8 +11,7 @@ import {
 import {goodsToGo} from './goods';
 import type {OnHand} from './useOnHand';
 
-export interface QueuedOrder {
-    order: OrderDetail;
+export interface QueuedOrder extends OrderDetail {
     goods: OrderLine[];
     cargo: Cargo;
     /** The lines that stock cannot cover once the older orders have had theirs, each with what is missing. */
@@ -34,7 +33,7 @@ export function planQueue(orders: readonly OrderDetail[], onHand: OnHand): Queue
             const missing = subtract(line.quantity, there);
             return isPositive(missing) ? [{...line, quantity: missing}] : [];
         });
-        return {order, goods, cargo: cargoOf(goods), shortages};
+        return {...order, goods, cargo: cargoOf(goods), shortages};
     });
 }
 
@@ -45,7 +44,7 @@ export function laterDay({deliverOn}: OrderDetail, today: string): string | unde
 
 /** Puts the orders for later days last, day by day, and otherwise keeps the order. */
 export function dueFirst(queue: readonly QueuedOrder[], today: string): QueuedOrder[] {
-    const dayOf = ({order}: QueuedOrder): string => laterDay(order, today) ?? today;
+    const dayOf = (order: QueuedOrder): string => laterDay(order, today) ?? today;
     const days = [...new Set(queue.map(dayOf))].sort();
     return days.flatMap(day => queue.filter(each => dayOf(each) === day));
 }

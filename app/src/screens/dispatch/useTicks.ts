@@ -20,7 +20,7 @@ export function useTicks(queue: readonly QueuedOrder[] = []): Ticks {
     const memberId = useWorkspace().member.id;
     const [ticks, setTicks] = useState<Partial<Record<string, string>>>({});
     return {
-        ticked: queue.filter(({order}) => order.id in ticks && ticks[order.id] === stateOf(order, memberId)),
+        ticked: queue.filter(order => order.id in ticks && ticks[order.id] === stateOf(order, memberId)),
         tick: useCallback(
             (order, on) => setTicks(last => ({...last, [order.id]: on ? stateOf(order, memberId) : undefined})),
             [memberId],
