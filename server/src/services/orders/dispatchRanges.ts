@@ -30,7 +30,11 @@ export async function latestDispatches(
     limit: number,
 ): Promise<DispatchKey[]> {
     const ranges = warehouseIds.map((id): Condition => sql`"warehouseId" = ${id} and ${idBefore(before)}`);
-    const merged = mergedRanges<DispatchKey>('dispatches', [...KEY_COLUMNS], ranges, {direction: 'desc', limit});
+    const merged = mergedRanges<DispatchKey>('dispatches', [...KEY_COLUMNS], ranges, {
+        direction: 'desc',
+        limit,
+        covers: false,
+    });
     return (await merged.execute(db)).rows;
 }
 

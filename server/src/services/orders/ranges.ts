@@ -9,8 +9,17 @@
  * range, and hide with `unindexed` any column whose index would mislead them.
  */
 import {isOpen, ORDER_STATUSES, type OrderStatus} from '@feed-erp/domain';
-import {type Expression, type SelectQueryBuilder, sql} from 'kysely';
-import {anyOf, type Condition, type Direction, idSet, mergedRanges, rowLimit, unindexed} from '../../db/fragments';
+import {type SelectQueryBuilder, sql} from 'kysely';
+import {
+    anyOf,
+    type Condition,
+    type Direction,
+    idSet,
+    likely,
+    mergedRanges,
+    rowLimit,
+    unindexed,
+} from '../../db/fragments';
 import type {Db} from '../../db/store';
 import type {Tables} from '../../db/tables';
 import type {Scope} from '../catalogue/warehouses';
@@ -65,23 +74,29 @@ function owingsOf({unpaid}: OrderFilter): number[] {
     return unpaid ? [1] : [0, 1];
 }
 
-function ofMembersCustomers(memberId: string, customerId: Expression<string> = sql.ref('customerId')): Condition {
-    return sql`${customerId} in (select id from customers where customers."salesMemberId" = ${memberId})`;
+function ofMembersCustomers(memberId: string): Condition {
+    return sql`"customerId" in (select id from customers where customers."salesMemberId" = ${memberId})`;
+}
+
+/** The filter's tests that no index answers. */
+function testsOf({memberId, conditions = []}: OrderFilter): readonly Condition[] {
+    if (!memberId) {
+        return conditions;
+    }
+    const ofCustomer = ofMembersCustomers(memberId);
+    return [sql`("salesMemberId" = ${memberId} or ${ofCustomer})`, ...conditions];
+}
+
+function idsWithin({after, before}: OrderFilter): Condition {
+    return sql`${after ? sql` and id > ${after}` : sql``}${before ? sql` and id < ${before}` : sql``}`;
 }
 
 /** All of the filter that does not choose a range, to follow another condition. */
-function within({after, before, memberId, conditions = []}: OrderFilter): Condition {
-    const all = [
-        after && sql`id > ${after}`,
-        before && sql`id < ${before}`,
-        memberId &&
-            sql`(${unindexed('salesMemberId')} = ${memberId} or ${ofMembersCustomers(memberId, unindexed('customerId'))})`,
-        ...conditions,
-    ];
-    return sql`${sql.join(
-        all.flatMap(condition => (condition ? sql` and ${condition}` : [])),
-        sql``,
-    )}`;
+function within(filter: OrderFilter): Condition {
+    const tests = testsOf(filter);
+    return tests.length > 0
+        ? sql`${idsWithin(filter)} and ${likely(sql`${sql.join(tests, sql` and `)}`)}`
+        : idsWithin(filter);
 }
 
 /** Naming every value of both columns lets an index be searched past them, down to the id. */
@@ -110,7 +125,8 @@ export async function firstOrders(db: Db, filter: OrderFilter, limit: number): P
             (owing): Condition => sql`${shared} and ${sql.raw(`status = '${status}' and owing = ${owing}`)}`,
         ),
     );
-    const merged = mergedRanges<OrderKey>('orders', ['id', 'customerId'], ranges, {direction: filter.direction, limit});
+    const paging = {direction: filter.direction, limit, covers: testsOf(filter).length === 0};
+    const merged = mergedRanges<OrderKey>('orders', ['id', 'customerId'], ranges, paging);
     return (await merged.execute(db)).rows;
 }
 
@@ -140,13 +156,10 @@ export function firstOrdersOf(
 
 /** The orders that pass the filter, for a query that brings an index of its own. */
 function selectPassing(db: Db, filter: OrderFilter): SelectQueryBuilder<Tables, 'orders', OrderKey> {
-    const {scope, customerId} = filter;
     return db
         .selectFrom('orders')
         .select(['id', 'customerId'])
-        .where(unindexed(scope.column), '=', scope.id)
-        .$if(Boolean(customerId), query => query.where(unindexed('customerId'), '=', customerId ?? ''))
-        .where(sql<boolean>`(${inAnyRange(filter)}) is true`);
+        .where(likely(sql`${ownerOf(filter)} and ${inAnyRange(filter)}`));
 }
 
 /**
@@ -154,13 +167,13 @@ function selectPassing(db: Db, filter: OrderFilter): SelectQueryBuilder<Tables, 
  * of history. So there the orders that they booked and those of their customers are each read from an index, and merged.
  */
 export async function firstListed(call: Call, filter: OrderFilter, limit: number): Promise<OrderKey[]> {
-    const {memberId, direction, after, before} = filter;
+    const {memberId, direction} = filter;
     if (!memberId || isNarrow(filter) || filter.unpaid) {
         return firstOrders(call.db, filter, limit);
     }
     const rest = {...filter, memberId: undefined};
     const booked = await selectPassing(call.db, rest)
-        .where(sql<boolean>`"salesMemberId" = ${memberId}${within({scope: filter.scope, direction, after, before})}`)
+        .where(sql<boolean>`"salesMemberId" = ${memberId}${idsWithin(filter)}`)
         .orderBy('id', direction)
         .limit(rowLimit(limit))
         .execute();
