@@ -18,6 +18,13 @@ export function anyOf(ids: readonly string[]): RawBuilder<string> {
     return sql`(select key from json_each(${idSet(ids)}))`;
 }
 
+const LONGEST_LIST = 64;
+
+/** `anyOf`, but a short list is spelt out. PostgreSQL takes any JSON for 100 keys, and may scan a table for just one. */
+export function oneOf(keys: readonly string[]): RawBuilder<string> {
+    return keys.length > 0 && keys.length <= LONGEST_LIST ? sql`(${sql.join(keys)})` : anyOf(keys);
+}
+
 /** A table of the ids, to join. It spares SQLite the temporary index that it builds for an IN. */
 export function wanted(set: Expression<string>): AliasedRawBuilder<{key: string}, 'wanted'> {
     return sql<{key: string}>`json_each(${set})`.as('wanted');

@@ -7,7 +7,10 @@ import {toFigure, toFigureOrNull} from '../../db/values';
 import {type Scope, selectWarehousesIn} from '../catalogue/warehouses';
 import type {IdRange} from '../core/calendar';
 import type {Call} from '../core/call';
+import {newestFirst} from './dispatchRecords';
 
+/** SQLite merges 500 at most. */
+const RANGES_AT_ONCE = 100;
 const KEY_COLUMNS = ['id', 'year', 'orderId', 'customerId', 'vehicleKey'] as const;
 
 /** What a search needs to know of a dispatch. */
@@ -19,23 +22,32 @@ export async function warehouseIdsIn({db}: Call, scope: Scope): Promise<string[]
         : (await selectWarehousesIn(db, scope).execute()).map(row => row.id);
 }
 
-function idBefore(before: string | undefined): Condition {
-    return before ? sql`id < ${before}` : sql`true`;
+/** The newest of several index ranges that are each in order of id. */
+export async function latestInRanges(
+    {db}: Call,
+    ranges: Condition[],
+    before: string | undefined,
+    limit: number,
+): Promise<DispatchKey[]> {
+    const bounded = before ? ranges.map((range): Condition => sql`${range} and id < ${before}`) : ranges;
+    const paging = {direction: 'desc', limit, covers: false} as const;
+    return (await mergedRanges<DispatchKey>('dispatches', [...KEY_COLUMNS], bounded, paging).execute(db)).rows;
 }
 
 export async function latestDispatches(
-    {db}: Call,
+    call: Call,
     warehouseIds: string[],
     before: string | undefined,
     limit: number,
 ): Promise<DispatchKey[]> {
-    const ranges = warehouseIds.map((id): Condition => sql`"warehouseId" = ${id} and ${idBefore(before)}`);
-    const merged = mergedRanges<DispatchKey>('dispatches', [...KEY_COLUMNS], ranges, {
-        direction: 'desc',
-        limit,
-        covers: false,
-    });
-    return (await merged.execute(db)).rows;
+    const found: DispatchKey[] = [];
+    for (let start = 0; start < warehouseIds.length; start += RANGES_AT_ONCE) {
+        const ranges = warehouseIds
+            .slice(start, start + RANGES_AT_ONCE)
+            .map((id): Condition => sql`"warehouseId" = ${id}`);
+        found.push(...(await latestInRanges(call, ranges, before, limit)));
+    }
+    return found.sort(newestFirst).slice(0, limit);
 }
 
 export function totalCargo(parts: readonly Cargo[]): Cargo {

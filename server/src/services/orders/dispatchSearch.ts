@@ -1,10 +1,10 @@
 import {type NumberSearch, PHONE_MIN_DIGITS, readNumberSearch, vehicleKey} from '@feed-erp/domain';
 import {type Expression, sql} from 'kysely';
-import {anyOf, type Condition, rowLimit, unindexed} from '../../db/fragments';
+import {oneOf, type Condition, rowLimit, unindexed} from '../../db/fragments';
 import type {Call} from '../core/call';
 import {type History, rowsOfMatches} from '../customers/histories';
 import {searchCustomers} from '../customers/search';
-import {type DispatchKey, latestDispatches} from './dispatchRanges';
+import {type DispatchKey, latestDispatches, latestInRanges} from './dispatchRanges';
 import {newestFirst} from './dispatchRecords';
 
 type Found = Pick<DispatchKey, 'id' | 'customerId'>;
@@ -22,7 +22,7 @@ interface Register extends Call {
 }
 
 /** With more vehicles than this, the latest dispatches are likely to fill a page sooner than each vehicle's. */
-const FEW_VEHICLES = 8;
+const FEW_VEHICLES = 16;
 const LATEST_TO_READ = 1_000;
 /** One or two digits are somewhere in nearly every vehicle's number, so they are looked for only at its end. */
 const FEW_DIGITS = /^\d{1,2}$/;
@@ -51,21 +51,26 @@ function latestWhere(
 async function asVehicle(register: Register, typed: string): Promise<DispatchSearch[]> {
     const {db, warehouseIds} = register;
     const part = vehicleKey(typed);
-    const rows = await db
+    const containing = await db
         .selectFrom('vehicles')
-        .select('key')
+        .select(['warehouseId', 'key'])
         .where('warehouseId', 'in', warehouseIds)
         .where(sql<boolean>`replace(key, ${part}, '') <> key`)
         .execute();
-    const keys = new Set(rows.map(row => row.key).filter(key => !FEW_DIGITS.test(part) || key.endsWith(part)));
+    const vehicles = containing.filter(({key}) => !FEW_DIGITS.test(part) || key.endsWith(part));
+    const keys = new Set(vehicles.map(vehicle => vehicle.key));
     const matches = (dispatch: DispatchKey): boolean => keys.has(dispatch.vehicleKey);
 
     async function latest(before: string | undefined, limit: number): Promise<Found[]> {
-        const recent =
-            keys.size > FEW_VEHICLES ? await latestDispatches(register, warehouseIds, before, LATEST_TO_READ) : [];
-        const found = recent.filter(matches);
-        const condition: Condition = sql`"warehouseId" in (${sql.join(warehouseIds)}) and "vehicleKey" in ${anyOf([...keys])}`;
-        return found.length >= limit ? found.slice(0, limit) : latestWhere(register, condition, {before, limit});
+        if (vehicles.length <= FEW_VEHICLES) {
+            const ranges = vehicles.map(
+                ({warehouseId, key}): Condition => sql`"warehouseId" = ${warehouseId} and "vehicleKey" = ${key}`,
+            );
+            return latestInRanges(register, ranges, before, limit);
+        }
+        const found = (await latestDispatches(register, warehouseIds, before, LATEST_TO_READ)).filter(matches);
+        const ofAny: Condition = sql`"warehouseId" in ${oneOf(warehouseIds)} and "vehicleKey" in ${oneOf([...keys])}`;
+        return found.length >= limit ? found.slice(0, limit) : latestWhere(register, ofAny, {before, limit});
     }
     return keys.size > 0 ? [{matches, latest}] : [];
 }
@@ -82,7 +87,7 @@ async function asCustomer(register: Register, typed: string): Promise<DispatchSe
         const history: History<Found> = {
             readAfter: (lastId, count) => latestDispatches(register, register.warehouseIds, lastId ?? before, count),
             readOf: (customerIds, count) =>
-                latestWhere(register, sql`"customerId" in ${anyOf(customerIds)}`, {before, limit: count}),
+                latestWhere(register, sql`"customerId" in ${oneOf(customerIds)}`, {before, limit: count}),
         };
         return rowsOfMatches(history, search, limit);
     }

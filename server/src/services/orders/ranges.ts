@@ -10,16 +10,7 @@
  */
 import {isOpen, ORDER_STATUSES, type OrderStatus} from '@feed-erp/domain';
 import {type SelectQueryBuilder, sql} from 'kysely';
-import {
-    anyOf,
-    type Condition,
-    type Direction,
-    idSet,
-    likely,
-    mergedRanges,
-    rowLimit,
-    unindexed,
-} from '../../db/fragments';
+import {oneOf, type Condition, type Direction, likely, mergedRanges, rowLimit, unindexed} from '../../db/fragments';
 import type {Db} from '../../db/store';
 import type {Tables} from '../../db/tables';
 import type {Scope} from '../catalogue/warehouses';
@@ -151,7 +142,7 @@ export function firstOrdersOf(
     customerIds: string[],
     limit: number,
 ): Promise<OrderKey[]> {
-    return firstAmong(call, filter, sql`"customerId" in ${anyOf(customerIds)}`, limit);
+    return firstAmong(call, filter, sql`"customerId" in ${oneOf(customerIds)}`, limit);
 }
 
 /** The orders that pass the filter, for a query that brings an index of its own. */
@@ -160,6 +151,24 @@ function selectPassing(db: Db, filter: OrderFilter): SelectQueryBuilder<Tables, 
         .selectFrom('orders')
         .select(['id', 'customerId'])
         .where(likely(sql`${ownerOf(filter)} and ${inAnyRange(filter)}`));
+}
+
+const FEW_ORDERS = 1_000;
+
+/** The orders of the member's customers, provided that so few pass the filter that all can be read. */
+async function ofCustomersIfFew(db: Db, filter: OrderFilter, memberId: string): Promise<OrderKey[] | undefined> {
+    const orders = await firstOrders(db, filter, FEW_ORDERS);
+    if (orders.length === FEW_ORDERS) {
+        return undefined;
+    }
+    const customers = await db
+        .selectFrom('customers')
+        .select('id')
+        .where('id', 'in', oneOf([...new Set(orders.map(order => order.customerId))]))
+        .where(unindexed('salesMemberId'), '=', memberId)
+        .execute();
+    const theirs = new Set(customers.map(customer => customer.id));
+    return orders.filter(order => theirs.has(order.customerId));
 }
 
 /**
@@ -180,12 +189,14 @@ export async function firstListed(call: Call, filter: OrderFilter, limit: number
     // Once their bookings fill the page, only their customers' orders among those can change it.
     const [edge] = booked.slice(limit - 1);
     const among = edge ? {...rest, [direction === 'asc' ? 'before' : 'after']: edge.id} : rest;
-    const others = await firstAmong(call, among, ofMembersCustomers(memberId), limit);
+    const others =
+        (edge && (await ofCustomersIfFew(call.db, among, memberId))) ??
+        (await firstAmong(call, among, ofMembersCustomers(memberId), limit));
     const keys = [...new Map([...booked, ...others].map(key => [key.id, key])).values()];
     return keys.sort((a, b) => (a.id < b.id === (direction === 'asc') ? -1 : 1)).slice(0, limit);
 }
 
-/** The orders of one year that have any of these serials. */
+/** The orders of one year that have any of these serials, of which there is at least one. */
 export function numberedOrders(
     {db, company}: Call,
     filter: OrderFilter,
@@ -194,7 +205,7 @@ export function numberedOrders(
 ): Promise<OrderKey[]> {
     return selectPassing(db, filter)
         .where(where => where.and({companyId: company.id, year}))
-        .where('serial', 'in', sql<bigint>`(select cast(key as bigint) from json_each(${idSet(serials.map(String))}))`)
+        .where('serial', 'in', sql<bigint>`(${sql.join(serials.map(sql.lit))})`)
         .orderBy(unindexed('id'), filter.direction)
         .limit(rowLimit(limit))
         .execute();

@@ -43,10 +43,10 @@ function bySerials(call: Call, {year: typedYear}: NumberSearch, serialsUpTo: (la
             .execute();
         const found: OrderKey[] = [];
         for (const {year, serial} of counters) {
-            if (found.length < limit && (!typedYear || typedYear === Number(year))) {
-                found.push(
-                    ...(await numberedOrders(call, filter, {year, serials: serialsUpTo(Number(serial))}, limit)),
-                );
+            const wanted = found.length < limit && (!typedYear || typedYear === Number(year));
+            const serials = wanted ? serialsUpTo(Number(serial)) : [];
+            if (serials.length > 0) {
+                found.push(...(await numberedOrders(call, filter, {year, serials}, limit)));
             }
         }
         return found.slice(0, limit);
