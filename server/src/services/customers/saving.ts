@@ -131,6 +131,9 @@ async function postOpeningBalances(call: WriteCall, openings: readonly OpeningCh
  * first new one takes the call's `newRecordId`.
  */
 export async function saveCustomers(call: WriteCall, customers: readonly CustomerToSave[]): Promise<string[]> {
+    if (customers.length === 0) {
+        return [];
+    }
     const stored = await storedCustomers(call, customers);
     const firstNew = customers.find(fields => !fields.id);
     const rows: Row[] = [];
