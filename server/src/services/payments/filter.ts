@@ -1,5 +1,5 @@
 import {sql} from 'kysely';
-import {type Condition, unindexed} from '../../db/fragments';
+import type {Condition} from '../../db/fragments';
 
 export interface PaymentFilter {
     companyId: string;
@@ -18,8 +18,9 @@ export function fitting(filter: PaymentFilter, {indexed} = {indexed: true}): Con
     const given = (['customerId', 'byMemberId'] as const).filter(column => filter[column]);
     const columns = indexed && given.length === 0 ? (['companyId'] as const) : given;
     const conditions = columns.map((column, place) => {
-        const name = `payments.${column}`;
-        return sql`${indexed && place === 0 ? sql.ref(name) : unindexed(name)} = ${filter[column]}`;
+        const equal = sql`${sql.ref(`payments.${column}`)} = ${filter[column]}`;
+        // `is true` hides the index, but not the column's statistics.
+        return indexed && place === 0 ? equal : sql`(${equal}) is true`;
     });
     const page = filter.before ? sql`payments.id < ${filter.before}` : sql`true`;
     return sql`${sql.join([...conditions, page], sql` and `)}`;

@@ -1,6 +1,6 @@
 import {PHONE_MIN_DIGITS, plainText, readNumberSearch, referenceKey} from '@feed-erp/domain';
 import {type SelectQueryBuilder, sql} from 'kysely';
-import {anyOf, rowLimit, unindexed} from '../../db/fragments';
+import {anyOf, type Condition, rowLimit, unindexed} from '../../db/fragments';
 import type {Tables} from '../../db/tables';
 import type {Call} from '../core/call';
 import {rowsOfMatches} from '../customers/histories';
@@ -77,6 +77,11 @@ const byOrderNumber: Finder = async (call, filter, typed, limit) => {
     return newestOfFew(call, keys(call, filter, false).where('payments.id', 'in', money), limit);
 };
 
+/** PostgreSQL takes any JSON set for 100 ids, and would read the whole table for one customer's payments. */
+function ofCustomers({store}: Call, ids: string[]): Condition {
+    return store.engine === 'sqlite' ? sql`"customerId" in ${anyOf(ids)}` : sql`"customerId" = any(${ids})`;
+}
+
 const byCustomer: Finder = async (call, filter, typed, limit) => {
     if (FEW_DIGITS.test(plainText(typed))) {
         return [];
@@ -88,8 +93,7 @@ const byCustomer: Finder = async (call, filter, typed, limit) => {
     return rowsOfMatches(
         {
             readAfter: (before = filter.before, size) => newest(keys(call, {...filter, before}, true), size),
-            readOf: (ids, size) =>
-                newestOfFew(call, keys(call, filter, false).where('customerId', 'in', anyOf(ids)), size),
+            readOf: (ids, size) => newestOfFew(call, keys(call, filter, false).where(ofCustomers(call, ids)), size),
         },
         search,
         limit,
