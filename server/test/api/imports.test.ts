@@ -51,6 +51,7 @@ const TABS =
 for (const [form, content] of Object.entries({
     'a clean file': CLEAN,
     'pasted cells': TABS,
+    'cells with more commas than tabs': `Feeds, Ltd\n${TABS.replace('-1500', '-1,500\t\t')}`,
     'a byte order mark': `\ufeff${CLEAN}`,
     "Excel's Unicode text": Buffer.from(`\ufeff${TABS}`, 'utf16le'),
     'semicolons and old Mac line ends': TABS.replaceAll('\t', ';').replaceAll('\r\n', '\r'),

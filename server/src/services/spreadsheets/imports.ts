@@ -2,12 +2,6 @@ import {type ImportResult, importResult} from '@feed-erp/domain';
 import {findWarehouse} from '../catalogue/warehouses';
 import {type Call, type Command, NothingSaved, type WriteCall} from '../core/call';
 import type {Plan} from './importing/plan';
-import type {Sheet} from './reading/sheet';
-
-// Import code and its libraries are loaded when first needed, which keeps them out of an idle server's memory.
-async function readSheet(file: string): Promise<Sheet> {
-    return (await import('./reading/file')).readSheet(file);
-}
 
 async function carryOut(call: WriteCall, {result, save}: Plan, dryRun?: boolean): Promise<ImportResult> {
     if (dryRun || result.faultCount > 0) {
@@ -27,11 +21,12 @@ async function replay({db}: Call, id: string): Promise<ImportResult> {
     return importResult.parse(JSON.parse(result));
 }
 
+// The readers and their libraries are loaded when first needed, which keeps them out of an idle server's memory.
 export const importCustomers: Command<'importCustomers'> = {
     replay,
     async apply(call, {file, dryRun}) {
         const {planCustomers} = await import('./importing/customers');
-        return carryOut(call, await planCustomers(call, await readSheet(file)), dryRun);
+        return carryOut(call, await planCustomers(call, file), dryRun);
     },
 };
 
@@ -42,6 +37,6 @@ export const importProducts: Command<'importProducts'> = {
             await findWarehouse(call, warehouseId);
         }
         const {planProducts} = await import('./importing/products');
-        return carryOut(call, await planProducts(call, await readSheet(file), warehouseId), dryRun);
+        return carryOut(call, await planProducts(call, file, warehouseId), dryRun);
     },
 };

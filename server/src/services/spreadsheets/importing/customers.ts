@@ -3,12 +3,11 @@ import {sql, type SqlBool} from 'kysely';
 import {toFigure, toFigureOrNull} from '../../../db/values';
 import type {Call, WriteCall} from '../../core/call';
 import {type CustomerToSave, saveCustomers} from '../../customers/saving';
-import type {Sheet} from '../reading/sheet';
 import {BALANCE_HEADERS, chooseBalance, isBalanceField, readBalance} from './balances';
 import {CustomerMatcher} from './CustomerMatcher';
 import {outcomeOf, type Plan, type PlannedRow, resultOf} from './plan';
 import type {RowReader} from './RowReader';
-import {type Layout, nameRows, tableOf} from './table';
+import {type Layout, nameRows, readTable} from './table';
 
 const HEADERS = {
     name: ['Name', 'Customer', 'Customer Name', 'Party', 'Party Name', 'Dealer', 'Display Name', 'Particulars'],
@@ -137,8 +136,8 @@ function identify(row: RowReader<Field>, fields: Fields, matcher: CustomerMatche
     return candidate?.stored;
 }
 
-export async function planCustomers(call: WriteCall, sheet: Sheet): Promise<Plan> {
-    const table = tableOf(sheet, LAYOUT);
+export async function planCustomers(call: WriteCall, file: string): Promise<Plan> {
+    const table = await readTable(file, LAYOUT);
     const money = (amount: Figure): string => formatMoney(amount, call.company.currency);
     const sellers = await sellersOf(call);
     const matcher = new CustomerMatcher<Candidate>();

@@ -59,14 +59,17 @@ function inTwoRows<Field>(upper: SheetRow, lower: SheetRow, fieldOf: Lookup<Fiel
     return {columns, score: holdsRecord ? 0 : knownIn(columns) + (joined ? 0.5 : -0.5)};
 }
 
-/** The row, or pair of rows, with the most known headers. */
-export function findHeader<Field extends string>(rows: SheetRow[], headers: Headers<Field>): Header<Field> | undefined {
+export function lookupIn<Field extends string>(headers: Headers<Field>): Lookup<Field> {
     const fields = new Map(
         (Object.keys(headers) as Field[]).flatMap(field =>
             headers[field].map(name => [headerKey(name), field] as const),
         ),
     );
-    const fieldOf: Lookup<Field> = text => fields.get(headerKey(text));
+    return text => fields.get(headerKey(text));
+}
+
+/** The row, or pair of rows, with the most known headers. */
+export function findHeader<Field extends string>(rows: SheetRow[], fieldOf: Lookup<Field>): Header<Field> | undefined {
     const candidates = rows.slice(0, HEADER_SEARCH_ROWS).flatMap((row, index) => {
         const next = rows[index + 1];
         const single = {...inOneRow(row, fieldOf), height: index + 1};

@@ -15,11 +15,10 @@ import {selectProducts, toProduct} from '../../catalogue/productRecords';
 import {findProductFaults, type ProductToSave, saveProducts, skuKeyOf} from '../../catalogue/saveProducts';
 import type {WriteCall} from '../../core/call';
 import {withChanges} from '../../core/changes';
-import type {Sheet} from '../reading/sheet';
 import {type OpeningStock, openingStockAt} from './openingStock';
 import {outcomeOf, type Plan, type PlannedRow, resultOf} from './plan';
 import type {RowReader} from './RowReader';
-import {nameRows, tableOf} from './table';
+import {nameRows, readTable} from './table';
 
 const HEADERS = {
     name: ['Name', 'Product', 'Item', 'Item Name', 'Product Name'],
@@ -116,9 +115,9 @@ function describe(
     return {name, details: [sku, weight, `${formatMoney(price, currency)} a ${unit}`, opening]};
 }
 
-export async function planProducts(call: WriteCall, sheet: Sheet, warehouseId?: string | null): Promise<Plan> {
+export async function planProducts(call: WriteCall, file: string, warehouseId?: string | null): Promise<Plan> {
     const {db, company, now} = call;
-    const table = tableOf<Field>(sheet, {headers: HEADERS, keys: ['name', 'sku']});
+    const table = await readTable<Field>(file, {headers: HEADERS, keys: ['name', 'sku']});
     const find = productFinder((await selectProducts(db).where('companyId', '=', company.id).execute()).map(toProduct));
     const planned: PlannedRow[] = [];
     const toSave: {row: Row; product: ProductToSave}[] = [];

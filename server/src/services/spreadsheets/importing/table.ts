@@ -1,6 +1,7 @@
 import {type ImportFault, LIMITS} from '@feed-erp/domain';
-import {type Sheet, type SheetRow, tooManyRows, unreadable} from '../reading/sheet';
-import {type Column, findHeader, headerKey, type Headers} from './header';
+import {readSheet} from '../reading/file';
+import {type SheetRow, tooManyRows, unreadable} from '../reading/sheet';
+import {type Column, findHeader, headerKey, type Headers, lookupIn} from './header';
 import {RowReader} from './RowReader';
 
 export interface Layout<Field extends string> {
@@ -53,10 +54,12 @@ function recordsAmong<Field>(body: SheetRow[], keyColumns: Column<Field>[]): She
     return body.filter((row, place) => !isFooter(row, place) && !isTotal(row) && keysOf(row).join() !== headerKeys);
 }
 
-/** Finds the header and the records under it. */
-export function tableOf<Field extends string>({rows, delimited}: Sheet, layout: Layout<Field>): Table<Field> {
+/** Reads a file, and finds its header and the records under it. */
+export async function readTable<Field extends string>(file: string, layout: Layout<Field>): Promise<Table<Field>> {
     const {headers, keys, choose = known => known} = layout;
-    const header = findHeader(rows, headers);
+    const fieldOf = lookupIn(headers);
+    const {rows, delimited} = await readSheet(file, text => fieldOf(text) !== undefined);
+    const header = findHeader(rows, fieldOf);
     const keyColumns = header?.columns.filter(({field}) => field && keys.includes(field)) ?? [];
     if (!header || keyColumns.length === 0) {
         const names = keys.flatMap(key => headers[key]).join(', ');

@@ -3,6 +3,8 @@ import {CsvError, parse} from 'csv-parse/sync';
 import {detectDelimiter} from 'hucre/csv';
 import {
     type Cell,
+    HEADER_SEARCH_ROWS,
+    type IsHeader,
     MOST_CELLS,
     MOST_COLUMNS,
     MOST_SHEET_ROWS,
@@ -28,10 +30,17 @@ function cellOf(value: string): Cell | undefined {
         : cell;
 }
 
+/** The line with the most known headers. Among the others, grouped digits would pass for separators. */
+function headerLineOf(text: string, isHeader: IsHeader): string {
+    const lines = text.slice(0, LONGEST_ROW).split(/[\r\n]+/, 2 * HEADER_SEARCH_ROWS);
+    const known = lines.map(line => line.split(/[,;|\t]/, MOST_COLUMNS).filter(isHeader).length);
+    return lines[known.indexOf(Math.max(...known))] ?? '';
+}
+
 /** Reads a CSV file, or cells pasted from a spreadsheet. */
-export function readDelimited(bytes: Uint8Array): Sheet {
+export function readDelimited(bytes: Uint8Array, isHeader: IsHeader): Sheet {
     const text = legacyHookDecode(bytes, 'utf-8').trimEnd();
-    const delimiter = detectDelimiter(text.slice(0, LONGEST_ROW));
+    const delimiter = detectDelimiter(headerLineOf(text, isHeader));
     const rows: SheetRow[] = [];
     let [number, filled] = [0, 0];
 

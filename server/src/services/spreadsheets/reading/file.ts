@@ -1,13 +1,13 @@
 import {LIMITS, Problem} from '@feed-erp/domain';
 import {readDelimited} from './delimited';
-import {type Sheet, unreadable} from './sheet';
+import {type IsHeader, type Sheet, unreadable} from './sheet';
 import {readWorkbook} from './workbook';
 
 const ZIP = '504b0304';
 /** How both an xls workbook and one with a password begin. */
 const COMPOUND_FILE = 'd0cf11e0';
 
-export async function readSheet(base64: string): Promise<Sheet> {
+export async function readSheet(base64: string, isHeader: IsHeader): Promise<Sheet> {
     if (/[^\w+/=\s-]/.test(base64)) {
         throw unreadable("Must be the file's bytes in base64");
     }
@@ -22,5 +22,5 @@ export async function readSheet(base64: string): Promise<Sheet> {
     if (start === COMPOUND_FILE) {
         throw unreadable('It is an old xls workbook, or has a password. Save it as xlsx, with no password');
     }
-    return start === ZIP ? readWorkbook(bytes) : readDelimited(bytes);
+    return start === ZIP ? readWorkbook(bytes) : readDelimited(bytes, isHeader);
 }

@@ -22,6 +22,8 @@ export interface Sheet {
     delimited: boolean;
 }
 
+export type IsHeader = (text: string) => boolean;
+
 export const HEADER_SEARCH_ROWS = 30;
 /** With the titles above the header and the totals below. */
 export const MOST_SHEET_ROWS = LIMITS.importRows + 2 * HEADER_SEARCH_ROWS;
