@@ -10,21 +10,12 @@ import {counted, dotted} from '../../utils/formats';
 
 const OUTCOMES: Record<string, string> = {added: 'new', updated: 'updated', unchanged: 'unchanged'};
 
-function Summary({name, result}: {name: string; result: ImportResult}): ReactElement {
+function Summary({result}: {result: ImportResult}): ReactElement {
     const {formats} = useWorkspace();
-    const {faults, faultCount, balanceTotal, notes, columns, ignoredColumns, firstRows} = result;
-    const listed = faults.length < faultCount ? `The first ${faults.length} are` : 'Each is';
+    const {balanceTotal, notes, columns, ignoredColumns, firstRows} = result;
     return (
         <>
-            <Heading name={name} />
-            <Block flush>
-                {faultCount > 0 && (
-                    <Notice
-                        tone="wrong"
-                        title={`${counted(faultCount, 'fault')}, so nothing can be saved`}
-                        text={`${listed} listed below. Correct the rows, and check them again.`}
-                    />
-                )}
+            <Block>
                 <Facts
                     facts={[
                         {label: 'New', value: String(result.added)},
@@ -50,7 +41,6 @@ function Summary({name, result}: {name: string; result: ImportResult}): ReactEle
             {firstRows.map(row => (
                 <Row key={row.row} title={row.name} subtitle={dotted(...row.details)} caption={OUTCOMES[row.outcome]} />
             ))}
-            {faultCount > 0 && <SectionHeader title="Faults" />}
         </>
     );
 }
@@ -59,9 +49,29 @@ function renderFault({item: {row, column, message}}: {item: ImportFault}): React
     return <Row icon="alert-circle-outline" title={dotted(`Row ${row}`, column)} subtitle={message} />;
 }
 
-/** What the server made of a file, before anything is saved. */
-export function ImportPreview(props: {name: string; result: ImportResult}): ReactElement {
+/** What the server made of a file, before anything is saved. Faults come first. */
+export function ImportPreview({name, result}: {name: string; result: ImportResult}): ReactElement {
+    const {faults, faultCount} = result;
+    const listed = faults.length < faultCount ? `the first ${faults.length}, listed here` : 'the rows listed here';
+    const header = (
+        <>
+            <Heading name={name} />
+            {faultCount > 0 && (
+                <Notice
+                    strip
+                    tone="wrong"
+                    title={`${counted(faultCount, 'fault')}, so nothing can be saved`}
+                    text={`Correct ${listed}, and check again.`}
+                />
+            )}
+        </>
+    );
     return (
-        <FlatList data={props.result.faults} renderItem={renderFault} ListHeaderComponent={<Summary {...props} />} />
+        <FlatList
+            data={faults}
+            renderItem={renderFault}
+            ListHeaderComponent={header}
+            ListFooterComponent={<Summary result={result} />}
+        />
     );
 }
