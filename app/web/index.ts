@@ -1,4 +1,5 @@
 import './withoutEval';
+import './idleDeadline';
 import {AppRegistry} from 'react-native';
 import {name} from '../app.json';
 import {App} from '../src/App';

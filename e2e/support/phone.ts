@@ -64,20 +64,25 @@ export class Phone {
         this.lastTap = {...point, at: Date.now()};
     }
 
-    /** Two taps on one spot, whatever is there by the second. */
-    async doubleTap(control: Locator, gapMs = 200): Promise<void> {
+    /**
+     * Two taps on one spot, the second once `next` is under the finger. They are stamped 200 ms apart, as a touch
+     * screen stamps them, however long a busy machine takes between them.
+     */
+    async doubleTap(control: Locator, next = control): Promise<void> {
         await this.page.waitForTimeout(DOUBLE_TAP.ms);
         const {x, y} = await this.centreOf(control);
         const session = await this.page.context().newCDPSession(this.page);
-        // Each touch carries its own time, as a phone's does, so that a busy machine cannot stretch the gap.
-        const start = Date.now();
-        for (const at of [start, start + gapMs]) {
-            await this.page.waitForTimeout(Math.max(0, at - Date.now()));
+        const touch = async (at: number): Promise<void> => {
             const timestamp = at / 1000;
             await session.send('Input.dispatchTouchEvent', {type: 'touchStart', touchPoints: [{x, y}], timestamp});
             await session.send('Input.dispatchTouchEvent', {type: 'touchEnd', touchPoints: [], timestamp});
-        }
-        this.lastTap = {x, y, at: Date.now()};
+        };
+        const start = Date.now();
+        await touch(start);
+        await Promise.all([next.waitFor(), this.page.waitForTimeout(200)]);
+        await touch(start + 200);
+        // Whatever the second tap did has time to show.
+        await this.page.waitForTimeout(DOUBLE_TAP.ms);
     }
 
     private centreOf(control: Locator): Promise<{x: number; y: number}> {
