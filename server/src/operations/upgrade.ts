@@ -11,7 +11,7 @@ import {attempt} from './failure';
  * A migration may rewrite gigabytes in one transaction. A write-ahead log would take every page twice, and sorting in
  * memory would take more than a small machine has. The next opening sets these back.
  */
-const FOR_MIGRATING = ['journal_mode = delete', 'temp_store = file', 'cache_size = -131072'];
+const FOR_MIGRATING = ['journal_mode = delete', 'temp_store = file'];
 
 /** Named after the schema that it holds, so that an upgrade which keeps failing does not fill the disk. */
 async function backUpBeforeUpgrade(folder: DataFolder, schemaName: string): Promise<void> {
