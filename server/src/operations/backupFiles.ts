@@ -1,4 +1,4 @@
-import {readdirSync} from 'node:fs';
+import {readdir} from 'node:fs/promises';
 import {DateTime} from 'luxon';
 
 const KEPT = {daily: 7, weekly: 4};
@@ -17,8 +17,8 @@ export function backupName(series: string, now: Date): string {
 }
 
 /** Newest first. One that is dated after `now` shows that a clock was wrong, so it is neither counted nor deleted. */
-export function backupsIn(directory: string, series: string, now: Date): BackupFile[] {
-    return readdirSync(directory)
+export async function backupsIn(directory: string, series: string, now: Date): Promise<BackupFile[]> {
+    return (await readdir(directory))
         .sort()
         .reverse()
         .flatMap(name => {

@@ -1,5 +1,5 @@
 import {execFile} from 'node:child_process';
-import {mkdirSync, rmSync} from 'node:fs';
+import {mkdir, rm} from 'node:fs/promises';
 import {constants, setPriority} from 'node:os';
 import {join} from 'node:path';
 import type {Store} from '../db/store';
@@ -49,10 +49,11 @@ export function backUpDaily(
     const record: BackupRecord = {failed: false};
     reportBackups(store, record);
 
+    // Nothing here is synchronous, as the backup disk may be asleep or across a network.
     async function backUpIfDue(series: string, signal: AbortSignal): Promise<void> {
-        mkdirSync(directory, {recursive: true, mode: PRIVATE_FOLDER});
+        await mkdir(directory, {recursive: true, mode: PRIVATE_FOLDER});
         const now = new Date();
-        record.lastAt = backupsIn(directory, series, now)[0]?.madeAt.toJSDate();
+        record.lastAt = (await backupsIn(directory, series, now))[0]?.madeAt.toJSDate();
         if (record.lastAt && now.getTime() - record.lastAt.getTime() < DAY_MS) {
             return;
         }
@@ -61,7 +62,9 @@ export function backUpDaily(
             removeAbandonedScratch(directory),
         );
         record.lastAt = now;
-        surplusAmong(backupsIn(directory, series, now)).forEach(({name}) => rmSync(join(directory, name)));
+        await Promise.all(
+            surplusAmong(await backupsIn(directory, series, now)).map(({name}) => rm(join(directory, name))),
+        );
     }
 
     return repeat(WAIT_MS.afterStart, async signal => {

@@ -4,12 +4,12 @@ import {
     linkSync,
     mkdtempSync,
     openSync,
-    readdirSync,
     renameSync,
     rmSync,
     statSync,
     writeFileSync,
 } from 'node:fs';
+import {readdir, rm} from 'node:fs/promises';
 import {basename, dirname, join} from 'node:path';
 
 export const PRIVATE_FOLDER = 0o700;
@@ -41,14 +41,14 @@ function isRunning(pid: number): boolean {
 }
 
 /** A process that was killed leaves its scratch folder, which may hold a whole copy of the database. */
-export function removeAbandonedScratch(parent: string): void {
-    for (const name of readdirSync(parent)) {
+export async function removeAbandonedScratch(parent: string): Promise<void> {
+    for (const name of await readdir(parent)) {
         const [isScratch, owner] = SCRATCH_NAME.exec(name) ?? [];
         const path = join(parent, name);
         const found = isScratch && statSync(path, {throwIfNoEntry: false});
         if (found && found.uid === process.getuid?.()) {
             if (owner ? !isRunning(Number(owner)) : Date.now() - found.mtimeMs > UNOWNED_SCRATCH_MS) {
-                rmSync(path, {recursive: true, force: true});
+                await rm(path, {recursive: true, force: true});
             }
         }
     }
@@ -59,7 +59,7 @@ export async function withScratchFolder<Result>(
     parent: string,
     work: (scratch: string) => Result | Promise<Result>,
 ): Promise<Result> {
-    removeAbandonedScratch(parent);
+    await removeAbandonedScratch(parent);
     const scratch = mkdtempSync(join(parent, `.feed-erp-${process.pid}-`));
     const remove = (): void => rmSync(scratch, {recursive: true, force: true});
     process.once('exit', remove);

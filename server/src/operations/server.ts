@@ -73,7 +73,7 @@ async function startParts(settings: ServerSettings, undo: (() => unknown)[]): Pr
     if (!databaseUrl) {
         undo.push(await lockFolder(folder));
     }
-    removeAbandonedScratch(folder.root);
+    await removeAbandonedScratch(folder.root);
     const store = await openForServing(settings);
     undo.push(() => store.close());
 

@@ -68,12 +68,12 @@ test('in --backup-dir it removes its own surplus backups and no other file', asy
     assert.deepEqual(listing(join(data, 'backups')), []);
 });
 
-test('day after day, 7 daily and 4 weekly backups are kept', () => {
+test('day after day, 7 daily and 4 weekly backups are kept', async () => {
     const directory = scratch();
     for (let day = 0; day < 70; day += 1) {
         const now = new Date(Date.parse('2027-01-01T09:00:00Z') + day * DAY);
         writeFileSync(join(directory, backupName('series', now)), '');
-        surplusAmong(backupsIn(directory, 'series', now)).forEach(({name}) => rmSync(join(directory, name)));
+        surplusAmong(await backupsIn(directory, 'series', now)).forEach(({name}) => rmSync(join(directory, name)));
     }
     const mondays = ['02-08', '02-15', '02-22', '03-01'];
     const days = ['03-05', '03-06', '03-07', '03-08', '03-09', '03-10', '03-11'];
