@@ -123,6 +123,7 @@ test('wet bags are written off, dispatch stops at on-hand, and the remainder is 
     await admin.fill({Reason: 'No more stock'});
     await admin.tap('Close remainder');
     await expect(admin.fact(/^Remainder closed by Office.*No more stock/)).toBeVisible();
+    await expect(admin.text('Closed short')).toHaveCount(1);
     await expect(manager.text('Nothing to dispatch')).toBeVisible();
 });
 
