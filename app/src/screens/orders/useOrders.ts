@@ -8,6 +8,9 @@ import type {OrderFilter} from '../../navigation/screens/selling';
 import type {Formats} from '../../utils/formats';
 import {useOrderSearch} from './useOrderSearch';
 
+/** Every booking in the company has the list fetched again, so a page is a few screenfuls and no more. */
+const PAGE_SIZE = 25;
+
 /** A filter as the server is asked for it, and as the device applies it without a signal. */
 interface Rule {
     query: Input<'listOrders'>;
@@ -43,9 +46,10 @@ export function useOrders(filter: OrderFilter, text: string): Read<Order[]> {
     const {member, formats} = useWorkspace();
     const offline = useOffline();
     const rule = useMemo(() => ruleOf(filter, member.id, formats), [filter, member.id, formats]);
+    const query = {...rule.query, limit: PAGE_SIZE};
     const q = useDebounced(text.trim()) || undefined;
-    const listed = usePages('listOrders', {...rule.query, q});
-    const unsearched = usePages('listOrders', offline ? {...rule.query, q: undefined} : null);
+    const listed = usePages('listOrders', {...query, q});
+    const unsearched = usePages('listOrders', offline ? query : null);
     const open = useOpenOrders();
 
     const onDevice = useMemo(
