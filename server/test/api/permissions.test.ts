@@ -1,12 +1,12 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
 import {type EndpointName, ENDPOINTS} from '@feed-erp/domain';
-import {type Client, clientOf, refused} from '../support/client';
+import {accepted, type Client, clientOf, idsOf, refused} from '../support/client';
 import {testCompany} from '../support/company';
 import {type MemberEndpoint, validInputs} from '../support/scene';
 import {testServer} from '../support/server';
 
-const BEFORE_SIGN_IN = ['createCompany', 'signIn', 'redeemCode', 'refresh', 'signOut'];
+const BEFORE_SIGN_IN = ['createCompany', 'signIn', 'redeemCode', 'refresh', 'signOut', 'changePassword'];
 const COLUMNS = ['admin', 'sales', 'colleague', 'manager', 'neighbour', 'outsider'] as const;
 
 /**
@@ -16,12 +16,16 @@ const COLUMNS = ['admin', 'sales', 'colleague', 'manager', 'neighbour', 'outside
  */
 const EXPECTED: Record<MemberEndpoint, number[]> = {
     getProfile: [200, 200, 200, 200, 200, 200],
+    changeProfile: [200, 200, 200, 200, 200, 200],
+    changeCompany: [200, 403, 403, 403, 403, 200],
     listInvites: [200, 403, 403, 403, 403, 200],
     createInvite: [201, 403, 403, 403, 403, 404],
     revokeInvite: [204, 403, 403, 403, 403, 404],
     listMembers: [200, 403, 403, 403, 403, 200],
     changeMember: [200, 403, 403, 403, 403, 404],
     issueResetCode: [200, 403, 403, 403, 403, 404],
+    getResetCode: [200, 403, 403, 403, 403, 404],
+    revokeResetCode: [204, 403, 403, 403, 403, 404],
     listWarehouses: [200, 200, 200, 200, 200, 200],
     createWarehouse: [201, 403, 403, 403, 403, 201],
     changeWarehouse: [200, 403, 403, 403, 403, 404],
@@ -33,20 +37,37 @@ const EXPECTED: Record<MemberEndpoint, number[]> = {
     listMovements: [200, 200, 200, 200, 403, 404],
     adjustStock: [201, 403, 403, 403, 403, 404],
     listCustomers: [200, 200, 200, 403, 403, 200],
+    listDebtors: [200, 200, 200, 403, 403, 200],
     syncDirectory: [200, 200, 200, 403, 403, 200],
     getCustomer: [200, 200, 200, 403, 403, 404],
     createCustomer: [201, 201, 201, 403, 403, 201],
     changeCustomer: [200, 200, 403, 403, 403, 404],
     deleteCustomer: [204, 204, 403, 403, 403, 404],
+    countCustomersOf: [200, 403, 403, 403, 403, 404],
+    handOverCustomers: [200, 403, 403, 403, 403, 404],
     listOrders: [200, 200, 200, 200, 403, 404],
+    listOpenOrders: [200, 200, 200, 200, 200, 200],
+    getOpenOrders: [200, 200, 200, 200, 200, 200],
     getOrder: [200, 200, 200, 200, 403, 404],
     bookOrder: [201, 201, 201, 403, 403, 404],
+    amendOrder: [200, 200, 403, 403, 403, 404],
     cancelOrder: [200, 200, 403, 403, 403, 404],
     closeOrder: [200, 403, 403, 403, 403, 404],
+    returnGoods: [200, 403, 403, 200, 403, 404],
     dispatchOrder: [201, 403, 403, 201, 403, 404],
+    createLoad: [201, 403, 403, 201, 403, 404],
+    undoDispatch: [200, 403, 403, 200, 403, 404],
+    listDispatches: [200, 200, 200, 200, 403, 404],
+    getDispatch: [200, 200, 200, 200, 403, 404],
     listVehicles: [200, 403, 403, 200, 403, 404],
     listPayments: [200, 200, 200, 403, 403, 404],
     recordPayment: [201, 201, 201, 403, 403, 404],
+    getPayment: [200, 200, 200, 403, 403, 404],
+    reversePayment: [200, 403, 403, 403, 403, 404],
+    recordRefund: [201, 403, 403, 403, 403, 404],
+    useCredit: [200, 200, 200, 403, 403, 404],
+    getAccount: [200, 200, 200, 403, 403, 404],
+    listStatement: [200, 200, 200, 403, 403, 404],
     listReceipts: [200, 403, 403, 200, 403, 404],
     getReceipt: [200, 403, 403, 200, 403, 404],
     expectReceipt: [201, 403, 403, 403, 403, 404],
@@ -55,6 +76,12 @@ const EXPECTED: Record<MemberEndpoint, number[]> = {
     rejectReceipt: [200, 403, 403, 200, 403, 404],
     getDashboard: [200, 403, 403, 403, 403, 200],
     getWorkload: [200, 403, 403, 200, 403, 404],
+    getBackupStatus: [200, 403, 403, 403, 403, 200],
+    importCustomers: [200, 403, 403, 403, 403, 200],
+    importProducts: [200, 403, 403, 403, 403, 404],
+    downloadSample: [200, 403, 403, 403, 403, 200],
+    downloadExport: [200, 403, 403, 403, 403, 200],
+    getDownloadToken: [200, 403, 403, 403, 403, 200],
 };
 
 const server = await testServer();
@@ -93,28 +120,61 @@ test('any one id from another company makes a call not found', async () => {
     let tried = 0;
     for (const name of Object.keys(EXPECTED) as MemberEndpoint[]) {
         const [ours, theirs] = [await ourInputs[name](), await theirInputs[name]()];
-        for (const field of Object.keys(ours).filter(key => /^(id|lines|(?!client).*Id)$/.test(key))) {
+        for (const field of Object.keys(ours).filter(key => /^(id|lines|orders|(?!client).*Id)$/.test(key))) {
             await refused(co.admin.send(name, {...ours, [field]: theirs[field]}), 'not_found');
             tried += 1;
         }
     }
-    assert.ok(tried > 30);
+    assert.ok(tried > 50);
 });
 
 test("no list shows another company's records, or to a manager another warehouse's", async () => {
     const {admin: newcomer} = await testCompany(server);
     const shown = async (by: Client, names: EndpointName[]) =>
         JSON.stringify(await Promise.all(names.map(name => by.run(name))));
-    const ofWarehouse: EndpointName[] = ['listStock', 'listMovements', 'listOrders', 'listReceipts'];
+    const ofWarehouse: EndpointName[] = ['listStock', 'listMovements', 'listOrders', 'listReceipts', 'listDispatches'];
     assert.ok((await shown(co.manager, ofWarehouse)).includes(co.warehouseId));
     assert.ok(!(await shown(callers.neighbour, ofWarehouse)).includes(co.warehouseId));
     assert.deepEqual(await callers.neighbour.all('listVehicles'), []);
 
-    const lists = Object.keys(EXPECTED).filter(name => /^(list|sync)/.test(name)) as EndpointName[];
+    const lists = Object.keys(EXPECTED).filter(name => /^(list(?!Statement)|sync)/.test(name)) as EndpointName[];
     const everything = await shown(newcomer, lists);
     for (const id of [co.admin.company.id, co.warehouseId, co.customerId, 'V1']) {
         assert.ok(!everything.includes(id));
     }
+});
+
+test("the copy of open orders holds only a member's own", async () => {
+    const {id} = (await co.usualOrder()).order;
+    const seen = [];
+    for (const column of COLUMNS) {
+        const listed = await callers[column].run('listOpenOrders');
+        const whole = await callers[column].run('getOpenOrders', {ids: id});
+        assert.equal(idsOf(listed.items).includes(id), whole.items.length === 1, column);
+        seen.push(whole.items.length);
+    }
+    assert.deepEqual(seen, [1, 1, 0, 1, 0, 0]);
+});
+
+test('no reply shows a manager a payment, a refund or a reversal', async () => {
+    const {id: customerId} = await co.addCustomer();
+    const {feed, order} = await co.usualOrder({customerId});
+    const secret = {method: 'cheque', reference: 'SECRET'};
+    const bounced = await accepted(co.pay(order, 100, secret));
+    await co.admin.run('reversePayment', {id: bounced.id, reason: 'SECRET'});
+    await co.sales.run('recordPayment', {customerId, amount: 10_000, ...secret});
+    const amended = await accepted(co.amend(order, [[feed, 30]]), 200);
+    await co.admin.run('recordRefund', {customerId, amount: 100, ...secret});
+
+    const load = await accepted(co.load([[amended, [[feed, 5]]]]));
+    const replies = [
+        load,
+        await accepted(co.takeBack(order, [[feed, 1]]), 200),
+        await co.reload(order, co.manager),
+        await co.manager.run('getOpenOrders', {ids: order.id}),
+    ];
+    assert.match(JSON.stringify(await co.reload(order)), /SECRET/);
+    assert.doesNotMatch(JSON.stringify(replies), /SECRET|cheque|"type":"(payment|refund)/i);
 });
 
 test('the role is checked before the body is read', async () => {

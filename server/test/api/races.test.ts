@@ -3,19 +3,11 @@ import {randomUUID} from 'node:crypto';
 import {test} from 'node:test';
 import {accepted, idsOf, outcomes, together} from '../support/client';
 import {companyFields, type Line, newEmail, PASSWORD, testCompany} from '../support/company';
+import {eitherWay} from '../support/races';
+import {csvFile} from '../support/scene';
 import {testServer} from '../support/server';
 
 const server = await testServer();
-
-/** Runs a race several times, starting each side first in turn. */
-async function eitherWay(
-    race: (both: <Result>(...sides: (() => Promise<Result>)[]) => Promise<Result[]>) => Promise<void>,
-) {
-    for (let round = 0; round < 3; round += 1) {
-        await race((...sides) => Promise.all(sides.map(start => start())));
-        await race(async (...sides) => (await Promise.all(sides.toReversed().map(start => start()))).reverse());
-    }
-}
 
 test('the last bags go to as many as they cover, numbered without gaps', async () => {
     const co = await testCompany(server);
@@ -154,4 +146,59 @@ test('a code, an e-mail and a SKU each go to one of those who ask at once', asyn
         201: 1,
         duplicate: 3,
     });
+});
+
+test('warehouses of one name, asked for at once, are one', async () => {
+    const co = await testCompany(server);
+    const answers = await together(4, index => co.admin.send('createWarehouse', {name: index % 2 ? 'Annex' : 'ANNEX'}));
+    assert.deepEqual(outcomes(answers), {201: 1, duplicate: 3});
+});
+
+test('of two changes of a password at once, one stands and the other is refused', async () => {
+    const {sales} = await testCompany(server);
+    const passwords = ['first new password', 'second new password'];
+    const changes = await together(2, index =>
+        server.guest.send('changePassword', {
+            refreshToken: sales.refreshToken,
+            currentPassword: PASSWORD,
+            newPassword: passwords[index],
+        }),
+    );
+    const signIns = await together(2, index =>
+        server.guest.send('signIn', {email: sales.member.email, password: passwords[index]}),
+    );
+    const succeeded = ({status}: {status: number}) => status < 300;
+    assert.equal(changes.filter(succeeded).length, 1);
+    assert.deepEqual(signIns.map(succeeded), changes.map(succeeded));
+});
+
+test('a write and its withdrawal are told the same', async () => {
+    const co = await testCompany(server);
+    await eitherWay(async both => {
+        const [feed, clientRequestId] = [await co.addProduct(10), randomUUID()];
+        const [write, withdrawal] = await both(
+            () => co.book([[feed, 1]], {clientRequestId}),
+            () => co.book([[feed, 1]], {clientRequestId, withdraw: true}),
+        );
+        const saved = write?.status === 201;
+        assert.deepEqual([write?.status, withdrawal?.status], saved ? [201, 200] : [409, 409]);
+        await co.assertStock(feed, 10, Number(saved));
+    });
+});
+
+test('one file imported several times at once adds its rows, balances and stock once', async () => {
+    const co = await testCompany(server);
+    const files = {
+        importCustomers: {file: csvFile('Name,Balance', 'Ford Farm,500', 'Hill Dairy,250')},
+        importProducts: {file: csvFile('Name,Price,Stock', 'Bran,900,5', 'Mash,800,7'), warehouseId: co.warehouseId},
+    };
+    for (const name of ['importCustomers', 'importProducts'] as const) {
+        const results = await together(4, () => co.admin.run(name, files[name]));
+        assert.deepEqual(results.map(result => result.added).sort(), [0, 0, 0, 2]);
+    }
+    assert.equal((await co.admin.run('getDashboard')).unpaidBalance, '750.00');
+    assert.deepEqual(
+        (await co.admin.all('listStock')).map(row => row.onHand),
+        ['5.00', '7.00'],
+    );
 });
