@@ -33,4 +33,4 @@ export function Checkbox({label, checked, disabled, onChange}: CheckboxProps): R
     );
 }
 
-const styles = StyleSheet.create({box: {width: 56, alignSelf: 'stretch', alignItems: 'center'}});
+const styles = StyleSheet.create({box: {alignSelf: 'stretch', alignItems: 'center'}});

@@ -99,10 +99,10 @@ export const TYPE = {
     strong: {fontFamily: FONTS.bold, fontSize: 16},
     action: {fontFamily: FONTS.medium, fontSize: 16},
     body: {fontFamily: FONTS.regular, fontSize: 16},
-    reference: {fontFamily: FONTS.italic, fontStyle: 'italic', fontSize: 16},
+    reference: {fontFamily: FONTS.italic, fontStyle: 'italic', fontSize: 15},
     header: {fontFamily: FONTS.bold, fontSize: 14},
     label: {fontFamily: FONTS.medium, fontSize: 14},
-    note: {fontFamily: FONTS.regular, fontSize: 15},
+    note: {fontFamily: FONTS.regular, fontSize: 14},
     tag: {fontFamily: FONTS.medium, fontSize: 13},
 } as const;
 
