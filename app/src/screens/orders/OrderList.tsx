@@ -33,33 +33,42 @@ function figuresOf(order: Order, dues: boolean, {money}: Formats): Pick<RowProps
     return {figure: money(total), caption: partPaid ? `${money(balanceDue)} due` : undefined};
 }
 
-interface Props {
-    read: Read<Order[]>;
-    empty: EmptyProps;
-    header?: ReactElement;
+interface OrderRowProps {
+    order: Order;
     ofOneCustomer?: boolean;
     /** The figure is what is due, in place of the total. */
     dues?: boolean;
 }
 
-export function OrderList({ofOneCustomer, dues = false, ...list}: Props): ReactElement {
+export function OrderRow({order, ofOneCustomer, dues = false}: OrderRowProps): ReactElement {
     const {formats} = useWorkspace();
     const navigation = useAppNavigation();
     return (
-        <ItemList {...list} firstRows={6} dateOf={order => order.createdAt}>
-            {order => (
-                <Row
-                    title={ofOneCustomer ? order.number : order.customerName}
-                    subtitle={ofOneCustomer ? undefined : dotted(order.number, order.customerLocality)}
-                    detail={dotted(
-                        describeGoods(order.orderedBags, order.orderedKg, formats),
-                        isOpen(order.status) && order.deliverOn && `Deliver ${formats.date(order.deliverOn)}`,
-                    )}
-                    tags={orderTags(order)}
-                    {...figuresOf(order, dues, formats)}
-                    onPress={() => navigation.navigate('Order', {id: order.id})}
-                />
+        <Row
+            title={ofOneCustomer ? order.number : order.customerName}
+            subtitle={ofOneCustomer ? undefined : dotted(order.number, order.customerLocality)}
+            detail={dotted(
+                describeGoods(order.orderedBags, order.orderedKg, formats),
+                isOpen(order.status) && order.deliverOn && `Deliver ${formats.date(order.deliverOn)}`,
             )}
+            tags={orderTags(order)}
+            {...figuresOf(order, dues, formats)}
+            onPress={() => navigation.navigate('Order', {id: order.id})}
+        />
+    );
+}
+
+interface Props {
+    read: Read<Order[]>;
+    empty: EmptyProps;
+    header?: ReactElement;
+    dues?: boolean;
+}
+
+export function OrderList({dues, ...list}: Props): ReactElement {
+    return (
+        <ItemList {...list} firstRows={5} dateOf={order => order.createdAt}>
+            {order => <OrderRow order={order} dues={dues} />}
         </ItemList>
     );
 }
