@@ -1,6 +1,7 @@
 import {cargoOf, fold, LIMITS} from '@feed-erp/domain';
 import {type ReactElement, useEffect, useMemo, useState} from 'react';
-import {Button} from '../../components/Button';
+import {useWindowDimensions} from 'react-native';
+import {Button, IconButton} from '../../components/Button';
 import {type Choice, Choices} from '../../components/Choices';
 import {Notice} from '../../components/Notice';
 import {SearchBox} from '../../components/SearchBox';
@@ -8,7 +9,6 @@ import {ItemList} from '../../containers/ItemList';
 import {Screen} from '../../containers/Screen';
 import {WarehouseChoices} from '../../containers/WarehouseChoices';
 import {useOpenOrders} from '../../hooks/useOpenOrders';
-import {useRead} from '../../hooks/useRead';
 import {useWorkspace} from '../../hooks/useWorkspace';
 import {useAppNavigation} from '../../navigation/routes';
 import {useOrderSearch} from '../orders/useOrderSearch';
@@ -19,10 +19,13 @@ import {dueFirst, laterDay, planQueue, type QueuedOrder} from './queue';
 import {QueueRow} from './QueueRow';
 import {useOnHand} from './useOnHand';
 import {useTicks} from './useTicks';
+import {useVehiclesAhead} from './useVehicles';
 
 const NOTHING = {title: 'Nothing to dispatch', hint: 'Orders appear here as soon as they are booked.'};
 const NO_MATCH = {title: 'No order matches', hint: 'Try the last digits of the number, or part of the name.'};
 const MINUTE_MS = 60_000;
+/** On a narrower screen, or with larger text, a word in the top bar would break its title. */
+const ROOM_FOR_A_WORD = 340;
 
 const townOf = (order: QueuedOrder): string => fold(order.customerLocality);
 
@@ -44,6 +47,17 @@ function useMinutes(): number {
         return () => clearInterval(timer);
     }, []);
     return now;
+}
+
+function RegisterButton({warehouseId}: {warehouseId: string}): ReactElement {
+    const navigation = useAppNavigation();
+    const {width, fontScale} = useWindowDimensions();
+    const button = {label: 'Register', onPress: () => navigation.navigate('Register', {warehouseId})};
+    return width / fontScale < ROOM_FOR_A_WORD ? (
+        <IconButton {...button} icon="book-open-variant" />
+    ) : (
+        <Button {...button} look="bare" />
+    );
 }
 
 export function DispatchQueueScreen(): ReactElement {
@@ -77,9 +91,7 @@ export function DispatchQueueScreen(): ReactElement {
 
     const {ticked, tick, clear} = useTicks(queue);
     const loadFrom = ticked[0]?.warehouseId;
-    // Read ahead, so that the sheet opens with them.
-    const likely = loadFrom ?? shown?.[0]?.warehouseId;
-    useRead('listVehicles', likely ? {warehouseId: likely} : null);
+    useVehiclesAhead(loadFrom ?? shown?.[0]?.warehouseId);
 
     function groupOf(order: QueuedOrder): string {
         const day = laterDay(order, today);
@@ -90,9 +102,7 @@ export function DispatchQueueScreen(): ReactElement {
         <Screen
             title="Dispatch"
             read={read}
-            actions={
-                <Button label="Register" look="bare" onPress={() => navigation.navigate('Register', {warehouseId})} />
-            }
+            actions={<RegisterButton warehouseId={warehouseId} />}
             footer={
                 loadFrom !== undefined && (
                     <LoadBar

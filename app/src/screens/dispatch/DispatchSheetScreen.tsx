@@ -6,7 +6,7 @@ import {Text} from '../../components/Text';
 import {FormScreen} from '../../containers/FormScreen';
 import {Loaded} from '../../containers/Loaded';
 import {useOpenOrders, useOrder} from '../../hooks/useOpenOrders';
-import {type Read, useRead} from '../../hooks/useRead';
+import type {Read} from '../../hooks/useRead';
 import {useOffline, useWorkspace} from '../../hooks/useWorkspace';
 import type {RouteProps} from '../../navigation/routes';
 import {counted, dotted} from '../../utils/formats';
@@ -18,6 +18,7 @@ import {OrderOnSheet} from './OrderOnSheet';
 import {ChangedOrder, EarlierWrite} from './SheetNotices';
 import {type LoadProps, useLoadForm} from './useLoadForm';
 import {useOnHand} from './useOnHand';
+import {useVehicles} from './useVehicles';
 import {RecentVehicles, VehicleFields} from './VehicleFields';
 
 /** One sheet for a truck, whether it takes one order or many. It opens on the device's copy of them. */
@@ -50,7 +51,7 @@ export function DispatchSheetScreen({route: {params}}: RouteProps<'DispatchSheet
 
 function Sheet({title, read, ...props}: LoadProps & {title: string; read: Read<unknown>}): ReactElement {
     const {formats} = useWorkspace();
-    const vehicles = useRead('listVehicles', {warehouseId: props.warehouseId}).data?.items ?? [];
+    const vehicles = useVehicles(props.warehouseId);
     const {form, load, changed, earlierWrite, warning, refill, leaveOff} = useLoadForm(props);
     const goods = goodsGoing(load);
     const several = load.length > 1;
