@@ -1,6 +1,15 @@
 import {expect, test} from './support/fixtures';
+import type {Phone} from './support/phone';
 import {addDairyPellet, QUANTITY} from './support/steps';
 import {expectToFit, NARROW} from './support/warehouse';
+
+/** Changes each item of a list on its way to the phone. */
+async function rewriteList({page}: Phone, path: RegExp, change: object): Promise<void> {
+    await page.route(path, async route => {
+        const list = await (await route.fetch()).json();
+        await route.fulfill({json: {...list, items: list.items.map(item => ({...item, ...change}))}});
+    });
+}
 
 test('Stock leads to the orders that reserve it, and Adjust keeps to what is there', async ({company, phoneOf}) => {
     await company.stock(70);
@@ -59,4 +68,42 @@ test("a receipt shows a colleague's count, a changed unit and a second copy", as
     await expect(admin.heading('DN-1 from Feed Mill is already received')).toBeVisible();
     await expect(admin.fact('Dairy Pellet: 10 kg')).toBeVisible();
     await expectToFit(admin, 'twin');
+});
+
+test("yesterday's delivery is listed under the day that it came, and any movement shows", async ({
+    company,
+    phoneOf,
+}) => {
+    await company.expectBags(100);
+    const manager = await phoneOf(company.manager);
+    await rewriteList(manager, /\/receipts\?/, {createdAt: new Date(Date.now() - 86_400_000).toISOString()});
+    await rewriteList(manager, /\/stock\/movements/, {type: 'transfer'});
+    await manager.open('Incoming');
+    await expect(manager.heading('Yesterday')).toBeVisible();
+    await manager.tap(manager.row('Feed Mill'));
+    await manager.fill({[QUANTITY]: '95'});
+    await manager.tap('Review receipt');
+    await manager.tap('Confirm receipt');
+    await manager.choose('Finished');
+    await expect(manager.button(/^Feed Mill.*Confirmed, Came short$/)).toBeVisible();
+    await expect(manager.heading('Today')).toBeVisible();
+
+    await manager.open('Stock');
+    await manager.tap(manager.row('Dairy Pellet'));
+    await expect(manager.fact(/^Moved: Feed Mill.*\+95/)).toBeVisible();
+});
+
+test('New receipt marks a deactivated warehouse and a deleted product', async ({company, phoneOf}) => {
+    const {id} = await company.admin.post('/warehouses', {name: 'Riverside'});
+    const admin = await phoneOf(company.admin, NARROW);
+    await admin.open('Receipts');
+    await admin.tap('New receipt');
+    await admin.select('Warehouse', 'Riverside');
+    await addDairyPellet(admin, '40');
+    await company.admin.send('PATCH', `/warehouses/${id}`, {active: false});
+    await company.admin.send('DELETE', `/products/${company.product.id}`);
+    await expect(admin.text('Riverside has been deactivated. Choose another warehouse.')).toBeVisible();
+    await expect(admin.text('This product has been deleted. Remove it to continue.')).toBeVisible();
+    await expect(admin.button('Review receipt')).toBeDisabled();
+    await expectToFit(admin, 'gone');
 });
