@@ -259,3 +259,16 @@ describe('a load is never sent twice', () => {
         await company.assertStock(starter, 55, 0);
     });
 });
+
+test("the last truck is offered for the next order, and a colleague's booking does not fetch the vehicles", async () => {
+    await bookedOrder([mash, 5]);
+    await launchIntoQueue();
+    const reads = fake.sent('listVehicles').length;
+    await meanwhile(() => bookedOrder([starter, 5]));
+    expect(fake.sent('listVehicles')).toHaveLength(reads);
+    await tap(/SO-2027-00001.*Layer Mash/);
+    await fill({...VEHICLE, 'Driver phone': '00000 11111'});
+    await tap('Review dispatch', 'Confirm dispatch', /^Lake Dairy/);
+    await choose('KA 01 AB 1234 · Night Driver');
+    expect(field('Driver phone')).toHaveDisplayValue('00000 11111');
+});

@@ -19,7 +19,7 @@ import {dueFirst, laterDay, planQueue, type QueuedOrder} from './queue';
 import {QueueRow} from './QueueRow';
 import {useOnHand} from './useOnHand';
 import {useTicks} from './useTicks';
-import {useVehiclesAhead} from './useVehicles';
+import {useVehicles} from './useVehicles';
 
 const NOTHING = {title: 'Nothing to dispatch', hint: 'Orders appear here as soon as they are booked.'};
 const NO_MATCH = {title: 'No order matches', hint: 'Try the last digits of the number, or part of the name.'};
@@ -91,7 +91,8 @@ export function DispatchQueueScreen(): ReactElement {
 
     const {ticked, tick, clear} = useTicks(queue);
     const loadFrom = ticked[0]?.warehouseId;
-    useVehiclesAhead(loadFrom ?? shown?.[0]?.warehouseId);
+    // Read ahead, so that the sheet opens with them.
+    useVehicles(loadFrom ?? shown?.[0]?.warehouseId);
 
     function groupOf(order: QueuedOrder): string {
         const day = laterDay(order, today);

@@ -22,6 +22,9 @@ const NO_MATCH = {
     hint: 'Try the last digits of a vehicle or a number, or part of a name.',
 };
 
+/** Its rows are large, and every change to an order fetches them again. */
+export const REGISTER_PAGE = 15;
+
 interface Entry {
     dispatch: Dispatch;
     /** On the first of a truck's dispatches, all of them. */
@@ -80,7 +83,7 @@ export function RegisterScreen({route: {params}}: RouteProps<'Register'>): React
     const [warehouseId, setWarehouseId] = useState(params?.warehouseId ?? '');
     const [text, setText] = useState('');
     const q = useDebounced(text.trim()) || undefined;
-    const read = usePages('listDispatches', {warehouseId, q});
+    const read = usePages('listDispatches', {warehouseId, q, limit: REGISTER_PAGE});
     const entries = useMemo(() => read.data && byTruck(read.data, formats), [read.data, formats]);
     const days = new Map(read.pages?.flatMap(page => page.days).map(total => [total.day, total]));
     // A truck's total would be too low while more of its day is still to be loaded.

@@ -15,6 +15,7 @@ import {type RouteProps, useAppNavigation} from '../../navigation/routes';
 import {dotted} from '../../utils/formats';
 import {withBagWeight} from './goods';
 import {productFacts, weightFact} from './loadSummary';
+import {REGISTER_PAGE} from './RegisterScreen';
 
 const TITLE = 'Slip';
 
@@ -23,7 +24,7 @@ function useDispatch(id: string, orderId: string): Read<Dispatch> {
     const offline = useOffline();
     const read = useRead('getDispatch', {id});
     const order = useOrder(offline ? orderId : undefined).data;
-    const register = usePages('listDispatches', offline ? {warehouseId: ''} : null).data;
+    const register = usePages('listDispatches', offline ? {warehouseId: '', limit: REGISTER_PAGE} : null).data;
     const copies = [...(order?.dispatches ?? []), ...(register ?? [])];
     return {...read, data: read.data ?? copies.find(dispatch => dispatch.id === id)};
 }

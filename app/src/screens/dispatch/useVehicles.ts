@@ -1,21 +1,24 @@
 import type {Vehicle} from '@feed-erp/domain';
-import {useEffect} from 'react';
-import {useRead} from '../../hooks/useRead';
+import {useQuery} from '@tanstack/react-query';
+import {useEffect, useMemo} from 'react';
 import {useOffline, useWorkspace} from '../../hooks/useWorkspace';
 import {useInFront} from '../../navigation/InFront';
 
-export function useVehicles(warehouseId: string): Vehicle[] {
-    return useRead('listVehicles', {warehouseId}).data?.items ?? [];
-}
-
-/** Reads them whenever the screen comes to the front, so that the sheet opens with them, but not for every booking. */
-export function useVehiclesAhead(warehouseId: string | undefined): void {
-    const {reads, call} = useWorkspace();
+/**
+ * The recent vehicles, read when the screen comes to the front. Unlike other reads they follow no event, so a
+ * colleague's booking costs nothing here, and their dispatch moves no chip under the thumb.
+ */
+export function useVehicles(warehouseId: string | undefined): Vehicle[] {
+    const {call, reads} = useWorkspace();
     const [inFront, offline] = [useInFront(), useOffline()];
+    const query = useMemo(
+        () => ({queryKey: ['listVehicles', {warehouseId}], queryFn: () => call('listVehicles', {warehouseId})}),
+        [warehouseId, call],
+    );
     useEffect(() => {
         if (warehouseId && inFront && !offline) {
-            const input = {warehouseId};
-            void reads.prefetchQuery({queryKey: ['listVehicles', input], queryFn: () => call('listVehicles', input)});
+            void reads.prefetchQuery(query);
         }
-    }, [warehouseId, inFront, offline, reads, call]);
+    }, [warehouseId, inFront, offline, reads, query]);
+    return useQuery({...query, enabled: false}).data?.items ?? [];
 }
