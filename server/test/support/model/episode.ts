@@ -1,0 +1,82 @@
+import assert from 'node:assert/strict';
+import {randomUUID} from 'node:crypto';
+import {Problem} from '@feed-erp/domain';
+import {checkBooks} from '../../../src/services/books';
+import {DAY, MINUTE, serverOn} from '../server';
+import {freshStore} from '../store';
+import {ACCOUNT_STEPS} from './accountSteps';
+import {compareEverything, compareTouched} from './comparison';
+import {diceFrom} from './dice';
+import {DISPATCH_STEPS} from './dispatchSteps';
+import {ORDER_STEPS} from './orderSteps';
+import {STOCK_STEPS} from './stockSteps';
+import {newWorld, type Step, type World} from './world';
+
+export const STEPS = {...STOCK_STEPS, ...ORDER_STEPS, ...DISPATCH_STEPS, ...ACCOUNT_STEPS};
+const DECK = Object.entries(STEPS).flatMap(([kind, [weight]]) => Array<string>(weight).fill(kind));
+
+const STEPS_BETWEEN_AUDITS = 500;
+/** So that an episode runs over the new year, when numbers start again. */
+const START = '2027-12-10T06:00:00.000Z';
+
+/** The reply, or the code of the refusal. */
+function attempt(world: World, {name, input, by}: Step, fields: object) {
+    return world.call(name, {...input, ...fields}, by).then(
+        reply => ({reply, code: undefined}),
+        error => (error instanceof Problem ? {reply: error.message, code: error.code} : Promise.reject(error)),
+    );
+}
+
+/** Sends a step as a phone might: once, again, or withdrawn before or after it arrives. Gives what became of it. */
+async function play(world: World, step: Step) {
+    const request = {clientRequestId: randomUUID()};
+    if (world.dice.chance(3)) {
+        assert.equal((await attempt(world, step, {...request, withdraw: true})).code, 'withdrawn');
+        assert.equal((await attempt(world, step, request)).code, 'wrong_state');
+        return 'withdrawn';
+    }
+    const answer = await attempt(world, step, request);
+    const refusals = Object.entries(step.refusals).flatMap(([code, applies]) => (applies ? [code] : []));
+    if (answer.code) {
+        assert.ok(refusals.includes(answer.code), `${answer.code} (${answer.reply}), but the model says [${refusals}]`);
+        return answer.code;
+    }
+    assert.deepEqual(refusals, [], `saved, but the model says [${refusals}]`);
+    step.apply(answer.reply as never);
+    if (world.dice.chance(12)) {
+        assert.deepEqual(await attempt(world, step, {...request, withdraw: world.dice.chance(30)}), answer);
+    }
+    return 'saved';
+}
+
+/** Plays `count` random writes on a new database, and adds what became of each to `seen`. One seed gives one story. */
+export async function playEpisode(seed: number, count: number, seen: Record<string, number>) {
+    const [server, dice] = [await serverOn(await freshStore()), diceFrom(seed)];
+    let latest: {played: number; kind: string; step: Step} | undefined;
+    try {
+        server.clock.set(START);
+        const world = await newWorld(server, dice);
+        for (let played = 1; played <= count;) {
+            server.clock.advance(dice.chance(3) ? dice.between(1, 3 * DAY) : dice.between(1, 30 * MINUTE));
+            const kind = world.customers.length < 3 ? 'addCustomer' : dice.oneOf(DECK);
+            const step = STEPS[kind]![1](world);
+            if (!step) {
+                continue;
+            }
+            latest = {played, kind, step};
+            const outcome = await play(world, step);
+            seen[`${kind} ${outcome}`] = (seen[`${kind} ${outcome}`] ?? 0) + 1;
+            await compareTouched(world, step, outcome === 'saved');
+            if (played % STEPS_BETWEEN_AUDITS === 0 || played === count) {
+                await compareEverything(world);
+                assert.deepEqual(await checkBooks(server.store), []);
+            }
+            played += 1;
+        }
+    } catch (error) {
+        const where = `step ${latest?.played}, ${latest?.kind} by ${latest?.step.by.role} ${JSON.stringify(latest?.step.input)}`;
+        throw new Error(`FEED_TEST_SEED=${seed} fails at ${where}`, {cause: error});
+    } finally {
+        await server.close();
+    }
+}

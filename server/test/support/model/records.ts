@@ -1,0 +1,99 @@
+/**
+ * The model is the rules once more, as plainly as they can be put and with no code from the product. Figures are whole
+ * hundredths. It keeps no running totals: everything is added up from the records when it is asked for.
+ */
+import type {Account} from './account';
+
+export interface Product {
+    id: string;
+    sku: string;
+    price: number;
+    bagWeight: number | null;
+    archived: boolean;
+}
+
+export interface Customer {
+    id: string;
+    name: string;
+    creditLimit: number | null;
+    salesMemberId: string;
+    account: Account;
+}
+
+export interface Line {
+    id: string;
+    product: Product;
+    price: number;
+    bagWeight: number | null;
+    quantity: number;
+    sent: number;
+    returned: number;
+}
+
+export interface Order {
+    id: string;
+    number: string;
+    customer: Customer;
+    warehouseId: string;
+    bookedBy: string;
+    lines: Line[];
+    discount: number;
+    note: string | null;
+    revision: number;
+    cancelled: boolean;
+    overLimit: boolean;
+    dispatches: Dispatch[];
+}
+
+export interface Dispatch {
+    id: string;
+    number: string;
+    order: Order;
+    warehouseId: string;
+    at: number;
+    goods: [Line, number][];
+    undone: boolean;
+    returnedSince: boolean;
+}
+
+export interface Move {
+    warehouseId: string;
+    product: Product;
+    quantity: number;
+}
+
+export const figure = (hundredths: number) => (hundredths / 100).toFixed(2);
+export const sumOf = <Item>(items: Item[], valueOf: (item: Item) => number) =>
+    items.reduce((sum, item) => sum + valueOf(item), 0);
+
+const roundedRatio = (a: number, b: number, divisor: number) =>
+    Number((2n * BigInt(a) * BigInt(b) + BigInt(divisor)) / (2n * BigInt(divisor)));
+
+export const subtotalOf = (lines: Line[]) => sumOf(lines, line => roundedRatio(line.quantity, line.price, 100));
+export const totalOf = (order: Pick<Order, 'lines' | 'discount'>) => subtotalOf(order.lines) - order.discount;
+export const remainderOf = (line: Line) => line.quantity - line.sent;
+export const anythingOut = (order: Order) => order.lines.some(line => line.sent > 0);
+export const standingDispatches = (order: Order) => order.dispatches.filter(dispatch => !dispatch.undone);
+
+export function statusOf(order: Order) {
+    if (order.cancelled) {
+        return 'cancelled';
+    }
+    if (order.lines.every(line => remainderOf(line) === 0)) {
+        return 'dispatched';
+    }
+    return anythingOut(order) ? 'partially_dispatched' : 'booked';
+}
+
+export const isOpen = (order: Order) => !['cancelled', 'dispatched'].includes(statusOf(order));
+
+/** The discount once the subtotal has gone from `before` to `after`. */
+export const shrunk = (discount: number, before: number, after: number) =>
+    after < before ? roundedRatio(discount, after, before) : discount;
+
+/** Runs `lower` on the order's lines, and shrinks the discount in proportion. */
+export function lowering(order: Order, lower: () => void) {
+    const before = subtotalOf(order.lines);
+    lower();
+    order.discount = shrunk(order.discount, before, subtotalOf(order.lines));
+}

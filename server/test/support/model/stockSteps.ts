@@ -1,0 +1,73 @@
+import {csvFile} from '../scene';
+import {figure} from './records';
+import {step, type StepMakers} from './world';
+
+const HIGHEST_PRICE = 30_000;
+
+export const STOCK_STEPS: StepMakers = {
+    receive: [
+        6,
+        ({dice, admin, warehouseIds, products, moves}) => {
+            const warehouseId = dice.oneOf(warehouseIds);
+            const goods = [1, 2, 3].map(() => ({
+                warehouseId,
+                product: dice.oneOf(products),
+                quantity: 3 * dice.quantity(),
+            }));
+            const lines = goods.map(({product, quantity}) => ({productId: product.id, receivedQty: figure(quantity)}));
+            return step({
+                name: 'receiveUnplanned',
+                by: admin,
+                input: {warehouseId, supplier: 'Feed Mill', reference: 'R-1', lines},
+                refusals: {wrong_state: goods.some(({product}) => product.archived)},
+                apply: () => moves.push(...goods),
+                touches: {stock: true},
+            });
+        },
+    ],
+    adjust: [
+        3,
+        ({dice, admin, warehouseIds, products, moves, onHand}) => {
+            const [warehouseId, product] = [dice.oneOf(warehouseIds), dice.oneOf(products)];
+            const there = onHand(warehouseId, product);
+            const quantity = dice.chance(40) ? dice.quantity() : -dice.partOf(there) || -1;
+            return step({
+                name: 'adjustStock',
+                by: admin,
+                input: {warehouseId, productId: product.id, quantity: figure(quantity), reason: 'Recount'},
+                refusals: {insufficient_stock: there + quantity < 0},
+                apply: () => moves.push({warehouseId, product, quantity}),
+                touches: {stock: true},
+            });
+        },
+    ],
+    editProduct: [
+        3,
+        ({dice, admin, products}) => {
+            const product = products.find(each => each.archived) ?? dice.oneOf(products);
+            const price = dice.chance(35) ? dice.between(0, HIGHEST_PRICE) : product.price;
+            const bagWeight = product.bagWeight && dice.chance(30) ? dice.oneOf([2500, 5000]) : product.bagWeight;
+            const archived = dice.chance(15);
+            return step({
+                name: 'changeProduct',
+                by: admin,
+                input: {id: product.id, price: figure(price), bagWeightKg: bagWeight && figure(bagWeight), archived},
+                refusals: {},
+                apply: () => Object.assign(product, {price, bagWeight, archived}),
+            });
+        },
+    ],
+    importPrices: [
+        1,
+        ({dice, admin, products}) => {
+            const [product, price] = [dice.oneOf(products), dice.between(0, HIGHEST_PRICE)];
+            return step({
+                name: 'importProducts',
+                by: admin,
+                input: {file: csvFile('SKU,Rate', `${product.sku},${figure(price)}`)},
+                refusals: {},
+                apply: () => (product.price = price),
+            });
+        },
+    ],
+};
