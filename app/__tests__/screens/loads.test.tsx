@@ -138,7 +138,7 @@ describe('the sheet', () => {
         await fill({[`Quantity of Calf Starter for ${first.number}`]: '30'});
         see('2 orders · 44 bags · 2,100 kg');
         await tap('Review dispatch');
-        see(`The rest of ${first.number} stays in the queue.`, 'Hill Dairy · Hilltown: 10 bags');
+        see(`The rest of ${first.number} stays in the queue.`, 'Hill Dairy: 10 bags');
         await tap('Confirm dispatch');
         see('Done: load of 2 orders on KA 01 AB 1234', /^Lake Dairy.*10 bags 500 kg/);
         seeNo('Load truck');

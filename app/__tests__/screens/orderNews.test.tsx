@@ -54,6 +54,15 @@ test('an order that is cancelled buzzes, and is named', async () => {
     see(/^Lake Dairy, SO-2027-00001 left the queue. Cancelled by Sales Executive/);
 });
 
+test('nothing is new at the first sign-in, however many batches the queue comes in', async () => {
+    for (let count = 0; count < 60; count += 1) {
+        await bookedOrder([starter, 1]);
+    }
+    await launchAs(company.manager);
+    expect(tabs()).toContain('Dispatch, 60 waiting');
+    expect(buzz).not.toHaveBeenCalled();
+});
+
 test("an Administrator's phone does not buzz", async () => {
     await launchAs(company.admin);
     await meanwhile(() => bookedOrder([starter, 40]));

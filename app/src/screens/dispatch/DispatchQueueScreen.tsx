@@ -137,7 +137,7 @@ export function DispatchQueueScreen(): ReactElement {
                 keyOf={order => order.id}
                 groupOf={searching ? undefined : groupOf}
                 summaryOf={group => ({total: describeCargo(cargoOf(group.flatMap(({goods}) => goods)), formats)})}
-                firstRows={6}>
+                firstRows={4}>
                 {order => {
                     const {id, warehouseId: from} = order;
                     const fits = from === (loadFrom ?? from) && ticked.length < LIMITS.ordersInLoad;

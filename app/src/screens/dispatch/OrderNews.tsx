@@ -10,7 +10,7 @@ const SeenContext = createContext(createSeenStore());
 
 /** Behind every screen of a Warehouse Manager's: buzzes for a new or changed order, and remembers what was seen. */
 export function OrderNewsProvider({children}: {children: ReactNode}): ReactElement {
-    const {member, openOrders, writes, call, toast} = useWorkspace();
+    const {member, openOrders, reads, writes, call, toast} = useWorkspace();
     const area = useAccount(state => state.signedIn?.storage.cache);
     const store = useMemo(createSeenStore, []);
     const managerId = member.role === 'warehouse' && member.id;
@@ -20,12 +20,12 @@ export function OrderNewsProvider({children}: {children: ReactNode}): ReactEleme
         }
         const started = restoreSeen(store, area).then(stopSaving => [
             stopSaving,
-            watchOrders({openOrders, writes, call, toast}, managerId, store),
+            watchOrders({openOrders, reads, writes, call, toast}, managerId, store),
         ]);
         return () => {
             void started.then(stops => stops.forEach(stop => stop()));
         };
-    }, [managerId, area, store, openOrders, writes, call, toast]);
+    }, [managerId, area, store, openOrders, reads, writes, call, toast]);
     return <SeenContext.Provider value={store}>{children}</SeenContext.Provider>;
 }
 

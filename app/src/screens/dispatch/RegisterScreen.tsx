@@ -103,7 +103,7 @@ export function RegisterScreen({route: {params}}: RouteProps<'Register'>): React
                     const total = days.get(formats.dayKey(dispatch.at));
                     return total && {total: describeCargo(total, formats)};
                 }}
-                firstRows={6}>
+                firstRows={5}>
                 {({dispatch, truck}) => (
                     <>
                         {truck && <TruckHeader truck={truck} whole={formats.dayKey(dispatch.at) !== unfinishedDay} />}

@@ -57,7 +57,7 @@ export function loadSummary(
     const goods = goodsGoing(load);
     const single = load.length === 1 ? load[0] : undefined;
     const drops = load.map(planned => ({
-        label: dotted(planned.order.customerName, planned.order.customerLocality),
+        label: planned.order.customerName,
         value: cargoFigures(cargoOf(goodsGoing([planned])), formats).figure,
         tone: goesInFull(planned) ? undefined : ('attention' as const),
     }));

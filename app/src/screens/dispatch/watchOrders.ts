@@ -1,12 +1,12 @@
 import {type OrderDetail, Problem} from '@feed-erp/domain';
 import {AppState} from 'react-native';
 import {vibrate} from '../../device/vibration';
-import type {Workspace} from '../../services/workspace';
+import {OPEN_ORDERS_KEY, type Workspace} from '../../services/workspace';
 import {describeStep} from '../orders/Timeline';
 import {pendingDispatches} from './pendingDispatches';
 import {lastChange, newsOf, revisionsOf, type SeenStore} from './seenOrders';
 
-type Watched = Pick<Workspace, 'openOrders' | 'writes' | 'call' | 'toast'>;
+type Watched = Pick<Workspace, 'openOrders' | 'reads' | 'writes' | 'call' | 'toast'>;
 
 /** A colleague's whole truck is told by its first few orders. */
 const DEPARTURES_LOOKED_UP = 3;
@@ -19,11 +19,12 @@ function buzz(): void {
 
 /** Buzzes for each change that a colleague makes to the queue, and keeps `store` to the orders that are in it. */
 export function watchOrders(
-    {openOrders, writes, call, toast}: Watched,
+    {openOrders, reads, writes, call, toast}: Watched,
     memberId: string,
     store: SeenStore,
 ): () => void {
     let watching = true;
+    let copyIsWhole = false;
 
     /** Nothing if the member did it. */
     async function whyGone({id}: OrderDetail): Promise<string | undefined> {
@@ -48,7 +49,7 @@ export function watchOrders(
     }
 
     function hear(orders: OrderDetail[] | undefined, before: OrderDetail[] = []): void {
-        if (!orders) {
+        if (!orders || !copyIsWhole) {
             return;
         }
         // What was waiting at the first sign-in is no news.
@@ -65,13 +66,23 @@ export function watchOrders(
         void announceGone(before.filter(({id}) => !(id in now) && !sending.has(id)));
     }
 
-    const {orders} = openOrders.state.getState();
-    hear(orders, orders);
+    // The first copy arrives in batches, and the later ones must not pass for news.
+    function startOnceWhole(): void {
+        if (!copyIsWhole && reads.getQueryData(OPEN_ORDERS_KEY) !== undefined) {
+            copyIsWhole = true;
+            const {orders} = openOrders.state.getState();
+            hear(orders, orders);
+        }
+    }
+
+    startOnceWhole();
+    const stopWaiting = reads.getQueryCache().subscribe(({type}) => type === 'updated' && startOnceWhole());
     const unsubscribe = openOrders.state.subscribe(
         (state, last) => state.orders !== last.orders && hear(state.orders, last.orders),
     );
     return () => {
         watching = false;
+        stopWaiting();
         unsubscribe();
     };
 }
