@@ -88,16 +88,16 @@ test('acceptance check 6: an order of 40 goes out as 25 and then 15', async ({co
     await draftOrder(sales, '40');
     await sales.tap('Book order');
 
-    await manager.tap(manager.button(/^Hill Dairy.*40 bags to go/));
+    await manager.tap(manager.button(/^Hill Dairy.*40 bags 2,000 kg/));
     await dispatchBags(manager, '25');
     await expect(sales.text('Partially Dispatched')).toBeVisible();
-    await expect(sales.fact(/^Dairy Pellet.*25 of 40 dispatched/)).toBeVisible();
+    await expect(sales.button(/^Dairy Pellet.*25 of 40 dispatched/)).toBeVisible();
     await expect(sales.fact(/^Dispatched by Store Desk.*MH 15 XX 0101.*Route Driver/)).toBeVisible();
     await manager.open('Stock');
     await expect(stockRow(manager, 70, 15, 55)).toBeVisible();
 
     await manager.open('Dispatch');
-    await manager.tap(manager.button(/^Hill Dairy.*15 bags to go/));
+    await manager.tap(manager.button(/^Hill Dairy.*15 bags 750 kg/));
     await expect(manager.field(QUANTITY)).toHaveValue('15');
     await dispatchBags(manager);
     await expect(sales.text('Dispatched')).toBeVisible();
@@ -115,15 +115,16 @@ test('acceptance check 7: 4,000 is Partial, 6,000 more is Paid, and 1 more is re
     }
     await pay(sales, '₹ 4,000');
     await expect(sales.heading('Order')).toBeVisible();
-    await expect(sales.text('Partial')).toBeVisible();
+    await expect(sales.text('Partial payment')).toBeVisible();
     await sales.tap('Record payment');
     await expect(sales.field('Amount (₹)')).toHaveValue('6000');
     await pay(sales);
     await expect(sales.heading('Order')).toBeVisible();
     await expect(sales.text('Paid')).toBeVisible();
 
-    await pay(other, '1');
-    await expect(other.page.getByRole('alert')).toContainText('more than the ₹0 due');
+    await other.fill({'Amount (₹)': '1'});
+    await other.tap('Review payment');
+    await expect(other.page.getByRole('alert').first()).toContainText('more than the ₹0 due');
     await expect(other.field('Amount (₹)')).toHaveValue('1');
     await sales.open('Payments');
     await expect(sales.row('Hill Dairy')).toHaveText([/₹6,000/, /₹4,000/]);
@@ -140,9 +141,9 @@ test('acceptance check 8: only an order with no dispatch can be cancelled', asyn
     await manager.tap(manager.row('Hill Dairy'));
     await dispatchBags(manager, '25');
     await expect(sales.text('Partially Dispatched')).toBeVisible();
-    await sales.tap('Cancel order');
-    await expect(sales.page.getByRole('alert')).toContainText(/cannot be cancelled/);
-    await sales.tap('Cancel');
+    await expect(sales.button('Cancel order')).toBeDisabled();
+    await expect(sales.page.getByRole('alert').first()).toContainText('Dispatched by Store Desk');
+    await sales.tap('Keep order');
     await sales.tap('Discard');
     await expect(sales.heading('Order')).toBeVisible();
     await expect(sales.button('Cancel order')).toHaveCount(0);

@@ -49,7 +49,7 @@ test('restarted with no way to the server, the app opens on its cache and its dr
     await draftOrder(sales, '7');
     await sales.tap('Cancel');
     await sales.open('Orders');
-    await expect.poll(() => savedOnDevice(sales)).toMatch(/listOrders\\",\{\},/);
+    await expect.poll(() => savedOnDevice(sales)).toMatch(/listOrders\\",\{(?!\\"customerId)/);
 
     // The page and its script stand for the installed app, so they alone still load.
     await page.route(

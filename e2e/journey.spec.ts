@@ -54,7 +54,7 @@ test('from an empty server to a paid, dispatched order, through the screens alon
     await sales.tap('Book order');
 
     await admin.open('Dashboard');
-    for (const figure of ['Booked today, 1', 'Waiting for dispatch, 1', 'Unpaid balance, ₹49,500', 'Low stock, 1']) {
+    for (const figure of ['Booked today, 1 ₹49,500', 'Waiting for dispatch, 1', 'Unpaid balance, ₹49,500', 'Low stock, 1']) {
         await expect(admin.button(figure)).toBeVisible();
     }
 
@@ -67,9 +67,9 @@ test('from an empty server to a paid, dispatched order, through the screens alon
     await sales.tap('Back');
     await sales.tap('Record payment');
     await sales.tap(sales.row('SO-'));
-    await sales.select('Method', 'UPI');
+    await sales.choose('UPI');
     await pay(sales);
     await expect(sales.fact('Outstanding: ₹0')).toBeVisible();
-    await expect(sales.button(/^SO-\d{4}-00001, ₹49,500, Dispatched, Paid$/)).toBeVisible();
+    await expect(sales.button(/^SO-\d{4}-00001, ₹49,500, 40 bags, Dispatched, Paid$/)).toBeVisible();
     await expect(admin.button('Unpaid balance, ₹0')).toBeVisible();
 });

@@ -30,7 +30,7 @@ describe.each([
         records: allOrders,
     },
     {
-        endpoint: 'dispatchOrder',
+        endpoint: 'createLoad',
         prepare: launchIntoDispatch,
         send: 'Confirm dispatch',
         label: 'dispatch of SO-2027-00001',

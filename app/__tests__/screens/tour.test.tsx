@@ -3,7 +3,7 @@ import {choose, field, fill, launch, launchAs, meanwhile, openTab, see, tabs, ta
 import {writeDraft} from '../support/steps';
 import {bookedOrder, company, host, inNewWorld, mash, starter} from '../support/world';
 
-// This file runs as Android and as iOS. Between them, its tests open every screen and save every form.
+// This file runs as Android and as iOS. Its tests take each role through the day's work.
 inNewWorld();
 
 const pick = (label, value) => meanwhile(() => fireEvent(field(label), 'valueChange', value));
@@ -43,7 +43,7 @@ test('Sales books, takes a payment and cancels', async () => {
 
     await tap('Back', 'Record payment', /^SO-2027-00001/);
     await fill({'Amount (₹)': '4000'});
-    await pick('Method', 'upi');
+    await choose('UPI');
     await tap('Review payment', 'Confirm payment');
     see('Outstanding: ₹6,000');
     await openTab('Payments');
@@ -113,9 +113,8 @@ test('the Warehouse Manager sees a booking live, and dispatches it in two loads'
     await choose(/^KA 01 AB 1234/);
     await tap('Review dispatch', 'Confirm dispatch');
     see('Nothing to dispatch');
-    await choose('Sent');
-    await tap(/^Lake Dairy/);
-    see('40 of 40', /KA 01 AB 1234/);
+    await tap('Register');
+    see(/^Lake Dairy, DN-2027-00001.*25 bags/, /^Lake Dairy, DN-2027-00002.*15 bags/, /KA 01 AB 1234/);
     await company.assertStock(starter, 55, 0);
 });
 
@@ -123,7 +122,7 @@ test('the Admin closes a remainder and adjusts stock', async () => {
     await company.dispatch(await bookedOrder([starter, 40]), [[starter, 25]]);
     await company.admin.run('changeProduct', {id: mash.id, reorderLevel: 30});
     await launchAs(company.admin);
-    await tap('Booked today, 1', /^Lake Dairy/, 'Close remainder');
+    await tap('Booked today, 1 ₹10,000', /^Lake Dairy/, 'Close remainder');
     await fill({Reason: 'No more wanted'});
     await tap('Close remainder');
     see('Total: ₹6,250');
