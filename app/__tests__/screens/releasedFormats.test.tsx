@@ -34,6 +34,34 @@ const RELEASES = {
                 "label":"order of ₹9,500 for Lake Dairy","format":1,"clientRequestId":"${REQUEST_ID}"}`,
         },
     }),
+    '0.2.0': ({sales: {member, accessToken, refreshToken}, customerId, warehouseId}, productId) => ({
+        keychain: `{"serverUrl":"https://feeds.example.test:8443","signIn":{
+            "member":{"id":"${member.id}","companyId":"${member.companyId}","name":"Sales Executive",
+                "authUserId":"${member.authUserId}",
+                "email":"${member.email}","role":"sales","warehouseId":null,"active":true},
+            "company":{"id":"${member.companyId}","name":"Sample Feeds","currency":"INR","timeZone":"Asia/Kolkata",
+                "createdAt":"2027-03-10T06:00:00.000Z"},
+            "accessToken":"${accessToken}","refreshToken":"${refreshToken}"}}`,
+        storage: {
+            serverUrl: 'https://feeds.example.test:8443',
+            [`https://feeds.example.test:8443|${member.id}|work|draft`]: `{"state":{"drafts":[{
+                "customer":{"id":"${customerId}","name":"Lake Dairy","phone":"98765 43987","locality":"Lakeside"},
+                "lines":[{"productId":"${productId}","productName":"Calf Starter","unit":"bag",
+                    "bagWeightKg":"50.00","unitPrice":"250.00","quantity":"40"}],
+                "discount":"500","warehouseId":"${warehouseId}","note":"","deliverOn":null}],
+                "lastWarehouseId":"${warehouseId}"},"version":2}`,
+        },
+        unconfirmed: {
+            [`https://feeds.example.test:8443|${member.id}|work|write|bookOrder ${customerId}`]: `{
+                "slot":"bookOrder ${customerId}",
+                "name":"bookOrder","input":{"customerId":"${customerId}","warehouseId":"${warehouseId}",
+                    "lines":[{"productId":"${productId}","quantity":"40.00","expectedUnitPrice":"250.00",
+                        "expectedUnit":"bag","expectedBagWeightKg":"50.00"}],
+                    "discount":"500.00"},
+                "label":"order of ₹9,500 for Lake Dairy","format":1,"at":1804658400000,
+                "clientRequestId":"${REQUEST_ID}"}`,
+        },
+    }),
 };
 
 describe.each(Object.keys(RELEASES))('what %s saved', release => {
@@ -61,7 +89,7 @@ describe.each(Object.keys(RELEASES))('what %s saved', release => {
         expect(await allOrders()).toMatchObject([{total: '9500.00'}]);
     });
 
-    test('the unconfirmed order is settled under its id', async () => {
+    test('the unconfirmed order is sent again under its id', async () => {
         await AsyncStorage.setMany(saved.unconfirmed);
         await launch();
         see('Not confirmed: order of ₹9,500 for Lake Dairy');
