@@ -1,6 +1,5 @@
 import {expect, test} from './support/fixtures';
 import {enlargeText, layoutFaults} from './support/layout';
-import type {Phone} from './support/phone';
 
 test('a lump sum over five orders takes five taps, and every screen agrees when it bounces', async ({
     company,
@@ -61,11 +60,11 @@ test("the account's screens fit 320 wide in large text", async ({company, phoneO
     const paid = await company.book(80);
     await company.sales.post('/payments', {orderId: paid.id, amount: 20_000, method: 'upi', reference: 'UTR 40017'});
     await company.sales.post(`/orders/${paid.id}/cancel`, {reason: 'Ordered twice'});
-    await company.admin.patch(`/customers/${customerId}`, {openingBalance: 178_400, creditLimit: 2_500_000});
+    await company.admin.send('PATCH', `/customers/${customerId}`, {openingBalance: 178_400, creditLimit: 2_500_000});
     const order = await company.book(80);
     await company.admin.post('/payments', {orderId: order.id, amount: 1_250.5, method: 'bank'});
 
-    const admin: Phone = await phoneOf(company.admin, {viewport: {width: 320, height: 640}, colorScheme: 'dark'});
+    const admin = await phoneOf(company.admin, {viewport: {width: 320, height: 640}, colorScheme: 'dark'});
     async function check(title: string): Promise<void> {
         await expect(admin.heading(title)).toBeVisible();
         await expect(admin.page.getByRole('progressbar')).toHaveCount(0);
