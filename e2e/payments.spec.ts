@@ -85,6 +85,8 @@ test("the account's screens fit 320 wide in large text", async ({company, phoneO
     await check('Customers who owe');
     await admin.tap(admin.row('Hill Dairy'));
     await admin.choose('Statement');
+    await expect(admin.fact(/^For goods not yet dispatched/)).toBeAttached();
+    await expect(admin.page.getByRole('radio', {name: 'Statement'})).toBeInViewport();
     await check('Customer');
     for (const form of ['Edit customer', 'Refund credit', 'Record payment']) {
         await admin.tap(form);

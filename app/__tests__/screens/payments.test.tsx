@@ -98,7 +98,7 @@ test('a repeated reference asks first, unless the earlier payment was reversed',
 test("an order's form offers the credit first, and its amount follows the balance", async () => {
     await giveCredit();
     await launchIntoLakeDairy();
-    see('Outstanding: ₹13,000');
+    see('Due: ₹15,000', 'Less credit: ₹2,000', 'Outstanding: ₹13,000');
     await tap('Record payment', /^SO-2027-00001/, 'Use credit');
     see('Pays SO-2027-00001: ₹2,000 of ₹10,000', 'Outstanding after this: ₹13,000');
     await tap('Use credit');

@@ -1,34 +1,22 @@
 import {can, Problem} from '@feed-erp/domain';
-import {type ReactElement, useState} from 'react';
+import type {ReactElement} from 'react';
 import {Button, IconButton} from '../../components/Button';
-import {Choices} from '../../components/Choices';
 import {Block, Heading, Spread} from '../../components/Layout';
 import {PhoneLink} from '../../components/PhoneLink';
 import {Awaiting} from '../../containers/Loaded';
 import {Screen} from '../../containers/Screen';
-import {usePages, useRead} from '../../hooks/useRead';
+import {useRead} from '../../hooks/useRead';
 import {useWorkspace} from '../../hooks/useWorkspace';
 import {type RouteProps, useAppNavigation} from '../../navigation/routes';
-import {OrderList} from '../orders/OrderList';
-import {PaymentList} from '../payments/PaymentList';
-import {Statement} from '../payments/Statement';
+import {CustomerHistory} from './CustomerHistory';
 import {CustomerSummary} from './CustomerSummary';
-
-const HISTORIES = [
-    {value: 'orders', label: 'Orders'},
-    {value: 'payments', label: 'Payments'},
-    {value: 'statement', label: 'Statement'},
-] as const;
 
 /** Opens on what the list knew, so that New order is there at once, and without a signal too. */
 export function CustomerScreen({route: {params}}: RouteProps<'Customer'>): ReactElement {
     const {id} = params.customer;
     const {member} = useWorkspace();
     const navigation = useAppNavigation();
-    const [history, setHistory] = useState<(typeof HISTORIES)[number]['value']>('orders');
     const read = useRead('getCustomer', {id});
-    const orders = usePages('listOrders', {customerId: id});
-    const payments = usePages('listPayments', {customerId: id});
     const detail = read.data;
     const {name, phone, locality} = detail ?? params.customer;
     const mayChange = !!detail && can(member, 'customer.change', {ownerIds: [detail.salesMemberId]});
@@ -41,7 +29,6 @@ export function CustomerScreen({route: {params}}: RouteProps<'Customer'>): React
                 {detail && <CustomerSummary customer={detail} mayChange={mayChange} />}
             </Block>
             {!detail && read.error instanceof Problem && <Awaiting read={read} />}
-            <Choices label="History" choices={HISTORIES} value={history} onChange={setHistory} />
         </>
     );
 
@@ -73,16 +60,7 @@ export function CustomerScreen({route: {params}}: RouteProps<'Customer'>): React
                     />
                 </Spread>
             }>
-            {history === 'orders' && (
-                <OrderList
-                    read={orders}
-                    header={header}
-                    ofOneCustomer
-                    empty={{title: 'No orders yet', hint: 'Tap New order to book the first.'}}
-                />
-            )}
-            {history === 'payments' && <PaymentList read={payments} header={header} ofOneCustomer />}
-            {history === 'statement' && <Statement customerId={id} header={header} />}
+            <CustomerHistory customerId={id} header={header} />
         </Screen>
     );
 }

@@ -1,4 +1,4 @@
-import {amountOwed, can, type CustomerDetail, type Figure, isPositive} from '@feed-erp/domain';
+import {can, type CustomerDetail, type Figure, isPositive} from '@feed-erp/domain';
 import type {ReactElement} from 'react';
 import {Button} from '../../components/Button';
 import {Facts} from '../../components/Layout';
@@ -8,7 +8,7 @@ import {useWorkspace} from '../../hooks/useWorkspace';
 import {useAppNavigation} from '../../navigation/routes';
 import {describePoint} from '../../utils/formats';
 import {CreditOffer} from '../payments/CreditOffer';
-import {balanceFact} from '../payments/wording';
+import {accountFacts} from '../payments/wording';
 
 /** What a customer owes, their terms, and what can be done about their credit. */
 export function CustomerSummary({customer, mayChange}: {customer: CustomerDetail; mayChange: boolean}): ReactElement {
@@ -20,7 +20,7 @@ export function CustomerSummary({customer, mayChange}: {customer: CustomerDetail
         <>
             <Facts
                 facts={[
-                    {...balanceFact(amountOwed(customer), formats), strong: true},
+                    ...accountFacts(customer, formats),
                     {label: 'Sales Executive', value: customer.salesMemberName},
                     lat !== null && lng !== null && {label: 'Location', value: describePoint(lat, lng)},
                     {label: 'Credit limit', value: limitOf(creditLimit, 'None')},

@@ -9,6 +9,7 @@ import {useRead} from '../../hooks/useRead';
 import {useWorkspace} from '../../hooks/useWorkspace';
 import {useAppNavigation} from '../../navigation/routes';
 import {type Tab, TABS} from '../../navigation/tabs';
+import {BackupNotice} from './BackupNotice';
 import {NextStep} from './NextStep';
 
 export function DashboardScreen(): ReactElement {
@@ -22,6 +23,7 @@ export function DashboardScreen(): ReactElement {
     return (
         <Screen title="Dashboard" read={read}>
             <ScrollView>
+                <BackupNotice />
                 <NextStep />
                 <SectionHeader title={company.name} />
                 {figures ? (

@@ -1,4 +1,4 @@
-import {type Account, amountOwed, type Customer, isPositive, planPayment} from '@feed-erp/domain';
+import {type Account, type Customer, isPositive, planPayment} from '@feed-erp/domain';
 import type {ReactElement} from 'react';
 import {Block, Facts, Heading, SectionHeader} from '../../components/Layout';
 import {Row} from '../../components/Row';
@@ -8,7 +8,7 @@ import {useWriteForm} from '../../hooks/useWriteForm';
 import {CreditOffer} from './CreditOffer';
 import {askIfRepeated, moneyFacts} from './moneyChecks';
 import {BLANK_MONEY, MoneyFields, type MoneyValues} from './MoneyFields';
-import {balanceFact, planFacts} from './wording';
+import {accountFacts, planFacts} from './wording';
 
 interface Props {
     title: string;
@@ -48,7 +48,7 @@ export function CustomerPaymentForm({title, customer, account, onChooseOrder}: P
         <FormScreen title={title} form={form} submitLabel="Review payment">
             <Heading name={name} reference={customer.locality} />
             <Block flush>
-                <Facts facts={[{...balanceFact(amountOwed(account), formats), strong: true}]} />
+                <Facts facts={accountFacts(account, formats)} />
                 <CreditOffer customerId={customerId} />
                 <MoneyFields autoFocus />
             </Block>

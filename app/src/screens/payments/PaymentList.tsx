@@ -30,17 +30,15 @@ interface Props {
     /** The totals for the days' headers. */
     days?: PaymentDay[];
     empty?: EmptyProps;
-    header?: ReactElement;
-    ofOneCustomer?: boolean;
 }
 
 const NO_PAYMENTS = {title: 'No payments yet', hint: 'Open an order or a customer, and tap Record payment.'};
 
-export function PaymentList({ofOneCustomer, days, empty = NO_PAYMENTS, ...list}: Props): ReactElement {
+export function PaymentList({read, days, empty = NO_PAYMENTS}: Props): ReactElement {
     const {formats} = useWorkspace();
     return (
         <ItemList
-            {...list}
+            read={read}
             empty={empty}
             dateOf={payment => payment.at}
             summaryOf={([{at}]) => {
@@ -50,8 +48,8 @@ export function PaymentList({ofOneCustomer, days, empty = NO_PAYMENTS, ...list}:
             {payment => (
                 <PaymentRow
                     payment={payment}
-                    title={ofOneCustomer ? (payment.orderNumber ?? 'On account') : payment.customerName}
-                    subtitle={dotted(!ofOneCustomer && payment.orderNumber, `by ${payment.byName}`)}
+                    title={payment.customerName}
+                    subtitle={dotted(payment.orderNumber, `by ${payment.byName}`)}
                 />
             )}
         </ItemList>

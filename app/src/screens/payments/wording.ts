@@ -1,5 +1,7 @@
 import {
     absolute,
+    type Account,
+    amountOwed,
     type Figure,
     isNegative,
     isPositive,
@@ -35,6 +37,16 @@ export function balanceFact(owed: Figure, {money}: Formats): Fact {
     return {label: isNegative(owed) ? 'In credit' : 'Outstanding', value: money(absolute(owed))};
 }
 
+/** With both dues and credit the subtraction is shown, so that nobody takes the credit off a second time. */
+export function accountFacts(account: Pick<Account, 'outstanding' | 'credit'>, formats: Formats): (Fact | false)[] {
+    const both = isPositive(account.outstanding) && isPositive(account.credit);
+    return [
+        both && {label: 'Due', value: formats.money(account.outstanding)},
+        both && {label: 'Less credit', value: formats.money(account.credit)},
+        {...balanceFact(amountOwed(account), formats), strong: true},
+    ];
+}
+
 export function balanceAfter(owed: Figure, formats: Formats): Fact {
     const {label, value} = balanceFact(owed, formats);
     return {label: `${label} after this`, value};
@@ -46,7 +58,7 @@ export function planFacts(plan: PaymentPlan, formats: Formats): (Fact | false)[]
     return [
         isPositive(plan.creditUsed) && {label: 'From their credit', value: money(plan.creditUsed)},
         ...plan.allocations.map(({item, amount}) => ({
-            label: `Pays ${item.label}`,
+            label: `Pays ${item.kind === 'order' ? item.label : item.label.toLowerCase()}`,
             value: amount === item.balanceDue ? money(amount) : `${money(amount)} of ${money(item.balanceDue)}`,
         })),
         isPositive(plan.toLaterDues) && {label: 'Pays later orders', value: money(plan.toLaterDues)},
