@@ -32,17 +32,17 @@ test('a lump sum over five orders takes five taps, and every screen agrees when 
     await admin.tap('Payments');
     await expect(admin.text(/^Sales Desk: Cheque\s₹45,000$/)).toBeVisible();
 
-    await admin.tap('Hill Dairy, by Sales Desk, ₹45,000 Cheque');
+    await admin.tap('Hill Dairy, ₹45,000 Cheque, by Sales Desk');
     await admin.tap('Reverse payment');
     await admin.fill({Reason: 'The cheque bounced'});
     await admin.tap('Reverse payment');
     await expect(admin.text('Reversed by Office')).toBeVisible();
     await admin.tap(admin.button(/^SO-\d+-00005, ₹5,000$/));
     await expect(admin.fact('Balance due: ₹10,000')).toBeVisible();
-    await expect(admin.button(/part of ₹45,000, ₹5,000 Cheque, Reversed$/)).toBeVisible();
+    await expect(admin.button(/₹5,000 Cheque, .*part of ₹45,000, Reversed$/)).toBeVisible();
     await admin.tap('Back');
     await admin.tap('Back');
-    await expect(admin.button('Hill Dairy, by Sales Desk, ₹45,000 Cheque, Reversed')).toBeVisible();
+    await expect(admin.button('Hill Dairy, ₹45,000 Cheque, by Sales Desk, Reversed')).toBeVisible();
     await expect(admin.text('₹0')).toBeVisible();
     await admin.tap('Back');
     await admin.tap('Unpaid balance, ₹50,000');

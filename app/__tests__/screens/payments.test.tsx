@@ -123,7 +123,7 @@ test('an Administrator refunds credit, warned of the dues, and reverses the refu
     see('Outstanding: ₹14,500', '₹500 of credit');
 
     await choose('Payments');
-    await tap(/-₹1,500 Cash, Refund$/, 'Reverse refund');
+    await tap(/-₹1,500 Cash, by Administrator, Refund$/, 'Reverse refund');
     await fill({Reason: 'Never paid out'});
     await tap('Reverse refund');
     see('Reversed by Administrator', /Never paid out$/);
@@ -151,7 +151,7 @@ test('Payments totals the day by method and collector, and has Mine and a search
     await launchAs(company.sales);
     await openTab('Payments');
     see('₹5,700', /Everyone: Cash\s₹4,700 · Cheque\s₹1,000/, /Administrator: Cash\s₹700/);
-    see('Lake Dairy, by Administrator, ₹700 Cash');
+    see('Lake Dairy, ₹700 Cash, by Administrator');
 
     await choose('Mine');
     see('₹5,000', /^Sales Executive: Cash\s₹4,000 · Cheque\s₹1,000$/);
@@ -159,7 +159,7 @@ test('Payments totals the day by method and collector, and has Mine and a search
 
     await fill({'Search customer or reference': '004512'});
     await wait();
-    see(/₹1,000 Cheque$/);
+    see(/₹1,000 Cheque, by Sales Executive · 004512$/);
     seeNo(/₹4,000/, '₹5,000');
 });
 
@@ -173,7 +173,7 @@ test("a method and a kind of statement entry that a newer server adds are shown 
     await launchAs(company.sales);
     fake.answer('listPayments', {items: [{...payment, method: 'card'}], nextCursor: null, days});
     await openTab('Payments');
-    see(/₹4,000 Card$/, /^Sales Executive: Card\s₹4,000$/);
+    see(/₹4,000 Card, by/, /^Sales Executive: Card\s₹4,000$/);
 
     await openTab('Customers');
     await tap(/^Lake Dairy/);

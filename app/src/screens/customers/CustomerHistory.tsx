@@ -25,7 +25,7 @@ function rowOf(item: Item): ReactElement {
         return <StatementRow entry={item} />;
     }
     return 'method' in item ? (
-        <PaymentRow payment={item} title={item.orderNumber ?? 'On account'} subtitle={`by ${item.byName}`} />
+        <PaymentRow payment={item} title={item.orderNumber ?? 'On account'} detail={`by ${item.byName}`} />
     ) : (
         <OrderRow order={item} ofOneCustomer />
     );

@@ -1,5 +1,6 @@
 import {can, Problem} from '@feed-erp/domain';
 import type {ReactElement} from 'react';
+import {StyleSheet, View} from 'react-native';
 import {Button, IconButton} from '../../components/Button';
 import {Block, Heading, Spread} from '../../components/Layout';
 import {PhoneLink} from '../../components/PhoneLink';
@@ -8,6 +9,7 @@ import {Screen} from '../../containers/Screen';
 import {useRead} from '../../hooks/useRead';
 import {useWorkspace} from '../../hooks/useWorkspace';
 import {type RouteProps, useAppNavigation} from '../../navigation/routes';
+import {GUTTER} from '../../styles/theme';
 import {CustomerHistory} from './CustomerHistory';
 import {CustomerSummary} from './CustomerSummary';
 
@@ -24,10 +26,16 @@ export function CustomerScreen({route: {params}}: RouteProps<'Customer'>): React
     const header = (
         <>
             <Heading name={name} reference={locality} />
-            <Block flush>
-                {!!phone && <PhoneLink phone={phone} />}
-                {detail && <CustomerSummary customer={detail} mayChange={mayChange} />}
-            </Block>
+            {!!phone && (
+                <View style={styles.phone}>
+                    <PhoneLink phone={phone} />
+                </View>
+            )}
+            {detail && (
+                <Block flush>
+                    <CustomerSummary customer={detail} mayChange={mayChange} />
+                </Block>
+            )}
             {!detail && read.error instanceof Problem && <Awaiting read={read} />}
         </>
     );
@@ -64,3 +72,5 @@ export function CustomerScreen({route: {params}}: RouteProps<'Customer'>): React
         </Screen>
     );
 }
+
+const styles = StyleSheet.create({phone: {marginTop: -GUTTER, paddingHorizontal: GUTTER}});

@@ -9,7 +9,7 @@ import {useAppNavigation} from '../../navigation/routes';
 import {dotted} from '../../utils/formats';
 import {describeDay, methodName, paymentTags} from './wording';
 
-export function PaymentRow({payment, subtitle, ...row}: RowProps & {payment: Payment}): ReactElement {
+export function PaymentRow({payment, detail, ...row}: RowProps & {payment: Payment}): ReactElement {
     const {money} = useWorkspace().formats;
     const navigation = useAppNavigation();
     const {id, amount, fullAmount, method, reference} = payment;
@@ -17,7 +17,7 @@ export function PaymentRow({payment, subtitle, ...row}: RowProps & {payment: Pay
         <Row
             onPress={() => navigation.navigate('Payment', {id})}
             {...row}
-            subtitle={dotted(subtitle, reference, amount !== fullAmount && `part of ${money(fullAmount)}`)}
+            detail={dotted(detail, reference, amount !== fullAmount && `part of ${money(fullAmount)}`)}
             figure={money(amount)}
             caption={methodName(method)}
             tags={paymentTags(payment)}
@@ -49,7 +49,8 @@ export function PaymentList({read, days, empty = NO_PAYMENTS}: Props): ReactElem
                 <PaymentRow
                     payment={payment}
                     title={payment.customerName}
-                    subtitle={dotted(payment.orderNumber, `by ${payment.byName}`)}
+                    subtitle={payment.orderNumber ?? undefined}
+                    detail={`by ${payment.byName}`}
                 />
             )}
         </ItemList>
