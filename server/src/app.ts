@@ -36,10 +36,10 @@ const REQUEST_TIMEOUT_MS = 60_000;
 /** A query may name 500 ids, which is past Node's own 16 KB. */
 const HEADER_BYTES = 32 * 1024;
 
-/** For a weak signal. Only lists reach the threshold, and the quickest level gets most of the gain. */
+/** For a weak signal. One order's details reach the threshold, and the quickest level gets most of the gain. */
 const COMPRESSION: FastifyCompressOptions = {
     encodings: ['gzip'],
-    threshold: 4096,
+    threshold: 1024,
     zlibOptions: {level: 1},
     globalDecompression: false,
 };
