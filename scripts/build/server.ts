@@ -25,6 +25,8 @@ export async function buildServer(): Promise<void> {
         minifyWhitespace: true,
         minifySyntax: true,
         lineLimit: 500,
+        // A dependency's manifest has a malformed field, which does no harm.
+        logOverride: {'package.json': 'silent'},
         write: false,
     });
     const chunks = outputFiles.filter(file => !file.path.endsWith(manifest.bin['feed-erp']));
