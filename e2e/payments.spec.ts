@@ -93,4 +93,12 @@ test("the account's screens fit 320 wide in large text", async ({company, phoneO
         await check(form);
         await admin.tap('Cancel');
     }
+    await admin.open('Team');
+    await admin.tap(admin.row('Sales Desk'));
+    await admin.tap('Hand over customers');
+    await admin.select('New Sales Executive', 'Office');
+    await check('Hand over customers');
+    await admin.tap('Review handover');
+    await admin.tap('Confirm handover');
+    await expect(admin.text('Done: handover of 1 customer to Office')).toBeVisible();
 });
