@@ -16,7 +16,7 @@ export function TopBar({title, left, right}: Props): ReactElement {
     return (
         <View style={[styles.bar, {paddingTop: top + 4}]}>
             {left}
-            <Text kind="title" role="heading" maxFontSizeMultiplier={1.5} style={[styles.title, !left && styles.first]}>
+            <Text kind="title" role="heading" maxFontSizeMultiplier={1.3} style={[styles.title, !left && styles.first]}>
                 {title}
             </Text>
             {right}
