@@ -8,6 +8,7 @@ import {PASSWORD} from '../support/company';
 import {freshStore} from '../support/store';
 import {fails, scratch, start} from './support/command';
 import {assertBooksAndDispatches, demoMembers} from './support/demo';
+import {assertShowsChangesAndAccounts} from '../support/sampleTrade';
 
 const valuesOf = (records, field) => new Set(records.map(record => record[field]));
 
@@ -30,6 +31,9 @@ test('the demo has something in every state', async t => {
     const {lowStock} = await admin.get('/dashboard');
     assert.deepEqual(valuesOf(lowStock, 'productName'), new Set(['Calf Starter']));
 });
+
+test('it shows an order for a later day, a loaded truck, a return and an advance', async t =>
+    assertShowsChangesAndAccounts((await demoMembers(await start(t, ['demo']))).admin));
 
 test('its printed sign-ins book and dispatch', async t => assertBooksAndDispatches(await start(t, ['demo'])));
 

@@ -5,22 +5,28 @@ import {join} from 'node:path';
 import {test} from 'node:test';
 import {gunzipSync} from 'node:zlib';
 import Database from 'better-sqlite3';
+import {assertShowsChangesAndAccounts} from '../support/sampleTrade';
 import {signIn} from './support/client';
 import {scratch, serve, succeeds} from './support/command';
 import {FIXTURE_PASSWORD, FIXTURES, restored} from './support/folders';
 
 /** The figures are worked out from the sample trade's quantities and prices, not read from the fixture. */
-async function assertOpensWhole(t, data: string) {
+async function assertOpensWhole(t, release: string, data: string) {
     const admin = await signIn(await serve(t, data), 'admin@example.test', FIXTURE_PASSWORD);
     await succeeds(['check', '--data', data]);
 
+    // The first release's sample company had no truck of three orders.
+    const first = release === '0.1.0';
     const counts = await Promise.all(
         ['/orders', '/customers', '/products', '/members', '/receipts'].map(path => admin.list(path)),
     );
     assert.deepEqual(
         counts.map(records => records.length),
-        [31, 25, 13, 5, 12],
+        [first ? 31 : 34, 25, 13, 5, 12],
     );
+    if (!first) {
+        await assertShowsChangesAndAccounts(admin);
+    }
 
     const [{id: customerId}] = await admin.list('/customers', {q: 'Kamdhenu'});
     const [order] = await admin.list('/orders', {customerId});
@@ -52,10 +58,10 @@ async function schemaOnceServed(t, data: string) {
 
 for (const release of readdirSync(FIXTURES).filter(name => /^\d/.test(name))) {
     test(`the database of ${release} opens with its records, and takes a new order`, t =>
-        assertOpensWhole(t, dataOf(release)));
+        assertOpensWhole(t, release, dataOf(release)));
 
     test(`so does the backup of ${release}`, async t =>
-        assertOpensWhole(t, await restored(join(FIXTURES, release, 'backup.tar.gz'))));
+        assertOpensWhole(t, release, await restored(join(FIXTURES, release, 'backup.tar.gz'))));
 
     test(`no migration of ${release} has been edited since "npm run fixtures"`, async t =>
         assert.deepEqual(await schemaOnceServed(t, dataOf(release)), await schemaOnceServed(t, scratch())));
