@@ -3,7 +3,7 @@ module.exports = {
     extends: ['@react-native', 'plugin:@typescript-eslint/recommended', 'prettier'],
     parser: '@typescript-eslint/parser',
     env: {es2022: true, node: true},
-    ignorePatterns: ['node_modules/', '/dist/', '/data/', '/test-results/', 'build/', 'app/android/', 'app/ios/'],
+    ignorePatterns: ['node_modules/', '/dist/', '/data/', '/test-results/', 'app/build/', 'app/android/', 'app/ios/'],
     rules: {
         '@typescript-eslint/consistent-type-imports': ['error', {fixStyle: 'inline-type-imports'}],
         '@typescript-eslint/no-unused-vars': ['error', {argsIgnorePattern: '^_', ignoreRestSiblings: true}],

@@ -1,7 +1,16 @@
 import type {WebSocketRoute} from '@playwright/test';
 import {expect, test} from './support/fixtures';
 import {restartOnline, unreliableLink} from './support/link';
-import {dispatchBags, draftOrder, OFFLINE, QUANTITY, savedOnDevice, stockRow} from './support/steps';
+import {
+    dispatchBags,
+    draftOrder,
+    OFFLINE,
+    openFirstOrder,
+    pay,
+    QUANTITY,
+    savedOnDevice,
+    stockRow,
+} from './support/steps';
 
 test.beforeEach(({company}) => company.stock(95));
 
@@ -90,3 +99,44 @@ test('a socket that dies silently is noticed, and what it missed is fetched', as
     await expect.poll(() => sockets).toBeGreaterThan(before);
     await expect(stockRow(manager, 95, 40, 55)).toBeVisible();
 });
+
+test('a lost payment that the office has entered meanwhile is dropped, and so recorded once', async ({
+    company,
+    phoneOf,
+}) => {
+    const order = await company.book(40);
+    const sales = await phoneOf(company.sales);
+    const lose = await unreliableLink(sales);
+    await openFirstOrder(sales);
+    await sales.tap('Record payment');
+    lose('/payments', 'request');
+    await pay(sales, '4000');
+    await expect(sales.text(/^Not confirmed: payment of ₹4,000/)).toBeVisible();
+    await company.admin.post('/payments', {orderId: order.id, amount: '4000', method: 'cheque'});
+
+    await sales.tap('Drop');
+    await sales.tap('Drop it');
+    await expect(sales.text('It was not saved, and now it never will be.')).toBeVisible();
+    await expect(sales.field('Amount (₹)')).toHaveValue('4000');
+    expect(await company.admin.list('/payments')).toHaveLength(1);
+});
+
+for (const [what, answer, status] of [
+    ['request', 'It was not saved, and now it never will be.', 'booked'],
+    ['reply', /^Done already: cancellation/, 'cancelled'],
+] as const) {
+    test(`dropping a cancellation whose ${what} was lost says whether it was saved`, async ({company, phoneOf}) => {
+        await company.book(40);
+        const sales = await phoneOf(company.sales);
+        const lose = await unreliableLink(sales);
+        await openFirstOrder(sales);
+        await sales.tap('Cancel order');
+        await sales.fill({Reason: 'Not needed'});
+        lose(/\/cancel$/, what);
+        await sales.tap('Cancel order');
+        await sales.tap('Drop');
+        await sales.tap('Drop it');
+        await expect(sales.text(answer)).toBeVisible();
+        expect(await company.admin.list('/orders')).toMatchObject([{status}]);
+    });
+}
