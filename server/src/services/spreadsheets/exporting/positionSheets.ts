@@ -77,7 +77,7 @@ export function stockSheet(read: ReadAsCaller): SheetToWrite {
             {header: 'Product', kind: 'name'},
             {header: 'SKU', kind: 'code'},
             {header: 'Warehouse', kind: 'word'},
-            {header: 'Unit', kind: 'quantity'},
+            {header: 'Unit', kind: 'unit'},
             {header: 'On hand', kind: 'quantity'},
             {header: 'Reserved', kind: 'quantity'},
             {header: 'Available', kind: 'quantity'},

@@ -20,13 +20,14 @@ export interface SheetToWrite {
 const MOST_ROWS = 2 ** 20;
 
 const KINDS = {
+    unit: {width: 8, style: {}},
     name: {width: 28, style: {}},
     word: {width: 17, style: {}},
     /** Stays text when it is typed over, so that a phone number or a SKU keeps its digits. */
     code: {width: 17, style: {numFmt: '@'}},
     quantity: {width: 12, style: {}},
-    money: {width: 15, style: {numFmt: '#,##0.00'}},
-    time: {width: 18, style: {numFmt: 'yyyy-mm-dd hh:mm'}},
+    money: {width: 17, style: {numFmt: '#,##0.00'}},
+    time: {width: 18, style: {numFmt: 'yyyy-mm-dd hh:mm', alignment: {horizontal: 'left'}}},
 } satisfies Record<string, {width: number; style: Partial<Style>}>;
 
 /** Writes an xlsx workbook. Text is stored as text whatever it begins with, so none becomes a formula. */
@@ -40,7 +41,13 @@ export async function writeWorkbook(sheets: SheetToWrite[]): Promise<Buffer> {
         const kinds = columns.map(({kind}) => KINDS[kind]);
         sheet.columns = kinds.map(({width, style}) => ({width, style}));
         const headers = sheet.addRow(columns.map(({header}) => header));
-        headers.font = {name: 'Calibri', size: 11, bold: true};
+        headers.eachCell((cell, number) => {
+            const overFigures = ['quantity', 'money'].includes(columns[number - 1]?.kind ?? '');
+            cell.style = {
+                font: {name: 'Calibri', size: 11, bold: true},
+                alignment: {horizontal: overFigures ? 'right' : 'left'},
+            };
+        });
         headers.commit();
         let count = 1;
         for await (const batch of batches) {
