@@ -1,4 +1,4 @@
-import {fireEvent, screen} from '@testing-library/react-native';
+import {fireEvent} from '@testing-library/react-native';
 import {choose, field, fill, launch, launchAs, meanwhile, openTab, see, tabs, tap, title} from '../support/phone';
 import {writeDraft} from '../support/steps';
 import {bookedOrder, company, host, inNewWorld, mash, starter} from '../support/world';
