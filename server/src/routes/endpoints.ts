@@ -40,6 +40,8 @@ export function routeEndpoints(app: FastifyInstance, runtime: Runtime): void {
             url: endpoint.path,
             schema: describeEndpoint(name, endpoint),
             ...admissionOf(endpoint, runtime),
+            // A write's reply is short, and would only wait for the compressor's thread.
+            ...(endpoint.method !== 'GET' && !('bodyBytes' in endpoint) && {compress: false as const}),
             async handler(request, response) {
                 const {caller, params, query, body = {}} = request;
                 const invocation = {
