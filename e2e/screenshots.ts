@@ -10,17 +10,13 @@ import {untilStill, tour} from './support/tour';
 const PICTURES: Record<string, Record<string, string>> = {
     roles: {
         'new-order': 'Sales books 40 bags',
-        stock: 'The warehouse sees them reserved',
+        'stock-history': 'The warehouse sees them reserved',
         'dispatch-sheet': 'and dispatches them',
     },
-    sales: {customer: 'Customer', shortfall: 'Not enough stock', order: 'Order', offline: 'No signal'},
-    warehouse: {
-        'dispatch-queue': 'Dispatch',
-        'dispatch-summary': 'The last tap',
-        receive: 'Receive',
-        'stock-history': 'Stock history',
-    },
-    admin: {dashboard: 'Dashboard', catalogue: 'Catalogue', team: 'Team', 'adjust-stock': 'Adjust stock'},
+    sales: {shortfall: 'Not enough stock', order: 'Order', 'change-summary': 'Change order', offline: 'No signal'},
+    warehouse: {'ticked-orders': 'Dispatch', 'load-summary': 'The last tap', register: 'Register', receive: 'Receive'},
+    payments: {statement: 'Statement', 'payment-summary': 'A lump sum', payments: 'Payments', debtors: 'Who owes'},
+    admin: {dashboard: 'Dashboard', catalogue: 'Catalogue', team: 'Team', 'import-preview': 'Import'},
 };
 
 const STYLE = `
