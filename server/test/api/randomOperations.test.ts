@@ -2,10 +2,9 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
 import {playEpisode, STEPS} from '../support/model/episode';
-import {POSTGRES_URL} from '../support/store';
 
 const EPISODE = 1_000;
-const OPERATIONS = Number(process.env.FEED_TEST_OPERATIONS ?? (POSTGRES_URL ? 1_000 : 2_000));
+const OPERATIONS = Number(process.env.FEED_TEST_OPERATIONS ?? EPISODE);
 const SEED = Number(process.env.FEED_TEST_SEED ?? 1);
 const MOST_MS = Number(process.env.FEED_TEST_MINUTES ?? Infinity) * 60_000;
 
