@@ -1,3 +1,4 @@
+import {gunzipSync} from 'node:zlib';
 import type {Phone} from './phone';
 
 export type Loss = 'request' | 'reply';
@@ -20,7 +21,7 @@ export async function unreliableLink(phone: Phone): Promise<(path: string | RegE
             return what === 'request' ? app.close() : server.send(text);
         });
         server.onMessage(text => {
-            const {type, id} = JSON.parse(String(text));
+            const {type, id} = JSON.parse(String(typeof text === 'string' ? text : gunzipSync(text)));
             return type === 'reply' && id === lostReplyId ? app.close() : app.send(text);
         });
     });

@@ -1,5 +1,5 @@
 import type {ServerOptions} from 'node:https';
-import compress, {type FastifyCompressOptions} from '@fastify/compress';
+import compress from '@fastify/compress';
 import swagger from '@fastify/swagger';
 import websocket from '@fastify/websocket';
 import {LIMITS} from '@feed-erp/domain';
@@ -12,6 +12,7 @@ import {routeWeb} from './routes/web';
 import type {Clock, Signup} from './services/core/call';
 import {admitRequests} from './http/admission';
 import {refuseWritesByWrongClock} from './http/clockCheck';
+import {COMPRESSION} from './http/compression';
 import {answerError, noSuchRoute} from './http/errors';
 import {OPENAPI} from './http/openapi';
 
@@ -35,14 +36,6 @@ const DEFAULT_RATE_LIMIT = 600;
 const REQUEST_TIMEOUT_MS = 60_000;
 /** A query may name 500 ids, which is past Node's own 16 KB. */
 const HEADER_BYTES = 32 * 1024;
-
-/** For a weak signal. One order's details reach the threshold, and the quickest level gets most of the gain. */
-const COMPRESSION: FastifyCompressOptions = {
-    encodings: ['gzip'],
-    threshold: 1024,
-    zlibOptions: {level: 1},
-    globalDecompression: false,
-};
 
 /** What is not JSON stays text, to be refused by validation once the role has been checked. */
 function readBody(body: string): unknown {

@@ -1,4 +1,5 @@
 import {type EndpointRequest, type ServerMessage, SOCKET} from '@feed-erp/domain';
+import {gunzipSync, strFromU8} from 'fflate';
 
 export interface HttpRequest extends EndpointRequest {
     serverUrl: string;
@@ -35,6 +36,11 @@ export const REPLY_DEADLINE_MS = 15_000;
 /** What a large body, such as an imported file, adds to that: as long as it takes on a weak signal. */
 const SLOWEST_BYTES_A_MS = 20;
 
+/** A long reply comes gzipped. The answer to a load of four would otherwise take longer than its round trip. */
+function textOf(data: string | ArrayBuffer): string {
+    return typeof data === 'string' ? data : strFromU8(gunzipSync(new Uint8Array(data)));
+}
+
 export const httpTransport: Transport = {
     async send({serverUrl, method, path, token, body}) {
         // Android has no timeout of its own and no AbortSignal.timeout.
@@ -65,10 +71,11 @@ export const httpTransport: Transport = {
         let lastId = 0;
         let closed = false;
 
+        socket.binaryType = 'arraybuffer';
         // Android ignores the close of a socket that is still connecting, and then opens it.
         socket.onopen = () => (closed ? socket.close() : socket.send(greeting));
         socket.onmessage = ({data}) => {
-            const message = JSON.parse(String(data)) as ServerMessage;
+            const message = JSON.parse(textOf(data)) as ServerMessage;
             if (message.type === 'reply') {
                 awaited.get(message.id)?.({status: message.status, text: JSON.stringify(message.body)});
             } else {
@@ -91,7 +98,7 @@ export const httpTransport: Transport = {
                         return reply ? resolve(reply) : reject(new Error('No reply came on the socket'));
                     }
                     awaited.set(id, finish);
-                    socket.send(JSON.stringify({type: 'request', id, method, path, token, body}));
+                    socket.send(JSON.stringify({type: 'request', id, method, path, token, body, gzip: true}));
                 }),
             close() {
                 closed = true;

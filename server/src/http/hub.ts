@@ -26,11 +26,11 @@ export interface Listener {
     checkAgainAt?: number;
 }
 
-export function send(socket: WebSocket, message: ServerMessage | string): void {
+export function send(socket: WebSocket, message: ServerMessage | string | Buffer): void {
     if (socket.bufferedAmount > MOST_UNSENT_BYTES) {
         socket.terminate();
     } else if (socket.readyState === socket.OPEN) {
-        socket.send(typeof message === 'string' ? message : JSON.stringify(message));
+        socket.send(typeof message === 'string' || Buffer.isBuffer(message) ? message : JSON.stringify(message));
     }
 }
 

@@ -33,7 +33,8 @@ export const OPENAPI: FastifyDynamicSwaggerOptions = {
                 'Send `{"type": "auth", "token": ACCESS_TOKEN}` first, and it answers `{"type": "ready"}`. ' +
                 `It closes with ${SOCKET.unauthenticatedCode} when that sign-in is missing or ends. ` +
                 'A write can be sent on it as `{"type": "request", id, method, path, token, body}`, ' +
-                'and is answered by `{"type": "reply", id, status, body}`.',
+                'and is answered by `{"type": "reply", id, status, body}`. ' +
+                'With `"gzip": true` in the request, a long reply comes as a binary message, gzipped.',
         },
         components: {securitySchemes: {accessToken: {type: 'http', scheme: 'bearer'}}},
     },

@@ -1,14 +1,16 @@
+import {gzipSync} from 'node:zlib';
 import type {ReplyMessage} from '@feed-erp/domain';
 import type {FastifyInstance} from 'fastify';
 import type {WebSocket} from 'ws';
 import {z} from 'zod';
+import {COMPRESSION} from '../http/compression';
 import {send} from '../http/hub';
 
 const POLICY_VIOLATION = 1008;
 /** A phone has one or two writes under way. */
 const MOST_UNANSWERED = 16;
 
-/** Reads stay on HTTP, where they are compressed and cannot hold up a write's reply. */
+/** Reads stay on HTTP, where they cannot hold up a write's reply. */
 const requestMessage = z.object({
     type: z.literal('request'),
     id: z.int(),
@@ -16,6 +18,8 @@ const requestMessage = z.object({
     path: z.string().regex(/^\/\w[!-~]*$/),
     token: z.string().regex(/^[\w.-]+$/),
     body: z.looseObject({}).optional(),
+    /** Takes a long reply as a binary message. iOS's socket has no compression of its own. */
+    gzip: z.boolean().optional(),
 });
 
 /**
@@ -36,7 +40,7 @@ export function answerRequests(
         if (unanswered >= MOST_UNANSWERED) {
             return socket.close(POLICY_VIOLATION);
         }
-        const {id, method, path, token, body} = request;
+        const {id, method, path, token, body, gzip} = request;
         unanswered += 1;
         const answer = await app.inject({
             method,
@@ -53,6 +57,7 @@ export function answerRequests(
             status: answer.statusCode,
             body: answer.body ? answer.json() : null,
         };
-        send(socket, reply);
+        const text = JSON.stringify(reply);
+        send(socket, gzip && text.length > COMPRESSION.threshold ? gzipSync(text, COMPRESSION.zlibOptions) : text);
     };
 }

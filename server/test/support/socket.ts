@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import {once} from 'node:events';
+import {gunzipSync} from 'node:zlib';
 import {type ServerMessage, SOCKET} from '@feed-erp/domain';
 import type {FastifyInstance} from 'fastify';
 import WebSocket from 'ws';
@@ -12,7 +13,9 @@ export async function openSocket(app: FastifyInstance, options?: WebSocket.Clien
     }
     const socket = new WebSocket(app.listeningOrigin.replace('http', 'ws') + SOCKET.path, options);
     const heard: ServerMessage[] = [];
-    socket.on('message', text => heard.push(JSON.parse(String(text))));
+    socket.on('message', (data: Buffer, isBinary) =>
+        heard.push(JSON.parse(String(isBinary ? gunzipSync(data) : data))),
+    );
     const closed = once(socket, 'close').then(([code]) => code as number);
     await once(socket, 'open');
 

@@ -9,7 +9,7 @@ import type {Formats} from '../../utils/formats';
 import {useOrderSearch} from './useOrderSearch';
 
 /** Every booking in the company has the list fetched again, so a page is a few screenfuls and no more. */
-const PAGE_SIZE = 25;
+export const ORDERS_PAGE = 25;
 
 /** A filter as the server is asked for it, and as the device applies it without a signal. */
 interface Rule {
@@ -46,7 +46,7 @@ export function useOrders(filter: OrderFilter, text: string): Read<Order[]> {
     const {member, formats} = useWorkspace();
     const offline = useOffline();
     const rule = useMemo(() => ruleOf(filter, member.id, formats), [filter, member.id, formats]);
-    const query = {...rule.query, limit: PAGE_SIZE};
+    const query = {...rule.query, limit: ORDERS_PAGE};
     const q = useDebounced(text.trim()) || undefined;
     const listed = usePages('listOrders', {...query, q});
     const unsearched = usePages('listOrders', offline ? query : null);
