@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import {randomUUID} from 'node:crypto';
 import {once} from 'node:events';
 import {gunzipSync} from 'node:zlib';
 import {type ServerMessage, SOCKET} from '@feed-erp/domain';
@@ -46,6 +47,6 @@ export type Listener = Awaited<ReturnType<typeof listen>>;
  * marks the end, and proves without any waiting that nothing else is on its way.
  */
 export async function drain(admin: User, ...listeners: Listener[]) {
-    const {id} = await admin.run('createWarehouse', {name: 'Marker', active: false});
+    const {id} = await admin.run('createWarehouse', {name: `Marker ${randomUUID()}`, active: false});
     return Promise.all(listeners.map(each => each.takeUntil(message => 'id' in message && message.id === id)));
 }
