@@ -56,11 +56,24 @@ function mayBeMisspelt(term: string): boolean {
 }
 
 /** Fuse runs over distinct words that begin alike, not over the records: that keeps it quick among thousands. */
-function nearestMatcher(term: string, words: string[]): Matcher {
+function nearestWords(term: string, words: string[]): string[] {
     const alike = words.filter(word => word[0] === term[0] || word.startsWith(term.slice(1, 3), 1));
     const near = new Fuse(alike, {threshold: 0.4, includeScore: true}).search(term, {limit: NEAREST_WORDS});
     const best = near[0]?.score ?? 0;
-    return anyOf(near.filter(({score = 0}) => score <= best + 0.1).map(({item}) => termMatcher(item)));
+    return near.filter(({score = 0}) => score <= best + 0.1).map(({item}) => item);
+}
+
+function anyWordOf(words: string[]): Matcher {
+    return anyOf(words.map(termMatcher));
+}
+
+/** The longest start that the words share, which a key with any of them holds. */
+function commonStart([first = '', ...rest]: string[]): string {
+    let length = first.length;
+    while (!rest.every(word => word.startsWith(first.slice(0, length)))) {
+        length -= 1;
+    }
+    return first.slice(0, length);
 }
 
 /**
@@ -91,13 +104,15 @@ export function createMatchers(
         }
 
         const foundTerms = terms.filter(term => !mayBeMisspelt(term) || findsAny(termMatcher(term), [term]));
-        const corrected = terms.map(term =>
-            foundTerms.includes(term)
-                ? termMatcher(term)
-                : nearestMatcher(term, (vocabulary ??= vocabularyOf(keys)).concat(vocabularyOf(addedKeys))),
-        );
-        if (terms.length === 1 || findsAny(allOf(corrected), foundTerms)) {
-            return Object.assign(allOf(corrected), {foundTerms});
+        const readings = terms.map(term => {
+            const near = foundTerms.includes(term)
+                ? []
+                : nearestWords(term, (vocabulary ??= vocabularyOf(keys)).concat(vocabularyOf(addedKeys)));
+            return near.length > 0 ? near : [term];
+        });
+        const [corrected, starts] = [readings.map(anyWordOf), readings.map(commonStart)];
+        if (terms.length === 1 || findsAny(allOf(corrected), starts)) {
+            return Object.assign(allOf(corrected), {foundTerms: starts});
         }
 
         // A slip can spell another record's word. So each word in turn is looked for among the keys that hold the rest.
@@ -107,7 +122,7 @@ export function createMatchers(
             }
             const others = allOf(corrected.filter((_, other) => other !== place));
             const candidates = [...narrowed(foundTerms.filter(found => found !== term)), ...addedKeys].filter(others);
-            return allOf([nearestMatcher(term, vocabularyOf(candidates)), others]);
+            return allOf([anyWordOf(nearestWords(term, vocabularyOf(candidates))), others]);
         });
         return Object.assign(anyOf(withOneSlip), {foundTerms: foundTerms.filter(term => !mayBeMisspelt(term))});
     };

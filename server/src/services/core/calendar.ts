@@ -1,4 +1,5 @@
 import {DateTime} from 'luxon';
+import {LruMap} from 'toad-cache';
 import {idBoundary} from '../../db/ids';
 import type {Call} from './call';
 
@@ -32,6 +33,9 @@ export interface Day<Item> {
     items: Item[];
 }
 
+/** Finding where a day starts and ends takes several slow look-ups of its zone, and a page can have thirty days. */
+const knownDays = new LruMap<IdRange>(4_000);
+
 /** Groups records by the day on which they were made, in the company's time zone. */
 export function byDay<Item extends {id: string; at: string}>(
     {company}: Call,
@@ -44,7 +48,11 @@ export function byDay<Item extends {id: string; at: string}>(
             current.items.push(item);
         } else {
             const local = localTime({now: new Date(item.at), company});
-            days.push({day: dayOf(local), range: idsOfDay(local), items: [item]});
+            const day = dayOf(local);
+            const key = `${company.timeZone} ${day}`;
+            const range = knownDays.get(key) ?? idsOfDay(local);
+            knownDays.set(key, range);
+            days.push({day, range, items: [item]});
         }
     }
     return days;
