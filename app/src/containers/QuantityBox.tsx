@@ -89,7 +89,7 @@ export function QuantityBox(props: QuantityBoxProps): ReactElement {
                         onChangeText={onChange}
                         onFocus={() => {
                             setFocused(true);
-                            selectOnFocus.onFocus?.();
+                            selectOnFocus.onFocus();
                         }}
                         onBlur={() => setFocused(false)}
                         autoFocus={autoFocus}

@@ -9,8 +9,7 @@ export interface FormScrollProps extends ScrollViewProps {
 
 export interface SelectOnFocusProps {
     ref?(field: Pick<TextInput, 'setSelection'> | null): void;
-    onFocus?(): void;
-    selectTextOnFocus?: boolean;
+    onFocus(): void;
 }
 
 export interface KeyboardFooterProps extends PropsWithChildren {
