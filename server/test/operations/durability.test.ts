@@ -30,8 +30,8 @@ async function killRepeatedly(t: TestContext, kills: number, tally: Tally) {
     for (let kill = 0; kill < kills && performance.now() < MOST_MS; kill += 1) {
         const trading = ledger.trade(shop, server);
         await Promise.race([ledger.afterMore(randomInt(1, 60)), trading]);
-        // Without this, the kill would always come just after a reply.
-        await sleep(randomInt(5));
+        // Longer than a write takes, or the kill would always come early in the one after a reply.
+        await sleep(randomInt(40));
         await server.stop('SIGKILL');
         await trading;
         assert.deepEqual(new Set(ledger.unconfirmed.map(write => write.status)), new Set([undefined]));
