@@ -1,6 +1,6 @@
 import AxeBuilder from '@axe-core/playwright';
 import {expect, test} from './support/fixtures';
-import {enlargeText, layoutFaults} from './support/layout';
+import {enlargeText, layoutFaults, restoreText} from './support/layout';
 import {startDemo} from './support/server';
 import {untilStill, tour} from './support/tour';
 
@@ -27,6 +27,7 @@ for (const {name, colorScheme, scale} of SETTINGS) {
                         .analyze();
                     const broken = violations.flatMap(({id, nodes}) => nodes.map(node => `${id}: ${node.html}`));
                     expect.soft([...broken, ...(await layoutFaults(phone.page))], screen).toEqual([]);
+                    await restoreText(phone.page);
                 });
             }
         } finally {

@@ -11,11 +11,21 @@ export function enlargeText(page: Page, scale: number): Promise<void> {
         for (const text of texts) {
             const {fontFamily, fontSize} = getComputedStyle(text);
             if (fontFamily.includes('Roboto') && parseFloat(fontSize) < 30 && !text.closest('[role="tab"]')) {
+                text.dataset.enlarged = text.style.fontSize;
                 text.style.fontSize = `${parseFloat(fontSize) * by}px`;
-                text.dataset.enlarged = '';
             }
         }
     }, scale);
+}
+
+/** A list draws only the rows near the screen, so with large text a later row may not be there to be tapped. */
+export function restoreText(page: Page): Promise<void> {
+    return page.evaluate(() => {
+        for (const text of document.querySelectorAll<HTMLElement>('[data-enlarged]')) {
+            text.style.fontSize = text.dataset.enlarged!;
+            delete text.dataset.enlarged;
+        }
+    });
 }
 
 /** Controls that are too small for a thumb, and text that is cut off or runs past the screen's edge. */
