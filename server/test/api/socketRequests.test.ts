@@ -102,6 +102,8 @@ test("at the company's midnight every socket is told to fetch again", async t =>
     own.clock.advance(SOCKET.pingIntervalMs);
     t.mock.timers.tick(SOCKET.pingIntervalMs);
     await listener.takeUntil(({type}) => type === 'order.changed');
+    // The server's other timers are real ones, which the mock could not clear as it closes.
+    t.mock.timers.reset();
 });
 
 test("strangers who use up an address's requests stop no member there", async t => {

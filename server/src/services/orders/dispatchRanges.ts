@@ -1,7 +1,7 @@
 /** Reads runs of the register from its index by warehouse. A company's register is its warehouses', merged. */
 import {add, type Cargo, type Figure, ZERO} from '@feed-erp/domain';
 import {type RawBuilder, type SelectQueryBuilder, sql} from 'kysely';
-import {type Condition, mergedRanges} from '../../db/fragments';
+import {type Condition, mergedRanges, oneOf} from '../../db/fragments';
 import type {Tables} from '../../db/tables';
 import {toFigure, toFigureOrNull} from '../../db/values';
 import {type Scope, selectWarehousesIn} from '../catalogue/warehouses';
@@ -72,7 +72,7 @@ function selectStanding(
 ): SelectQueryBuilder<Tables, 'dispatches', object> {
     return db
         .selectFrom('dispatches')
-        .where('warehouseId', 'in', warehouseIds)
+        .where('warehouseId', 'in', oneOf(warehouseIds))
         .where('id', '>', after)
         .where('id', '<', before)
         .where('undoneAt', 'is', null);

@@ -1,6 +1,6 @@
 import {type NumberSearch, PHONE_MIN_DIGITS, readNumberSearch, vehicleKey} from '@feed-erp/domain';
 import {type Expression, sql} from 'kysely';
-import {oneOf, type Condition, rowLimit, unindexed} from '../../db/fragments';
+import {type Condition, oneOf, rowLimit, unindexed} from '../../db/fragments';
 import type {Call} from '../core/call';
 import {type History, rowsOfMatches} from '../customers/histories';
 import {searchCustomers} from '../customers/search';
@@ -41,7 +41,7 @@ function latestWhere(
         .selectFrom('dispatches')
         .select(['id', 'customerId'])
         .where(condition)
-        .where(unindexed('warehouseId'), 'in', warehouseIds)
+        .where(unindexed('warehouseId'), 'in', oneOf(warehouseIds))
         .$if(before !== undefined, query => query.where(id, '<', before ?? ''))
         .orderBy(column ?? id, 'desc')
         .limit(rowLimit(limit))
@@ -54,7 +54,7 @@ async function asVehicle(register: Register, typed: string): Promise<DispatchSea
     const containing = await db
         .selectFrom('vehicles')
         .select(['warehouseId', 'key'])
-        .where('warehouseId', 'in', warehouseIds)
+        .where('warehouseId', 'in', oneOf(warehouseIds))
         .where(sql<boolean>`replace(key, ${part}, '') <> key`)
         .execute();
     const vehicles = containing.filter(({key}) => !FEW_DIGITS.test(part) || key.endsWith(part));
