@@ -15,7 +15,7 @@ function rounded(exact: Decimal): Figure {
 }
 
 export function add(a: Figure, b: Figure): Figure {
-    return rounded(new Exact(a).plus(b));
+    return sum([a, b]);
 }
 
 export function subtract(a: Figure, b: Figure): Figure {
@@ -30,7 +30,8 @@ export function subtract(a: Figure, b: Figure): Figure {
 }
 
 export function sum(figures: readonly Figure[]): Figure {
-    return rounded(Exact.sum(0, ...figures));
+    const [first = ZERO, ...rest] = figures.filter(figure => figure !== ZERO);
+    return rest.length === 0 ? first : rounded(Exact.sum(first, ...rest));
 }
 
 /** Rounds half up. */

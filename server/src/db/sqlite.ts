@@ -64,6 +64,36 @@ class TransactionalDdlAdapter extends SqliteAdapter {
 
 type Statement = ReturnType<SqliteDatabase['prepare']>;
 
+/**
+ * better-sqlite3 makes an array of a row, and JavaScript then an object, sooner than it makes the object itself.
+ * Dispatch and the long lists need the difference for their speed targets.
+ */
+function withQuickRows(statement: Database.Statement): Statement {
+    if (!statement.reader) {
+        return statement;
+    }
+    const names = statement
+        .raw()
+        .columns()
+        .map(({name}) => name);
+    const blank = Object.fromEntries(names.map(name => [name, null as unknown]));
+    function toRow(values: unknown): object {
+        const row = {...blank};
+        names.forEach((name, place) => (row[name] = (values as unknown[])[place]));
+        return row;
+    }
+    return {
+        reader: true,
+        run: parameters => statement.run(parameters),
+        all: parameters => statement.all(parameters).map(toRow),
+        *iterate(parameters) {
+            for (const values of statement.iterate(parameters)) {
+                yield toRow(values);
+            }
+        },
+    };
+}
+
 function withStatementCache(database: Database.Database): SqliteDatabase {
     const statements = new LruMap<Statement>(CACHED_STATEMENTS);
     return {
@@ -74,7 +104,7 @@ function withStatementCache(database: Database.Database): SqliteDatabase {
         prepare(sql) {
             let statement = statements.get(sql);
             if (!statement) {
-                statement = database.prepare(sql);
+                statement = withQuickRows(database.prepare(sql));
                 statements.set(sql, statement);
             }
             return statement;

@@ -7,6 +7,12 @@ export function localTime({now, company}: Pick<Call, 'now' | 'company'>): DateTi
     return DateTime.fromJSDate(now, {zone: company.timeZone});
 }
 
+/** The year that numbers an order or a dispatch. The zone is slow to look up, and matters only around New Year. */
+export function localYear(call: Pick<Call, 'now' | 'company'>): bigint {
+    const [before, after] = [-DAY_MS, DAY_MS].map(shift => new Date(call.now.getTime() + shift).getUTCFullYear());
+    return BigInt(before === after ? call.now.getUTCFullYear() : localTime(call).year);
+}
+
 /** Neither is included. */
 export interface IdRange {
     after: string;

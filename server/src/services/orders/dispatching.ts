@@ -20,7 +20,7 @@ import {idBoundary, newId} from '../../db/ids';
 import {type Given, prepared, preparedInsert} from '../../db/prepared';
 import type {Tables} from '../../db/tables';
 import {toFigure, toHundredths, toHundredthsOrNull} from '../../db/values';
-import {localTime} from '../core/calendar';
+import {localYear} from '../core/calendar';
 import {authorship, type Call, type Command, notFound, type WriteCall} from '../core/call';
 import {firstWithin, groupBy, zip} from '../core/lists';
 import {invalid} from '../core/validation';
@@ -120,7 +120,7 @@ async function insertDispatches(
 ): Promise<Tables['dispatches'][]> {
     const {db, company, newRecordId: loadId} = call;
     const {byMemberId, at} = authorship(call);
-    const year = BigInt(localTime(call).year);
+    const year = localYear(call);
     const [last] = await selectLastSerial(db, {companyId: company.id, year});
     const rows = consignments.map(({id, order, lines}, place) => {
         const {bags, kg, weightKg} = cargoOf(lines);
@@ -212,7 +212,7 @@ async function sendLoad(call: WriteCall, input: LoadInput): Promise<SentLoad> {
         stocked.map(line => line.stock),
     );
     const dispatches = zip(zip(rows, consignments), changed).map(([[row, {lines}], order]) =>
-        toDispatch({...row, byName: call.member.name, undoneByName: null}, order, lines),
+        toDispatch({byName: call.member.name, undoneByName: null, ...row}, order, lines),
     );
     return {dispatches, orders: changed};
 }

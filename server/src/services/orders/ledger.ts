@@ -21,7 +21,7 @@ import {newId} from '../../db/ids';
 import type {Tables} from '../../db/tables';
 import {toFlag, toHundredths} from '../../db/values';
 import {announce} from '../core/announce';
-import {localTime} from '../core/calendar';
+import {localYear} from '../core/calendar';
 import {authorship, type WriteCall} from '../core/call';
 import {groupBy} from '../core/lists';
 import {postOrderToAccount} from '../payments/account';
@@ -34,7 +34,6 @@ import {
     lineRow,
     takeSerial,
     updateOrder,
-    updatePaidAmount,
     upsertLines,
 } from './ledgerWrites';
 import {numberOf, type OrderWithLines} from './records';
@@ -193,7 +192,7 @@ export async function openOrder(
     stock: readonly ProductStock[],
 ): Promise<OrderWithLines> {
     const {id, companyId, customerId, salesMemberId, clientRequestId, createdAt} = facts;
-    const [counter] = await takeSerial(call.db, {companyId, year: BigInt(localTime(call).year)});
+    const [counter] = await takeSerial(call.db, {companyId, year: localYear(call)});
     assert(counter);
     const after = derive({...facts, number: numberOf(counter), revision: 1});
     await insertOrders(call.db, [
@@ -216,8 +215,8 @@ export async function changeOrders(
         notes,
         movement,
     }));
-    for (const {after} of steps) {
-        await updateOrder(call.db, {id: after.id, ...changeableColumns(after)});
+    for (const {before, after} of steps) {
+        await updateOrder(call.db, before, after);
     }
     await saveLines(call, steps, stock);
     await post(call, steps);
@@ -242,8 +241,7 @@ export async function savePaidAmount(
     note: TimelineNote,
 ): Promise<Order> {
     const after = {...before, paidAmount, ...balanceOf({status: before.status, total: before.total, paidAmount})};
-    const columns = changeableColumns(after);
-    await updatePaidAmount(call.db, {id: after.id, paidAmount: columns.paidAmount, owing: columns.owing});
+    await updateOrder(call.db, before, after);
     await post(call, [{before, after, notes: [note]}]);
     return after;
 }

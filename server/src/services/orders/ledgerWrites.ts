@@ -1,5 +1,6 @@
 import {isPositive, type Order, type OrderLine} from '@feed-erp/domain';
-import {type Given, prepared, preparedInsert} from '../../db/prepared';
+import {type ById, type Given, prepared, preparedInsert} from '../../db/prepared';
+import type {Db} from '../../db/store';
 import type {Hundredths, Tables} from '../../db/tables';
 import {toFlag, toHundredths, toHundredthsOrNull} from '../../db/values';
 
@@ -17,7 +18,7 @@ export const takeSerial = prepared((db, {companyId, year}: Given<{companyId: str
 
 type FixedColumns =
     'id' | 'companyId' | 'year' | 'serial' | 'customerId' | 'salesMemberId' | 'clientRequestId' | 'createdAt';
-export type ChangeableColumns = Omit<Tables['orders'], FixedColumns>;
+type ChangeableColumns = Omit<Tables['orders'], FixedColumns>;
 
 export function changeableColumns(order: Order): ChangeableColumns {
     return {
@@ -60,14 +61,24 @@ export function lineRow(line: OrderLine, warehouseId: string, removed: boolean):
 
 export const insertOrders = preparedInsert('orders');
 
-export const updateOrder = prepared((db, {id, ...columns}: Given<{id: string} & ChangeableColumns>) =>
-    db.updateTable('orders').set(columns).where('id', '=', id),
-);
+const updates = new Map<string, (db: Db, values: {id: string}) => Promise<unknown>>();
 
-export const updatePaidAmount = prepared(
-    (db, {id, ...columns}: Given<Pick<Tables['orders'], 'id' | 'paidAmount' | 'owing'>>) =>
-        db.updateTable('orders').set(columns).where('id', '=', id),
-);
+/** Sets only the columns that differ, since SQLite rewrites the indexes of every column that is named. */
+export async function updateOrder(db: Db, before: Order, after: Order): Promise<void> {
+    const was = changeableColumns(before);
+    const changed = Object.entries(changeableColumns(after)).filter(
+        ([name, value]) => value !== was[name as keyof ChangeableColumns],
+    );
+    if (changed.length === 0) {
+        return;
+    }
+    const names = changed.map(([name]) => name).join();
+    const update =
+        updates.get(names) ??
+        prepared((on, {id, ...columns}: ById) => on.updateTable('orders').set(columns).where('id', '=', id));
+    updates.set(names, update);
+    await update(db, {id: after.id, ...Object.fromEntries(changed)});
+}
 
 export const upsertLines = preparedInsert('orderLines', insert =>
     insert.onConflict(conflict =>
