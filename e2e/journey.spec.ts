@@ -54,7 +54,12 @@ test('from an empty server to a paid, dispatched order, through the screens alon
     await sales.tap('Book order');
 
     await admin.open('Dashboard');
-    for (const figure of ['Booked today, 1 ₹49,500', 'Waiting for dispatch, 1', 'Unpaid balance, ₹49,500', 'Low stock, 1']) {
+    for (const figure of [
+        'Booked today, 1 ₹49,500',
+        'Waiting for dispatch, 1',
+        'Unpaid balance, ₹49,500',
+        'Low stock, 1',
+    ]) {
         await expect(admin.button(figure)).toBeVisible();
     }
 
