@@ -1,5 +1,5 @@
-import type {ReactElement} from 'react';
-import {FlatList, ScrollView, View} from 'react-native';
+import {type ReactElement, useDeferredValue} from 'react';
+import {ScrollView, View} from 'react-native';
 import {GUTTER, themedStyles, useColors} from '../styles/theme';
 import {Glyph} from './Glyph';
 import {Tappable} from './Tappable';
@@ -21,7 +21,7 @@ interface Props<Value extends string> {
     onChange(value: NoInfer<Value>): void;
 }
 
-/** A queue can have a hundred towns. Past this many, only the chips near the screen are drawn. */
+/** A queue can have a hundred towns. Those past this many are drawn after the first paint. */
 const DRAWN_AT_ONCE = 12;
 
 /** One of a few, each a single tap away. */
@@ -29,8 +29,8 @@ export function Choices<Value extends string>(props: Props<Value>): ReactElement
     const {label, choices, value, flush, wrap, onChange} = props;
     const styles = useStyles();
     const {primary} = useColors();
-
-    function chipOf(choice: Choice<Value>): ReactElement {
+    const drawn = useDeferredValue(Math.max(choices.length, DRAWN_AT_ONCE), DRAWN_AT_ONCE);
+    const chips = choices.slice(0, drawn).map(choice => {
         const chosen = choice.value === value;
         return (
             <Tappable
@@ -48,32 +48,20 @@ export function Choices<Value extends string>(props: Props<Value>): ReactElement
                 </View>
             </Tappable>
         );
-    }
-
-    function drawLine(): ReactElement {
-        const line = {
-            horizontal: true,
-            showsHorizontalScrollIndicator: false,
-            keyboardShouldPersistTaps: 'handled',
-            contentContainerStyle: styles.line,
-        } as const;
-        return choices.length <= DRAWN_AT_ONCE ? (
-            <ScrollView {...line}>{choices.map(chipOf)}</ScrollView>
-        ) : (
-            <FlatList
-                {...line}
-                data={choices}
-                keyExtractor={choice => choice.value}
-                renderItem={({item}) => chipOf(item)}
-                initialNumToRender={DRAWN_AT_ONCE}
-                windowSize={5}
-            />
-        );
-    }
-
+    });
     return (
         <View role="radiogroup" aria-label={label} style={[flush && styles.flush, wrap && [styles.line, styles.wrap]]}>
-            {wrap ? choices.map(chipOf) : drawLine()}
+            {wrap ? (
+                chips
+            ) : (
+                <ScrollView
+                    horizontal
+                    showsHorizontalScrollIndicator={false}
+                    keyboardShouldPersistTaps="handled"
+                    contentContainerStyle={styles.line}>
+                    {chips}
+                </ScrollView>
+            )}
         </View>
     );
 }
