@@ -4,7 +4,7 @@ import {anyOf, rowLimit, unindexed} from '../db/fragments';
 import type {Tables} from '../db/tables';
 import {scopeOf} from './catalogue/warehouses';
 import type {Call, Query} from './core/call';
-import {findOrderDetails} from './orders/detail';
+import {findOrderDetails} from './orders/records/detail';
 
 type Versions = SelectQueryBuilder<Tables, 'orders' | 'customers', {id: string; version: string}>;
 

@@ -1,7 +1,7 @@
 import {toFigure} from '../db/values';
 import {type Scope, scopeOf, selectWarehousesIn} from './catalogue/warehouses';
 import type {Call, Query} from './core/call';
-import {todaysTrade} from './orders/today';
+import {todaysTrade} from './orders/finding/today';
 import {countLowStock, lowStock} from './stock/listing';
 
 async function runningFigures({db}: Call, scope: Scope): Promise<{awaitingDispatch: number; dueOnOrders: bigint}> {

@@ -5,7 +5,7 @@ import type {Db} from '../../db/store';
 import type {Tables} from '../../db/tables';
 import {toFigure, toFigureOrNull} from '../../db/values';
 import {type Call, requireInCompany} from '../core/call';
-import {firstOrders} from '../orders/ranges';
+import {firstOrders} from '../orders/finding/ranges';
 
 export type CustomerRow = Tables['customers'] & {salesMemberName: string};
 

@@ -4,8 +4,8 @@ import type {Hundredths} from '../../db/tables';
 import {toFigure, toHundredths} from '../../db/values';
 import {announce} from '../core/announce';
 import type {Call, WriteCall} from '../core/call';
-import {savePaidAmount, type TimelineNote} from '../orders/ledger';
-import {ordersWithIds} from '../orders/records';
+import {savePaidAmount, type TimelineNote} from '../orders/writer/orderWriter';
+import {ordersWithIds} from '../orders/records/orders';
 import {postToAccount} from './account';
 
 /** Past this many orders, one event for each warehouse stands for them all, so that no socket is flooded. */

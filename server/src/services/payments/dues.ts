@@ -16,8 +16,8 @@ import {anyOf} from '../../db/fragments';
 import {toFigure} from '../../db/values';
 import type {Call, Query} from '../core/call';
 import {type CustomerRow, findCustomerRow, toCustomer} from '../customers/records';
-import {firstOrders} from '../orders/ranges';
-import {ordersWithIds} from '../orders/records';
+import {firstOrders} from '../orders/finding/ranges';
+import {ordersWithIds} from '../orders/records/orders';
 import {unallocatedPayments} from './records';
 import {DEBT_LABELS} from './wording';
 

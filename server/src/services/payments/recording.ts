@@ -4,7 +4,7 @@ import {toFigure, toHundredths} from '../../db/values';
 import {announce} from '../core/announce';
 import {authorship, type Command, type WriteCall} from '../core/call';
 import {findCustomerRow} from '../customers/records';
-import {findOrder} from '../orders/records';
+import {findOrder} from '../orders/records/orders';
 import {postToAccount} from './account';
 import {allocationsOf, changeAllocations, takingBack} from './allocations';
 import {paying, putCreditAgainstDues, spendCredit} from './credit';

@@ -6,7 +6,7 @@ import type {Db} from '../../db/store';
 import type {Tables} from '../../db/tables';
 import {toFigure} from '../../db/values';
 import {type Call, requireInCompany} from '../core/call';
-import {numberOf} from '../orders/records';
+import {numberOf} from '../orders/records/orders';
 
 type Numbered = {year: bigint | null; serial: bigint | null};
 export type PaymentRow = Tables['payments'] & Numbered & {byName: string; customerName: string};

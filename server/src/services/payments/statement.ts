@@ -4,7 +4,7 @@ import type {Query} from '../core/call';
 import {mapPage, pageFrom, writeCursor} from '../core/paging';
 import {findCustomerRow} from '../customers/records';
 import {readWholeCursor} from '../customers/cursors';
-import {noteOf} from '../orders/wording';
+import {noteOf} from '../orders/writer/wording';
 import {numberOrNull} from './records';
 
 function titleOf(kind: StatementKind, number: string | null, amount: bigint): string {

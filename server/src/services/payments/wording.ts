@@ -1,6 +1,6 @@
 import {type Figure, formatMoney, type Payment, PAYMENT_METHOD_NAMES} from '@feed-erp/domain';
 import type {Call} from '../core/call';
-import {noteOf} from '../orders/wording';
+import {noteOf} from '../orders/writer/wording';
 import type {Wording} from './allocations';
 
 export type Tendered = Pick<Payment, 'amount' | 'method' | 'reference'>;

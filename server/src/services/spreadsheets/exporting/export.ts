@@ -1,6 +1,6 @@
 import {formatQuantity, LIMITS, Problem, quantity} from '@feed-erp/domain';
 import type {File, ReadAsCaller} from '../../core/call';
-import {countOrders} from '../../orders/ranges';
+import {countOrders} from '../../orders/finding/ranges';
 import {balancesSheet, stockSheet} from './positionSheets';
 import {spanOf} from './span';
 import {dispatchesSheet, ordersSheet, paymentsSheet} from './tradeSheets';

@@ -3,8 +3,8 @@ import {sql} from 'kysely';
 import {anyOf, type Condition, mergedRanges, rowLimit} from '../../../db/fragments';
 import {toFigure, toFigureOrNull} from '../../../db/values';
 import type {ReadAsCaller} from '../../core/call';
-import {firstOrders} from '../../orders/ranges';
-import {numberOf} from '../../orders/records';
+import {firstOrders} from '../../orders/finding/ranges';
+import {numberOf} from '../../orders/records/orders';
 import {asNumber, inBatches, type Span} from './span';
 import type {SheetToWrite} from './workbook';
 

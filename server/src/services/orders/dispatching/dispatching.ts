@@ -16,22 +16,22 @@ import {
     type Vehicle,
     vehicleKey,
 } from '@feed-erp/domain';
-import {idBoundary, newId} from '../../db/ids';
-import {type Given, prepared, preparedInsert} from '../../db/prepared';
-import type {Tables} from '../../db/tables';
-import {toFigure, toHundredths, toHundredthsOrNull} from '../../db/values';
-import {localYear} from '../core/calendar';
-import {authorship, type Call, type Command, notFound, type WriteCall} from '../core/call';
-import {firstWithin, groupBy, zip} from '../core/lists';
-import {invalid} from '../core/validation';
-import {refuseShortages, type WithStock, withStock} from '../stock/levels';
-import {withHistories} from './detail';
-import {findDispatch, selectDispatches, toDispatch, toDispatches} from './dispatchRecords';
-import {requireOrderInReach, requireRevision, wrongStatus} from './guards';
-import {changeOrders, type OrderChange} from './ledger';
-import {type OrderWithLines, ordersWithLines} from './records';
+import {idBoundary, newId} from '../../../db/ids';
+import {type Given, prepared, preparedInsert} from '../../../db/prepared';
+import type {Tables} from '../../../db/tables';
+import {toFigure, toHundredths, toHundredthsOrNull} from '../../../db/values';
+import {localYear} from '../../core/calendar';
+import {authorship, type Call, type Command, notFound, type WriteCall} from '../../core/call';
+import {firstWithin, groupBy, zip} from '../../core/lists';
+import {invalid} from '../../core/validation';
+import {refuseShortages, type WithStock, withStock} from '../../stock/levels';
+import {withHistories} from '../records/detail';
+import {findDispatch, selectDispatches, toDispatch, toDispatches} from '../records/dispatches';
+import {requireOrderInReach, requireRevision, wrongStatus} from '../writer/guards';
+import {changeOrders, type OrderChange} from '../writer/orderWriter';
+import {type OrderWithLines, ordersWithLines} from '../records/orders';
 import {rememberVehicle} from './vehicles';
-import {describeGoods, noteOf} from './wording';
+import {describeGoods, noteOf} from '../writer/wording';
 
 type LoadInput = ValidInput<'createLoad'>;
 

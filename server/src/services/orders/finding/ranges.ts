@@ -10,11 +10,11 @@
  */
 import {isOpen, ORDER_STATUSES, type OrderStatus} from '@feed-erp/domain';
 import {type SelectQueryBuilder, sql} from 'kysely';
-import {oneOf, type Condition, type Direction, likely, mergedRanges, rowLimit, unindexed} from '../../db/fragments';
-import type {Db} from '../../db/store';
-import type {Tables} from '../../db/tables';
-import type {Scope} from '../catalogue/warehouses';
-import type {Call} from '../core/call';
+import {oneOf, type Condition, type Direction, likely, mergedRanges, rowLimit, unindexed} from '../../../db/fragments';
+import type {Db} from '../../../db/store';
+import type {Tables} from '../../../db/tables';
+import type {Scope} from '../../catalogue/warehouses';
+import type {Call} from '../../core/call';
 
 export interface OrderFilter {
     scope: Scope;

@@ -15,14 +15,14 @@ import {
     type ValidInput,
     ZERO,
 } from '@feed-erp/domain';
-import {activeWarehouse} from '../catalogue/warehouses';
-import {type Call, type Command, notFound, type WriteCall} from '../core/call';
-import {shiftStock, withStock} from '../stock/levels';
-import {findOrderDetail, withHistory} from './detail';
-import {requireOrderInReach, requireRevision} from './guards';
-import {changeOrder} from './ledger';
-import {findOrderWithLines, type OrderWithLines} from './records';
-import {describeGoods, describeTotalChange, noteOf} from './wording';
+import {activeWarehouse} from '../../catalogue/warehouses';
+import {type Call, type Command, notFound, type WriteCall} from '../../core/call';
+import {shiftStock, withStock} from '../../stock/levels';
+import {findOrderDetail, withHistory} from '../records/detail';
+import {requireOrderInReach, requireRevision} from '../writer/guards';
+import {changeOrder} from '../writer/orderWriter';
+import {findOrderWithLines, type OrderWithLines} from '../records/orders';
+import {describeGoods, describeTotalChange, noteOf} from '../writer/wording';
 
 /** An order's line, with the quantity that came back in place of its own. */
 type ReturnedLine = OrderLine & {damagedQty: Figure};

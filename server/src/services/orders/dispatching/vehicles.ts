@@ -1,9 +1,9 @@
 import {type Vehicle, vehicleKey} from '@feed-erp/domain';
-import {rowLimit} from '../../db/fragments';
-import {preparedInsert} from '../../db/prepared';
-import type {Tables} from '../../db/tables';
-import {scopeOf, selectWarehousesIn} from '../catalogue/warehouses';
-import type {Query, WriteCall} from '../core/call';
+import {rowLimit} from '../../../db/fragments';
+import {preparedInsert} from '../../../db/prepared';
+import type {Tables} from '../../../db/tables';
+import {scopeOf, selectWarehousesIn} from '../../catalogue/warehouses';
+import type {Query, WriteCall} from '../../core/call';
 
 const RECENT_VEHICLES = 6;
 

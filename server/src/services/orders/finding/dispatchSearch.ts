@@ -1,11 +1,11 @@
 import {type NumberSearch, PHONE_MIN_DIGITS, readNumberSearch, vehicleKey} from '@feed-erp/domain';
 import {type Expression, sql} from 'kysely';
-import {type Condition, oneOf, rowLimit, unindexed} from '../../db/fragments';
-import type {Call} from '../core/call';
-import {type History, rowsOfMatches} from '../customers/histories';
-import {searchCustomers} from '../customers/search';
+import {type Condition, oneOf, rowLimit, unindexed} from '../../../db/fragments';
+import type {Call} from '../../core/call';
+import {type History, rowsOfMatches} from '../../customers/histories';
+import {searchCustomers} from '../../customers/search';
 import {type DispatchKey, latestDispatches, latestInRanges} from './dispatchRanges';
-import {newestFirst} from './dispatchRecords';
+import {newestFirst} from '../records/dispatches';
 
 type Found = Pick<DispatchKey, 'id' | 'customerId'>;
 

@@ -8,13 +8,13 @@ import {
     type TimelineEntry,
     type TimelineType,
 } from '@feed-erp/domain';
-import {idSet, wanted} from '../../db/fragments';
-import {type Given, prepared} from '../../db/prepared';
-import {type Call, type Query, requireWarehouseReach} from '../core/call';
-import {firstWithin, groupBy} from '../core/lists';
-import {paymentsOfOrders} from '../payments/records';
-import {dispatchesOfOrders} from './dispatchRecords';
-import {type OrderWithLines, ordersWithLines} from './records';
+import {idSet, wanted} from '../../../db/fragments';
+import {type Given, prepared} from '../../../db/prepared';
+import {type Call, type Query, requireWarehouseReach} from '../../core/call';
+import {firstWithin, groupBy} from '../../core/lists';
+import {paymentsOfOrders} from '../../payments/records';
+import {dispatchesOfOrders} from './dispatches';
+import {type OrderWithLines, ordersWithLines} from './orders';
 
 /** Whether a member who may not read payments sees an entry. A new type does not compile until it is listed. */
 const SHOWN_WITHOUT_MONEY: Record<TimelineType, boolean> = {

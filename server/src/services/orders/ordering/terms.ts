@@ -14,13 +14,13 @@ import {
     type ValidInput,
     ZERO,
 } from '@feed-erp/domain';
-import {newId} from '../../db/ids';
-import {toFigure, toFigureOrNull} from '../../db/values';
-import {dayOf, localTime} from '../core/calendar';
-import type {Call} from '../core/call';
-import {invalid} from '../core/validation';
-import {refuseShortages, requireUnarchived, type WithStock} from '../stock/levels';
-import type {TimelineNote} from './ledger';
+import {newId} from '../../../db/ids';
+import {toFigure, toFigureOrNull} from '../../../db/values';
+import {dayOf, localTime} from '../../core/calendar';
+import type {Call} from '../../core/call';
+import {invalid} from '../../core/validation';
+import {refuseShortages, requireUnarchived, type WithStock} from '../../stock/levels';
+import type {TimelineNote} from '../writer/orderWriter';
 
 type Booking = ValidInput<'bookOrder'>;
 export type WantedLine = WithStock<Booking['lines'][number]>;

@@ -1,8 +1,8 @@
 import {type Figure, ORDER_STATUSES} from '@feed-erp/domain';
-import {toFigure} from '../../db/values';
-import {scopeOf} from '../catalogue/warehouses';
-import {todaysIds} from '../core/calendar';
-import type {Call} from '../core/call';
+import {toFigure} from '../../../db/values';
+import {scopeOf} from '../../catalogue/warehouses';
+import {todaysIds} from '../../core/calendar';
+import type {Call} from '../../core/call';
 import {knownWeightWithin, warehouseIdsIn} from './dispatchRanges';
 import {sumOrders} from './ranges';
 

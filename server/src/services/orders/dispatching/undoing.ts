@@ -1,11 +1,11 @@
 import {isInTimeToUndo, Problem, subtract, UNDO_HOURS, ZERO} from '@feed-erp/domain';
-import {activeWarehouse} from '../catalogue/warehouses';
-import {authorship, type Command, requireWarehouseReach} from '../core/call';
-import {findDispatch} from './dispatchRecords';
-import {requireRevision} from './guards';
-import {changeOrder} from './ledger';
-import {findOrderWithLines} from './records';
-import {describeGoods, noteOf} from './wording';
+import {activeWarehouse} from '../../catalogue/warehouses';
+import {authorship, type Command, requireWarehouseReach} from '../../core/call';
+import {findDispatch} from '../records/dispatches';
+import {requireRevision} from '../writer/guards';
+import {changeOrder} from '../writer/orderWriter';
+import {findOrderWithLines} from '../records/orders';
+import {describeGoods, noteOf} from '../writer/wording';
 
 export const undoDispatch: Command<'undoDispatch'> = {
     replay: findDispatch,

@@ -1,5 +1,5 @@
 import {can, type Order, type OrderStatus, ownersOf, Problem, type TimelineType} from '@feed-erp/domain';
-import {type Call, requireOwnership} from '../core/call';
+import {type Call, requireOwnership} from '../../core/call';
 
 const STANDING: Record<OrderStatus, string> = {
     booked: 'has had nothing dispatched',

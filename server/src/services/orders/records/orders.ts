@@ -1,12 +1,12 @@
 import {type Order, type OrderLine, orderNumber, balanceOf} from '@feed-erp/domain';
 import type {SelectQueryBuilder} from 'kysely';
-import {idSet, wanted} from '../../db/fragments';
-import {type ById, type Given, prepared} from '../../db/prepared';
-import type {Db} from '../../db/store';
-import type {Tables} from '../../db/tables';
-import {toFigure, toFigureOrNull} from '../../db/values';
-import {type Call, requireInCompany} from '../core/call';
-import {groupBy} from '../core/lists';
+import {idSet, wanted} from '../../../db/fragments';
+import {type ById, type Given, prepared} from '../../../db/prepared';
+import type {Db} from '../../../db/store';
+import type {Tables} from '../../../db/tables';
+import {toFigure, toFigureOrNull} from '../../../db/values';
+import {type Call, requireInCompany} from '../../core/call';
+import {groupBy} from '../../core/lists';
 
 type OrderRow = Tables['orders'] &
     Pick<Order, 'customerName' | 'customerPhone' | 'customerLocality' | 'customerSalesMemberId'>;

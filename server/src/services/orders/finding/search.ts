@@ -1,11 +1,11 @@
 import {matchNumber, type NumberSearch, readNumberSearch} from '@feed-erp/domain';
 import {sql} from 'kysely';
-import type {Condition} from '../../db/fragments';
-import {idBoundary} from '../../db/ids';
-import {DAY_MS} from '../core/calendar';
-import type {Call} from '../core/call';
-import {type History, rowsOfMatches} from '../customers/histories';
-import {searchCustomers} from '../customers/search';
+import type {Condition} from '../../../db/fragments';
+import {idBoundary} from '../../../db/ids';
+import {DAY_MS} from '../../core/calendar';
+import type {Call} from '../../core/call';
+import {type History, rowsOfMatches} from '../../customers/histories';
+import {searchCustomers} from '../../customers/search';
 import {
     firstListed,
     firstOrdersOf,
@@ -16,7 +16,7 @@ import {
     type OrderFilter,
     type OrderKey,
 } from './ranges';
-import {findOrder} from './records';
+import {findOrder} from '../records/orders';
 
 type Finder = (filter: OrderFilter, limit: number) => Promise<OrderKey[]>;
 

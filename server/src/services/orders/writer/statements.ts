@@ -1,8 +1,8 @@
 import {isPositive, type Order, type OrderLine} from '@feed-erp/domain';
-import {type ById, type Given, prepared, preparedInsert} from '../../db/prepared';
-import type {Db} from '../../db/store';
-import type {Hundredths, Tables} from '../../db/tables';
-import {toFlag, toHundredths, toHundredthsOrNull} from '../../db/values';
+import {type ById, type Given, prepared, preparedInsert} from '../../../db/prepared';
+import type {Db} from '../../../db/store';
+import type {Hundredths, Tables} from '../../../db/tables';
+import {toFlag, toHundredths, toHundredthsOrNull} from '../../../db/values';
 
 export const takeSerial = prepared((db, {companyId, year}: Given<{companyId: string; year: bigint}>) =>
     db

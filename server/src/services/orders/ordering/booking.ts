@@ -1,12 +1,12 @@
 import {orderTotals, ZERO} from '@feed-erp/domain';
-import {activeWarehouse} from '../catalogue/warehouses';
-import {authorship, type Command} from '../core/call';
-import {findCustomer} from '../customers/records';
-import {withStock} from '../stock/levels';
-import {findOrderDetail} from './detail';
-import {openOrder, type TimelineNotes} from './ledger';
+import {activeWarehouse} from '../../catalogue/warehouses';
+import {authorship, type Command} from '../../core/call';
+import {findCustomer} from '../../customers/records';
+import {withStock} from '../../stock/levels';
+import {findOrderDetail} from '../records/detail';
+import {openOrder, type TimelineNotes} from '../writer/orderWriter';
 import {checkCreditLimit, newLines, requireAvailable, requireDayNotPast, requireValidTotals} from './terms';
-import {describeGoods} from './wording';
+import {describeGoods} from '../writer/wording';
 
 export const bookOrder: Command<'bookOrder'> = {
     replay: findOrderDetail,

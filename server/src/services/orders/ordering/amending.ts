@@ -14,15 +14,15 @@ import {
     whyNotRaisable,
     ZERO,
 } from '@feed-erp/domain';
-import {toFigure, toFigureOrNull} from '../../db/values';
-import {activeWarehouse, findWarehouse} from '../catalogue/warehouses';
-import type {Call, Command} from '../core/call';
-import {findCustomer} from '../customers/records';
-import {requireUnarchived, withStock} from '../stock/levels';
-import {findOrderDetail, withHistory} from './detail';
-import {requireOwnOrder, requireRevision, wrongStatus} from './guards';
-import {changeOrder} from './ledger';
-import {findOrderWithLines, type OrderWithLines} from './records';
+import {toFigure, toFigureOrNull} from '../../../db/values';
+import {activeWarehouse, findWarehouse} from '../../catalogue/warehouses';
+import type {Call, Command} from '../../core/call';
+import {findCustomer} from '../../customers/records';
+import {requireUnarchived, withStock} from '../../stock/levels';
+import {findOrderDetail, withHistory} from '../records/detail';
+import {requireOwnOrder, requireRevision, wrongStatus} from '../writer/guards';
+import {changeOrder} from '../writer/orderWriter';
+import {findOrderWithLines, type OrderWithLines} from '../records/orders';
 import {
     checkCreditLimit,
     newLines,
@@ -31,7 +31,7 @@ import {
     requireValidTotals,
     type WantedLine,
 } from './terms';
-import {describeAmendment} from './wording';
+import {describeAmendment} from '../writer/wording';
 
 function lineRefusal({productId, productName}: OrderLine, detail: string): Problem {
     return new Problem('wrong_state', detail, {productId, productName});

@@ -1,10 +1,10 @@
 import {closedTotals, isCancellable, isClosable} from '@feed-erp/domain';
-import type {Command} from '../core/call';
-import {findOrderDetail, withHistory} from './detail';
-import {requireOwnOrder, requireRevision, wrongStatus} from './guards';
-import {changeOrder} from './ledger';
-import {findOrderWithLines} from './records';
-import {describeGoods, noteOf} from './wording';
+import type {Command} from '../../core/call';
+import {findOrderDetail, withHistory} from '../records/detail';
+import {requireOwnOrder, requireRevision, wrongStatus} from '../writer/guards';
+import {changeOrder} from '../writer/orderWriter';
+import {findOrderWithLines} from '../records/orders';
+import {describeGoods, noteOf} from '../writer/wording';
 
 export const cancelOrder: Command<'cancelOrder'> = {
     replay: findOrderDetail,

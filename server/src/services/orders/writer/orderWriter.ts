@@ -17,15 +17,15 @@ import {
     totalIn,
     ZERO,
 } from '@feed-erp/domain';
-import {newId} from '../../db/ids';
-import type {Tables} from '../../db/tables';
-import {toFlag, toHundredths} from '../../db/values';
-import {announce} from '../core/announce';
-import {localYear} from '../core/calendar';
-import {authorship, type WriteCall} from '../core/call';
-import {groupBy} from '../core/lists';
-import {postOrderToAccount} from '../payments/account';
-import {type Cause, type ProductStock, type Shift, shiftStock, withStock} from '../stock/levels';
+import {newId} from '../../../db/ids';
+import type {Tables} from '../../../db/tables';
+import {toFlag, toHundredths} from '../../../db/values';
+import {announce} from '../../core/announce';
+import {localYear} from '../../core/calendar';
+import {authorship, type WriteCall} from '../../core/call';
+import {groupBy} from '../../core/lists';
+import {postOrderToAccount} from '../../payments/account';
+import {type Cause, type ProductStock, type Shift, shiftStock, withStock} from '../../stock/levels';
 import {
     addToWarehouse,
     changeableColumns,
@@ -35,8 +35,8 @@ import {
     takeSerial,
     updateOrder,
     upsertLines,
-} from './ledgerWrites';
-import {numberOf, type OrderWithLines} from './records';
+} from './statements';
+import {numberOf, type OrderWithLines} from '../records/orders';
 
 export type TimelineNote = Pick<TimelineEntry, 'type' | 'note'>;
 /** The first says what the change is. Any others are remarks on it. */

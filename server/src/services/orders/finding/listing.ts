@@ -1,15 +1,15 @@
 import {isOpen, type ListedOrder, OPEN_STATUSES, type Order} from '@feed-erp/domain';
 import {sql} from 'kysely';
-import {anyOf, type Condition} from '../../db/fragments';
-import {toFigure} from '../../db/values';
-import {findProduct} from '../catalogue/products';
-import {scopeOf} from '../catalogue/warehouses';
-import {todaysIds} from '../core/calendar';
-import type {Call, Query} from '../core/call';
-import {pageFrom, readIdCursor} from '../core/paging';
-import {findCustomer} from '../customers/records';
+import {anyOf, type Condition} from '../../../db/fragments';
+import {toFigure} from '../../../db/values';
+import {findProduct} from '../../catalogue/products';
+import {scopeOf} from '../../catalogue/warehouses';
+import {todaysIds} from '../../core/calendar';
+import type {Call, Query} from '../../core/call';
+import {pageFrom, readIdCursor} from '../../core/paging';
+import {findCustomer} from '../../customers/records';
 import {firstListed, following, type OrderFilter} from './ranges';
-import {ordersWithIds} from './records';
+import {ordersWithIds} from '../records/orders';
 import {searchOrders} from './search';
 
 /** A scalar subquery, which neither planner turns into a scan of all the lines. */

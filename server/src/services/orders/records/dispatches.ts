@@ -1,14 +1,14 @@
 import assert from 'node:assert';
 import {can, type Dispatch, type DispatchLine, dispatchNumber, type Order, Problem} from '@feed-erp/domain';
 import type {SelectQueryBuilder} from 'kysely';
-import {idSet, wanted} from '../../db/fragments';
-import {type Given, prepared} from '../../db/prepared';
-import type {Db} from '../../db/store';
-import type {Tables} from '../../db/tables';
-import {toFigure, toFigureOrNull} from '../../db/values';
-import {type Call, type Query, requireInCompany} from '../core/call';
-import {firstWithin, groupBy} from '../core/lists';
-import {findOrder, ordersWithIds} from './records';
+import {idSet, wanted} from '../../../db/fragments';
+import {type Given, prepared} from '../../../db/prepared';
+import type {Db} from '../../../db/store';
+import type {Tables} from '../../../db/tables';
+import {toFigure, toFigureOrNull} from '../../../db/values';
+import {type Call, type Query, requireInCompany} from '../../core/call';
+import {firstWithin, groupBy} from '../../core/lists';
+import {findOrder, ordersWithIds} from './orders';
 
 export type DispatchRow = Tables['dispatches'] & {byName: string; undoneByName: string | null};
 export type CountedRow = DispatchRow & {lineCount: bigint};

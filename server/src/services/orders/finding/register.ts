@@ -1,10 +1,10 @@
 import {type Cargo, type DayTotal, standingDispatches} from '@feed-erp/domain';
-import {scopeOf} from '../catalogue/warehouses';
-import {byDay, type IdRange} from '../core/calendar';
-import type {Query} from '../core/call';
-import {readIdCursor} from '../core/paging';
+import {scopeOf} from '../../catalogue/warehouses';
+import {byDay, type IdRange} from '../../core/calendar';
+import type {Query} from '../../core/call';
+import {readIdCursor} from '../../core/paging';
 import {cargoWithin, latestDispatches, matchingCargoWithin, totalCargo, warehouseIdsIn} from './dispatchRanges';
-import {dispatchRows, fitting, toDispatches} from './dispatchRecords';
+import {dispatchRows, fitting, toDispatches} from '../records/dispatches';
 import {searchDispatches} from './dispatchSearch';
 
 export const listDispatches: Query<'listDispatches'> = async (call, {warehouseId, q, limit, cursor}) => {

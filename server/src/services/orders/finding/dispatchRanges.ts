@@ -1,13 +1,13 @@
 /** Reads runs of the register from its index by warehouse. A company's register is its warehouses', merged. */
 import {add, type Cargo, type Figure, ZERO} from '@feed-erp/domain';
 import {type RawBuilder, type SelectQueryBuilder, sql} from 'kysely';
-import {type Condition, mergedRanges, oneOf} from '../../db/fragments';
-import type {Tables} from '../../db/tables';
-import {toFigure, toFigureOrNull} from '../../db/values';
-import {type Scope, selectWarehousesIn} from '../catalogue/warehouses';
-import type {IdRange} from '../core/calendar';
-import type {Call} from '../core/call';
-import {newestFirst} from './dispatchRecords';
+import {type Condition, mergedRanges, oneOf} from '../../../db/fragments';
+import type {Tables} from '../../../db/tables';
+import {toFigure, toFigureOrNull} from '../../../db/values';
+import {type Scope, selectWarehousesIn} from '../../catalogue/warehouses';
+import type {IdRange} from '../../core/calendar';
+import type {Call} from '../../core/call';
+import {newestFirst} from '../records/dispatches';
 
 /** SQLite merges 500 at most. */
 const RANGES_AT_ONCE = 100;
