@@ -3,7 +3,7 @@ import {Agent, fetch, type RequestInit, WebSocket} from 'undici';
 import {migrate} from '../../server/src/db/migrate';
 import {openSqlite} from '../../server/src/db/sqlite';
 import {type AppOptions, buildApp} from '../../server/src/app';
-import {checkBooks} from '../../server/src/services/books';
+import {checkBooks} from '../../server/src/services/audit';
 import {issueAuthority, issueServer} from '../../server/src/tls/issue';
 import {clientOf} from '../../server/test/support/client';
 

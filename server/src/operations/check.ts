@@ -1,7 +1,7 @@
 import {sql} from 'kysely';
 import {orphansIn} from '../db/migrate';
 import type {Db} from '../db/store';
-import {checkBooks} from '../services/books';
+import {checkBooks} from '../services/audit';
 import {type DataSource, openLive, requireCurrent, using} from './database';
 
 /** The sums never read some pages, such as those of the indexes that lists come from. */

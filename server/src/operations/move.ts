@@ -2,7 +2,7 @@ import {sql} from 'kysely';
 import {migrate} from '../db/migrate';
 import type {Db, Store} from '../db/store';
 import {TABLE_NAMES} from '../db/tables';
-import {checkBooks} from '../services/books';
+import {checkBooks} from '../services/audit';
 import {
     type Database,
     firstCompanyId,

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import {after, test} from 'node:test';
 import {sql} from 'kysely';
-import {checkBooks} from '../../src/services/books';
+import {checkBooks} from '../../src/services/audit';
 import {accepted} from '../support/client';
 import {testCompany} from '../support/company';
 import {serverOn} from '../support/server';

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import {test} from 'node:test';
 import {sql} from 'kysely';
 import {newId} from '../../src/db/ids';
-import {checkBooks} from '../../src/services/books';
+import {checkBooks} from '../../src/services/audit';
 import {type CustomerToSave, saveCustomers} from '../../src/services/customers/saving';
 import {companyOwed} from '../support/accounts';
 import {accepted, idsOf, invalidAt, namesOf, refused} from '../support/client';

@@ -6,7 +6,7 @@ import Database from 'better-sqlite3';
 import {migrate} from '../../src/db/migrate';
 import {TABLE_NAMES} from '../../src/db/tables';
 import {MIGRATIONS} from '../../src/migrations';
-import {checkBooks} from '../../src/services/books';
+import {checkBooks} from '../../src/services/audit';
 import {FIXTURE_PASSWORD, FIXTURES} from '../operations/support/folders';
 import {accepted, userOf} from '../support/client';
 import {serverOn} from '../support/server';

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import {test} from 'node:test';
 import type {Payment} from '@feed-erp/domain';
 import fc from 'fast-check';
-import {checkBooks} from '../../src/services/books';
+import {checkBooks} from '../../src/services/audit';
 import {companyOwed} from '../support/accounts';
 import {accepted, refused} from '../support/client';
 import {testServer} from '../support/server';

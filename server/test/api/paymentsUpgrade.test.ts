@@ -8,7 +8,7 @@ import Database from 'better-sqlite3';
 import {migrate} from '../../src/db/migrate';
 import type {Store} from '../../src/db/store';
 import {MIGRATIONS} from '../../src/migrations';
-import {checkBooks} from '../../src/services/books';
+import {checkBooks} from '../../src/services/audit';
 import {runEndpoint} from '../../src/services/execute';
 import {scratch} from '../operations/support/command';
 import {FIXTURES} from '../operations/support/folders';

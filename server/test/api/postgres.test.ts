@@ -4,7 +4,7 @@ import {test, type TestContext} from 'node:test';
 import {sql} from 'kysely';
 import {migrate} from '../../src/db/migrate';
 import {openPostgres} from '../../src/db/postgres';
-import {checkBooks} from '../../src/services/books';
+import {checkBooks} from '../../src/services/audit';
 import {accepted, namesOf, outcomes, refused, together, userOf} from '../support/client';
 import {PASSWORD, testCompany} from '../support/company';
 import {serverOn} from '../support/server';

@@ -3,7 +3,7 @@ import {readdirSync} from 'node:fs';
 import {test} from 'node:test';
 import {ORDER_STATUSES, PAYMENT_METHODS, PAYMENT_STATUSES} from '@feed-erp/domain';
 import {seedDemo} from '../../src/demo/seed';
-import {checkBooks} from '../../src/services/books';
+import {checkBooks} from '../../src/services/audit';
 import {PASSWORD} from '../support/company';
 import {freshStore} from '../support/store';
 import {fails, scratch, start} from './support/command';

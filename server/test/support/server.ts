@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import {after} from 'node:test';
 import type {Store} from '../../src/db/store';
 import {type AppOptions, buildApp} from '../../src/app';
-import {checkBooks} from '../../src/services/books';
+import {checkBooks} from '../../src/services/audit';
 import {clientOf} from './client';
 import {freshStore} from './store';
 

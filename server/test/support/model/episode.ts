@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import {randomUUID} from 'node:crypto';
 import {Problem} from '@feed-erp/domain';
-import {checkBooks} from '../../../src/services/books';
+import {checkBooks} from '../../../src/services/audit';
 import {DAY, MINUTE, serverOn} from '../server';
 import {freshStore} from '../store';
 import {ACCOUNT_STEPS} from './accountSteps';
