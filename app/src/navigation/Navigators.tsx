@@ -6,7 +6,7 @@ import {type ComponentType, memo, type ReactElement, type ReactNode} from 'react
 import {screenLayout} from '../containers/ScreenBoundary';
 import {useAll} from '../hooks/useRead';
 import {useWorkspace} from '../hooks/useWorkspace';
-import {OrderNewsProvider} from '../screens/dispatch/OrderNews';
+import {OrderNewsProvider} from '../screens/queue/OrderNews';
 import {navigationTheme} from '../styles/libraryThemes';
 import {useColors} from '../styles/theme';
 import {TAB_HOME} from './routes';

@@ -7,7 +7,7 @@ import {Text} from '../components/Text';
 import {dismissDone} from '../containers/Toast';
 import {useRead} from '../hooks/useRead';
 import {useWorkspace} from '../hooks/useWorkspace';
-import {useUnseenCount} from '../screens/dispatch/OrderNews';
+import {useUnseenCount} from '../screens/queue/OrderNews';
 import {themedStyles, useColors} from '../styles/theme';
 import type {Tab} from './tabs';
 

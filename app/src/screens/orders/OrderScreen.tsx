@@ -25,7 +25,7 @@ import {useWorkspace} from '../../hooks/useWorkspace';
 import {type RouteProps, useAppNavigation} from '../../navigation/routes';
 import {dotted} from '../../utils/formats';
 import {productNote} from '../../utils/productNote';
-import {ReturnButton} from '../dispatch/ReturnButton';
+import {ReturnButton} from './ReturnButton';
 import {CreditOffer} from '../payments/CreditOffer';
 import {PaymentRow} from '../payments/PaymentList';
 import {OrderHeading} from './OrderHeading';

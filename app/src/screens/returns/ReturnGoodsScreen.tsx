@@ -14,6 +14,7 @@ import {type ReactElement, useState} from 'react';
 import {useWatch} from 'react-hook-form';
 import {Button} from '../../components/Button';
 import {TextField} from '../../components/Fields';
+import {FooterScroll} from '../../components/FooterScroll';
 import {Block, SectionHeader} from '../../components/Layout';
 import {Notice} from '../../components/Notice';
 import {FormScreen} from '../../containers/FormScreen';
@@ -29,7 +30,6 @@ import {productNote} from '../../utils/productNote';
 import {OrderChanges} from '../orders/OrderChanges';
 import {OrderHeading} from '../orders/OrderHeading';
 import {returnSummary} from './returnSummary';
-import {FooterScroll} from './SheetNotices';
 
 const TITLE = 'Return goods';
 

@@ -14,7 +14,7 @@ import {useWorkspace} from '../../hooks/useWorkspace';
 import {type RouteProps, useAppNavigation} from '../../navigation/routes';
 import {GUTTER, themedStyles, useColors} from '../../styles/theme';
 import {dotted, type Formats} from '../../utils/formats';
-import {byProduct, cargoFigures, describeCargo, listGoods} from './goods';
+import {byProduct, cargoFigures, describeCargo, listGoods} from '../../utils/goods';
 
 const NOTHING = {title: 'Nothing has left yet', hint: 'Every dispatch is listed here, under its day and its truck.'};
 const NO_MATCH = {

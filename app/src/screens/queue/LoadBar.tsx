@@ -6,7 +6,7 @@ import {Spread} from '../../components/Layout';
 import {Text} from '../../components/Text';
 import {useWorkspace} from '../../hooks/useWorkspace';
 import {counted, dotted} from '../../utils/formats';
-import {byProduct, describeCargo, listGoods} from './goods';
+import {byProduct, describeCargo, listGoods} from '../../utils/goods';
 import type {QueuedOrder} from './queue';
 
 interface Props {

@@ -7,7 +7,7 @@ import {useWorkspace} from '../../hooks/useWorkspace';
 import {useAppNavigation} from '../../navigation/routes';
 import {describeWait, dotted, type Formats} from '../../utils/formats';
 import {ORDER_TAGS} from '../../utils/labels';
-import {byProduct, cargoFigures, listGoods} from './goods';
+import {byProduct, cargoFigures, listGoods} from '../../utils/goods';
 import {useMarkSeen, useNewsOf} from './OrderNews';
 import type {QueuedOrder} from './queue';
 

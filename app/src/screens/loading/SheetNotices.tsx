@@ -1,7 +1,7 @@
 import type {OrderDetail} from '@feed-erp/domain';
-import type {ReactElement, ReactNode} from 'react';
-import {ScrollView, StyleSheet} from 'react-native';
+import type {ReactElement} from 'react';
 import {Button} from '../../components/Button';
+import {FooterScroll} from '../../components/FooterScroll';
 import {Notice} from '../../components/Notice';
 import {Text} from '../../components/Text';
 import {Unconfirmed} from '../../containers/Unconfirmed';
@@ -11,11 +11,6 @@ import type {PendingWrite} from '../../services/pendingWrites';
 import {dotted} from '../../utils/formats';
 import {OrderChanges} from '../orders/OrderChanges';
 import type {PlannedOrder} from './load';
-
-/** Keeps a long notice in a footer from crowding out the form. */
-export function FooterScroll({children}: {children: ReactNode}): ReactElement {
-    return <ScrollView style={styles.scroll}>{children}</ScrollView>;
-}
 
 interface ChangedProps {
     planned: PlannedOrder;
@@ -59,5 +54,3 @@ export function EarlierWrite({write}: {write: PendingWrite}): ReactElement {
         <Notice tone="attention" text={`The ${label} is still being sent.`} />
     );
 }
-
-const styles = StyleSheet.create({scroll: {maxHeight: 150}});

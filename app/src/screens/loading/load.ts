@@ -12,9 +12,9 @@ import {
     subtract,
     ZERO,
 } from '@feed-erp/domain';
-import {byProduct} from './goods';
-import {planQueue} from './queue';
-import type {OnHand} from './useOnHand';
+import {byProduct} from '../../utils/goods';
+import {planQueue} from '../queue/queue';
+import type {OnHand} from '../queue/useOnHand';
 
 interface LineValues {
     orderLineId: string;

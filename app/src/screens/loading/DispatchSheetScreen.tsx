@@ -10,15 +10,14 @@ import type {Read} from '../../hooks/useRead';
 import {useOffline, useWorkspace} from '../../hooks/useWorkspace';
 import type {RouteProps} from '../../navigation/routes';
 import {counted, dotted} from '../../utils/formats';
-import {describeCargo} from './goods';
+import {describeCargo, productFacts, weightFact} from '../../utils/goods';
 import {goodsGoing} from './load';
-import {productFacts, weightFact} from './loadSummary';
-import {useMarkSeen} from './OrderNews';
+import {useMarkSeen} from '../queue/OrderNews';
 import {OrderOnSheet} from './OrderOnSheet';
 import {ChangedOrder, EarlierWrite} from './SheetNotices';
 import {type LoadProps, useLoadForm} from './useLoadForm';
-import {useOnHand} from './useOnHand';
-import {useVehicles} from './useVehicles';
+import {useOnHand} from '../queue/useOnHand';
+import {useVehicles} from '../queue/useVehicles';
 import {RecentVehicles, VehicleFields} from './VehicleFields';
 
 /** One sheet for a truck, whether it takes one order or many. It opens on the device's copy of them. */

@@ -1,6 +1,16 @@
-import {add, type Cargo, type Goods, isPositive, type OrderDetail, type OrderLine, remainingOf} from '@feed-erp/domain';
-import {dotted, type Formats} from '../../utils/formats';
-import {productNote} from '../../utils/productNote';
+import {
+    add,
+    type Cargo,
+    type Goods,
+    isPositive,
+    type OrderDetail,
+    type OrderLine,
+    remainingOf,
+    totalWeight,
+} from '@feed-erp/domain';
+import type {Fact} from '../components/Layout';
+import {dotted, type Formats} from './formats';
+import {productNote} from './productNote';
 
 export type NamedGoods = Goods & Pick<OrderLine, 'productId' | 'productName'>;
 
@@ -50,4 +60,17 @@ export function cargoFigures({bags, kg, weightKg}: Cargo, {measure}: Formats): {
 export function describeCargo(cargo: Cargo, formats: Formats): string {
     const {figure, caption} = cargoFigures(cargo, formats);
     return dotted(figure, caption);
+}
+
+export function productFacts(goods: readonly NamedGoods[], {measure}: Formats): Fact[] {
+    return byProduct(goods).map(each => ({
+        label: each.productName,
+        value: measure(each.quantity, each.unit),
+        strong: true,
+    }));
+}
+
+export function weightFact(goods: readonly NamedGoods[], {measure}: Formats): Fact | null {
+    const weight = totalWeight(goods);
+    return weight && {label: 'Weight', value: measure(weight, 'kg')};
 }

@@ -12,7 +12,7 @@ import {useOpenOrders} from '../../hooks/useOpenOrders';
 import {useWorkspace} from '../../hooks/useWorkspace';
 import {useAppNavigation} from '../../navigation/routes';
 import {useOrderSearch} from '../orders/useOrderSearch';
-import {describeCargo} from './goods';
+import {describeCargo} from '../../utils/goods';
 import {LoadBar} from './LoadBar';
 import {usePendingDispatches} from './pendingDispatches';
 import {dueFirst, laterDay, planQueue, type QueuedOrder} from './queue';

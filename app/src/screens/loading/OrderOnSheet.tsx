@@ -9,7 +9,7 @@ import {dotted} from '../../utils/formats';
 import {ORDER_TAGS, tagOf} from '../../utils/labels';
 import {DispatchLine} from './DispatchLine';
 import type {PlannedOrder} from './load';
-import {dayTag} from './QueueRow';
+import {dayTag} from '../queue/QueueRow';
 
 interface Props {
     planned: PlannedOrder;

@@ -1,24 +1,10 @@
-import {cargoOf, totalWeight, type ValidInput} from '@feed-erp/domain';
-import type {Fact} from '../../components/Layout';
+import {cargoOf, type ValidInput} from '@feed-erp/domain';
 import type {Question} from '../../components/Questions';
 import {counted, dotted, type Formats} from '../../utils/formats';
-import {byProduct, cargoFigures, listGoods, type NamedGoods} from './goods';
+import {cargoFigures, listGoods, productFacts, weightFact} from '../../utils/goods';
 import {goesInFull, goodsGoing, type leftShort, type PlannedOrder} from './load';
 
 const NAMED_SHORT_ORDERS = 3;
-
-export function productFacts(goods: readonly NamedGoods[], {measure}: Formats): Fact[] {
-    return byProduct(goods).map(each => ({
-        label: each.productName,
-        value: measure(each.quantity, each.unit),
-        strong: true,
-    }));
-}
-
-export function weightFact(goods: readonly NamedGoods[], {measure}: Formats): Fact | null {
-    const weight = totalWeight(goods);
-    return weight && {label: 'Weight', value: measure(weight, 'kg')};
-}
 
 /** Blank if no older order is left short. */
 export function describeShort(short: ReturnType<typeof leftShort>, formats: Formats): string {

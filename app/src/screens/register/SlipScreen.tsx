@@ -13,8 +13,7 @@ import {useWarehouses} from '../../hooks/useWarehouses';
 import {useOffline, useWorkspace} from '../../hooks/useWorkspace';
 import {type RouteProps, useAppNavigation} from '../../navigation/routes';
 import {dotted} from '../../utils/formats';
-import {withBagWeight} from './goods';
-import {productFacts, weightFact} from './loadSummary';
+import {productFacts, weightFact, withBagWeight} from '../../utils/goods';
 import {REGISTER_PAGE} from './RegisterScreen';
 
 const TITLE = 'Slip';

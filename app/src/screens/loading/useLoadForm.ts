@@ -8,8 +8,8 @@ import {useWriteForm, type WriteForm} from '../../hooks/useWriteForm';
 import type {PendingWrite} from '../../services/pendingWrites';
 import {fillIn, leftShort, type OrderValues, planLoad, type PlannedOrder, unfilled} from './load';
 import {describeShort, loadSummary, nameOfLoad} from './loadSummary';
-import {usePendingDispatches} from './pendingDispatches';
-import {useOnHand} from './useOnHand';
+import {usePendingDispatches} from '../queue/pendingDispatches';
+import {useOnHand} from '../queue/useOnHand';
 
 type Values = Record<'vehicleNo' | 'driverName' | 'driverPhone', string> & {orders: OrderValues[]};
 

@@ -8,7 +8,7 @@ import {
     subtract,
     type Figure,
 } from '@feed-erp/domain';
-import {goodsToGo} from './goods';
+import {goodsToGo} from '../../utils/goods';
 import type {OnHand} from './useOnHand';
 
 export interface QueuedOrder extends OrderDetail {

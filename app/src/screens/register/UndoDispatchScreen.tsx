@@ -13,8 +13,8 @@ import {useWorkspace} from '../../hooks/useWorkspace';
 import {useWriteForm} from '../../hooks/useWriteForm';
 import {type RouteProps, useAppNavigation} from '../../navigation/routes';
 import {dotted} from '../../utils/formats';
+import {productFacts} from '../../utils/goods';
 import {OrderChanges} from '../orders/OrderChanges';
-import {productFacts} from './loadSummary';
 import {whyNotUndone} from './SlipScreen';
 
 const TITLE = 'Undo dispatch';
