@@ -5,7 +5,7 @@ import {IconButton} from '../../components/Button';
 import {useAsk} from '../../components/Questions';
 import {useWorkspace} from '../../hooks/useWorkspace';
 import type {RouteProps} from '../../navigation/routes';
-import {useShowAfterForm} from '../../navigation/useShowAfterForm';
+import {useShowAfterForm} from '../../hooks/useShowAfterForm';
 import {blankDraft, findDraft, isStarted, removeDraft, saveDraft} from '../../services/draft';
 import {BookingForm} from './BookingForm';
 import {bookingSubject} from './bookingSlot';

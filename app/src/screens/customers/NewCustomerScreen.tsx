@@ -1,5 +1,5 @@
 import type {ReactElement} from 'react';
-import {useShowAfterForm} from '../../navigation/useShowAfterForm';
+import {useShowAfterForm} from '../../hooks/useShowAfterForm';
 import {CustomerForm} from './CustomerForm';
 
 export function NewCustomerScreen(): ReactElement {

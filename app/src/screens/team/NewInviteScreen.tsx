@@ -3,7 +3,7 @@ import {TextField} from '../../components/Fields';
 import {FormScreen} from '../../containers/FormScreen';
 import {Block} from '../../components/Layout';
 import {useWriteForm} from '../../hooks/useWriteForm';
-import {useShowAfterForm} from '../../navigation/useShowAfterForm';
+import {useShowAfterForm} from '../../hooks/useShowAfterForm';
 import {RoleFields} from './RoleFields';
 
 export function NewInviteScreen(): ReactElement {

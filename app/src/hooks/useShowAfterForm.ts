@@ -1,6 +1,6 @@
-import {useWorkspace} from '../hooks/useWorkspace';
-import {type StackRoutes, useAppNavigation} from './routes';
-import {TABS} from './tabs';
+import {useWorkspace} from './useWorkspace';
+import {type StackRoutes, useAppNavigation} from '../navigation/routes';
+import {TABS} from '../navigation/tabs';
 
 /** Closes the form and opens a screen in the tab under it. */
 export function useShowAfterForm(): <Name extends keyof StackRoutes>(screen: Name, params: StackRoutes[Name]) => void {
