@@ -8,6 +8,8 @@ export const LIMITS = {
     importRows: 20_000,
     exportOrders: 150_000,
     lines: 200,
+    /** How many of the newest matches count as possible duplicates. */
+    duplicates: 20,
     ordersInLoad: 50,
     /** How many open orders a phone keeps, and so shows in the queue. */
     openOrders: 2000,

@@ -1,5 +1,5 @@
 import {z} from 'zod';
-import {figure, id} from './entities/common';
+import {figure, id, instant} from './entities/common';
 
 export const PROBLEM_STATUS = {
     invalid_input: 400,
@@ -12,6 +12,7 @@ export const PROBLEM_STATUS = {
     price_changed: 409,
     overpayment: 409,
     duplicate: 409,
+    possible_duplicate: 409,
     in_use: 409,
     wrong_state: 409,
     changed: 409,
@@ -38,6 +39,17 @@ export type Shortage = z.infer<typeof shortage>;
 
 const priceChange = z.object({productId: id, unitPrice: figure});
 
+const duplicate = z.object({
+    id,
+    kind: z.enum(['order', 'payment', 'refund', 'receipt', 'customer']),
+    title: z.string().describe("The order's number, the amount, the supplier or the customer's name"),
+    details: z.array(z.string()).describe('Lines to show under it, such as the goods, the reference and the status'),
+    byMemberId: id.describe('Who entered it'),
+    byName: z.string(),
+    at: instant,
+});
+export type Duplicate = z.infer<typeof duplicate>;
+
 /** RFC 9457 problem details. Which of the optional fields come depends on `code`. */
 export const problemDetails = z.object({
     type: z.string(),
@@ -56,6 +68,8 @@ export const problemDetails = z.object({
     balanceDue: figure.optional(),
     credit: figure.optional(),
     orderId: id.optional(),
+    duplicateIds: z.array(id).optional().describe('Newest first, with those that the write named'),
+    duplicates: z.array(duplicate).optional().describe('The same records, in words'),
 });
 export type ProblemDetails = z.infer<typeof problemDetails>;
 export type ProblemFacts = Omit<ProblemDetails, 'type' | 'title' | 'status' | 'code' | 'detail'>;

@@ -1,6 +1,6 @@
 import {z} from 'zod';
 import {digitsOf, PHONE_MIN_DIGITS} from '../text';
-import {amountOrZero, blankable, recordId, signedAmount, text, write} from './fields';
+import {amountOrZero, blankable, checkedWrite, recordId, signedAmount, text, write} from './fields';
 import {commaList, opaque, paging} from './queries';
 
 function degrees(bound: number): z.ZodType<number | null | undefined, number | null | undefined> {
@@ -10,7 +10,7 @@ function degrees(bound: number): z.ZodType<number | null | undefined, number | n
 
 const phoneNumber = text.refine(value => digitsOf(value).length >= PHONE_MIN_DIGITS, 'Enter the full phone number');
 
-export const newCustomer = write.extend({
+export const newCustomer = checkedWrite.extend({
     name: text,
     phone: blankable(phoneNumber),
     locality: blankable(text),

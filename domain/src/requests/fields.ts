@@ -90,19 +90,30 @@ export const amount = decimal(LIMITS.amount, 'positive');
 export const amountOrZero = decimal(LIMITS.amount, 'zeroOrMore');
 export const signedAmount = decimal(LIMITS.amount, 'any');
 
-/** The lines of a document. The count is checked first, so that a flood of bad lines is refused without reading them. */
+/** A running figure as the user saw it. Unlike a typed one, it may be below 0 or above the largest order. */
+export const figureSeen = z
+    .union([z.string().max(LONGEST_TYPED_NUMBER), z.number()], 'Must be a number')
+    .transform(typed => readTypedNumber(String(typed)).value)
+    .refine(value => value !== undefined, 'Must be a number');
+
+/** The count is checked first, so that a flood of bad items is refused without reading them. */
+function limited<Item extends z.ZodType>(
+    list: z.ZodArray<Item>,
+    items: string,
+): z.ZodType<z.output<Item>[], z.input<Item>[]> {
+    return z.preprocess((given: z.input<Item>[], context) => {
+        if (Array.isArray(given) && given.length > LIMITS.lines) {
+            context.issues.push({code: 'custom', message: `Use ${LIMITS.lines} ${items} at most`, input: given});
+        }
+        return given;
+    }, list.max(LIMITS.lines));
+}
+
+/** The lines of a document. */
 export function linesOf<Line extends z.ZodType>(line: Line): z.ZodType<z.output<Line>[], z.input<Line>[]> {
-    const counted = z.preprocess(
-        (lines: z.input<Line>[], context) => {
-            if (Array.isArray(lines) && lines.length > LIMITS.lines) {
-                context.issues.push({code: 'custom', message: `Use ${LIMITS.lines} lines at most`, input: lines});
-            }
-            return lines;
-        },
-        z.array(line, missingOr('Must be a list')).min(1, 'Add at least one product').max(LIMITS.lines),
-    );
+    const lines = z.array(line, missingOr('Must be a list')).min(1, 'Add at least one product');
     // A preprocessed field would otherwise be published as optional.
-    return counted.nonoptional();
+    return limited(lines, 'lines').nonoptional();
 }
 
 /** A transform that makes one line of those with the same `key`, adding up their `field`. */
@@ -135,6 +146,13 @@ export const write = z.object({
     withdraw: writeFlag.describe(
         'Saves nothing. Gives the record if its clientRequestId was saved, and else uses the id up',
     ),
+});
+
+/** A write of something that a colleague may have entered already. */
+export const checkedWrite = write.extend({
+    notDuplicateOf: limited(z.array(recordId, 'Must be a list'), 'ids')
+        .optional()
+        .describe('The possible duplicates that the user has seen, at first none. Sending it asks for the check'),
 });
 
 export const reasonGiven = write.extend({reason: text});

@@ -2,12 +2,13 @@ import {z} from 'zod';
 import {add, exceeds, isPositive, ZERO} from '../decimal';
 import {UNITS} from '../entities/catalogue';
 import {ORDER_STATUSES} from '../entities/orders';
-import {readTypedNumber} from '../typedNumber';
 import {
     amountOrZero,
     anyString,
     blankable,
+    checkedWrite,
     choice,
+    figureSeen,
     flag,
     linesOf,
     merging,
@@ -19,8 +20,6 @@ import {
     write,
 } from './fields';
 import {commaList, stockQuery, switchedOn} from './queries';
-
-const LONGEST_BALANCE = 40;
 
 const bookingLine = z.object({
     productId: recordId,
@@ -42,12 +41,6 @@ const bookingLines = linesOf(bookingLine)
 
 const deliveryDay = anyString.trim().pipe(z.iso.date('Must be a day, such as 2027-01-08'));
 
-/** Unlike a typed amount, a balance may be below 0 or above the largest order. */
-const balance = z
-    .union([z.string().max(LONGEST_BALANCE), z.number()], 'Must be a number')
-    .transform(typed => readTypedNumber(String(typed)).value)
-    .refine(value => value !== undefined, 'Must be a number');
-
 export const revision = z
     .int('Must be a whole number')
     .describe('The revision that the user saw. Any other is refused');
@@ -58,12 +51,16 @@ const terms = {
     note: blankable(text),
     deliverOn: blankable(deliveryDay),
     confirmCredit: flag.optional(),
-    expectedOutstanding: blankable(balance).describe('What the credit warning showed. Owing more warns again'),
+    expectedOutstanding: blankable(figureSeen).describe('What the credit warning showed. Owing more warns again'),
+    expectedCreditLimit: blankable(amountOrZero).describe('The limit that it showed. A lower one warns again'),
 };
 
 export const orderForm = z.object({customerId: recordId, warehouseId: recordId, lines: bookingLines, ...terms});
 
-export const newOrder = orderForm.extend({...write.shape, clientRequestId: write.shape.clientRequestId.unwrap()});
+export const newOrder = orderForm.extend({
+    ...checkedWrite.shape,
+    clientRequestId: write.shape.clientRequestId.unwrap(),
+});
 
 /** What is left out stays as it is. */
 export const amendment = write.extend({

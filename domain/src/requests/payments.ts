@@ -1,10 +1,10 @@
 import {PAYMENT_METHODS} from '../entities/payments';
-import {amount, blankable, choice, recordId, text, write} from './fields';
+import {amount, blankable, checkedWrite, choice, recordId, text} from './fields';
 import {paging, switchedOn} from './queries';
 
 const money = {amount, method: choice(PAYMENT_METHODS), reference: blankable(text)};
 
-export const newPayment = write
+export const newPayment = checkedWrite
     .extend({
         orderId: blankable(recordId).describe('For a payment on one order'),
         customerId: blankable(recordId).describe('In place of orderId, for a payment that pays the oldest dues first'),
@@ -15,7 +15,7 @@ export const newPayment = write
         error: 'Give either an order or a customer',
     });
 
-export const newRefund = write.extend({customerId: recordId, ...money});
+export const newRefund = checkedWrite.extend({customerId: recordId, ...money});
 
 export const paymentQuery = paging.extend({
     customerId: blankable(recordId),

@@ -3,7 +3,9 @@ import {UNITS} from '../entities/catalogue';
 import {RECEIPT_STATUSES} from '../entities/stock';
 import {
     blankable,
+    checkedWrite,
     choice,
+    figureSeen,
     linesOf,
     merging,
     quantity,
@@ -15,7 +17,7 @@ import {
 } from './fields';
 import {commaList, stockQuery, switchedOn} from './queries';
 
-const delivery = write.extend({warehouseId: recordId, supplier: text, reference: text});
+const delivery = checkedWrite.extend({warehouseId: recordId, supplier: text, reference: text});
 
 const productSeen = {
     productId: recordId,
@@ -41,6 +43,7 @@ export const stockAdjustment = write.extend({
     productId: recordId,
     quantity: signedQuantity,
     reason: text,
+    expectedOnHand: blankable(figureSeen).describe('The on-hand figure that the user saw. Any other is refused'),
 });
 
 export const levelQuery = stockQuery.extend({
