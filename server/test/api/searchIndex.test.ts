@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import {test} from 'node:test';
 import type {DirectoryEntry} from '@feed-erp/domain';
 import fc from 'fast-check';
-import {SearchIndex} from '../../src/services/customers/searchIndex';
+import {SearchIndex} from '../../src/services/directory/searchIndex';
 
 const letters = (minLength: number, maxLength: number) =>
     fc.string({unit: fc.constantFrom('a', 'b', 'c', 'd', 'ड'), minLength, maxLength});

@@ -1,7 +1,8 @@
 import {Problem} from '@feed-erp/domain';
 import {type Command, nothing} from '../core/call';
-import {logChanges} from './directory';
-import {findCustomer, findCustomerRow, historyOf} from './records';
+import {logChanges} from '../directory/changeLog';
+import {findCustomer, findCustomerRow} from '../directory/records';
+import {historyOf} from './history';
 import {requireOwnCustomer, saveCustomers} from './saving';
 
 export const createCustomer: Command<'createCustomer'> = {

@@ -4,9 +4,10 @@ import {toFigureOrNull} from '../../db/values';
 import {findMember} from '../accounts/members';
 import type {Call, Query} from '../core/call';
 import {mapPage, nameCursor, pageByName, pageFrom, readCursor} from '../core/paging';
-import {type CustomerRow, findCustomerRow, historyOf, latestOrderIds, selectCustomers, toCustomer} from './records';
-import {searchCustomers} from './search';
-import {compareByName, take} from './searchIndex';
+import {type CustomerRow, findCustomerRow, selectCustomers, toCustomer} from '../directory/records';
+import {searchCustomers} from '../directory/search';
+import {compareByName, take} from '../directory/searchIndex';
+import {historyOf, latestOrderIds} from './history';
 
 const ORDERS_THAT_SET_HABITS = 20;
 

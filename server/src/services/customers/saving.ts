@@ -11,7 +11,7 @@ import {requireInCompany, requireOwnership, type WriteCall} from '../core/call';
 import {invalid} from '../core/validation';
 import {addToTotals, insertStatementEntries} from '../payments/account';
 import {changeOpeningBalance, type OpeningChange} from '../payments/opening';
-import {logChanges} from './directory';
+import {logChanges} from '../directory/changeLog';
 
 type Row = Tables['customers'];
 type Fields = Omit<z.output<typeof newCustomer>, 'clientRequestId' | 'lastAttempt'>;

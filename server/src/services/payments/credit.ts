@@ -3,10 +3,10 @@ import {sql} from 'kysely';
 import {toFigure} from '../../db/values';
 import {announce} from '../core/announce';
 import type {Call, Command, WriteCall} from '../core/call';
-import {type CustomerRow, findCustomer, findCustomerRow} from '../customers/records';
+import {type CustomerRow, findCustomer, findCustomerRow} from '../directory/records';
 import {type Allocated, allocationsOf, changeAllocations, takingBack, type Wording} from './allocations';
 import {duesCovering} from './dues';
-import {unallocatedPayments} from './records';
+import {unallocatedPayments} from '../orders/records/payments';
 import {creditUsed} from './wording';
 
 type Debt = Pick<Due, 'kind' | 'id' | 'balanceDue'>;

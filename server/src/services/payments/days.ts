@@ -5,7 +5,7 @@ import {idsOfDay, localTime} from '../core/calendar';
 import type {Call} from '../core/call';
 import {groupBy} from '../core/lists';
 import {fitting, type PaymentFilter} from './filter';
-import type {PaymentRow} from './records';
+import type {PaymentRow} from '../orders/records/payments';
 
 type Subtotal = Pick<PaymentRow, 'method' | 'byMemberId' | 'byName' | 'amount'>;
 

@@ -3,7 +3,7 @@ import {sql} from 'kysely';
 import {toFigure} from '../../db/values';
 import {findMember} from '../accounts/members';
 import type {Query} from '../core/call';
-import {findPaymentRow, numberOrNull, PART, toPayment} from './records';
+import {findPaymentRow, numberOrNull, PART, toPayment} from '../orders/records/payments';
 import {DEBT_LABELS} from './wording';
 
 export const getPayment: Query<'getPayment'> = async (call, {id}) => {

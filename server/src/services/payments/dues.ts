@@ -15,10 +15,10 @@ import {sql} from 'kysely';
 import {anyOf} from '../../db/fragments';
 import {toFigure} from '../../db/values';
 import type {Call, Query} from '../core/call';
-import {type CustomerRow, findCustomerRow, toCustomer} from '../customers/records';
+import {type CustomerRow, findCustomerRow, toCustomer} from '../directory/records';
 import {firstOrders} from '../orders/finding/ranges';
 import {ordersWithIds} from '../orders/records/orders';
-import {unallocatedPayments} from './records';
+import {unallocatedPayments} from '../orders/records/payments';
 import {DEBT_LABELS} from './wording';
 
 const LISTED_DUES = 100;

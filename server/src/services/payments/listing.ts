@@ -1,10 +1,10 @@
 import {anyOf, rowLimit} from '../../db/fragments';
 import type {Call, Query} from '../core/call';
 import {mapPage, pageFrom, readIdCursor} from '../core/paging';
-import {findCustomerRow} from '../customers/records';
+import {findCustomerRow} from '../directory/records';
 import {paymentDays} from './days';
 import {fitting, type PaymentFilter} from './filter';
-import {type PaymentRow, selectPayments, toPayment} from './records';
+import {type PaymentRow, selectPayments, toPayment} from '../orders/records/payments';
 import {byWholeReference, searchPayments} from './search';
 
 function newestRows({db}: Call, filter: PaymentFilter, limit: number): Promise<PaymentRow[]> {

@@ -1,7 +1,7 @@
 import type {Hundredths, Tables} from '../../db/tables';
 import {toFigure} from '../../db/values';
 import {authorship, type WriteCall} from '../core/call';
-import {findCustomerRow} from '../customers/records';
+import {findCustomerRow} from '../directory/records';
 import type {BalanceChange} from './account';
 import {allocationsOf, changeAllocations, takingBack} from './allocations';
 import {openingCorrected} from './wording';

@@ -3,13 +3,13 @@ import {preparedInsert} from '../../db/prepared';
 import {toFigure, toHundredths} from '../../db/values';
 import {announce} from '../core/announce';
 import {authorship, type Command, type WriteCall} from '../core/call';
-import {findCustomerRow} from '../customers/records';
+import {findCustomerRow} from '../directory/records';
 import {findOrder} from '../orders/records/orders';
 import {postToAccount} from './account';
 import {allocationsOf, changeAllocations, takingBack} from './allocations';
 import {paying, putCreditAgainstDues, spendCredit} from './credit';
 import {duesCovering} from './dues';
-import {findPayment} from './records';
+import {findPayment} from '../orders/records/payments';
 import {paymentMade, paymentReversed, refundMade, type Tendered} from './wording';
 
 const insertPayments = preparedInsert('payments');

@@ -3,8 +3,8 @@ import {type SelectQueryBuilder, sql} from 'kysely';
 import {anyOf, type Condition, rowLimit, unindexed} from '../../db/fragments';
 import type {Tables} from '../../db/tables';
 import type {Call} from '../core/call';
-import {rowsOfMatches} from '../customers/histories';
-import {searchCustomers} from '../customers/search';
+import {rowsOfMatches} from '../directory/histories';
+import {searchCustomers} from '../directory/search';
 import {fitting, type PaymentFilter} from './filter';
 
 /** No index can find part of a reference, so that is looked for among this many of the latest payments. */

@@ -2,10 +2,10 @@ import {PAYMENT_METHOD_NAMES, type StatementKind} from '@feed-erp/domain';
 import {toFigure} from '../../db/values';
 import type {Query} from '../core/call';
 import {mapPage, pageFrom, writeCursor} from '../core/paging';
-import {findCustomerRow} from '../customers/records';
-import {readWholeCursor} from '../customers/cursors';
+import {findCustomerRow} from '../directory/records';
+import {readWholeCursor} from '../balances/cursors';
 import {noteOf} from '../orders/writer/wording';
-import {numberOrNull} from './records';
+import {numberOrNull} from '../orders/records/payments';
 
 function titleOf(kind: StatementKind, number: string | null, amount: bigint): string {
     const titles: Record<StatementKind, string> = {

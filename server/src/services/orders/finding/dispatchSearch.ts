@@ -2,8 +2,8 @@ import {type NumberSearch, PHONE_MIN_DIGITS, readNumberSearch, vehicleKey} from 
 import {type Expression, sql} from 'kysely';
 import {type Condition, oneOf, rowLimit, unindexed} from '../../../db/fragments';
 import type {Call} from '../../core/call';
-import {type History, rowsOfMatches} from '../../customers/histories';
-import {searchCustomers} from '../../customers/search';
+import {type History, rowsOfMatches} from '../../directory/histories';
+import {searchCustomers} from '../../directory/search';
 import {type DispatchKey, latestDispatches, latestInRanges} from './dispatchRanges';
 import {newestFirst} from '../records/dispatches';
 

@@ -7,7 +7,7 @@ import {scopeOf} from '../../catalogue/warehouses';
 import {todaysIds} from '../../core/calendar';
 import type {Call, Query} from '../../core/call';
 import {pageFrom, readIdCursor} from '../../core/paging';
-import {findCustomer} from '../../customers/records';
+import {findCustomer} from '../../directory/records';
 import {firstListed, following, type OrderFilter} from './ranges';
 import {ordersWithIds} from '../records/orders';
 import {searchOrders} from './search';

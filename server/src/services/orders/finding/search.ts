@@ -4,8 +4,8 @@ import type {Condition} from '../../../db/fragments';
 import {idBoundary} from '../../../db/ids';
 import {DAY_MS} from '../../core/calendar';
 import type {Call} from '../../core/call';
-import {type History, rowsOfMatches} from '../../customers/histories';
-import {searchCustomers} from '../../customers/search';
+import {type History, rowsOfMatches} from '../../directory/histories';
+import {searchCustomers} from '../../directory/search';
 import {
     firstListed,
     firstOrdersOf,

@@ -17,7 +17,7 @@ import {
 import {toFigure, toFigureOrNull} from '../../../db/values';
 import {activeWarehouse, findWarehouse} from '../../catalogue/warehouses';
 import type {Call, Command} from '../../core/call';
-import {findCustomer} from '../../customers/records';
+import {findCustomer} from '../../directory/records';
 import {requireUnarchived, withStock} from '../../stock/levels';
 import {findOrderDetail, withHistory} from '../records/detail';
 import {requireOwnOrder, requireRevision, wrongStatus} from '../writer/guards';

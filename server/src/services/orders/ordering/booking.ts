@@ -1,7 +1,7 @@
 import {orderTotals, ZERO} from '@feed-erp/domain';
 import {activeWarehouse} from '../../catalogue/warehouses';
 import {authorship, type Command} from '../../core/call';
-import {findCustomer} from '../../customers/records';
+import {findCustomer} from '../../directory/records';
 import {withStock} from '../../stock/levels';
 import {findOrderDetail} from '../records/detail';
 import {openOrder, type TimelineNotes} from '../writer/orderWriter';

@@ -12,7 +12,7 @@ import {idSet, wanted} from '../../../db/fragments';
 import {type Given, prepared} from '../../../db/prepared';
 import {type Call, type Query, requireWarehouseReach} from '../../core/call';
 import {firstWithin, groupBy} from '../../core/lists';
-import {paymentsOfOrders} from '../../payments/records';
+import {paymentsOfOrders} from './payments';
 import {dispatchesOfOrders} from './dispatches';
 import {type OrderWithLines, ordersWithLines} from './orders';
 

@@ -3,7 +3,7 @@ import {anyOf} from '../../../db/fragments';
 import {localTime} from '../../core/calendar';
 import type {Call, ReadAsCaller} from '../../core/call';
 import {pageByName} from '../../core/paging';
-import {selectCustomers} from '../../customers/records';
+import {selectCustomers} from '../../directory/records';
 import {listStock} from '../../stock/listing';
 import {asNumber, inBatches} from './span';
 import type {SheetToWrite} from './workbook';

@@ -1,7 +1,7 @@
 import {LruMap} from 'toad-cache';
 import type {Store} from '../../db/store';
 import type {Call} from '../core/call';
-import {changesSince} from './directory';
+import {changesSince} from './changeLog';
 import {type Search, SearchIndex} from './searchIndex';
 
 const INDEXED_COMPANIES = 100;

@@ -1,12 +1,12 @@
 import type {Payment} from '@feed-erp/domain';
 import {type SelectQueryBuilder, sql} from 'kysely';
-import {idSet, wanted} from '../../db/fragments';
-import {type ById, type Given, prepared} from '../../db/prepared';
-import type {Db} from '../../db/store';
-import type {Tables} from '../../db/tables';
-import {toFigure} from '../../db/values';
-import {type Call, requireInCompany} from '../core/call';
-import {numberOf} from '../orders/records/orders';
+import {idSet, wanted} from '../../../db/fragments';
+import {type ById, type Given, prepared} from '../../../db/prepared';
+import type {Db} from '../../../db/store';
+import type {Tables} from '../../../db/tables';
+import {toFigure} from '../../../db/values';
+import {type Call, requireInCompany} from '../../core/call';
+import {numberOf} from './orders';
 
 type Numbered = {year: bigint | null; serial: bigint | null};
 export type PaymentRow = Tables['payments'] & Numbered & {byName: string; customerName: string};

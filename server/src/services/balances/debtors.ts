@@ -4,7 +4,7 @@ import {rowLimit} from '../../db/fragments';
 import type {Query} from '../core/call';
 import {mapPage, pageFrom, writeCursor} from '../core/paging';
 import {readWholeCursor} from './cursors';
-import {type CustomerRow, selectCustomers, toCustomer} from './records';
+import {type CustomerRow, selectCustomers, toCustomer} from '../directory/records';
 
 const OWED = sql<bigint>`(outstanding - credit)`;
 
