@@ -1,34 +1,76 @@
+import type {DirectoryEntry, Invite, Member, OrderStatus, Product, Warehouse} from '@feed-erp/domain';
 import {useNavigation} from '@react-navigation/native';
 import type {NativeStackNavigationProp} from '@react-navigation/native-stack';
-import type {ComponentType} from 'react';
-import type {MoneyModalRoutes, MoneyStackRoutes} from './screens/money';
-import type {OfficeModalRoutes, OfficeStackRoutes} from './screens/office';
-import type {SellingModalRoutes, SellingStackRoutes} from './screens/selling';
-import type {SpreadsheetModalRoutes, SpreadsheetStackRoutes} from './screens/spreadsheets';
-import type {WarehouseModalRoutes, WarehouseStackRoutes} from './screens/warehouse';
 
 /** The first screen of every tab's stack. */
 export const TAB_HOME = 'TabHome';
 
-/**
- * Metro loads a named import where it is first used, so each screen is loaded when it is first opened. `React.lazy`
- * would do the same, but React holds a suspended screen back for 300 ms.
- */
-export type Screens<Params> = {[Name in keyof Params]: () => ComponentType<{route: {params: Params[Name]}}>};
+export type OrderFilter = 'all' | 'mine' | 'today' | 'unpaid' | OrderStatus;
+export type ImportKind = 'customers' | 'products';
 
 /** Screens that any tab's stack can show. */
-export type StackRoutes = MoneyStackRoutes &
-    OfficeStackRoutes &
-    SellingStackRoutes &
-    SpreadsheetStackRoutes &
-    WarehouseStackRoutes;
+export type StackRoutes = {
+    Orders: {filter: OrderFilter} | undefined;
+    Order: {id: string};
+
+    Receipts: undefined;
+    Receipt: {id: string};
+    Incoming: undefined;
+    Stock: undefined;
+    StockHistory: {warehouseId: string; productId: string};
+    ReservedOrders: {warehouseId: string; productId: string};
+    DispatchQueue: undefined;
+    Register: {warehouseId?: string} | undefined;
+    Slip: {id: string; orderId: string};
+
+    Dashboard: undefined;
+    LowStock: undefined;
+    Customers: undefined;
+    Customer: {customer: DirectoryEntry};
+    Debtors: undefined;
+    Payments: undefined;
+    Payment: {id: string};
+
+    Profile: undefined;
+    Catalogue: undefined;
+    Team: undefined;
+    Member: {id: string};
+    Invite: {invite: Invite};
+    Export: undefined;
+};
 
 /** Forms, which open over the tabs. */
-export type ModalRoutes = MoneyModalRoutes &
-    OfficeModalRoutes &
-    SellingModalRoutes &
-    SpreadsheetModalRoutes &
-    WarehouseModalRoutes;
+export type ModalRoutes = {
+    NewOrder: {customer: DirectoryEntry} | undefined;
+    /** `productId` is the line to start typing in. */
+    ChangeOrder: {id: string; productId?: string};
+    CancelOrder: {id: string};
+    CloseOrder: {id: string};
+
+    DispatchSheet: {warehouseId: string} & ({orderId: string} | {orderIds: string[]});
+    UndoDispatch: {id: string; orderId: string};
+    ReturnGoods: {id: string};
+    AdjustStock: {warehouseId: string; productId: string};
+    NewReceipt: {unplanned: boolean};
+    Receive: {id: string};
+    RejectReceipt: {id: string};
+
+    NewCustomer: undefined;
+    EditCustomer: {id: string};
+    RecordPayment: {customerId: string; orderId?: string};
+    Refund: {customerId: string};
+    ReversePayment: {id: string};
+    Handover: {memberId: string};
+
+    ChangeName: undefined;
+    ChangePassword: undefined;
+    RenameCompany: undefined;
+    ProductForm: {product: Product} | undefined;
+    NewInvite: undefined;
+    EditMember: {member: Member};
+    WarehouseForm: {warehouse: Warehouse} | undefined;
+    Import: {kind: ImportKind} | undefined;
+};
 
 export type GuestRoutes = {SignIn: undefined; CreateCompany: undefined; AcceptInvite: undefined};
 

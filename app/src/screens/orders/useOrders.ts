@@ -4,7 +4,7 @@ import {useDebounced} from '../../hooks/useDebounced';
 import {useOpenOrders} from '../../hooks/useOpenOrders';
 import {type Read, usePages} from '../../hooks/useRead';
 import {useOffline, useWorkspace} from '../../hooks/useWorkspace';
-import type {OrderFilter} from '../../navigation/screens/selling';
+import type {OrderFilter} from '../../navigation/routes';
 import type {Formats} from '../../utils/formats';
 import {useOrderSearch} from './useOrderSearch';
 

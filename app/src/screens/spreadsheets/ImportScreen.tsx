@@ -13,11 +13,11 @@ import {chooseSpreadsheet} from '../../device/files';
 import {useLeaveGuard} from '../../hooks/useLeaveGuard';
 import {useWarehouses} from '../../hooks/useWarehouses';
 import {useWorkspace} from '../../hooks/useWorkspace';
-import {type RouteProps, useAppNavigation} from '../../navigation/routes';
+import {type ImportKind, type RouteProps, useAppNavigation} from '../../navigation/routes';
 import {counted} from '../../utils/formats';
 import {DownloadButton} from './DownloadButton';
 import {ImportPreview} from './ImportPreview';
-import {type ImportKind, useImport} from './useImport';
+import {useImport} from './useImport';
 
 const KIND_NAMES = {customers: 'Customers', products: 'Products'};
 const NOUNS = {customers: 'customer', products: 'product'};

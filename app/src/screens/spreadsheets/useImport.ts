@@ -4,10 +4,10 @@ import {useState} from 'react';
 import {v4 as uuid} from 'uuid';
 import type {ChosenFile} from '../../device/files';
 import {useWorkspace} from '../../hooks/useWorkspace';
+import type {ImportKind} from '../../navigation/routes';
 import {messageOf} from '../../services/api';
 
 const ENDPOINTS = {customers: 'importCustomers', products: 'importProducts'} as const;
-export type ImportKind = keyof typeof ENDPOINTS;
 
 /** A file that the server has read, and what saving it would do. */
 export interface CheckedFile {

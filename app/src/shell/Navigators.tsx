@@ -9,10 +9,10 @@ import {useWorkspace} from '../hooks/useWorkspace';
 import {OrderNewsProvider} from '../screens/queue/OrderNews';
 import {navigationTheme} from '../styles/libraryThemes';
 import {useColors} from '../styles/theme';
-import {TAB_HOME} from './routes';
+import {TAB_HOME} from '../navigation/routes';
 import {GUEST_SCREENS, MODAL_SCREENS, STACK_SCREENS} from './screens';
 import {TabBar} from './TabBar';
-import {type Tab, TABS} from './tabs';
+import {type Tab, TABS} from '../navigation/tabs';
 
 const Stack = createNativeStackNavigator();
 const BottomTabs = createBottomTabNavigator();

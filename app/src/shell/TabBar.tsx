@@ -9,7 +9,7 @@ import {useRead} from '../hooks/useRead';
 import {useWorkspace} from '../hooks/useWorkspace';
 import {useUnseenCount} from '../screens/queue/OrderNews';
 import {themedStyles, useColors} from '../styles/theme';
-import type {Tab} from './tabs';
+import type {Tab} from '../navigation/tabs';
 
 const LARGEST_BADGE = 99;
 /** Four labels share 320 points, and both platforms keep tab labels small under large text. */
