@@ -1,4 +1,4 @@
-import {AUTHORITY_PATH, type RunningServer} from '../operations/server';
+import {AUTHORITY_PATH, type RunningServer} from '../operations/serving/server';
 import {VERSION} from '../operations/version';
 import {isLoopback} from '../tls/names';
 

@@ -1,7 +1,7 @@
 import {resolve} from 'node:path';
-import {type DataSource, openLive, requireCurrent, using} from '../operations/database';
-import {dataFolder} from '../operations/dataFolder';
-import {attempt, Failure} from '../operations/failure';
+import {type DataSource, openLive, requireCurrent, using} from '../storage/database';
+import {dataFolder} from '../storage/dataFolder';
+import {attempt, Failure} from '../failure';
 import {issueResetCodeByEmail} from '../services/accounts/resetCodes';
 import {resetMark} from '../services/core/clock';
 import type {Settings} from './options';
@@ -17,7 +17,7 @@ function sourceOf({data, databaseUrl}: Where): DataSource {
 }
 
 export async function check(where: Where): Promise<void> {
-    const {findFaults} = await import('../operations/check');
+    const {findFaults} = await import('../operations/maintenance/check');
     const faults = await findFaults(sourceOf(where));
     faults.forEach(fault => console.log(fault));
     if (faults.length > 0) {
@@ -28,14 +28,14 @@ export async function check(where: Where): Promise<void> {
 
 export async function backup(where: Where, file: string): Promise<void> {
     exitTidilyOnSignal();
-    const {backUp} = await import('../operations/backup');
+    const {backUp} = await import('../operations/backups/backup');
     await backUp(sourceOf(where), resolve(file));
     console.log(`Backed up to ${resolve(file)}. It has all of the books, so keep it private.`);
 }
 
 export async function restore({data}: Settings<'data'>, file: string): Promise<void> {
     exitTidilyOnSignal();
-    const {restoreBackup} = await import('../operations/restore');
+    const {restoreBackup} = await import('../operations/backups/restore');
     console.log(restoreReport(await restoreBackup(resolve(file), dataFolder(data)), resolve(data)));
 }
 
@@ -53,7 +53,7 @@ export async function remove(
     email: string,
 ): Promise<void> {
     exitTidilyOnSignal();
-    const {removeCompany} = await import('../operations/removal');
+    const {removeCompany} = await import('../operations/maintenance/removal');
     const source = sourceOf(settings);
     const backupDir = resolve(settings.backupDir ?? source.folder.dailyBackups);
     const removed = await removeCompany(source, {...settings, email, backupDir});
@@ -73,7 +73,7 @@ export async function move({data, databaseUrl}: Where): Promise<void> {
     if (!databaseUrl) {
         throw new Failure('Name the empty PostgreSQL database with --database-url.');
     }
-    const {moveToPostgres} = await import('../operations/move');
+    const {moveToPostgres} = await import('../operations/maintenance/move');
     const rows = await moveToPostgres(dataFolder(data), databaseUrl);
     console.log(`Moved ${rows} rows, and the books balance. Now start every server afresh with this --database-url.`);
 }

@@ -1,6 +1,6 @@
 import {Option} from 'commander';
 import {z} from 'zod';
-import {Failure} from '../operations/failure';
+import {Failure} from '../failure';
 import {hostNameOrAddress} from '../tls/names';
 
 function wholeNumber(largest: number): z.ZodType<number, string> {

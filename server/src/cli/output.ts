@@ -1,4 +1,4 @@
-import {Failure} from '../operations/failure';
+import {Failure} from '../failure';
 
 /** A database URL turns up in unexpected messages, such as the one for a mistyped option. */
 export function withoutPasswords(text: string): string {

@@ -1,4 +1,4 @@
-import type {Restored} from '../operations/restore';
+import type {Restored} from '../operations/backups/restore';
 
 /** What a restore has lost, and what the office must do about it. */
 export function restoreReport({createdAt, companies, hasAuthority}: Restored, root: string): string {

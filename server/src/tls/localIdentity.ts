@@ -2,9 +2,9 @@ import {createPrivateKey, generateKeyPairSync, type KeyObject, X509Certificate} 
 import {existsSync, mkdirSync, readFileSync} from 'node:fs';
 import {isIP} from 'node:net';
 import {dirname} from 'node:path';
-import type {DataFolder} from '../operations/dataFolder';
-import {PRIVATE_FOLDER, writeWhole} from '../operations/durableFiles';
-import {attempt, Failure} from '../operations/failure';
+import type {DataFolder} from '../storage/dataFolder';
+import {PRIVATE_FOLDER, writeWhole} from '../storage/durableFiles';
+import {attempt, Failure} from '../failure';
 import {EARLIEST_TIME} from '../services/core/clock';
 import {type Identity, isValidAt} from './identity';
 import type {CertificateNames} from './names';

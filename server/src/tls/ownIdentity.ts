@@ -1,7 +1,7 @@
 import {createPrivateKey, X509Certificate} from 'node:crypto';
 import {readFileSync} from 'node:fs';
 import {createSecureContext} from 'node:tls';
-import {attempt, Failure} from '../operations/failure';
+import {attempt, Failure} from '../failure';
 import {type Identity, isValidAt} from './identity';
 
 /** The operator's own certificate chain and key, refused if no client could accept them. */

@@ -1,5 +1,5 @@
 import type {Server} from 'node:tls';
-import {reasonOf} from '../operations/failure';
+import {reasonOf} from '../failure';
 import type {Identity} from './identity';
 
 const CHECK_EVERY_MS = 60_000;

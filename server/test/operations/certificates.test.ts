@@ -7,7 +7,7 @@ import {join} from 'node:path';
 import {describe, test} from 'node:test';
 import {setImmediate as nextTurn} from 'node:timers/promises';
 import {connect, createServer} from 'node:tls';
-import {type DataFolder, dataFolder} from '../../src/operations/dataFolder';
+import {type DataFolder, dataFolder} from '../../src/storage/dataFolder';
 import {issueServer} from '../../src/tls/issue';
 import {localIdentity} from '../../src/tls/localIdentity';
 import {addressesOf, certificateNames} from '../../src/tls/names';

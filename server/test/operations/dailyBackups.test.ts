@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import {existsSync, readdirSync, rmSync, writeFileSync} from 'node:fs';
 import {join} from 'node:path';
 import {test} from 'node:test';
-import {backupName, backupsIn, surplusAmong} from '../../src/operations/backupFiles';
+import {backupName, backupsIn, surplusAmong} from '../../src/operations/backups/backupFiles';
 import {DAY} from '../support/server';
 import {signIn} from './support/client';
 import {scratch, serve, until, withClockAhead} from './support/command';

@@ -12,7 +12,7 @@ import {
 import {join} from 'node:path';
 import {describe, test} from 'node:test';
 import Database from 'better-sqlite3';
-import {type DataFolder, dataFolder} from '../../src/operations/dataFolder';
+import {type DataFolder, dataFolder} from '../../src/storage/dataFolder';
 import {clientOf} from './support/client';
 import {fails, scratch, serve, succeeds} from './support/command';
 import {contentsOf, FIXTURES, opened, tamper} from './support/folders';

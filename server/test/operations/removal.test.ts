@@ -4,7 +4,7 @@ import {migrate} from '../../src/db/migrate';
 import {openPostgres} from '../../src/db/postgres';
 import {openSqlite} from '../../src/db/sqlite';
 import {seedDemo} from '../../src/demo/seed';
-import {dataFolder} from '../../src/operations/dataFolder';
+import {dataFolder} from '../../src/storage/dataFolder';
 import {companyFields, PASSWORD, testCompany} from '../support/company';
 import {serverOn} from '../support/server';
 import {dump, POSTGRES_URL} from '../support/store';

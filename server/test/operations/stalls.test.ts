@@ -7,7 +7,7 @@ import {connect} from 'node:tls';
 import Database from 'better-sqlite3';
 import fastify from 'fastify';
 import {cutDeadConnections} from '../../src/http/connections';
-import {dataFolder} from '../../src/operations/dataFolder';
+import {dataFolder} from '../../src/storage/dataFolder';
 import {localIdentity} from '../../src/tls/localIdentity';
 import {certificateNames} from '../../src/tls/names';
 import {clientOf} from './support/client';

@@ -5,7 +5,7 @@ import {test} from 'node:test';
 import {migrate, migrationState} from '../../src/db/migrate';
 import {openSqlite} from '../../src/db/sqlite';
 import {MIGRATIONS} from '../../src/migrations';
-import {dataFolder} from '../../src/operations/dataFolder';
+import {dataFolder} from '../../src/storage/dataFolder';
 import {fails, scratch, serve, succeeds} from './support/command';
 import {contentsOf, FROM_THE_FUTURE, restored, tamper} from './support/folders';
 

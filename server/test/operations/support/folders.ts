@@ -5,7 +5,7 @@ import {fileURLToPath} from 'node:url';
 import Database from 'better-sqlite3';
 import * as tar from 'tar';
 import {filesUnder} from '../../../../scripts/files';
-import {LAYOUT} from '../../../src/operations/dataFolder';
+import {LAYOUT} from '../../../src/storage/dataFolder';
 import {scratch, succeeds} from './command';
 
 export const FIXTURES = fileURLToPath(new URL('../fixtures', import.meta.url));

@@ -7,7 +7,7 @@ import {openSqlite, type SqliteOptions} from '../db/sqlite';
 import type {Db, Store} from '../db/store';
 import type {DataFolder} from './dataFolder';
 import {writeWhole} from './durableFiles';
-import {attempt, Failure} from './failure';
+import {attempt, Failure} from '../failure';
 
 export interface Database {
     store: Store;

@@ -1,6 +1,6 @@
 import {existsSync} from 'node:fs';
-import {migrate} from '../db/migrate';
-import type {Store} from '../db/store';
+import {migrate} from '../../db/migrate';
+import type {Store} from '../../db/store';
 import {
     type Database,
     type DataSource,
@@ -13,10 +13,10 @@ import {
     refuseNewer,
     usesPostgres,
     using,
-} from './database';
-import {type DataFolder, dataFolder} from './dataFolder';
-import {putInPlace, withScratchFolder} from './durableFiles';
-import {attempt, Failure} from './failure';
+} from '../../storage/database';
+import {type DataFolder, dataFolder} from '../../storage/dataFolder';
+import {putInPlace, withScratchFolder} from '../../storage/durableFiles';
+import {attempt, Failure} from '../../failure';
 import {upgrade} from './upgrade';
 
 /** The first release left no marker, but did leave a certificate. */

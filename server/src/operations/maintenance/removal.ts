@@ -1,14 +1,14 @@
 import {mkdirSync} from 'node:fs';
 import {join} from 'node:path';
 import {sql} from 'kysely';
-import {refuseOrphans, withoutForeignKeys} from '../db/migrate';
-import {rowsOfCompany} from '../db/ownership';
-import type {Db, Store} from '../db/store';
-import {writeBackup} from './backup';
-import {backupName} from './backupFiles';
-import {type DataSource, holdExclusively, openLive, requireCurrent, using} from './database';
-import {PRIVATE_FOLDER} from './durableFiles';
-import {Failure} from './failure';
+import {refuseOrphans, withoutForeignKeys} from '../../db/migrate';
+import {rowsOfCompany} from '../../db/ownership';
+import type {Db, Store} from '../../db/store';
+import {writeBackup} from '../backups/backup';
+import {backupName} from '../backups/backupFiles';
+import {type DataSource, holdExclusively, openLive, requireCurrent, using} from '../../storage/database';
+import {PRIVATE_FOLDER} from '../../storage/durableFiles';
+import {Failure} from '../../failure';
 
 export interface Removal {
     /** Any member's. */

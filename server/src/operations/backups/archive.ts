@@ -4,9 +4,9 @@ import {join} from 'node:path';
 import {pipeline} from 'node:stream/promises';
 import * as tar from 'tar';
 import {z} from 'zod';
-import {LAYOUT} from './dataFolder';
-import {Failure} from './failure';
-import {VERSION} from './version';
+import {LAYOUT} from '../../storage/dataFolder';
+import {Failure} from '../../failure';
+import {VERSION} from '../version';
 
 const FORMAT = 1;
 const MANIFEST = 'feed-erp-backup.json';

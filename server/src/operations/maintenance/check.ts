@@ -1,8 +1,8 @@
 import {sql} from 'kysely';
-import {orphansIn} from '../db/migrate';
-import type {Db} from '../db/store';
-import {checkBooks} from '../services/audit';
-import {type DataSource, openLive, requireCurrent, using} from './database';
+import {orphansIn} from '../../db/migrate';
+import type {Db} from '../../db/store';
+import {checkBooks} from '../../services/audit';
+import {type DataSource, openLive, requireCurrent, using} from '../../storage/database';
 
 /** The sums never read some pages, such as those of the indexes that lists come from. */
 async function damageIn(db: Db): Promise<string[]> {

@@ -1,6 +1,6 @@
 import {sql} from 'kysely';
-import {openSqliteIn, using} from './database';
-import type {DataFolder} from './dataFolder';
+import {openSqliteIn, using} from '../../storage/database';
+import type {DataFolder} from '../../storage/dataFolder';
 
 /** Ends every sign-in, withdraws every code and forgets the key that signs tokens, in a copy of the database. */
 export function eraseCredentials(copy: DataFolder): Promise<void> {

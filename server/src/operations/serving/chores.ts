@@ -1,11 +1,11 @@
 import {resolve} from 'node:path';
 import type {FastifyBaseLogger} from 'fastify';
-import type {Store} from '../db/store';
-import {logFailure} from '../http/errors';
-import {DAY_MS, MINUTE_MS} from '../services/core/calendar';
-import {pruneRequestIds} from '../services/core/requestIds';
+import type {Store} from '../../db/store';
+import {logFailure} from '../../http/errors';
+import {DAY_MS, MINUTE_MS} from '../../services/core/calendar';
+import {pruneRequestIds} from '../../services/core/requestIds';
 import {backUpDaily} from './dailyBackups';
-import type {DataFolder} from './dataFolder';
+import type {DataFolder} from '../../storage/dataFolder';
 import {repeat} from './repeat';
 
 const FIRST_PRUNING_MS = 5 * MINUTE_MS;

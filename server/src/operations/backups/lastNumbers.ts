@@ -1,6 +1,6 @@
 import {dispatchNumber, orderNumber} from '@feed-erp/domain';
-import {rowLimit} from '../db/fragments';
-import type {Db} from '../db/store';
+import {rowLimit} from '../../db/fragments';
+import type {Db} from '../../db/store';
 
 export interface LastNumbers {
     company: string;

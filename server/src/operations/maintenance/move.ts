@@ -1,8 +1,8 @@
 import {sql} from 'kysely';
-import {migrate} from '../db/migrate';
-import type {Db, Store} from '../db/store';
-import {TABLE_NAMES} from '../db/tables';
-import {checkBooks} from '../services/audit';
+import {migrate} from '../../db/migrate';
+import type {Db, Store} from '../../db/store';
+import {TABLE_NAMES} from '../../db/tables';
+import {checkBooks} from '../../services/audit';
 import {
     type Database,
     firstCompanyId,
@@ -13,9 +13,9 @@ import {
     refuseNewer,
     requireCurrent,
     using,
-} from './database';
-import type {DataFolder} from './dataFolder';
-import {attempt, Failure} from './failure';
+} from '../../storage/database';
+import type {DataFolder} from '../../storage/dataFolder';
+import {attempt, Failure} from '../../failure';
 
 /** PostgreSQL takes 65,535 values in a statement, and no table has more than 65 columns. */
 const ROWS_AT_ONCE = 1_000;

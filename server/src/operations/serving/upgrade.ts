@@ -1,11 +1,11 @@
 import {mkdirSync} from 'node:fs';
 import {join} from 'node:path';
 import {sql} from 'kysely';
-import {migrate} from '../db/migrate';
-import {type Database, type DataSource, holdExclusively, openLive, using} from './database';
-import type {DataFolder} from './dataFolder';
-import {PRIVATE_FOLDER} from './durableFiles';
-import {attempt} from './failure';
+import {migrate} from '../../db/migrate';
+import {type Database, type DataSource, holdExclusively, openLive, using} from '../../storage/database';
+import type {DataFolder} from '../../storage/dataFolder';
+import {PRIVATE_FOLDER} from '../../storage/durableFiles';
+import {attempt} from '../../failure';
 
 /**
  * A migration may rewrite gigabytes in one transaction. A write-ahead log would take every page twice, and sorting in
@@ -15,7 +15,7 @@ const FOR_MIGRATING = ['journal_mode = delete', 'temp_store = file'];
 
 /** Named after the schema that it holds, so that an upgrade which keeps failing does not fill the disk. */
 async function backUpBeforeUpgrade(folder: DataFolder, schemaName: string): Promise<void> {
-    const {packAsItIs} = await import('./backup');
+    const {packAsItIs} = await import('../backups/backup');
     const file = join(folder.copiesBeforeUpgrade, `${schemaName}.tar`);
     console.log(`Upgrading the database, after copying it as it is to ${file}`);
     mkdirSync(folder.copiesBeforeUpgrade, {recursive: true, mode: PRIVATE_FOLDER});
