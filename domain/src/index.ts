@@ -1,4 +1,6 @@
 export * from './accountRules';
+export * from './amendmentRules';
+export * from './billing';
 export * from './decimal';
 export * from './dispatchRules';
 export * from './endpoints';

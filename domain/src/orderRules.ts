@@ -1,28 +1,7 @@
-import {atLeastZero, exceeds, type Figure, isPositive, multiply, negate, share, subtract, sum, ZERO} from './decimal';
-import type {Role} from './entities/accounts';
-import type {Order, OrderLine, OrderStatus, PaymentStatus} from './entities/orders';
-import {formatQuantity} from './format';
-import {LIMITS} from './limits';
-import type {FieldError} from './problems';
+import {exceeds, type Figure, isPositive, subtract} from './decimal';
+import type {Order, OrderStatus} from './entities/orders';
 
-export interface Totals {
-    subtotal: Figure;
-    discount: Figure;
-    total: Figure;
-}
-
-export interface OrderBalance {
-    paymentStatus: PaymentStatus;
-    balanceDue: Figure;
-    refundDue: Figure;
-}
-
-interface PricedLine {
-    quantity: Figure;
-    unitPrice: Figure;
-}
-
-interface ProgressLine {
+export interface ProgressLine {
     quantity: Figure;
     dispatchedQty: Figure;
 }
@@ -40,86 +19,6 @@ export function isCancellable(status: OrderStatus): boolean {
 
 export function isClosable(status: OrderStatus): boolean {
     return status === 'partially_dispatched';
-}
-
-export function lineTotal({quantity, unitPrice}: PricedLine): Figure {
-    return multiply(quantity, unitPrice);
-}
-
-/** Each line is rounded, the lines are summed, then the discount comes off. */
-export function orderTotals(lines: readonly PricedLine[], discount: Figure): Totals {
-    const subtotal = sum(lines.map(lineTotal));
-    return {subtotal, discount, total: subtract(subtotal, discount)};
-}
-
-/** What stops an order with these totals from being booked, if anything does. */
-export function totalsError({subtotal, discount}: Totals): FieldError | undefined {
-    if (exceeds(subtotal, LIMITS.amount)) {
-        return {path: 'lines', message: `An order can total ${formatQuantity(LIMITS.amount)} at most`};
-    }
-    return exceeds(discount, subtotal) ? {path: 'discount', message: 'The discount is above the subtotal'} : undefined;
-}
-
-/** The totals once `lines` are all that is billed. The discount shrinks in proportion to the subtotal. */
-function shrunkTotals(lines: readonly PricedLine[], before: Totals): Totals {
-    const subtotal = sum(lines.map(lineTotal));
-    const discount = exceeds(before.subtotal, subtotal)
-        ? share(before.discount, subtotal, before.subtotal)
-        : before.discount;
-    return {subtotal, discount, total: subtract(subtotal, discount)};
-}
-
-/** The totals once the remainder is closed: only what went out is billed. */
-export function closedTotals(lines: readonly (PricedLine & ProgressLine)[], before: Totals): Totals {
-    return shrunkTotals(
-        lines.map(line => ({quantity: line.dispatchedQty, unitPrice: line.unitPrice})),
-        before,
-    );
-}
-
-/** The totals once these quantities have come back. */
-export function returnedTotals(
-    order: Totals & {lines: readonly (PricedLine & {id: string})[]},
-    returned: readonly {orderLineId: string; quantity: Figure}[],
-): Totals {
-    const back = new Map(returned.map(line => [line.orderLineId, line.quantity]));
-    const kept = order.lines.map(({id, quantity, unitPrice}) => ({
-        quantity: subtract(quantity, back.get(id) ?? ZERO),
-        unitPrice,
-    }));
-    return shrunkTotals(kept, order);
-}
-
-/** The totals once an order has `lines`. Unless a `discount` is set, the order's own stays, or shrinks if goods are out. */
-export function amendedTotals(
-    order: Totals & {lines: readonly ProgressLine[]},
-    lines: readonly PricedLine[],
-    discount?: Figure,
-): Totals {
-    return discount === undefined && hasGoodsOut(order.lines)
-        ? shrunkTotals(lines, order)
-        : orderTotals(lines, discount ?? order.discount);
-}
-
-/** The highest discount that this role may set in an amendment, where there is a bound other than the subtotal. */
-export function discountCeiling(
-    role: Role,
-    order: Totals & {lines: readonly ProgressLine[]},
-    lines: readonly PricedLine[],
-): Figure | undefined {
-    return role !== 'admin' && hasGoodsOut(order.lines) ? shrunkTotals(lines, order).discount : undefined;
-}
-
-/** Why a line cannot be raised, if it cannot: more of it would be sold on terms that no longer hold. */
-export function whyNotRaisable(
-    line: Pick<OrderLine, 'productName' | 'unitPrice' | 'bagWeightKg'>,
-    product: {price: Figure; bagWeightKg: Figure | null},
-): string | undefined {
-    if (product.price === line.unitPrice && product.bagWeightKg === line.bagWeightKg) {
-        return undefined;
-    }
-    const changed = product.price === line.unitPrice ? 'bag weight' : 'price';
-    return `The ${changed} of ${line.productName} has changed since this was booked, so the extra needs an order of its own.`;
 }
 
 /** Who may amend or cancel an order, beside an Administrator. */
@@ -143,16 +42,32 @@ export function statusOf(lines: readonly ProgressLine[]): OrderStatus {
     return hasGoodsOut(lines) ? 'partially_dispatched' : 'booked';
 }
 
-export function balanceOf(order: {status: OrderStatus; total: Figure; paidAmount: Figure}): OrderBalance {
-    const {status, total, paidAmount} = order;
-    const unpaid = subtract(total, paidAmount);
-    const due = status === 'cancelled' ? negate(paidAmount) : unpaid;
-    const whileShort = isPositive(paidAmount) ? 'partial' : 'unpaid';
-    return {
-        paymentStatus: isPositive(unpaid) ? whileShort : 'paid',
-        balanceDue: atLeastZero(due),
-        refundDue: atLeastZero(negate(due)),
-    };
+/** What people are told of an order: its status, or that goods have come back. */
+export type Standing = OrderStatus | 'part_returned' | 'returned';
+
+export const STANDING_NAMES: Record<Standing, string> = {
+    booked: 'Booked',
+    partially_dispatched: 'Partially Dispatched',
+    dispatched: 'Dispatched',
+    cancelled: 'Cancelled',
+    part_returned: 'Part returned',
+    returned: 'Returned',
+};
+
+type Progress = Pick<Order, 'status' | 'hasReturns' | 'orderedBags' | 'orderedKg'>;
+
+/** All that went out has come back, and nothing remains to send. */
+export function isReturned({status, hasReturns, orderedBags, orderedKg}: Progress): boolean {
+    return hasReturns && (status === 'cancelled' || ![orderedBags, orderedKg].some(isPositive));
+}
+
+/** A return takes the place of Dispatched, and stands beside any other status. */
+export function standingsOf(order: Progress): Standing[] {
+    if (!order.hasReturns) {
+        return [order.status];
+    }
+    const returned = isReturned(order) ? 'returned' : 'part_returned';
+    return order.status === 'dispatched' ? [returned] : [order.status, returned];
 }
 
 function documentNumber(prefix: string, year: number, serial: number): string {

@@ -46,6 +46,19 @@ describe('Orders', () => {
         expect(orderTags(await company.reload(order))).toContainEqual({label: 'Unpaid', tone: 'attention'});
     });
 
+    test.each([
+        [40, 40, '0 bags, Returned'],
+        [40, 10, '30 bags, Part returned, Unpaid'],
+        [25, 10, '30 bags, Partially Dispatched, Part returned, Unpaid'],
+        [25, 25, '15 bags, Booked, Part returned, Unpaid'],
+    ])('of 40 bags, %d sent and %d back reads "%s"', async (sent, back, words) => {
+        const order = await bookedOrder([starter, 40]);
+        await company.dispatch(order, [[starter, sent]]);
+        await company.takeBack(order, [[starter, back]]);
+        await launchIntoOrders();
+        see(new RegExp(`^Lake Dairy.*, ${words}$`));
+    });
+
     test("Today moves on at the company's midnight", async () => {
         await bookedOrder([starter, 40]);
         jest.setSystemTime(Date.parse('2027-03-10T18:29:50Z'));

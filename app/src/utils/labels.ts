@@ -1,11 +1,13 @@
-import type {OrderStatus, PaymentStatus} from '@feed-erp/domain';
+import {type Order, type PaymentStatus, type Standing, STANDING_NAMES, standingsOf} from '@feed-erp/domain';
 import type {TagProps} from '../components/Tag';
 
-export const ORDER_TAGS: Record<OrderStatus, TagProps> = {
-    booked: {label: 'Booked', tone: 'info'},
-    partially_dispatched: {label: 'Partially Dispatched', tone: 'attention'},
-    dispatched: {label: 'Dispatched', tone: 'good'},
-    cancelled: {label: 'Cancelled', tone: 'plain'},
+export const ORDER_TAGS: Record<Standing, TagProps> = {
+    booked: {label: STANDING_NAMES.booked, tone: 'info'},
+    partially_dispatched: {label: STANDING_NAMES.partially_dispatched, tone: 'attention'},
+    dispatched: {label: STANDING_NAMES.dispatched, tone: 'good'},
+    cancelled: {label: STANDING_NAMES.cancelled, tone: 'plain'},
+    part_returned: {label: STANDING_NAMES.part_returned, tone: 'attention'},
+    returned: {label: STANDING_NAMES.returned, tone: 'plain'},
 };
 
 export const PAYMENT_TAGS: Record<PaymentStatus, TagProps> = {
@@ -24,4 +26,8 @@ export function inWords(value: string): string {
 
 export function tagOf<Value extends string>(tags: Record<Value, TagProps>, value: Value): TagProps {
     return tags[value] ?? {label: inWords(value), tone: 'plain'};
+}
+
+export function statusTags(order: Order): TagProps[] {
+    return standingsOf(order).map(standing => tagOf(ORDER_TAGS, standing));
 }

@@ -27,6 +27,7 @@ export const order = z.object({
     deliverOn: calendarDay.nullable(),
     overLimit: z.boolean().describe("It was booked or raised past the customer's credit limit"),
     closedShort: z.boolean().describe('It was finished by closing its remainder'),
+    hasReturns: z.boolean().describe('Goods have come back on it'),
     subtotal: figure,
     discount: figure,
     total: figure,

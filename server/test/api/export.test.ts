@@ -65,8 +65,8 @@ test("a span's trade is exported in the company's zone, with the screens' totals
         seller,
     ]);
     assert.deepEqual(sheets.Orders('Status', 'Product', 'Quantity', 'Line total', 'Discount', 'Order total'), [
-        ['Partially Dispatched', 'Calf Starter', 36, 9000, 1000, 9000],
-        ['Partially Dispatched', '+Mix', 12.5, 1000, null, null],
+        ['Partially Dispatched, Part returned', 'Calf Starter', 36, 9000, 1000, 9000],
+        ['Partially Dispatched, Part returned', '+Mix', 12.5, 1000, null, null],
         ['Cancelled', 'Calf Starter', null, null, null, null],
     ]);
     assert.deepEqual(sheets['Dispatches and returns']('Dispatch', 'Product', 'Sent', 'Kg sent', 'Returned'), [

@@ -7,7 +7,7 @@ import {ReasonForm} from '../../containers/ReasonForm';
 import {useBeforeWrite} from '../../hooks/useBeforeWrite';
 import {useOrder} from '../../hooks/useOpenOrders';
 import {useWorkspace} from '../../hooks/useWorkspace';
-import {ORDER_TAGS, tagOf} from '../../utils/labels';
+import {statusTags} from '../../utils/labels';
 import {OrderChanges} from './OrderChanges';
 import {OrderHeading} from './OrderHeading';
 import {overpaidWarning} from './overpaid';
@@ -39,7 +39,7 @@ function Form({
     const changed = order.revision > seenRevision;
     const tooLate =
         !appliesTo(order.status) &&
-        `“${write.action}” does not apply to an order that is ${tagOf(ORDER_TAGS, order.status).label.toLowerCase()}.`;
+        `“${write.action}” does not apply to an order that is ${statusTags(order)[0]?.label.toLowerCase()}.`;
     const overpaid = overpaidWarning(order, totalAfter(order), formats);
     return (
         <ReasonForm

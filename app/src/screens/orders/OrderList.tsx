@@ -1,4 +1,4 @@
-import {isOpen, isPositive, type Order} from '@feed-erp/domain';
+import {isOpen, isPositive, isReturned, type Order} from '@feed-erp/domain';
 import type {ReactElement} from 'react';
 import {ItemList} from '../../containers/ItemList';
 import type {EmptyProps} from '../../components/Layout';
@@ -8,17 +8,19 @@ import type {Read} from '../../hooks/useRead';
 import {useWorkspace} from '../../hooks/useWorkspace';
 import {useAppNavigation} from '../../navigation/routes';
 import {dotted, type Formats} from '../../utils/formats';
-import {ORDER_TAGS, PAYMENT_TAGS, tagOf} from '../../utils/labels';
+import {PAYMENT_TAGS, statusTags, tagOf} from '../../utils/labels';
 import {describeGoods} from './describeGoods';
 
-export function orderTags({status, paymentStatus, refundDue, closedShort, overLimit}: Order): TagList {
+export function orderTags(order: Order): TagList {
+    const {status, paymentStatus, refundDue, closedShort, overLimit} = order;
     const payment = tagOf(PAYMENT_TAGS, paymentStatus);
-    // Money is worth a colour once goods have gone out. A cancelled order owes nothing, so it is never called unpaid.
+    // Money is worth a colour once goods have gone out.
     const quiet = status === 'booked' && paymentStatus !== 'paid';
+    const billed = status !== 'cancelled' && !isReturned(order);
     return [
-        tagOf(ORDER_TAGS, status),
+        ...statusTags(order),
         closedShort && {label: 'Closed short', tone: 'plain'},
-        status !== 'cancelled' && (quiet ? {...payment, tone: 'plain'} : payment),
+        billed && (quiet ? {...payment, tone: 'plain'} : payment),
         isPositive(refundDue) && {label: 'Refund due', tone: 'attention'},
         overLimit && {label: 'Over limit', tone: 'wrong'},
     ];

@@ -1,4 +1,4 @@
-import {ORDER_STATUSES} from '@feed-erp/domain';
+import {ORDER_STATUSES, STANDING_NAMES} from '@feed-erp/domain';
 import {type ReactElement, useState} from 'react';
 import {useStore} from 'zustand';
 import {Button} from '../../components/Button';
@@ -10,7 +10,6 @@ import {useOffline, useWorkspace} from '../../hooks/useWorkspace';
 import {type RouteProps, useAppNavigation} from '../../navigation/routes';
 import type {OrderFilter} from '../../navigation/screens/selling';
 import {listDrafts} from '../../services/draft';
-import {ORDER_TAGS} from '../../utils/labels';
 import {DraftList} from '../booking/DraftList';
 import {OrderList} from './OrderList';
 import {useOrders} from './useOrders';
@@ -20,7 +19,7 @@ const FILTERS: Choice<OrderFilter>[] = [
     {value: 'mine', label: 'Mine'},
     {value: 'today', label: 'Today'},
     {value: 'unpaid', label: 'Balance due'},
-    ...ORDER_STATUSES.map(status => ({value: status, label: ORDER_TAGS[status].label})),
+    ...ORDER_STATUSES.map(status => ({value: status, label: STANDING_NAMES[status]})),
 ];
 
 /** An Administrator comes to Orders by Today, and must find their drafts too. */

@@ -1,5 +1,5 @@
 import {type Order, type OrderLine, orderNumber, balanceOf} from '@feed-erp/domain';
-import type {SelectQueryBuilder} from 'kysely';
+import {type SelectQueryBuilder, sql} from 'kysely';
 import {idSet, wanted} from '../../../db/fragments';
 import {type ById, type Given, prepared} from '../../../db/prepared';
 import type {Db} from '../../../db/store';
@@ -9,9 +9,15 @@ import {type Call, requireInCompany} from '../../core/call';
 import {groupBy} from '../../core/lists';
 
 type OrderRow = Tables['orders'] &
-    Pick<Order, 'customerName' | 'customerPhone' | 'customerLocality' | 'customerSalesMemberId'>;
+    Pick<Order, 'customerName' | 'customerPhone' | 'customerLocality' | 'customerSalesMemberId'> & {
+        hasReturns: bigint | null;
+    };
 
 export type OrderWithLines = Order & {lines: OrderLine[]};
+
+/** A column for a query of `orders`. A return follows a booking and a dispatch, so most orders' lines are not read. */
+export const HAS_RETURNS = sql<bigint | null>`case when orders.revision > 2 then
+    (select max("returnedQty") from "orderLines" where "orderId" = orders.id) end`.as('hasReturns');
 
 function selectOrders(db: Db): SelectQueryBuilder<Tables, 'orders' | 'customers', OrderRow> {
     return db
@@ -19,7 +25,7 @@ function selectOrders(db: Db): SelectQueryBuilder<Tables, 'orders' | 'customers'
         .innerJoin('customers', 'customers.id', 'orders.customerId')
         .selectAll('orders')
         .select(['name as customerName', 'phone as customerPhone', 'locality as customerLocality'])
-        .select('customers.salesMemberId as customerSalesMemberId');
+        .select(['customers.salesMemberId as customerSalesMemberId', HAS_RETURNS]);
 }
 
 export function numberOf({year, serial}: {year: bigint; serial: bigint}): string {
@@ -48,6 +54,7 @@ function toOrder(row: OrderRow): Order {
         deliverOn: row.deliverOn,
         overLimit: Boolean(row.overLimit),
         closedShort: Boolean(row.closedShort),
+        hasReturns: Boolean(row.hasReturns),
         subtotal: toFigure(row.subtotal),
         discount: toFigure(row.discount),
         total,

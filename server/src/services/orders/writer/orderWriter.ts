@@ -7,6 +7,7 @@ import {
     balanceOf,
     type Figure,
     isOpen,
+    isPositive,
     type Order,
     type OrderLine,
     orderTotals,
@@ -42,7 +43,8 @@ export type TimelineNote = Pick<TimelineEntry, 'type' | 'note'>;
 /** The first says what the change is. Any others are remarks on it. */
 export type TimelineNotes = [TimelineNote, ...TimelineNote[]];
 
-type Derived = 'status' | 'subtotal' | 'total' | 'orderedBags' | 'orderedKg' | 'remainingBags' | 'remainingKg';
+type Derived =
+    'status' | 'hasReturns' | 'subtotal' | 'total' | 'orderedBags' | 'orderedKg' | 'remainingBags' | 'remainingKg';
 /** An order, less all that follows from its lines. */
 type OrderFacts = Omit<OrderWithLines, Derived | keyof ReturnType<typeof balanceOf>>;
 
@@ -74,6 +76,7 @@ function derive(facts: OrderFacts): OrderWithLines {
         subtotal,
         total,
         closedShort: facts.closedShort && !isOpen(status),
+        hasReturns: lines.some(line => isPositive(line.returnedQty)),
         orderedBags: totalIn('bag', lines),
         orderedKg: totalIn('kg', lines),
         remainingBags: totalIn('bag', remaining),

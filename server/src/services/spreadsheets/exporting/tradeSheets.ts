@@ -1,23 +1,16 @@
-import {dispatchNumber, lineTotal, type OrderStatus, PAYMENT_METHOD_NAMES, weightOf} from '@feed-erp/domain';
+import {dispatchNumber, lineTotal, PAYMENT_METHOD_NAMES, STANDING_NAMES, standingsOf, weightOf} from '@feed-erp/domain';
 import {sql} from 'kysely';
 import {anyOf, type Condition, mergedRanges, rowLimit} from '../../../db/fragments';
 import {toFigure, toFigureOrNull} from '../../../db/values';
 import type {ReadAsCaller} from '../../core/call';
 import {firstOrders} from '../../orders/finding/ranges';
-import {numberOf} from '../../orders/records/orders';
+import {HAS_RETURNS, numberOf} from '../../orders/records/orders';
 import {asNumber, inBatches, type Span} from './span';
 import type {SheetToWrite} from './workbook';
 
 /** About ten milliseconds of work, which is the longest that a booking waits. */
 const ROWS_AT_ONCE = 300;
 const LINES_OF_AN_ORDER = 3;
-
-const STATUS_NAMES: Record<OrderStatus, string> = {
-    booked: 'Booked',
-    partially_dispatched: 'Partially Dispatched',
-    dispatched: 'Dispatched',
-    cancelled: 'Cancelled',
-};
 
 /** An order's own figures stand on its first line and a cancelled one has none, so that every column can be summed. */
 export function ordersSheet(read: ReadAsCaller, {after: start, before, wallClock}: Span): SheetToWrite {
@@ -54,6 +47,7 @@ export function ordersSheet(read: ReadAsCaller, {after: start, before, wallClock
                 .innerJoin('warehouses', 'warehouses.id', 'orders.warehouseId')
                 .select(['orders.id', 'orders.createdAt', 'year', 'serial', 'status', 'discount', 'total', 'locality'])
                 .select(['customers.name as customer', 'members.name as seller', 'warehouses.name as warehouse'])
+                .select(['orderedBags', 'orderedKg', HAS_RETURNS])
                 .where('orders.id', 'in', ids)
                 .execute();
             const lines = await db
@@ -69,12 +63,18 @@ export function ordersSheet(read: ReadAsCaller, {after: start, before, wallClock
                 const order = byId.get(orderId) as (typeof orders)[number];
                 const first = lines[index - 1]?.orderId !== orderId;
                 const billed = order.status !== 'cancelled';
+                const standings = standingsOf({
+                    status: order.status,
+                    hasReturns: Boolean(order.hasReturns),
+                    orderedBags: toFigure(order.orderedBags),
+                    orderedKg: toFigure(order.orderedKg),
+                });
                 const row = [
                     wallClock(order.createdAt),
                     numberOf(order),
                     order.customer,
                     order.seller,
-                    STATUS_NAMES[order.status],
+                    standings.map(standing => STANDING_NAMES[standing]).join(', '),
                     productName,
                     billed ? asNumber(quantity) : null,
                     unit,
