@@ -1,8 +1,7 @@
 import type {CustomerCount} from '@feed-erp/domain';
 import {findMember} from '../accounts/members';
-import {announce} from '../core/announce';
 import type {Call, Command, Query} from '../core/call';
-import {announceOpenOrders, requireSalesMember} from './saving';
+import {requireSalesMember, saveCustomers} from './saving';
 
 async function countOf(call: Call, memberId: string): Promise<CustomerCount> {
     await findMember(call, memberId);
@@ -21,16 +20,10 @@ export const handOverCustomers: Command<'handOverCustomers'> = {
     async apply(call, {id, toMemberId}) {
         await findMember(call, id);
         await requireSalesMember(call, toMemberId, 'toMemberId');
-        const handed = await call.db
-            .updateTable('customers')
-            .set({salesMemberId: toMemberId})
-            .where('salesMemberId', '=', id)
-            .returning('id')
-            .execute();
-        announce(call, {type: 'customer.changed'});
-        await announceOpenOrders(
+        const theirs = await call.db.selectFrom('customers').select('id').where('salesMemberId', '=', id).execute();
+        await saveCustomers(
             call,
-            handed.map(customer => customer.id),
+            theirs.map(customer => ({id: customer.id, salesMemberId: toMemberId})),
         );
         return countOf(call, id);
     },

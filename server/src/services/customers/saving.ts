@@ -1,3 +1,4 @@
+/** The one writer of customers' details. */
 import {can, type newCustomer, OPEN_STATUSES, Problem} from '@feed-erp/domain';
 import type {z} from 'zod';
 import {anyOf} from '../../db/fragments';
@@ -9,8 +10,8 @@ import {findMember} from '../accounts/members';
 import {announce} from '../core/announce';
 import {requireInCompany, requireOwnership, type WriteCall} from '../core/call';
 import {invalid} from '../core/validation';
-import {addToTotals, insertStatementEntries} from '../payments/account';
-import {changeOpeningBalance, type OpeningChange} from '../payments/opening';
+import type {Opening} from '../payments/account';
+import {setOpeningBalances} from '../payments/opening';
 import {logChanges} from '../directory/changeLog';
 
 type Row = Tables['customers'];
@@ -25,7 +26,6 @@ const CHANGEABLE = [
     ...SHOWN_ON_ORDERS,
     ...(['sortKey', 'lat', 'lng', 'revision'] as const),
     ...(['creditLimit', 'limitChangedBy', 'limitChangedAt', 'limitChangedFrom'] as const),
-    ...(['openingBalance', 'openingUnallocated', 'outstanding', 'credit', 'statementLength'] as const),
 ];
 
 const upsertCustomers = preparedInsert('customers', insert =>
@@ -80,7 +80,7 @@ export async function requireSalesMember(call: WriteCall, id: string, path: stri
 }
 
 /** Managers hear nothing of customers, but the orders in their queue carry some of the fields. */
-export async function announceOpenOrders(call: WriteCall, customerIds: readonly string[]): Promise<void> {
+async function announceOpenOrders(call: WriteCall, customerIds: readonly string[]): Promise<void> {
     const rows = await call.db
         .selectFrom('orders')
         .select('warehouseId')
@@ -116,16 +116,6 @@ async function storedCustomers({db}: WriteCall, customers: readonly CustomerToSa
     return new Map(rows.map(row => [row.id, row]));
 }
 
-async function postOpeningBalances(call: WriteCall, openings: readonly OpeningChange[]): Promise<void> {
-    await insertStatementEntries(
-        call.db,
-        openings.map(opening => opening.entry),
-    );
-    const total = (figure: 'outstanding' | 'credit'): bigint =>
-        openings.reduce((sum, {change}) => sum + change[figure], 0n);
-    await addToTotals(call, {outstanding: total('outstanding'), credit: total('credit')});
-}
-
 /**
  * Adds and changes any number of different customers in a few statements, with one event, and gives their ids. The
  * first new one takes the call's `newRecordId`.
@@ -137,7 +127,7 @@ export async function saveCustomers(call: WriteCall, customers: readonly Custome
     const stored = await storedCustomers(call, customers);
     const firstNew = customers.find(fields => !fields.id);
     const rows: Row[] = [];
-    const openings: OpeningChange[] = [];
+    const openings: Opening[] = [];
     const salesMemberIds = new Set<string>();
     const reworded: string[] = [];
 
@@ -154,9 +144,7 @@ export async function saveCustomers(call: WriteCall, customers: readonly Custome
         const openingBalance = toHundredthsOrNull(fields.openingBalance) ?? 0n;
         if (fields.openingBalance !== undefined && openingBalance !== before.openingBalance) {
             requireAdministrator(call, 'set an opening balance');
-            const opening = await changeOpeningBalance(call, before, openingBalance);
-            openings.push(opening);
-            Object.assign(after, opening.balances);
+            openings.push({customer: after, openingBalance});
         }
         if (fields.id && SHOWN_ON_ORDERS.some(field => after[field] !== before[field])) {
             reworded.push(fields.id);
@@ -171,7 +159,7 @@ export async function saveCustomers(call: WriteCall, customers: readonly Custome
     const firstRevision = await logChanges(call, ids, {removed: false});
     rows.forEach((row, index) => (row.revision = firstRevision + BigInt(index)));
     await upsertCustomers(call.db, rows);
-    await postOpeningBalances(call, openings);
+    await setOpeningBalances(call, openings);
     if (reworded.length > 0) {
         await announceOpenOrders(call, reworded);
     }

@@ -1,7 +1,8 @@
+/** The one writer of what customers owe: their balances, opening balances and statements, and the company's sums. */
 import assert from 'node:assert';
 import {type Order, STATEMENT_KINDS, type StatementKind, type TimelineEntry} from '@feed-erp/domain';
 import {type Given, prepared, preparedInsert} from '../../db/prepared';
-import type {Hundredths} from '../../db/tables';
+import type {Hundredths, Tables} from '../../db/tables';
 import {toHundredths} from '../../db/values';
 import {authorship, type WriteCall} from '../core/call';
 
@@ -11,7 +12,7 @@ export interface BalanceChange {
     credit: Hundredths;
 }
 
-export interface StatementCause {
+interface StatementCause {
     kind: StatementKind;
     orderId: string | null;
     paymentId: string | null;
@@ -38,10 +39,10 @@ const upsertTotals = preparedInsert('accountTotals', insert =>
     ),
 );
 
-export const insertStatementEntries = preparedInsert('statementEntries');
+const insertStatementEntries = preparedInsert('statementEntries');
 
 /** Keeps the company's sums in step. `outstanding` is here only what is not due on an order. */
-export async function addToTotals({db, company}: WriteCall, {outstanding, credit}: BalanceChange): Promise<void> {
+async function addToTotals({db, company}: WriteCall, {outstanding, credit}: BalanceChange): Promise<void> {
     if (outstanding || credit) {
         await upsertTotals(db, [{companyId: company.id, otherDues: outstanding, credit}]);
     }
@@ -67,7 +68,7 @@ async function changeBalances(
 }
 
 /** Posts a change that is not an order's. One with no `cause` is half of a move of money, and is not on the statement. */
-export async function postToAccount(
+export async function postToBalance(
     call: WriteCall,
     customerId: string,
     change: BalanceChange,
@@ -95,4 +96,65 @@ export async function postOrderToAccount(
     const billed = billOf(after) === billOf(before) ? undefined : {kind, orderId: after.id, paymentId: null};
     await changeBalances(call, after.customerId, change, billed);
     await addToTotals(call, {outstanding: 0n, credit: change.credit});
+}
+
+/** The part of an opening balance that is still due, or if negative still unused, rises by `rise`. */
+export const addToOpening = prepared((db, {id, rise}: Given<{id: string; rise: Hundredths}>) =>
+    db
+        .updateTable('customers')
+        .set(column => ({openingUnallocated: column('openingUnallocated', '+', rise)}))
+        .where('id', '=', id),
+);
+
+const BALANCES = ['openingBalance', 'openingUnallocated', 'outstanding', 'credit', 'statementLength'] as const;
+
+/** The rows exist. An upsert is the statement that changes many at once on both engines. */
+const updateBalances = preparedInsert('customers', insert =>
+    insert.onConflict(conflict =>
+        conflict
+            .column('id')
+            .doUpdateSet(({ref}) => Object.fromEntries(BALANCES.map(name => [name, ref(`excluded.${name}`)]))),
+    ),
+);
+
+/** A sum that is not allocated is outstanding if they owe it, and credit if it is negative. */
+export function asBalances(owed: Hundredths): BalanceChange {
+    return owed > 0n ? {outstanding: owed, credit: 0n} : {outstanding: 0n, credit: -owed};
+}
+
+export interface Opening {
+    /** As stored. */
+    customer: Tables['customers'];
+    openingBalance: Hundredths;
+}
+
+/** Takes a few statements for any number of customers, as an import may bring thousands. */
+export async function postOpeningBalances(call: WriteCall, openings: readonly Opening[]): Promise<void> {
+    const rows: Tables['customers'][] = [];
+    const entries: Tables['statementEntries'][] = [];
+    const total = {outstanding: 0n, credit: 0n};
+    for (const {customer, openingBalance} of openings) {
+        const amount = openingBalance - customer.openingBalance;
+        const openingUnallocated = customer.openingUnallocated + amount;
+        const [before, after] = [asBalances(customer.openingUnallocated), asBalances(openingUnallocated)];
+        const outstanding = customer.outstanding + after.outstanding - before.outstanding;
+        const credit = customer.credit + after.credit - before.credit;
+        const statementLength = customer.statementLength + 1n;
+        rows.push({...customer, openingBalance, openingUnallocated, outstanding, credit, statementLength});
+        entries.push({
+            customerId: customer.id,
+            serial: statementLength,
+            kind: customer.openingBalance ? 'opening_corrected' : 'opening',
+            amount,
+            balance: outstanding - credit,
+            orderId: null,
+            paymentId: null,
+            ...authorship(call),
+        });
+        total.outstanding += outstanding - customer.outstanding;
+        total.credit += credit - customer.credit;
+    }
+    await updateBalances(call.db, rows);
+    await insertStatementEntries(call.db, entries);
+    await addToTotals(call, total);
 }

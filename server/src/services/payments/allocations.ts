@@ -1,12 +1,24 @@
-import {absolute, add, allocate, type DebtKind, type Figure, negate, sum} from '@feed-erp/domain';
+import {
+    absolute,
+    add,
+    allocate,
+    type DebtKind,
+    type Figure,
+    isPositive,
+    negate,
+    type Payment,
+    sum,
+} from '@feed-erp/domain';
 import {type Given, prepared, preparedInsert} from '../../db/prepared';
 import type {Hundredths} from '../../db/tables';
 import {toFigure, toHundredths} from '../../db/values';
 import {announce} from '../core/announce';
 import type {Call, WriteCall} from '../core/call';
-import {savePaidAmount, type TimelineNote} from '../orders/writer/orderWriter';
+import {savePaidAmount} from '../orders/writer/orderWriter';
 import {ordersWithIds} from '../orders/records/orders';
-import {postToAccount} from './account';
+import {addToOpening, postToBalance} from './account';
+import {addToUnallocated} from './paymentWriter';
+import type {Wording} from './wording';
 
 /** Past this many orders, one event for each warehouse stands for them all, so that no socket is flooded. */
 const MOST_ORDER_EVENTS = 20;
@@ -18,11 +30,6 @@ export interface Allocated {
     kind: DebtKind;
     amount: Figure;
 }
-
-/** The timeline's entry for an order that has gained or lost `amount`. */
-export type Wording = (amount: Figure, gained: boolean) => TimelineNote;
-
-type Rise = Given<{id: string; rise: Hundredths}>;
 
 const addAllocation = preparedInsert('allocations', insert =>
     insert.onConflict(conflict =>
@@ -38,20 +45,6 @@ const lowerAllocation = prepared((db, given: Given<{debtId: string; moneyId: str
         .set(column => ({amount: column('amount', '+', given.amount)}))
         .where('debtId', '=', given.debtId)
         .where('moneyId', '=', given.moneyId),
-);
-
-const addToPayment = prepared((db, {id, rise}: Rise) =>
-    db
-        .updateTable('payments')
-        .set(column => ({unallocated: column('unallocated', '+', rise)}))
-        .where('id', '=', id),
-);
-
-const addToOpening = prepared((db, {id, rise}: Rise) =>
-    db
-        .updateTable('customers')
-        .set(column => ({openingUnallocated: column('openingUnallocated', '+', rise)}))
-        .where('id', '=', id),
 );
 
 /** What stands against one debt, or what some money pays: newest first, and an opening balance last. */
@@ -110,7 +103,7 @@ export async function changeAllocations(
 
     // A payment is positive as money and negative as a debt (a refund). An opening balance is the other way round.
     const shiftUnallocated = (id: string, rise: Hundredths): Promise<unknown> =>
-        id === customerId ? addToOpening(db, {id, rise: -rise}) : addToPayment(db, {id, rise});
+        id === customerId ? addToOpening(db, {id, rise: -rise}) : addToUnallocated(db, {id, rise});
     const change = {outstanding: 0n, credit: 0n};
     for (const [id, net] of netBy(changes, 'moneyId')) {
         await shiftUnallocated(id, -net);
@@ -121,7 +114,7 @@ export async function changeAllocations(
         await shiftUnallocated(id, net);
         change.outstanding -= net;
     }
-    await postToAccount(call, customerId, change);
+    await postToBalance(call, customerId, change);
     const onOrders = changes.filter(({kind}) => kind === 'order');
     await payOrders(call, netBy(onOrders, 'debtId'), wording);
 }
@@ -132,4 +125,19 @@ export function takingBack(
     amount = sum(allocated.map(each => each.amount)),
 ): Allocated[] {
     return allocate(amount, allocated, each => each.amount).map(part => ({...part.item, amount: negate(part.amount)}));
+}
+
+/** Frees a payment from all that it pays, which goes on listing it, or a refund from the money that funded it. */
+export async function reverseAllocations(
+    call: WriteCall,
+    {id, customerId, amount}: Payment,
+    wording: Wording,
+): Promise<void> {
+    await call.db
+        .updateTable('allocations')
+        .set(({ref}) => ({reversedAmount: ref('amount')}))
+        .where('moneyId', '=', id)
+        .execute();
+    const allocated = await allocationsOf(call, customerId, isPositive(amount) ? 'moneyId' : 'debtId', id);
+    await changeAllocations(call, customerId, takingBack(allocated), wording);
 }

@@ -4,10 +4,10 @@ import {toFigure} from '../../db/values';
 import {announce} from '../core/announce';
 import type {Call, Command, WriteCall} from '../core/call';
 import {type CustomerRow, findCustomer, findCustomerRow} from '../directory/records';
-import {type Allocated, allocationsOf, changeAllocations, takingBack, type Wording} from './allocations';
+import {type Allocated, allocationsOf, changeAllocations, takingBack} from './allocations';
 import {duesCovering} from './dues';
 import {unallocatedPayments} from '../orders/records/payments';
-import {creditUsed} from './wording';
+import {creditUsed, type Wording} from './wording';
 
 type Debt = Pick<Due, 'kind' | 'id' | 'balanceDue'>;
 

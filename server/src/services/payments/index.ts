@@ -1,4 +1,5 @@
 export {useCredit} from './credit';
+export {listDebtors} from './debtors';
 export {getPayment} from './detail';
 export {getAccount} from './dues';
 export {listPayments} from './listing';

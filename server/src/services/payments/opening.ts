@@ -1,63 +1,31 @@
-import type {Hundredths, Tables} from '../../db/tables';
 import {toFigure} from '../../db/values';
-import {authorship, type WriteCall} from '../core/call';
-import {findCustomerRow} from '../directory/records';
-import type {BalanceChange} from './account';
+import type {WriteCall} from '../core/call';
+import {asBalances, type Opening, postOpeningBalances} from './account';
 import {allocationsOf, changeAllocations, takingBack} from './allocations';
 import {openingCorrected} from './wording';
 
-type Customer = Tables['customers'];
-
-export interface OpeningChange {
-    balances: Pick<Customer, 'openingBalance' | 'openingUnallocated' | 'outstanding' | 'credit' | 'statementLength'>;
-    change: BalanceChange;
-    entry: Tables['statementEntries'];
-}
-
-const aboveZero = (amount: Hundredths): Hundredths => (amount > 0n ? amount : 0n);
-
 /** Takes back, newest first, what has been paid on the old balance or from the old advance beyond the new one. */
-async function makeRoom(call: WriteCall, customer: Customer, openingBalance: Hundredths): Promise<Customer> {
-    const allocated = customer.openingBalance - customer.openingUnallocated;
+async function makeRoom(call: WriteCall, opening: Opening): Promise<Opening> {
+    const {id, openingBalance, openingUnallocated} = opening.customer;
+    const allocated = openingBalance - openingUnallocated;
+    const room = asBalances(opening.openingBalance);
     const [side, excess] =
         allocated > 0n
-            ? (['debtId', allocated - aboveZero(openingBalance)] as const)
-            : (['moneyId', -allocated - aboveZero(-openingBalance)] as const);
+            ? (['debtId', allocated - room.outstanding] as const)
+            : (['moneyId', -allocated - room.credit] as const);
     if (excess <= 0n) {
-        return customer;
+        return opening;
     }
-    const changes = takingBack(await allocationsOf(call, customer.id, side, customer.id), toFigure(excess));
-    await changeAllocations(call, customer.id, changes, openingCorrected(call));
-    return findCustomerRow(call, customer.id);
+    const changes = takingBack(await allocationsOf(call, id, side, id), toFigure(excess));
+    await changeAllocations(call, id, changes, openingCorrected(call));
+    const customer = await call.db.selectFrom('customers').selectAll().where('id', '=', id).executeTakeFirstOrThrow();
+    return {...opening, customer};
 }
 
-/** Frees what is in the way of a new opening balance, and gives what to store, so that many can be stored at once. */
-export async function changeOpeningBalance(
-    call: WriteCall,
-    customer: Customer,
-    openingBalance: Hundredths,
-): Promise<OpeningChange> {
-    const before = await makeRoom(call, customer, openingBalance);
-    const amount = openingBalance - before.openingBalance;
-    const openingUnallocated = before.openingUnallocated + amount;
-    const change = {
-        outstanding: aboveZero(openingUnallocated) - aboveZero(before.openingUnallocated),
-        credit: aboveZero(-openingUnallocated) - aboveZero(-before.openingUnallocated),
-    };
-    const [outstanding, credit] = [before.outstanding + change.outstanding, before.credit + change.credit];
-    const statementLength = before.statementLength + 1n;
-    return {
-        balances: {openingBalance, openingUnallocated, outstanding, credit, statementLength},
-        change,
-        entry: {
-            customerId: customer.id,
-            serial: statementLength,
-            kind: before.openingBalance ? 'opening_corrected' : 'opening',
-            amount,
-            balance: outstanding - credit,
-            orderId: null,
-            paymentId: null,
-            ...authorship(call),
-        },
-    };
+export async function setOpeningBalances(call: WriteCall, openings: readonly Opening[]): Promise<void> {
+    const freed: Opening[] = [];
+    for (const opening of openings) {
+        freed.push(await makeRoom(call, opening));
+    }
+    await postOpeningBalances(call, freed);
 }

@@ -1,52 +1,15 @@
-import {exceeds, type Figure, formatMoney, negate, type Payment, Problem, referenceKey} from '@feed-erp/domain';
-import {preparedInsert} from '../../db/prepared';
-import {toFigure, toHundredths} from '../../db/values';
+import {exceeds, formatMoney, isPositive, negate, Problem} from '@feed-erp/domain';
+import {toFigure} from '../../db/values';
 import {announce} from '../core/announce';
-import {authorship, type Command, type WriteCall} from '../core/call';
+import {type Command, type WriteCall} from '../core/call';
 import {findCustomerRow} from '../directory/records';
 import {findOrder} from '../orders/records/orders';
-import {postToAccount} from './account';
-import {allocationsOf, changeAllocations, takingBack} from './allocations';
+import {findPayment} from '../orders/records/payments';
+import {changeAllocations, reverseAllocations} from './allocations';
 import {paying, putCreditAgainstDues, spendCredit} from './credit';
 import {duesCovering} from './dues';
-import {findPayment} from '../orders/records/payments';
+import {enterPayment, enterReversal} from './paymentWriter';
 import {paymentMade, paymentReversed, refundMade, type Tendered} from './wording';
-
-const insertPayments = preparedInsert('payments');
-
-/** A payment enters the account as credit and a refund as a due, until it is allocated. */
-function standing(amount: Figure): {outstanding: bigint; credit: bigint} {
-    const hundredths = toHundredths(amount);
-    return hundredths > 0n ? {outstanding: 0n, credit: hundredths} : {outstanding: -hundredths, credit: 0n};
-}
-
-async function enter(
-    call: WriteCall,
-    {customerId, orderId}: Pick<Payment, 'customerId' | 'orderId'>,
-    tendered: Tendered,
-): Promise<void> {
-    const {method, reference} = tendered;
-    const amount = toHundredths(tendered.amount);
-    await insertPayments(call.db, [
-        {
-            id: call.newRecordId,
-            companyId: call.company.id,
-            orderId,
-            customerId,
-            amount,
-            unallocated: amount,
-            method,
-            reference,
-            referenceKey: referenceKey(reference),
-            reversedBy: null,
-            reversedAt: null,
-            reverseReason: null,
-            ...authorship(call),
-        },
-    ]);
-    const kind = amount > 0n ? 'payment' : 'refund';
-    await postToAccount(call, customerId, standing(tendered.amount), {kind, orderId, paymentId: call.newRecordId});
-}
 
 async function payOrder(call: WriteCall, orderId: string, payment: Tendered): Promise<void> {
     const {amount} = payment;
@@ -58,7 +21,7 @@ async function payOrder(call: WriteCall, orderId: string, payment: Tendered): Pr
         const due = formatMoney(balanceDue, call.company.currency);
         throw new Problem('overpayment', `That is more than the ${due} due on ${number}.`, {balanceDue});
     }
-    await enter(call, {customerId, orderId}, payment);
+    await enterPayment(call, {customerId, orderId}, payment);
     const allocated = {moneyId: call.newRecordId, debtId: orderId, kind: 'order', amount} as const;
     await changeAllocations(call, customerId, [allocated], paymentMade(call, payment));
 }
@@ -66,7 +29,7 @@ async function payOrder(call: WriteCall, orderId: string, payment: Tendered): Pr
 async function payOldestDues(call: WriteCall, customerId: string, payment: Tendered): Promise<void> {
     const {amount} = payment;
     await putCreditAgainstDues(call, await findCustomerRow(call, customerId));
-    await enter(call, {customerId, orderId: null}, payment);
+    await enterPayment(call, {customerId, orderId: null}, payment);
     const dues = await duesCovering(call, await findCustomerRow(call, customerId), amount);
     const changes = paying(dues, [{moneyId: call.newRecordId, amount}]);
     await changeAllocations(call, customerId, changes, paymentMade(call, payment));
@@ -98,7 +61,7 @@ export const recordRefund: Command<'recordRefund'> = {
             });
         }
         const refund = {amount, method, reference: reference ?? ''};
-        await enter(call, {customerId, orderId: null}, {...refund, amount: negate(amount)});
+        await enterPayment(call, {customerId, orderId: null}, {...refund, amount: negate(amount)});
         const debts = [{kind: 'refund', id: call.newRecordId, balanceDue: amount} as const];
         await spendCredit(call, customer, {amount, debts, wording: refundMade(call, refund)});
         announce(call, {type: 'customer.changed', id: customerId});
@@ -109,30 +72,14 @@ export const recordRefund: Command<'recordRefund'> = {
 export const reversePayment: Command<'reversePayment'> = {
     replay: findPayment,
     async apply(call, {id, reason}) {
-        const {db, member, now} = call;
         const payment = await findPayment(call, id);
-        const {customerId, orderId} = payment;
-        const {outstanding, credit} = standing(payment.amount);
         if (payment.reversedAt) {
-            throw new Problem('wrong_state', `This ${credit ? 'payment' : 'refund'} has already been reversed.`);
+            const kind = isPositive(payment.amount) ? 'payment' : 'refund';
+            throw new Problem('wrong_state', `This ${kind} has already been reversed.`);
         }
-        await db
-            .updateTable('allocations')
-            .set(({ref}) => ({reversedAmount: ref('amount')}))
-            .where('moneyId', '=', id)
-            .execute();
-        const allocated = await allocationsOf(call, customerId, credit ? 'moneyId' : 'debtId', id);
-        await changeAllocations(call, customerId, takingBack(allocated), paymentReversed(call, payment, reason));
-
-        const reversedAt = now.toISOString();
-        await db
-            .updateTable('payments')
-            .set({unallocated: 0n, reversedBy: member.id, reversedAt, reverseReason: reason})
-            .where('id', '=', id)
-            .execute();
-        const cause = {kind: 'reversal', orderId, paymentId: id} as const;
-        await postToAccount(call, customerId, {outstanding: -outstanding, credit: -credit}, cause);
-        announce(call, {type: 'customer.changed', id: customerId});
-        return {...payment, reversedAt};
+        await reverseAllocations(call, payment, paymentReversed(call, payment, reason));
+        await enterReversal(call, payment, reason);
+        announce(call, {type: 'customer.changed', id: payment.customerId});
+        return findPayment(call, id);
     },
 };

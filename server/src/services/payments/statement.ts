@@ -3,7 +3,7 @@ import {toFigure} from '../../db/values';
 import type {Query} from '../core/call';
 import {mapPage, pageFrom, writeCursor} from '../core/paging';
 import {findCustomerRow} from '../directory/records';
-import {readWholeCursor} from '../balances/cursors';
+import {readWholeCursor} from './cursors';
 import {noteOf} from '../orders/writer/wording';
 import {numberOrNull} from '../orders/records/payments';
 

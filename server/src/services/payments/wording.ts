@@ -1,7 +1,10 @@
 import {type Figure, formatMoney, type Payment, PAYMENT_METHOD_NAMES} from '@feed-erp/domain';
 import type {Call} from '../core/call';
+import type {TimelineNote} from '../orders/writer/orderWriter';
 import {noteOf} from '../orders/writer/wording';
-import type {Wording} from './allocations';
+
+/** The timeline's entry for an order that has gained or lost `amount`. */
+export type Wording = (amount: Figure, gained: boolean) => TimelineNote;
 
 export type Tendered = Pick<Payment, 'amount' | 'method' | 'reference'>;
 
