@@ -10,7 +10,7 @@ import {findMember} from '../accounts/members';
 import {announce} from '../core/announce';
 import {requireInCompany, requireOwnership, type WriteCall} from '../core/call';
 import {invalid} from '../core/validation';
-import type {Opening} from '../payments/account';
+import type {Opening} from '../balances/posting';
 import {setOpeningBalances} from '../payments/opening';
 import {logChanges} from '../directory/changeLog';
 

@@ -16,7 +16,7 @@ import {announce} from '../core/announce';
 import type {Call, WriteCall} from '../core/call';
 import {savePaidAmount} from '../orders/writer/orderWriter';
 import {ordersWithIds} from '../orders/records/orders';
-import {addToOpening, postToBalance} from './account';
+import {addToOpening, postToBalance} from '../balances/posting';
 import {addToUnallocated} from './paymentWriter';
 import type {Wording} from './wording';
 

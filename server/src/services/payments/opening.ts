@@ -1,6 +1,6 @@
 import {toFigure} from '../../db/values';
 import type {WriteCall} from '../core/call';
-import {asBalances, type Opening, postOpeningBalances} from './account';
+import {asBalances, type Opening, postOpeningBalances} from '../balances/posting';
 import {allocationsOf, changeAllocations, takingBack} from './allocations';
 import {openingCorrected} from './wording';
 

@@ -3,7 +3,7 @@ import {type Payment, referenceKey} from '@feed-erp/domain';
 import {type Given, prepared, preparedInsert} from '../../db/prepared';
 import type {Hundredths} from '../../db/tables';
 import {toHundredths} from '../../db/values';
-import {asBalances, postToBalance} from './account';
+import {asBalances, postToBalance} from '../balances/posting';
 import {authorship, type WriteCall} from '../core/call';
 import type {Tendered} from './wording';
 

@@ -25,7 +25,7 @@ import {announce} from '../../core/announce';
 import {localYear} from '../../core/calendar';
 import {authorship, type WriteCall} from '../../core/call';
 import {groupBy} from '../../core/lists';
-import {postOrderToAccount} from '../../payments/account';
+import {postOrderToBalance} from '../../balances/posting';
 import {type Cause, type ProductStock, type Shift, shiftStock, withStock} from '../../stock/levels';
 import {
     addToWarehouse,
@@ -173,7 +173,7 @@ async function post(call: WriteCall, steps: Step<Order>[]): Promise<void> {
     const entries: Tables['timelineEntries'][] = [];
     for (const {before, after, notes} of steps) {
         const {id, warehouseId} = after;
-        await postOrderToAccount(call, before, after, notes[0].type);
+        await postOrderToBalance(call, before, after, notes[0].type);
         notes.forEach(({type, note}, place) => {
             const revision = place === 0 && before?.revision !== after.revision ? BigInt(after.revision) : null;
             entries.push({orderId: id, id: newId(call.now), type, note, revision, byMemberId, at});

@@ -82,8 +82,8 @@ function billOf(order: Order | undefined): Hundredths {
     return order && order.status !== 'cancelled' ? toHundredths(order.total) : 0n;
 }
 
-/** Keeps the customer's account in step with an order that has been booked (no `before`) or has changed. */
-export async function postOrderToAccount(
+/** Keeps the customer's balance in step with an order that has been booked (no `before`) or has changed. */
+export async function postOrderToBalance(
     call: WriteCall,
     before: Order | undefined,
     after: Order,
