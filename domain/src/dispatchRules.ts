@@ -5,11 +5,10 @@ import {LIMITS} from './limits';
 import {hasGoodsOut} from './orderRules';
 import {type Actor, can} from './permissions';
 import {fold} from './text';
+import {HOUR_MS} from './time';
 
 export const UNDO_HOURS = 24;
 export const RETURN_DAYS = 7;
-
-const HOUR_MS = 3_600_000;
 
 /** The same for one vehicle, whatever the letter case, spaces and hyphens in its number. */
 export function vehicleKey(vehicleNo: string): string {

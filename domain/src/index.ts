@@ -34,4 +34,5 @@ export * from './requests/stock';
 export * from './search';
 export * from './stockRules';
 export * from './text';
+export * from './time';
 export * from './typedNumber';

@@ -11,12 +11,13 @@ import {
 } from 'node:fs';
 import {readdir, rm} from 'node:fs/promises';
 import {basename, dirname, join} from 'node:path';
+import {HOUR_MS} from '@feed-erp/domain';
 
 export const PRIVATE_FOLDER = 0o700;
 const PRIVATE_FILE = 0o600;
 /** The number is the owner's process id, which the first release left out. */
 const SCRATCH_NAME = /^\.feed-erp-(?:(\d+)-)?\w{6}$/;
-const UNOWNED_SCRATCH_MS = 3_600_000;
+const UNOWNED_SCRATCH_MS = HOUR_MS;
 
 interface Placing {
     /** Throw EEXIST rather than replace a file. */

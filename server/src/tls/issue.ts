@@ -1,13 +1,13 @@
 import 'reflect-metadata';
 import {createHash, createPublicKey, type KeyObject, webcrypto} from 'node:crypto';
 import {isIP} from 'node:net';
+import {DAY_MS} from '@feed-erp/domain';
 import * as x509 from '@peculiar/x509';
 
 // Bundled apart from this module, the library would load before the polyfill above.
 export {constraintsFor, constraintsOf, namesBeyond} from './constraints';
 
 const ALGORITHM = {name: 'ECDSA', namedCurve: 'P-256', hash: 'SHA-256'};
-const DAY_MS = 86_400_000;
 const AUTHORITY_DAYS = 20 * 365;
 /** Under the 398 days that browsers allow a public certificate, and so under the 825 that iOS allows any. */
 const SERVER_DAYS = 397;

@@ -2,6 +2,7 @@ import {createPrivateKey, generateKeyPairSync, type KeyObject, X509Certificate} 
 import {existsSync, mkdirSync, readFileSync} from 'node:fs';
 import {isIP} from 'node:net';
 import {dirname} from 'node:path';
+import {DAY_MS} from '@feed-erp/domain';
 import type {DataFolder} from '../storage/dataFolder';
 import {PRIVATE_FOLDER, writeWhole} from '../storage/durableFiles';
 import {attempt, Failure} from '../failure';
@@ -9,7 +10,7 @@ import {EARLIEST_TIME} from '../services/core/clock';
 import {type Identity, isValidAt} from './identity';
 import type {CertificateNames} from './names';
 
-const RENEW_AHEAD_MS = 30 * 86_400_000;
+const RENEW_AHEAD_MS = 30 * DAY_MS;
 
 function newKey(): KeyObject {
     return generateKeyPairSync('ec', {namedCurve: 'P-256'}).privateKey;

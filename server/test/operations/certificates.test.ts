@@ -7,6 +7,7 @@ import {join} from 'node:path';
 import {describe, test} from 'node:test';
 import {setImmediate as nextTurn} from 'node:timers/promises';
 import {connect, createServer} from 'node:tls';
+import {DAY_MS} from '@feed-erp/domain';
 import {type DataFolder, dataFolder} from '../../src/storage/dataFolder';
 import {issueServer} from '../../src/tls/issue';
 import {localIdentity} from '../../src/tls/localIdentity';
@@ -16,7 +17,6 @@ import {type Address, clientOf} from './support/client';
 import {fails, scratch, serve} from './support/command';
 import {FIXTURES, restored} from './support/folders';
 
-const DAY_MS = 86_400_000;
 const namesOf = (wanted: string[]) => ({given: [], wanted, foreseen: wanted});
 const NAMES = namesOf(['127.0.0.1', 'localhost']);
 const inDays = days => new Date(Date.now() + days * DAY_MS);

@@ -1,8 +1,8 @@
 import {resolve} from 'node:path';
+import {DAY_MS, MINUTE_MS} from '@feed-erp/domain';
 import type {FastifyBaseLogger} from 'fastify';
 import type {Store} from '../../db/store';
 import {logFailure} from '../../http/errors';
-import {DAY_MS, MINUTE_MS} from '../../services/core/calendar';
 import {pruneRequestIds} from '../../services/core/requestIds';
 import {backUpDaily} from './dailyBackups';
 import type {DataFolder} from '../../storage/dataFolder';

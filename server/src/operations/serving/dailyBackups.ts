@@ -2,9 +2,9 @@ import {execFile} from 'node:child_process';
 import {mkdir, rm} from 'node:fs/promises';
 import {constants, setPriority} from 'node:os';
 import {join} from 'node:path';
+import {DAY_MS, HOUR_MS, MINUTE_MS} from '@feed-erp/domain';
 import type {Store} from '../../db/store';
 import {type BackupRecord, reportBackups} from '../../services/backups/status';
-import {DAY_MS, MINUTE_MS} from '../../services/core/calendar';
 import {backupName, backupsIn, surplusAmong} from '../backups/backupFiles';
 import {firstCompanyId} from '../../storage/database';
 import type {DataFolder} from '../../storage/dataFolder';
@@ -13,7 +13,7 @@ import {reasonOf} from '../../failure';
 import {repeat} from './repeat';
 
 const WAIT_MS = {afterStart: 1_000, forCompany: 5_000, betweenLooks: MINUTE_MS, afterFailure: 15 * MINUTE_MS};
-const GIVE_UP_MS = 6 * 60 * MINUTE_MS;
+const GIVE_UP_MS = 6 * HOUR_MS;
 
 /** In a process of its own, which takes neither the server's event loop nor, for good, its memory. */
 function runBackupCommand(folder: DataFolder, file: string, signal: AbortSignal): Promise<void> {

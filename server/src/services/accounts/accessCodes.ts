@@ -1,7 +1,8 @@
 import {randomInt} from 'node:crypto';
+import {DAY_MS} from '@feed-erp/domain';
 import type {Db} from '../../db/store';
 import type {Tables} from '../../db/tables';
-import {DAY_MS, later} from '../core/calendar';
+import {later} from '../core/calendar';
 
 export type AccessCode = Tables['accessCodes'];
 

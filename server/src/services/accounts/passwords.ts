@@ -1,7 +1,7 @@
 import {availableParallelism} from 'node:os';
+import {MINUTE_MS} from '@feed-erp/domain';
 import {hash, verify} from '@node-rs/argon2';
 import fastq from 'fastq';
-import {MINUTE_MS} from '../core/calendar';
 import {RateLimited} from './strikes';
 
 /** OWASP's minimum for Argon2id, the library's default variant. */

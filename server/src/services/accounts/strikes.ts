@@ -1,15 +1,15 @@
 import {createHash} from 'node:crypto';
-import {Problem} from '@feed-erp/domain';
+import {HOUR_MS, MINUTE_MS, Problem} from '@feed-erp/domain';
 import {newId} from '../../db/ids';
 import {type Given, prepared} from '../../db/prepared';
 import type {Db} from '../../db/store';
-import {later, MINUTE_MS} from '../core/calendar';
+import {later} from '../core/calendar';
 import type {GuestCall} from '../core/call';
 
 const LIMITS = {
     password: {most: 10, windowMs: 15 * MINUTE_MS, counted: 'wrong passwords'},
     code: {most: 10, windowMs: 15 * MINUTE_MS, counted: 'wrong codes'},
-    company: {most: 20, windowMs: 60 * MINUTE_MS, counted: 'new companies'},
+    company: {most: 20, windowMs: HOUR_MS, counted: 'new companies'},
 };
 
 /** How far the clocks of servers on one database may differ. */

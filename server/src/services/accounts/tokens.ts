@@ -1,9 +1,8 @@
 import {randomBytes} from 'node:crypto';
-import type {SignIn} from '@feed-erp/domain';
+import {DAY_MS, MINUTE_MS, type SignIn} from '@feed-erp/domain';
 import {createSigner, createVerifier} from 'fast-jwt';
 import {LruMap} from 'toad-cache';
 import type {Store} from '../../db/store';
-import {DAY_MS, MINUTE_MS} from '../core/calendar';
 import type {Caller} from './identity';
 
 export const TOKEN_LIFE_MS = {access: 15 * MINUTE_MS, refresh: 30 * DAY_MS, download: 2 * MINUTE_MS};

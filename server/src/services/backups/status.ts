@@ -1,5 +1,5 @@
+import {DAY_MS} from '@feed-erp/domain';
 import type {Store} from '../../db/store';
-import {DAY_MS} from '../core/calendar';
 import type {Query} from '../core/call';
 
 /** A backup is due after one day, and a large one takes a while. */

@@ -1,7 +1,6 @@
-import {Problem} from '@feed-erp/domain';
+import {DAY_MS, MINUTE_MS, Problem} from '@feed-erp/domain';
 import {rowLimit} from '../../db/fragments';
 import type {Db, Store} from '../../db/store';
-import {DAY_MS, MINUTE_MS} from './calendar';
 
 /** Before any release. A machine whose clock battery is flat starts up earlier than this. */
 export const EARLIEST_TIME = Date.UTC(2024, 0);

@@ -1,12 +1,11 @@
 import {setImmediate as nextTurn} from 'node:timers/promises';
-import {LIMITS, Problem, write} from '@feed-erp/domain';
+import {DAY_MS, LIMITS, Problem, write} from '@feed-erp/domain';
 import {sql} from 'kysely';
 import type {z} from 'zod';
 import {rowLimit} from '../../db/fragments';
 import {idBoundary} from '../../db/ids';
 import {preparedInsert} from '../../db/prepared';
 import type {Store} from '../../db/store';
-import {DAY_MS} from './calendar';
 import type {WriteCall} from './call';
 
 /** In place of the id of what was made, for a request id that was used up by a refusal. */

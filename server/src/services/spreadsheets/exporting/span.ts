@@ -1,8 +1,8 @@
 import {setImmediate as nextTurn} from 'node:timers/promises';
+import {DAY_MS, MINUTE_MS} from '@feed-erp/domain';
 import {DateTime, Info} from 'luxon';
 import {idBoundary} from '../../../db/ids';
 import type {Hundredths} from '../../../db/tables';
-import {DAY_MS, MINUTE_MS} from '../../core/calendar';
 import type {Call, ReadAsCaller} from '../../core/call';
 import type {CellValue} from './workbook';
 
