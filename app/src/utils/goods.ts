@@ -5,12 +5,12 @@ import {
     isPositive,
     type OrderDetail,
     type OrderLine,
+    productNote,
     remainingOf,
     totalWeight,
 } from '@feed-erp/domain';
 import type {Fact} from '../components/Layout';
 import {dotted, type Formats} from './formats';
-import {productNote} from './productNote';
 
 export type NamedGoods = Goods & Pick<OrderLine, 'productId' | 'productName'>;
 

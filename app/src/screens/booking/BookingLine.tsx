@@ -5,6 +5,7 @@ import {
     formatForTyping,
     isPositive,
     lineTotal,
+    productNote,
     readTypedNumber,
     weightOf,
     ZERO,
@@ -18,7 +19,6 @@ import {QuantityBox} from '../../containers/QuantityBox';
 import {useWorkspace} from '../../hooks/useWorkspace';
 import type {DraftLine} from '../../services/draft';
 import {dotted} from '../../utils/formats';
-import {productNote} from '../../utils/productNote';
 import {bookedLineOf, faultOfLine} from './faults';
 import {OtherWarehouses} from './OtherWarehouses';
 import {countLine} from './pricing';

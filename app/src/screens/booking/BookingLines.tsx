@@ -1,4 +1,4 @@
-import {atLeastZero, isPositive, type Product} from '@feed-erp/domain';
+import {atLeastZero, isPositive, type Product, productNote} from '@feed-erp/domain';
 import {type ReactElement, useState} from 'react';
 import {Button} from '../../components/Button';
 import {Block, SectionHeader} from '../../components/Layout';
@@ -7,7 +7,6 @@ import {ProductPicker} from '../../containers/ProductPicker';
 import {useWorkspace} from '../../hooks/useWorkspace';
 import type {DraftLine} from '../../services/draft';
 import {dotted} from '../../utils/formats';
-import {productNote} from '../../utils/productNote';
 import {BookingLine} from './BookingLine';
 import {bookedLineOf} from './faults';
 import {lineFor, lineFrom} from './pricing';

@@ -1,3 +1,4 @@
+import {productNote} from '@feed-erp/domain';
 import {type ReactElement, useState} from 'react';
 import {Button} from '../../components/Button';
 import {ItemList} from '../../containers/ItemList';
@@ -10,7 +11,6 @@ import {useSearch} from '../../hooks/useSearch';
 import {useWorkspace} from '../../hooks/useWorkspace';
 import {useAppNavigation} from '../../navigation/routes';
 import {ARCHIVED_TAG} from '../../utils/labels';
-import {productNote} from '../../utils/productNote';
 
 export function CatalogueScreen(): ReactElement {
     const {formats} = useWorkspace();

@@ -1,4 +1,4 @@
-import {exceeds, isPositive, subtract} from '@feed-erp/domain';
+import {exceeds, isPositive, productNote, subtract} from '@feed-erp/domain';
 import type {ReactElement} from 'react';
 import {Button} from '../../components/Button';
 import {Notice} from '../../components/Notice';
@@ -6,7 +6,6 @@ import {QuantityField} from '../../containers/QuantityField';
 import {Text} from '../../components/Text';
 import {useWorkspace} from '../../hooks/useWorkspace';
 import {dotted} from '../../utils/formats';
-import {productNote} from '../../utils/productNote';
 import type {PlannedLine} from './load';
 
 interface Props {

@@ -8,6 +8,7 @@ import {
     type OrderDetail,
     type OrderLine,
     ownersOf,
+    productNote,
     remainingOf,
     weightOf,
 } from '@feed-erp/domain';
@@ -24,7 +25,6 @@ import {useWarehouses} from '../../hooks/useWarehouses';
 import {useWorkspace} from '../../hooks/useWorkspace';
 import {type RouteProps, useAppNavigation} from '../../navigation/routes';
 import {dotted} from '../../utils/formats';
-import {productNote} from '../../utils/productNote';
 import {ReturnButton} from './ReturnButton';
 import {CreditOffer} from '../payments/CreditOffer';
 import {PaymentRow} from '../payments/PaymentList';

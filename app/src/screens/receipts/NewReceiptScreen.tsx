@@ -1,4 +1,4 @@
-import {type Figure, type Product, ZERO} from '@feed-erp/domain';
+import {type Figure, type Product, productNote, ZERO} from '@feed-erp/domain';
 import {type ReactElement, useState} from 'react';
 import {useFieldArray, useWatch} from 'react-hook-form';
 import {Button} from '../../components/Button';
@@ -15,7 +15,6 @@ import {useWarehouses} from '../../hooks/useWarehouses';
 import {useWorkspace} from '../../hooks/useWorkspace';
 import {useWriteForm} from '../../hooks/useWriteForm';
 import type {RouteProps} from '../../navigation/routes';
-import {productNote} from '../../utils/productNote';
 import {changeTo, type ProductSeen, seenAs} from './productSeen';
 import {useTwinReceipt} from './useTwinReceipt';
 

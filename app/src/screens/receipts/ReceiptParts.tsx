@@ -1,4 +1,4 @@
-import type {Receipt, ReceiptLine} from '@feed-erp/domain';
+import {productNote, type Receipt, type ReceiptLine} from '@feed-erp/domain';
 import type {ReactElement} from 'react';
 import {ItemList} from '../../containers/ItemList';
 import {type EmptyProps, Heading} from '../../components/Layout';
@@ -7,7 +7,6 @@ import type {Read} from '../../hooks/useRead';
 import {useWarehouses} from '../../hooks/useWarehouses';
 import {useWorkspace} from '../../hooks/useWorkspace';
 import {counted, dotted} from '../../utils/formats';
-import {productNote} from '../../utils/productNote';
 import {receiptTags} from './receiptTags';
 
 /** When it came or was turned away, or until then when it was recorded. */

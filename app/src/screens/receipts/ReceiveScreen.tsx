@@ -1,4 +1,4 @@
-import {type Receipt, type ReceiptLine, ZERO} from '@feed-erp/domain';
+import {productNote, type Receipt, type ReceiptLine, ZERO} from '@feed-erp/domain';
 import type {ReactElement} from 'react';
 import {Button} from '../../components/Button';
 import {FormScreen} from '../../containers/FormScreen';
@@ -12,7 +12,6 @@ import {useWorkspace} from '../../hooks/useWorkspace';
 import {useWriteForm} from '../../hooks/useWriteForm';
 import {type RouteProps, useAppNavigation} from '../../navigation/routes';
 import {dotted} from '../../utils/formats';
-import {productNote} from '../../utils/productNote';
 import {ReceiptHeading, ReceiptLineRow} from './ReceiptParts';
 import {useTwinReceipt} from './useTwinReceipt';
 

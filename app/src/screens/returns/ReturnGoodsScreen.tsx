@@ -5,6 +5,7 @@ import {
     isPositive,
     type OrderDetail,
     type OrderLine,
+    productNote,
     readTypedNumber,
     RETURN_DAYS,
     unitName,
@@ -26,7 +27,6 @@ import {useWorkspace} from '../../hooks/useWorkspace';
 import {useWriteForm} from '../../hooks/useWriteForm';
 import type {RouteProps} from '../../navigation/routes';
 import {dotted} from '../../utils/formats';
-import {productNote} from '../../utils/productNote';
 import {OrderChanges} from '../orders/OrderChanges';
 import {OrderHeading} from '../orders/OrderHeading';
 import {returnSummary} from './returnSummary';

@@ -1,4 +1,4 @@
-import {absolute, isNegative, type StockRow, unitName} from '@feed-erp/domain';
+import {absolute, isNegative, productNote, type StockRow, unitName} from '@feed-erp/domain';
 import type {ReactElement} from 'react';
 import {Row} from '../../components/Row';
 import type {TagList} from '../../components/Tag';
@@ -6,7 +6,6 @@ import {useWorkspace} from '../../hooks/useWorkspace';
 import {useAppNavigation} from '../../navigation/routes';
 import {dotted, type Formats} from '../../utils/formats';
 import {ARCHIVED_TAG} from '../../utils/labels';
-import {productNote} from '../../utils/productNote';
 
 export function stockTags({available, low, archived}: StockRow, formats: Formats): TagList {
     const short = isNegative(available);

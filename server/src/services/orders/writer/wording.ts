@@ -3,8 +3,10 @@ import {
     formatMeasure,
     formatMoney,
     formatQuantity,
+    type Named,
     type OrderDetail,
     type OrderLine,
+    toldApart,
     ZERO,
 } from '@feed-erp/domain';
 import {DateTime} from 'luxon';
@@ -13,10 +15,12 @@ type Amendable = Pick<OrderDetail, 'lines' | 'discount' | 'total' | 'note' | 'de
 
 /** `40 bags Dairy Pellet, 12.5 kg Mineral Mix`. */
 export function describeGoods(
-    lines: readonly Pick<OrderLine, 'productName' | 'quantity' | 'unit'>[],
+    lines: readonly (Named & Pick<OrderLine, 'quantity' | 'unit'>)[],
     currency: string,
 ): string {
-    return lines.map(line => `${formatMeasure(line.quantity, line.unit, currency)} ${line.productName}`).join(', ');
+    return toldApart(lines)
+        .map(line => `${formatMeasure(line.quantity, line.unit, currency)} ${line.productName}`)
+        .join(', ');
 }
 
 export function noteOf(...parts: (string | null | undefined)[]): string {
@@ -28,7 +32,8 @@ function describeLineChanges(before: OrderLine[], after: OrderLine[], currency: 
     const quantitiesIn = (lines: OrderLine[]): Map<string, Figure> =>
         new Map(lines.map(line => [line.id, line.quantity]));
     const [was, now] = [quantitiesIn(before), quantitiesIn(after)];
-    const changes = [...before, ...after.filter(line => !was.has(line.id))].flatMap(({id, productName, unit}) => {
+    const lines = toldApart([...before, ...after.filter(line => !was.has(line.id))]);
+    const changes = lines.flatMap(({id, productName, unit}) => {
         const [from = ZERO, to = ZERO] = [was.get(id), now.get(id)];
         return from === to
             ? []
