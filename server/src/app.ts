@@ -10,10 +10,10 @@ import {routeSocket, SOCKET_OPTIONS} from './routes/socket';
 import {routeStatus} from './routes/status';
 import {routeWeb} from './routes/web';
 import type {Clock, Signup} from './services/core/call';
-import {admitRequests} from './http/admission';
-import {refuseWritesByWrongClock} from './http/clockCheck';
+import {healthOf} from './services/health';
 import {COMPRESSION} from './http/compression';
 import {answerError, noSuchRoute} from './http/errors';
+import {openGateway} from './http/gateway';
 import {OPENAPI} from './http/openapi';
 
 export interface AppOptions {
@@ -48,7 +48,7 @@ function readBody(body: string): unknown {
 
 /** The whole server, not yet listening. */
 export function buildApp(options: AppOptions): FastifyInstance {
-    const {store, https, signup, trustProxy, webRoot, logger} = options;
+    const {store, https, signup, checkClock, trustProxy, webRoot, logger} = options;
     const {rateLimit = DEFAULT_RATE_LIMIT, now = () => new Date()} = options;
     const runtime = {store, now, signup, limitNewCompanies: rateLimit > 0};
     const app: FastifyInstance = fastify({
@@ -63,6 +63,7 @@ export function buildApp(options: AppOptions): FastifyInstance {
         frameworkErrors: answerError,
     });
 
+    app.decorate('health', healthOf(store));
     app.setValidatorCompiler(() => () => true);
     // Given text, Fastify, the compression and Node would each walk a long list again to learn its size in bytes.
     app.setSerializerCompiler(() => reply => Buffer.from(JSON.stringify(reply)) as never);
@@ -79,15 +80,10 @@ export function buildApp(options: AppOptions): FastifyInstance {
             done();
         });
         await api.register(compress, COMPRESSION);
-        routeStatus(api, store);
-        await api.register(async limited => {
-            await admitRequests(limited, runtime, rateLimit);
-            if (options.checkClock) {
-                await refuseWritesByWrongClock(limited, runtime);
-            }
-            routeEndpoints(limited, runtime);
-            routeSocket(limited, runtime);
-        });
+        const gateway = await openGateway(api, runtime, {rateLimit, checkClock});
+        routeStatus(api);
+        routeEndpoints(api, runtime, gateway);
+        routeSocket(api, runtime, gateway);
     });
     if (webRoot) {
         void app.register(routeWeb, {root: webRoot});

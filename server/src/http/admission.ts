@@ -1,32 +1,41 @@
 import {isIP} from 'node:net';
+import {type Endpoint, LIMITS} from '@feed-erp/domain';
 import rateLimit, {normalizeIP} from '@fastify/rate-limit';
 import type {FastifyInstance, FastifyRequest} from 'fastify';
+import {z} from 'zod';
 import type {Caller} from '../services/accounts/identity';
 import {RateLimited} from '../services/accounts/strikes';
-import {tokensOf} from '../services/accounts/tokens';
+import {type Tokens, tokensOf} from '../services/accounts/tokens';
 import {MINUTE_MS} from '../services/core/calendar';
 import type {Runtime} from '../services/core/call';
 
 declare module 'fastify' {
-    interface FastifyInstance {
-        /** Whether the request's member, or else its address, is past the limit once this request is counted. */
-        isPastLimit(request: FastifyRequest): Promise<boolean>;
-    }
     interface FastifyRequest {
-        /** Whose valid token came with the request. Whether they may still act is for the services to say. */
-        caller: Caller | undefined;
-        /** Whose expired token did. */
-        lapsedMemberId: string | undefined;
-    }
-    interface FastifyContextConfig {
-        /** Where a route's token comes, if not only in the header. The socket counts its own once it has one. */
-        tokenIn?: 'link' | 'body' | 'socket' | 'nowhere';
+        /** What the limiter counts it under. */
+        counter: string;
     }
 }
 
-const BEARER = /^Bearer +(\S+)$/i;
+/** What a request offers as proof of who sent it. Its body or query has not been validated. */
+interface Credentials {
+    bearer?: string;
+    fields?: unknown;
+}
+
+export interface Admission {
+    /** Counts a request under `counter`, and refuses it past the limit. */
+    count(request: FastifyRequest, counter: string): Promise<void>;
+    /**
+     * Counts a call against its member, or else its address, and gives whose valid token came with it. Whether they may
+     * still act is for the services to say. A call on a socket comes with the request that opened the socket.
+     */
+    admit(request: FastifyRequest, endpoint: Endpoint, credentials: Credentials): Promise<Caller | undefined>;
+}
+
 /** Some proxies add the client's port: `203.0.113.7:50123` or `[2001:db8::1]:50123`. */
 const WITH_PORT = /^(?:\[(.+)\](?::\d+)?|([^:]+):\d+)$/;
+/** Before sign-in nothing is longer than a few fields and a token. */
+const GUEST_BODY_BYTES = 16 * 1024;
 const COUNTED_CLIENTS = 20_000;
 const BEFORE_ANY_EXPIRY = new Date(0);
 
@@ -39,57 +48,60 @@ export function addressOf(request: FastifyRequest): string {
     return normalizeIP(isIP(given) ? given : (request.socket.remoteAddress ?? ''));
 }
 
-/** A field of a query or body that has not been validated. */
+export function bodyLimitOf(endpoint: Endpoint): number {
+    const usual = endpoint.action === 'public' ? GUEST_BODY_BYTES : LIMITS.bodyBytes;
+    return ('bodyBytes' in endpoint && endpoint.bodyBytes) || usual;
+}
+
+export function takesRefreshToken({body}: Endpoint): boolean {
+    return body instanceof z.ZodObject && 'refreshToken' in body.shape;
+}
+
 function textIn(fields: unknown, name: string): string {
     const value: unknown = Object(fields)[name];
     return typeof value === 'string' ? value : '';
 }
 
-/** A phone with an expired token has to hear 401 in order to renew it, whatever strangers at its address have sent. */
-function counterOf(request: FastifyRequest): string {
-    const {caller, lapsedMemberId} = request;
-    return caller?.memberId ?? (lapsedMemberId ? `lapsed ${lapsedMemberId}` : addressOf(request));
+function callerOf(tokens: Tokens, endpoint: Endpoint, {bearer, fields}: Credentials, at: Date): Caller | undefined {
+    if (endpoint.action === 'public') {
+        return takesRefreshToken(endpoint) ? tokens.read('refresh', textIn(fields, 'refreshToken'), at) : undefined;
+    }
+    if (bearer) {
+        return tokens.read('access', bearer, at);
+    }
+    return 'download' in endpoint ? tokens.read('download', textIn(fields, 'token'), at) : undefined;
 }
 
-/** Reads the token and counts the request, against the member or else the address, before any large body is read. */
-export async function admitRequests(app: FastifyInstance, {store, now}: Runtime, perMinute: number): Promise<void> {
+export async function openAdmission(
+    app: FastifyInstance,
+    {store, now}: Runtime,
+    perMinute: number,
+): Promise<Admission> {
     await app.register(rateLimit, {
         global: false,
         max: perMinute,
         timeWindow: MINUTE_MS,
         cache: COUNTED_CLIENTS,
-        keyGenerator: counterOf,
-        errorResponseBuilder: (_request, {ttl}) => new RateLimited('requests', ttl),
+        keyGenerator: request => request.counter,
     });
-    const [refusePastLimit, count] = [app.rateLimit(), app.createRateLimit()];
-    app.decorateRequest('caller', undefined).decorateRequest('lapsedMemberId', undefined);
-    app.decorate('isPastLimit', async request => {
-        const counted = perMinute > 0 && (await count(request));
-        return counted && !counted.isAllowed && counted.isExceeded;
-    });
+    const limiter = app.decorateRequest('counter', '').createRateLimit();
 
-    app.addHook('onRequest', async (request, reply) => {
-        const {tokenIn} = request.routeOptions.config;
-        const token = (!tokenIn || tokenIn === 'link') && BEARER.exec(request.headers.authorization ?? '')?.[1];
-        if (token) {
+    const count: Admission['count'] = async (request, counter) => {
+        const counted = perMinute > 0 && (await limiter(Object.assign(request, {counter})));
+        if (counted && !counted.isAllowed && counted.isExceeded) {
+            throw new RateLimited('requests', counted.ttl);
+        }
+    };
+
+    return {
+        count,
+        async admit(request, endpoint, credentials) {
             const tokens = await tokensOf(store);
-            request.caller = tokens.read('access', token, now());
-            request.lapsedMemberId = request.caller
-                ? undefined
-                : tokens.read('access', token, BEFORE_ANY_EXPIRY)?.memberId;
-        } else if (tokenIn === 'link') {
-            request.caller = (await tokensOf(store)).read('download', textIn(request.query, 'token'), now());
-        }
-        if (perMinute > 0 && tokenIn !== 'body' && tokenIn !== 'socket') {
-            await refusePastLimit.call(app, request, reply);
-        }
-    });
-    if (perMinute > 0) {
-        app.addHook('preHandler', async (request, reply) => {
-            if (request.routeOptions.config.tokenIn === 'body') {
-                request.caller = (await tokensOf(store)).read('refresh', textIn(request.body, 'refreshToken'), now());
-                await refusePastLimit.call(app, request, reply);
-            }
-        });
-    }
+            const caller = callerOf(tokens, endpoint, credentials, now());
+            // A phone has to hear 401 in order to renew its token, whatever strangers at its address have sent.
+            const lapsed = !caller && callerOf(tokens, endpoint, {bearer: credentials.bearer}, BEFORE_ANY_EXPIRY);
+            await count(request, caller?.memberId ?? (lapsed ? `lapsed ${lapsed.memberId}` : addressOf(request)));
+            return caller;
+        },
+    };
 }

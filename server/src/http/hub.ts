@@ -9,7 +9,7 @@ import {localTime} from '../services/core/calendar';
 import type {Runtime} from '../services/core/call';
 import {logFailure} from './errors';
 
-export const TRY_AGAIN_LATER = 1013;
+const TRY_AGAIN_LATER = 1013;
 /** The reply to a full load, or thousands of events. A client this far behind does better to reconnect and refetch. */
 const MOST_UNSENT_BYTES = 512 * 1024;
 
@@ -71,11 +71,11 @@ export class Hub {
     }
 
     drop(socket: WebSocket, error: unknown): void {
-        const signedOut = error instanceof Problem && error.status === 401;
-        if (!signedOut) {
+        const status = error instanceof Problem ? error.status : 500;
+        if (status >= 500) {
             logFailure(this.log, error, SOCKET.path);
         }
-        socket.close(signedOut ? SOCKET.unauthenticatedCode : TRY_AGAIN_LATER);
+        socket.close(status === 401 ? SOCKET.unauthenticatedCode : TRY_AGAIN_LATER);
     }
 
     hear(notice: Notice): void {

@@ -1,64 +1,55 @@
 import {type Endpoint, type EndpointName, ENDPOINTS, WORKBOOK_TYPE} from '@feed-erp/domain';
-import type {FastifyInstance, RouteShorthandOptions} from 'fastify';
-import {z} from 'zod';
-import {addressOf} from '../http/admission';
+import type {FastifyInstance, FastifyRequest} from 'fastify';
+import {addressOf, bodyLimitOf, takesRefreshToken} from '../http/admission';
+import type {Gateway} from '../http/gateway';
 import {describeEndpoint} from '../http/openapi';
+import type {Caller} from '../services/accounts/identity';
 import type {File, Runtime} from '../services/core/call';
-import {execute, requireRole} from '../services/execute';
+import {requireRole} from '../services/execute';
 
-/** Before sign-in nothing is longer than a few fields and a token. */
-const GUEST_BODY_BYTES = 16 * 1024;
-
-function statusOf({reply, creates}: Endpoint, repeated: boolean): number {
-    if (!reply) {
-        return 204;
+declare module 'fastify' {
+    interface FastifyRequest {
+        caller: Caller | undefined;
     }
-    return creates && !repeated ? 201 : 200;
 }
 
-function admissionOf(
-    endpoint: Endpoint,
-    runtime: Runtime,
-): Pick<RouteShorthandOptions, 'config' | 'bodyLimit' | 'onRequest'> {
-    const {action, body} = endpoint;
-    if (action === 'public') {
-        const signedIn = body instanceof z.ZodObject && 'refreshToken' in body.shape;
-        return {config: {tokenIn: signedIn ? 'body' : 'nowhere'}, bodyLimit: GUEST_BODY_BYTES};
-    }
-    if ('download' in endpoint) {
-        return {config: {tokenIn: 'link'}};
-    }
-    return 'bodyBytes' in endpoint
-        ? {bodyLimit: endpoint.bodyBytes, onRequest: request => requireRole(runtime, request.caller, action)}
-        : {};
-}
+const BEARER = /^Bearer +(\S+)$/i;
 
-export function routeEndpoints(app: FastifyInstance, runtime: Runtime): void {
+export function routeEndpoints(app: FastifyInstance, runtime: Runtime, gateway: Gateway): void {
+    app.decorateRequest('caller', undefined);
     for (const [name, endpoint] of Object.entries(ENDPOINTS) as [EndpointName, Endpoint][]) {
+        const fieldsOf = ({body = {}, query}: FastifyRequest): unknown => (endpoint.body ? body : query);
+        const admit = async (request: FastifyRequest): Promise<void> => {
+            const bearer = BEARER.exec(request.headers.authorization ?? '')?.[1];
+            request.caller = await gateway.admit(request, endpoint, {bearer, fields: fieldsOf(request)});
+            if ('bodyBytes' in endpoint && endpoint.action !== 'public') {
+                await requireRole(runtime, request.caller, endpoint.action);
+            }
+        };
         app.route<{Params: {id?: string}}>({
             method: endpoint.method,
             url: endpoint.path,
             schema: describeEndpoint(name, endpoint),
-            ...admissionOf(endpoint, runtime),
+            bodyLimit: bodyLimitOf(endpoint),
+            // Before the body is read, unless the token is in it.
+            ...(takesRefreshToken(endpoint) ? {preHandler: admit} : {onRequest: admit}),
             // A write's reply is short, and would only wait for the compressor's thread.
             ...(endpoint.method !== 'GET' && !('bodyBytes' in endpoint) && {compress: false as const}),
             async handler(request, response) {
-                const {caller, params, query, body = {}} = request;
-                const invocation = {
-                    caller,
+                const {status, body} = await gateway.answer(name, {
+                    caller: request.caller,
                     address: addressOf(request),
-                    id: params.id,
-                    fields: endpoint.body ? body : query,
-                };
-                const {reply, repeated} = await execute(runtime, name, invocation);
+                    id: request.params.id,
+                    fields: fieldsOf(request),
+                });
                 if ('download' in endpoint) {
-                    const file = reply as File;
+                    const file = body as File;
                     return response
                         .type(WORKBOOK_TYPE)
                         .header('content-disposition', `attachment; filename="${file.name}"`)
                         .send(file.bytes);
                 }
-                return response.code(statusOf(endpoint, repeated)).send(reply);
+                return response.code(status).send(body);
             },
         });
     }

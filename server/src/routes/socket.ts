@@ -3,7 +3,8 @@ import type {FastifyInstance, FastifyRequest} from 'fastify';
 import type {RawData, WebSocket} from 'ws';
 import {z} from 'zod';
 import {addressOf} from '../http/admission';
-import {Hub, send, TRY_AGAIN_LATER} from '../http/hub';
+import type {Gateway} from '../http/gateway';
+import {Hub, send} from '../http/hub';
 import {tokensOf} from '../services/accounts/tokens';
 import type {Runtime} from '../services/core/call';
 import {answerRequests} from './socketRequests';
@@ -39,7 +40,7 @@ function keepAlive(socket: WebSocket, onBeat: () => void): void {
     socket.once('close', () => clearInterval(timer));
 }
 
-export function routeSocket(app: FastifyInstance, runtime: Runtime): void {
+export function routeSocket(app: FastifyInstance, runtime: Runtime, gateway: Gateway): void {
     const hub = new Hub(runtime, app.log);
     const unsubscribe = runtime.store.subscribe(notice => hub.hear(notice));
     app.addHook('onClose', async () => unsubscribe());
@@ -72,17 +73,17 @@ export function routeSocket(app: FastifyInstance, runtime: Runtime): void {
         if (!caller) {
             return socket.close(SOCKET.unauthenticatedCode);
         }
-        request.caller = caller;
-        if ((await app.isPastLimit(request)) || socket.readyState !== socket.OPEN) {
-            return socket.close(TRY_AGAIN_LATER);
+        await gateway.count(request, caller.memberId);
+        if (socket.readyState !== socket.OPEN) {
+            return;
         }
         const listener = hub.join(socket, request.socket, caller);
         keepAlive(socket, () => hub.checkClock(listener));
-        const answer = answerRequests(app, socket, addressOf(request));
+        const answer = answerRequests(gateway, socket, request);
         socket.on('message', next => answer(parsed(next)).catch(error => hub.drop(socket, error)));
     }
 
-    app.get(SOCKET.path, {websocket: true, config: {tokenIn: 'socket'}}, (socket, request) => {
+    app.get(SOCKET.path, {websocket: true}, (socket, request) => {
         const stopWaiting = awaitSignIn(socket, addressOf(request));
         socket.once('message', message => {
             stopWaiting();

@@ -1,9 +1,13 @@
 import {gzipSync} from 'node:zlib';
-import type {ReplyMessage} from '@feed-erp/domain';
-import type {FastifyInstance} from 'fastify';
+import {type Endpoint, type EndpointName, ENDPOINTS, LIMITS, type ReplyMessage} from '@feed-erp/domain';
+import type {FastifyRequest} from 'fastify';
+import createRouter from 'find-my-way';
 import type {WebSocket} from 'ws';
 import {z} from 'zod';
+import {addressOf, bodyLimitOf} from '../http/admission';
 import {COMPRESSION} from '../http/compression';
+import {noSuchRoute, reportError, tooLarge} from '../http/errors';
+import type {Answer, Gateway} from '../http/gateway';
 import {send} from '../http/hub';
 
 const POLICY_VIOLATION = 1008;
@@ -22,14 +26,45 @@ const requestMessage = z.object({
     gzip: z.boolean().optional(),
 });
 
+/** Fastify's own router, so that a path means the same here as over HTTP. */
+const router = createRouter();
+for (const [name, {method, path}] of Object.entries(ENDPOINTS)) {
+    router.on(method, path, () => undefined, name);
+}
+
+async function answer(
+    gateway: Gateway,
+    opening: FastifyRequest,
+    {method, path, token, body = {}}: z.output<typeof requestMessage>,
+): Promise<Answer> {
+    const route = router.find(method, path);
+    const endpoint: Endpoint | null = route && ENDPOINTS[route.store as EndpointName];
+    try {
+        if (!route || !endpoint) {
+            throw noSuchRoute();
+        }
+        const fields = endpoint.body ? body : route.searchParams;
+        const caller = await gateway.admit(opening, endpoint, {bearer: token, fields});
+        // The socket itself holds a message to the usual limit.
+        const limit = bodyLimitOf(endpoint);
+        if (limit < LIMITS.bodyBytes && Buffer.byteLength(JSON.stringify(body)) > limit) {
+            throw tooLarge(limit);
+        }
+        return await gateway.answer(route.store, {caller, address: addressOf(opening), id: route.params.id, fields});
+    } catch (error) {
+        const problem = reportError(opening.server, error, endpoint?.path);
+        return {status: problem.status, body: problem};
+    }
+}
+
 /**
  * Answers writes that come on a signed-in socket. Its pings keep it open and known to be alive, so a write takes one
- * round trip where a new HTTPS connection takes three. Each goes through the same route as it would over HTTP.
+ * round trip where a new HTTPS connection takes three.
  */
 export function answerRequests(
-    app: FastifyInstance,
+    gateway: Gateway,
     socket: WebSocket,
-    address: string,
+    opening: FastifyRequest,
 ): (message: unknown) => Promise<void> {
     let unanswered = 0;
     return async message => {
@@ -40,23 +75,11 @@ export function answerRequests(
         if (unanswered >= MOST_UNANSWERED) {
             return socket.close(POLICY_VIOLATION);
         }
-        const {id, method, path, token, body, gzip} = request;
+        const {id, gzip} = request;
         unanswered += 1;
-        const answer = await app.inject({
-            method,
-            url: path,
-            payload: body,
-            headers: {authorization: `Bearer ${token}`},
-            remoteAddress: address,
-            validate: false,
-        });
+        const {status, body = null} = await answer(gateway, opening, request);
         unanswered -= 1;
-        const reply: ReplyMessage = {
-            type: 'reply',
-            id,
-            status: answer.statusCode,
-            body: answer.body ? answer.json() : null,
-        };
+        const reply: ReplyMessage = {type: 'reply', id, status, body};
         const text = JSON.stringify(reply);
         send(socket, gzip && text.length > COMPRESSION.threshold ? gzipSync(text, COMPRESSION.zlibOptions) : text);
     };

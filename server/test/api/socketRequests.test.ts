@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import {randomUUID} from 'node:crypto';
 import {test} from 'node:test';
 import {type ReplyMessage, requestFor, SOCKET} from '@feed-erp/domain';
+import {unavailable} from '../../src/db/store';
 import {accepted, clientOf, outcomes, refused, together, type User} from '../support/client';
 import {testCompany} from '../support/company';
 import {MINUTE, testServer} from '../support/server';
@@ -39,6 +40,43 @@ test('a write on the socket is the same write as over HTTP, under the same check
 
     server.clock.advance(16 * MINUTE);
     assert.equal((await ask(socket, sales, 'bookOrder', order)).status, 401);
+});
+
+test('the socket refuses a wrong path, a long body before sign-in and a wrong clock, as HTTP does', async t => {
+    const own = await testServer({checkClock: true}, t);
+    const {sales} = await testCompany(own);
+    const socket = await listen(sales);
+    for (const path of ['/nowhere', '/dashboard', '/orders/%zz/cancel', `/orders/${'x'.repeat(500)}/cancel`]) {
+        assert.equal((await ask(socket, sales, 'cancelOrder', {}, {path})).body.code, 'not_found', path);
+    }
+    const long = await ask(socket, sales, 'signIn', {email: 'x'.repeat(17_000)});
+    assert.deepEqual([long.status, long.body.detail], [413, 'This request can be 16 KB at most.']);
+
+    own.clock.advance(-60 * MINUTE);
+    assert.match((await ask(socket, sales, 'createCustomer', {})).body.detail, /^The server's clock says/);
+});
+
+test('a failure on the socket is logged and not shown, and an outage fails the next look at /health', async t => {
+    const lines: string[] = [];
+    const own = await testServer({logger: {level: 'error', stream: {write: line => lines.push(line)}}}, t);
+    const {sales} = await testCompany(own);
+    const socket = await listen(sales);
+    assert.equal((await own.app.inject('/health')).statusCode, 200);
+
+    const write = t.mock.method(own.store, 'write');
+    write.mock.mockImplementationOnce(() => Promise.reject(new Error('Private')));
+    const {status, body} = await ask(socket, sales, 'createCustomer', {});
+    assert.deepEqual([status, body.detail], [500, 'Something went wrong on the server. Try again.']);
+    assert.match(lines.join(), /"route":"\/customers".*Private/);
+
+    write.mock.mockImplementationOnce(() => Promise.reject(unavailable(new Error('Disk full'))));
+    assert.equal((await ask(socket, sales, 'createCustomer', {})).status, 503);
+    // A look that trusts its last success makes one write, and a fresh trial makes more.
+    write.mock.mockImplementationOnce(
+        () => Promise.reject(unavailable(new Error('Disk full'))),
+        write.mock.callCount() + 1,
+    );
+    assert.equal((await own.app.inject('/health')).statusCode, 503);
 });
 
 test('a long reply is gzipped, for a client that asks', async () => {
