@@ -55,7 +55,7 @@ test('a changed price and then the credit limit each need a confirmation', async
     await sales.tap('Book order');
     await expect(sales.fact('New total: ₹2,600')).toBeVisible();
     await sales.tap('Book at the new total');
-    for (const fact of ['Credit limit: ₹2,000', 'Outstanding: ₹1,000', 'This order: ₹2,600']) {
+    for (const fact of ['Credit limit: ₹2,000', 'Owes: ₹1,000', 'This order: ₹2,600']) {
         await expect(sales.fact(fact)).toBeVisible();
     }
     await sales.tap('Go back');

@@ -74,7 +74,7 @@ test('from an empty server to a paid, dispatched order, through the screens alon
     await sales.tap(sales.row('SO-'));
     await sales.choose('UPI');
     await pay(sales);
-    await expect(sales.fact('Outstanding: ₹0')).toBeVisible();
+    await expect(sales.fact('Owes: ₹0')).toBeVisible();
     await expect(sales.button(/^SO-\d{4}-00001, ₹49,500, 40 bags, Dispatched, Paid$/)).toBeVisible();
     await expect(admin.button('Unpaid balance, ₹0')).toBeVisible();
 });

@@ -24,7 +24,7 @@ test('a lump sum over five orders takes five taps, and every screen agrees when 
         /00005₹5,000 of ₹10,000$/,
     ]);
     await sales.tap('Confirm payment');
-    await expect(sales.fact('Outstanding: ₹5,000')).toBeVisible();
+    await expect(sales.fact('Owes: ₹5,000')).toBeVisible();
     expect(sales.taps).toBe(5);
 
     await expect(sales.button(/^SO-.*, Paid\b/)).toHaveCount(4);
@@ -46,9 +46,9 @@ test('a lump sum over five orders takes five taps, and every screen agrees when 
     await expect(admin.text('₹0')).toBeVisible();
     await admin.tap('Back');
     await admin.tap('Unpaid balance, ₹50,000');
-    await expect(admin.button(/^Hill Dairy, .*₹50,000 outstanding, Oldest due: today$/)).toBeVisible();
+    await expect(admin.button(/^Hill Dairy, .*₹50,000 owed, Oldest due: today$/)).toBeVisible();
 
-    await expect(sales.fact('Outstanding: ₹50,000')).toBeVisible();
+    await expect(sales.fact('Owes: ₹50,000')).toBeVisible();
     await expect(sales.button(/^SO-.*, Unpaid\b/)).toHaveCount(5);
     await sales.choose('Statement');
     await expect(sales.button(/₹45,000 owed/)).toHaveText([/\+₹45,000owed ₹50,000/, /-₹45,000owed ₹5,000/]);

@@ -32,10 +32,10 @@ test("Go back on a new price asks again, and a colleague's booking brings a fres
     await sales.tap('Go back');
     await sales.tap('Book order');
     await sales.tap('Book at the new total');
-    await expect(sales.fact('Outstanding: ₹0')).toBeVisible();
+    await expect(sales.fact('Owes: ₹0')).toBeVisible();
     await company.book(5);
     await sales.tap('Book anyway');
-    await expect(sales.fact('Outstanding: ₹1,300')).toBeVisible();
+    await expect(sales.fact('Owes: ₹1,300')).toBeVisible();
     expect(await company.admin.list('/orders')).toHaveLength(1);
     await sales.tap('Book anyway');
     await expect(sales.text('Over limit')).toBeVisible();

@@ -28,9 +28,14 @@ export function formatQuantity(quantity: Figure, currency?: string): string {
     return groupDigits(quantity, currency).replace(/\.00$|(\.\d)0$/, '$1');
 }
 
-/** The figure as a person would type it into a field: `1200.5`, or nothing. */
+/** A quantity as a person would type it into a field: `1200.5`, or nothing. */
 export function formatForTyping(figure: Figure | null | undefined): string {
     return figure ? formatQuantity(figure).replace(/,/g, '') : '';
+}
+
+/** An amount as a person would type it into a field: `1200` or `1200.50`, or nothing. */
+export function formatAmountForTyping(amount: Figure | null | undefined): string {
+    return amount?.replace(/\.00$/, '') ?? '';
 }
 
 export function unitName(unit: Unit, quantity?: Figure): string {

@@ -93,7 +93,7 @@ describe('401', () => {
         await meanwhile(() => bookedOrder([starter, 40]));
         await meanwhile(renewal);
         await meanwhile(lastRefusal);
-        see('Outstanding: ₹10,000', /^SO-2027-00001/);
+        see('Owes: ₹10,000', /^SO-2027-00001/);
 
         const names = fake.requests.slice(before).map(({name}) => name);
         const reads = [...new Set(names)].filter(name => name !== 'refresh');

@@ -31,10 +31,10 @@ test("a colleague's booking while the credit warning is up brings a fresh warnin
     await company.admin.run('changeCustomer', {id: company.customerId, creditLimit: 5_000});
     await launchIntoDraft();
     await tap('Book order');
-    see('Outstanding: ₹0');
+    see('Owes: ₹0');
     await meanwhile(() => company.book([[mash, 10]]));
     await tap('Book anyway');
-    see(/^What they owe has risen from ₹0/, 'Outstanding: ₹4,000', 'Would owe: ₹14,000');
+    see(/^What they owe has risen from ₹0/, 'Owes: ₹4,000', 'Would owe: ₹14,000');
     expect(await allOrders()).toHaveLength(1);
     await tap('Book anyway');
     see('Over limit');

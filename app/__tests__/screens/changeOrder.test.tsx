@@ -154,7 +154,7 @@ describe('Change order', () => {
         await tap('Confirm change');
         see('Total before: ₹12,400', 'New total: ₹12,500');
         await tap('Change at the new total');
-        see('Outstanding: ₹11,400', 'This change: ₹1,100');
+        see('Owes: ₹11,400', 'This change: ₹1,100');
         await tap('Change anyway');
         see('Total: ₹12,500', 'Over limit');
     });

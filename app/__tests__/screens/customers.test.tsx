@@ -65,12 +65,7 @@ test("another customer's phone number asks first, and shows their record", async
     await tap('Add customer');
     await fill({Name: 'Lake Dairy Farm', Phone: '+91 98765-43987'});
     await tap('Save customer');
-    see(
-        'Lake Dairy has this phone number',
-        'Village or town: Lakeside',
-        'Credit limit: ₹20,000',
-        'Outstanding: ₹10,000',
-    );
+    see('Lake Dairy has this phone number', 'Village or town: Lakeside', 'Credit limit: ₹20,000', 'Owes: ₹10,000');
     await tap('Go back');
     expect(fake.sent('createCustomer')).toEqual([]);
     await tap('Save customer', 'It is another customer');
@@ -115,7 +110,7 @@ test('an Administrator sets an opening balance, turns it into an advance, and cl
     await tap('Edit customer');
     await fill({'Opening balance (₹)': '₹ 1,500'});
     await tap('Save customer');
-    see('Outstanding: ₹1,500');
+    see('Owes: ₹1,500');
     seeNo('Delete customer');
 
     await tap('Edit customer');
@@ -133,7 +128,7 @@ test('an Administrator sets an opening balance, turns it into an advance, and cl
     await tap('Edit customer');
     await fill({'Opening balance (₹)': ''});
     await tap('Save customer');
-    see('Outstanding: ₹0');
+    see('Owes: ₹0');
 });
 
 test('an Administrator gives one customer to another Sales Executive', async () => {

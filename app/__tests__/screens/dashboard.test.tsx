@@ -23,12 +23,12 @@ test('Unpaid balance opens those who owe, largest first, less their credit and w
     jest.setSystemTime(Date.parse('2027-03-13T00:10:00+05:30'));
     await launchAs(company.admin);
     await tap('Unpaid balance, ₹19,000 ₹2,000 of credit');
-    expect(screen.getAllByRole('button', {name: /outstanding|owed/})).toEqual(
+    expect(screen.getAllByRole('button', {name: /owed/})).toEqual(
         [
-            'Hill Poultry, ₹9,000 outstanding, Oldest due: over 3 days (opening balance)',
-            'Lake Dairy, Lakeside · 98765 43987, ₹8,000 outstanding, Oldest due: 3 days',
+            'Hill Poultry, ₹9,000 owed, Oldest due: over 3 days (opening balance)',
+            'Lake Dairy, Lakeside · 98765 43987, ₹8,000 owed, Oldest due: 3 days',
         ].map(name => screen.getByRole('button', {name})),
     );
     await tap(/^Lake Dairy/);
-    see('Outstanding: ₹8,000', '₹2,000 of credit');
+    see('Owes: ₹8,000', '₹2,000 of credit');
 });

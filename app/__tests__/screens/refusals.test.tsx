@@ -32,7 +32,7 @@ describe('403', () => {
         await tap(/^Lake Dairy/);
         see('Your role does not allow this.');
         await tap('Try again');
-        see('Outstanding: ₹0');
+        see('Owes: ₹0');
     });
 });
 
@@ -68,7 +68,7 @@ describe('409 on booking', () => {
         await company.admin.run('changeCustomer', {id: company.customerId, creditLimit: 12_000});
         await launchIntoDraft();
         await tap('Book order');
-        see('Credit limit: ₹12,000', 'Outstanding: ₹4,000', 'This order: ₹10,000', 'Would owe: ₹14,000');
+        see('Credit limit: ₹12,000', 'Owes: ₹4,000', 'This order: ₹10,000', 'Would owe: ₹14,000');
         await tap('Go back', 'Book order');
         expect(await allOrders()).toHaveLength(1);
 

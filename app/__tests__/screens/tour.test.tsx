@@ -45,7 +45,7 @@ test('Sales books, takes a payment and cancels', async () => {
     await fill({'Amount (₹)': '4000'});
     await choose('UPI');
     await tap('Review payment', 'Confirm payment');
-    see('Outstanding: ₹6,000');
+    see('Owes: ₹6,000');
     await openTab('Payments');
     see(/^Lake Dairy.*₹4,000 UPI/);
 

@@ -16,6 +16,7 @@ import {useSelectOnFocus} from '../device/selectOnFocus';
 import {GUTTER, hairline, NO_FOCUS_RING, RADIUS, themedStyles, TYPE} from '../styles/theme';
 import {IconButton} from '../components/Button';
 import {FieldError} from '../components/Fields';
+import {ReadAs} from '../components/ReadAs';
 import {Text} from '../components/Text';
 
 export interface QuantityBoxProps {
@@ -108,6 +109,7 @@ export function QuantityBox(props: QuantityBoxProps): ReactElement {
                     onPress={() => step(ONE)}
                 />
             </View>
+            <ReadAs typed={value} />
             <FieldError error={error} />
             {children}
         </View>

@@ -1,6 +1,6 @@
 import {
     amendedTotals,
-    formatForTyping,
+    formatAmountForTyping,
     isPositive,
     type OrderDetail,
     standingDispatches,
@@ -56,7 +56,7 @@ export function applyEdits(order: OrderDetail, edits: Edits): Draft {
         },
         warehouseId: (isMovable(order) && edits.warehouseId) || order.warehouseId,
         lines: editedLines(order, edits),
-        discount: edits.discount ?? (isPositive(discount) ? formatForTyping(discount) : ''),
+        discount: edits.discount ?? (isPositive(discount) ? formatAmountForTyping(discount) : ''),
         note: edits.note ?? order.note ?? '',
         deliverOn: edits.deliverOn === undefined ? order.deliverOn : edits.deliverOn,
     };

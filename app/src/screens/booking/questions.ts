@@ -28,16 +28,16 @@ export const CHANGE_WORDS: Wording = {
 
 /** `confirmed` is what they owed by a warning that was agreed to a moment ago. */
 export function creditQuestion(facts: ProblemFacts, words: Wording, {money}: Formats, confirmed?: Figure): Question {
-    const {creditLimit = ZERO, outstanding = ZERO, total = ZERO} = facts;
+    const {creditLimit = ZERO, outstanding: owed = ZERO, total = ZERO} = facts;
     const risen = confirmed ? `What they owe has risen from ${money(confirmed)} since the last warning. ` : '';
     return {
         title: 'Over the credit limit',
         text: `${risen}${words.unsaved} If you go ahead, the order records that you confirmed it.`,
         facts: [
             {label: 'Credit limit', value: money(creditLimit)},
-            {label: 'Outstanding', value: money(outstanding)},
+            {label: 'Owes', value: money(owed)},
             {label: words.addition, value: money(total)},
-            {label: 'Would owe', value: money(add(outstanding, total)), strong: true, tone: 'wrong'},
+            {label: 'Would owe', value: money(add(owed, total)), strong: true, tone: 'wrong'},
         ],
         confirm: words.anyway,
     };

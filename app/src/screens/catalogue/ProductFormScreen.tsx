@@ -1,4 +1,4 @@
-import {formatForTyping, unitName, ZERO} from '@feed-erp/domain';
+import {formatAmountForTyping, formatForTyping, unitName, ZERO} from '@feed-erp/domain';
 import type {ReactElement} from 'react';
 import {useWatch} from 'react-hook-form';
 import {ActionButton} from '../../containers/ActionButton';
@@ -23,7 +23,7 @@ export function ProductFormScreen({route: {params}}: RouteProps<'ProductForm'>):
             sku: product?.sku ?? '',
             unit: product?.unit ?? 'bag',
             bagWeightKg: formatForTyping(product?.bagWeightKg),
-            price: formatForTyping(product?.price),
+            price: formatAmountForTyping(product?.price),
             reorderLevel: formatForTyping(product?.reorderLevel ?? ZERO),
         },
         label: ({name}) => (product ? `changes to ${name}` : `new product ${name}`),

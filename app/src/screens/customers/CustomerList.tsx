@@ -14,7 +14,7 @@ function balanceOf(customer: Customer, {money}: Formats): Pick<RowProps, 'figure
     if (isNegative(owed)) {
         return {figure: money(absolute(owed)), figureTone: 'good', caption: 'in credit'};
     }
-    return owed === ZERO ? {caption: 'nothing owed'} : {figure: money(owed), caption: 'outstanding'};
+    return owed === ZERO ? {caption: 'nothing owed'} : {figure: money(owed), caption: 'owed'};
 }
 
 interface RowOptions {

@@ -34,14 +34,14 @@ export function paymentTags(payment: Payment): TagList {
 
 /** What a customer owes, or else how far they are in credit. */
 export function balanceFact(owed: Figure, {money}: Formats): Fact {
-    return {label: isNegative(owed) ? 'In credit' : 'Outstanding', value: money(absolute(owed))};
+    return {label: isNegative(owed) ? 'In credit' : 'Owes', value: money(absolute(owed))};
 }
 
 /** With both dues and credit the subtraction is shown, so that nobody takes the credit off a second time. */
 export function accountFacts(account: Pick<Account, 'outstanding' | 'credit'>, formats: Formats): (Fact | false)[] {
     const both = isPositive(account.outstanding) && isPositive(account.credit);
     return [
-        both && {label: 'Due', value: formats.money(account.outstanding)},
+        both && {label: 'Outstanding', value: formats.money(account.outstanding)},
         both && {label: 'Less credit', value: formats.money(account.credit)},
         {...balanceFact(amountOwed(account), formats), strong: true},
     ];
