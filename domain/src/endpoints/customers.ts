@@ -1,5 +1,5 @@
 import {pageOf} from '../entities/common';
-import {customer, customerCount, customerDetail, debtor, directoryChanges} from '../entities/customers';
+import {customer, customerCount, customerDetail, debtor, directorySync} from '../entities/customers';
 import {customerChange, customerQuery, directoryQuery, handover, newCustomer} from '../requests/customers';
 import {write} from '../requests/fields';
 import {paging} from '../requests/queries';
@@ -30,7 +30,7 @@ export const CUSTOMER_ENDPOINTS = {
         path: '/customers/directory',
         action: 'customer.read',
         query: directoryQuery,
-        reply: directoryChanges,
+        reply: directorySync,
         outdatedBy: ['customer.changed'],
     },
     getCustomer: {

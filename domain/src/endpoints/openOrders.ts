@@ -3,10 +3,11 @@ import {id} from '../entities/common';
 import {orderDetail} from '../entities/orders';
 import {LIMITS} from '../limits';
 import {recordId} from '../requests/fields';
-import {commaList} from '../requests/queries';
+import {commaList, switchedOn} from '../requests/queries';
 import type {Endpoint} from './endpoint';
 
 const version = z.string().describe('Differs whenever anything in the order does');
+const all = switchedOn.describe("For a Sales Executive, their colleagues' too, after their own");
 
 /** What keeps a phone's copy of its member's open orders up to date, at the cost of only what changed. */
 export const OPEN_ORDER_ENDPOINTS = {
@@ -15,6 +16,7 @@ export const OPEN_ORDER_ENDPOINTS = {
         method: 'GET',
         path: '/open-orders',
         action: 'order.read',
+        query: z.object({all}),
         reply: z.object({items: z.array(z.object({id, version})), more: z.boolean()}),
         outdatedBy: ['order.changed', 'customer.changed'],
     },
@@ -23,7 +25,7 @@ export const OPEN_ORDER_ENDPOINTS = {
         method: 'GET',
         path: '/open-orders/details',
         action: 'order.read',
-        query: z.object({ids: commaList(recordId, LIMITS.ordersInLoad)}),
+        query: z.object({ids: commaList(recordId, LIMITS.ordersInLoad), all}),
         reply: z.object({items: z.array(z.object({version, order: orderDetail}))}),
         outdatedBy: ['order.changed', 'customer.changed'],
     },

@@ -42,11 +42,21 @@ export type CustomerCount = z.infer<typeof customerCount>;
 export const directoryEntry = z.object(contact);
 export type DirectoryEntry = z.infer<typeof directoryEntry>;
 
+const owed = figure.describe('`outstanding` less `credit`');
+
+const directoryCustomer = directoryEntry.extend({creditLimit: customer.shape.creditLimit, owed});
+export type DirectoryCustomer = z.infer<typeof directoryCustomer>;
+
 export const directoryChanges = z.object({
-    items: z.array(directoryEntry).describe('Customers added or edited after `since`, in the order of the changes'),
+    items: z.array(directoryCustomer).describe('Customers added or edited after `since`, in the order of the changes'),
     removedIds: z.array(id),
     restart: z.boolean().describe('`since` is not from this history (a backup was restored): drop the copy first'),
     since: z.string().describe('What to send next time'),
     more: z.boolean(),
 });
 export type DirectoryChanges = z.infer<typeof directoryChanges>;
+
+export const directorySync = directoryChanges.extend({
+    balances: z.array(z.object({id, owed})).describe('Of the customers whose balance changed after `balancesSince`'),
+    balancesSince: instant.describe('What to send next time'),
+});

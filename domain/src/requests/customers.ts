@@ -30,4 +30,7 @@ export const customerQuery = paging.extend({
 
 export const handover = write.extend({toMemberId: recordId});
 
-export const directoryQuery = z.object({since: opaque});
+export const directoryQuery = z.object({
+    since: opaque,
+    balancesSince: blankable(z.iso.datetime('Must be a time from the last reply')),
+});

@@ -1,6 +1,6 @@
 import {LIMITS, OPEN_STATUSES} from '@feed-erp/domain';
 import {type SelectQueryBuilder, sql} from 'kysely';
-import {anyOf, rowLimit, unindexed} from '../db/fragments';
+import {anyOf, type Condition, rowLimit, unindexed} from '../db/fragments';
 import type {Tables} from '../db/tables';
 import {scopeOf} from './catalogue/warehouses';
 import type {Call, Query} from './core/call';
@@ -11,27 +11,27 @@ type Versions = SelectQueryBuilder<Tables, 'orders' | 'customers', {id: string; 
 /** Money leaves an order's revision alone, and its customer's name, town and phone are not stored with it. */
 const VERSION = sql<string>`orders.revision || '.' || orders."paidAmount" || '.' || customers.revision`;
 
-/** A Sales Executive may read every order, but keeps only those that they booked or whose customer is theirs. */
-function selectVersions({db, member}: Call): Versions {
-    const all = db
-        .selectFrom('orders')
-        .innerJoin('customers', 'customers.id', 'orders.customerId')
-        .select(['orders.id', VERSION.as('version')]);
-    return member.role === 'sales'
-        ? all.where(({or, eb}) =>
-              or([
-                  eb(unindexed('orders.salesMemberId'), '=', member.id),
-                  eb(unindexed('customers.salesMemberId'), '=', member.id),
-              ]),
-          )
-        : all;
+/** A Sales Executive's own are those that they booked or whose customer is theirs. */
+function isOwn({member: {id, role}}: Call): Condition {
+    return role === 'sales'
+        ? sql`(${unindexed('orders.salesMemberId')} = ${id} or ${unindexed('customers.salesMemberId')} = ${id})`
+        : sql`(orders.id is not null)`;
 }
 
-export const listOpenOrders: Query<'listOpenOrders'> = async call => {
+function selectVersions(call: Call, all?: boolean | null): Versions {
+    return call.db
+        .selectFrom('orders')
+        .innerJoin('customers', 'customers.id', 'orders.customerId')
+        .select(['orders.id', VERSION.as('version')])
+        .$if(!all, orders => orders.where(isOwn(call)));
+}
+
+export const listOpenOrders: Query<'listOpenOrders'> = async (call, {all}) => {
     const scope = await scopeOf(call, null);
-    const rows = await selectVersions(call)
+    const rows = await selectVersions(call, all)
         .where(`orders.${scope.column}`, '=', scope.id)
         .where('orders.status', 'in', OPEN_STATUSES)
+        .orderBy(isOwn(call), 'desc')
         // Shown that the order is the key's, a planner might walk all of history by id to find the few that are open.
         .orderBy(unindexed('orders.id'))
         .limit(rowLimit(LIMITS.openOrders + 1))
@@ -39,9 +39,9 @@ export const listOpenOrders: Query<'listOpenOrders'> = async call => {
     return {items: rows.slice(0, LIMITS.openOrders), more: rows.length > LIMITS.openOrders};
 };
 
-export const getOpenOrders: Query<'getOpenOrders'> = async (call, {ids}) => {
+export const getOpenOrders: Query<'getOpenOrders'> = async (call, {ids, all}) => {
     const scope = await scopeOf(call, null);
-    const rows = await selectVersions(call)
+    const rows = await selectVersions(call, all)
         .where('orders.id', 'in', anyOf(ids))
         .where(unindexed(`orders.${scope.column}`), '=', scope.id)
         .execute();

@@ -95,6 +95,21 @@ test('the directory gives only what changed since last time, with deletes', asyn
     assert.deepEqual([namesOf(next.items), next.removedIds], [['Edited', 'Kept Twice'], [gone.id]]);
 });
 
+test("the directory gives the balances that changed since last time, and no other company's", async () => {
+    const [co, other] = [await testCompany(server), await testCompany(server)];
+    const quiet = await co.addCustomer({name: 'Quiet Farm', creditLimit: 500, openingBalance: -70}, co.admin);
+    await co.usualOrder({customerId: (await co.addCustomer({name: 'Early Farm'})).id});
+    server.clock.advance(120_000);
+    const {since, balancesSince, items} = await co.sales.run('syncDirectory');
+    const {creditLimit, owed} = items.find(({id}) => id === quiet.id)!;
+    assert.deepEqual([creditLimit, owed], ['500.00', '-70.00']);
+
+    await co.pay((await co.usualOrder()).order, 4000);
+    await other.usualOrder();
+    const {balances} = await co.sales.run('syncDirectory', {since, balancesSince});
+    assert.deepEqual(balances, [{id: co.customerId, owed: '6000.00'}]);
+});
+
 test('the directory restarts for a position from another history, even at a revision that it has', async () => {
     const [co, other] = [await testCompany(server), await testCompany(server)];
     const {since: foreign} = await other.sales.run('syncDirectory');

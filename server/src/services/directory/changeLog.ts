@@ -1,12 +1,15 @@
-import {type DirectoryChanges, type DirectoryEntry, LIMITS} from '@feed-erp/domain';
-import {rowLimit} from '../../db/fragments';
+import {type DirectoryChanges, type DirectoryCustomer, LIMITS} from '@feed-erp/domain';
+import {sql} from 'kysely';
+import {rowLimit, unindexed} from '../../db/fragments';
 import {preparedInsert} from '../../db/prepared';
-import {toFlag} from '../../db/values';
+import {toFigure, toFigureOrNull, toFlag} from '../../db/values';
 import {announce} from '../core/announce';
+import {MINUTE_MS} from '../core/calendar';
 import type {Call, Query, WriteCall} from '../core/call';
 
 const BEGINNING = '0';
 const POSITION = /^(\d{1,15})\.([\da-f-]{36})$/;
+const OWED = sql<bigint>`outstanding - credit`.as('owed');
 
 const insertChanges = preparedInsert('customerChanges');
 
@@ -56,6 +59,7 @@ export async function changesSince(
         .selectFrom('customerChanges as change')
         .leftJoin('customers', 'customers.id', 'change.customerId')
         .select(['change.revision', 'stamp', 'removed', 'customerId as id', 'name', 'phone', 'locality'])
+        .select(['creditLimit', OWED])
         .where('change.companyId', '=', call.company.id)
         .where('change.revision', '>', from ?? 0n)
         // Each customer's latest change. Given `=`, PostgreSQL expects few rows to pass, and reads them all to sort them.
@@ -70,7 +74,10 @@ export async function changesSince(
     return {
         items: changes
             .filter(change => !change.removed)
-            .map(({id, name, phone, locality}) => ({id, name, phone, locality}) as DirectoryEntry),
+            .map(({id, name, phone, locality, creditLimit, owed}) => {
+                const figures = {creditLimit: toFigureOrNull(creditLimit), owed: toFigure(owed)};
+                return {id, name, phone, locality, ...figures} as DirectoryCustomer;
+            }),
         removedIds: changes.filter(change => change.removed).map(change => change.id),
         restart,
         since: last ? `${last.revision}.${last.stamp}` : unmoved,
@@ -78,4 +85,31 @@ export async function changesSince(
     };
 }
 
-export const syncDirectory: Query<'syncDirectory'> = (call, {since}) => changesSince(call, since, LIMITS.pageSize);
+/** Whatever changes what a customer owes is on their statement, so a booking need not be logged as a change too. */
+async function balancesChangedSince(
+    {db, company}: Call,
+    time: string,
+): Promise<Pick<DirectoryCustomer, 'id' | 'owed'>[]> {
+    const rows = await db
+        .selectFrom('customers')
+        .select(['id', OWED])
+        .where(
+            'id',
+            'in',
+            db
+                .selectFrom('statementEntries')
+                .select('customerId')
+                .where('at', '>=', time)
+                .where('kind', 'not in', ['opening', 'opening_corrected']),
+        )
+        .where(unindexed('companyId'), '=', company.id)
+        .execute();
+    return rows.map(({id, owed}) => ({id, owed: toFigure(owed)}));
+}
+
+export const syncDirectory: Query<'syncDirectory'> = async (call, {since, balancesSince}) => ({
+    ...(await changesSince(call, since, LIMITS.pageSize)),
+    balances: balancesSince ? await balancesChangedSince(call, balancesSince) : [],
+    // A write is dated before it commits, and by its own server's clock, so each reply overlaps the last.
+    balancesSince: new Date(call.now.getTime() - MINUTE_MS).toISOString(),
+});
