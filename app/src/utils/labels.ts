@@ -16,6 +16,7 @@ export const PAYMENT_TAGS: Record<PaymentStatus, TagProps> = {
     paid: {label: 'Paid', tone: 'good'},
 };
 
+export const OVER_LIMIT_TAG: TagProps = {label: 'Over limit', tone: 'wrong'};
 export const ARCHIVED_TAG: TagProps = {label: 'Archived', tone: 'plain'};
 export const DEACTIVATED_TAG: TagProps = {label: 'Deactivated', tone: 'plain'};
 

@@ -8,7 +8,7 @@ import type {Read} from '../../hooks/useRead';
 import {useWorkspace} from '../../hooks/useWorkspace';
 import {useAppNavigation} from '../../navigation/routes';
 import {dotted, type Formats} from '../../utils/formats';
-import {PAYMENT_TAGS, statusTags, tagOf} from '../../utils/labels';
+import {OVER_LIMIT_TAG, PAYMENT_TAGS, statusTags, tagOf} from '../../utils/labels';
 import {describeGoods} from './describeGoods';
 
 export function orderTags(order: Order): TagList {
@@ -22,7 +22,7 @@ export function orderTags(order: Order): TagList {
         closedShort && {label: 'Closed short', tone: 'plain'},
         billed && (quiet ? {...payment, tone: 'plain'} : payment),
         isPositive(refundDue) && {label: 'Refund due', tone: 'attention'},
-        overLimit && {label: 'Over limit', tone: 'wrong'},
+        overLimit && OVER_LIMIT_TAG,
     ];
 }
 
