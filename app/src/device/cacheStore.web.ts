@@ -8,5 +8,8 @@ export const cacheStore: KeyValueStore = {
     getItem: async key => sessionStorage.getItem(key),
     setItem: async (key, value) => sessionStorage.setItem(key, value),
     removeItem: async key => sessionStorage.removeItem(key),
+    getMany: async keys => Object.fromEntries(keys.map(key => [key, sessionStorage.getItem(key)])),
+    setMany: async values => Object.entries(values).forEach(([key, value]) => sessionStorage.setItem(key, value)),
+    removeMany: async keys => keys.forEach(key => sessionStorage.removeItem(key)),
     getAllKeys: async () => Object.keys(sessionStorage),
 };

@@ -1,3 +1,3 @@
 import type {AsyncStorage} from '@react-native-async-storage/async-storage';
 
-export type KeyValueStore = Pick<AsyncStorage, 'getItem' | 'setItem' | 'removeItem' | 'getAllKeys'>;
+export type KeyValueStore = Omit<AsyncStorage, 'clear'>;

@@ -1,106 +1,167 @@
-import {createSearch, customerSearchKey, type DirectoryEntry, type Searchable, type Search} from '@feed-erp/domain';
+import {
+    amountOwed,
+    createSearch,
+    type Customer,
+    customerSearchKey,
+    type DirectoryCustomer,
+    type DirectoryEntry,
+    fold,
+    type Input,
+    type Search,
+} from '@feed-erp/domain';
 import {createStore, type StoreApi} from 'zustand';
 import type {Call} from './api';
 import type {StorageArea} from './memberStorage';
 
+/** A copy saved by 0.1.0 or 0.2.0 has only names, towns and phones, until it has been fetched again. */
+export type KeptCustomer = DirectoryEntry & Partial<DirectoryCustomer>;
+
+export interface DirectoryCopy {
+    byId: ReadonlyMap<string, KeptCustomer>;
+    idsByName: string[];
+    search: Search<string>;
+}
+
 export interface Directory {
-    /** `search` is missing until there is a copy to search. */
-    state: StoreApi<{search?: Search<DirectoryEntry>}>;
+    state: StoreApi<{copy?: DirectoryCopy}>;
+    /** Takes a customer from a write's reply, or with none a deletion. */
+    put(id: string, customer?: Customer): void;
     /** Fetches what changed since the last call, and gives the number of customers. */
     sync(): Promise<number>;
 }
 
-/** Search keys are not saved, so that the rule can change. A row of release 0.1.0 ends with one, which is ignored. */
-type Row = [id: string, name: string, phone: string, locality: string];
+export const DIRECTORY_KEY = ['syncDirectory', {}] as const;
 
+/** A row of release 0.1.0 ends with a search key, which is ignored. */
+type Row = [id: string, name: string, phone: string, locality: string, rest?: Partial<DirectoryCustomer> | string];
+
+const PREFIX = 'directory';
+const POSITION_KEY = `${PREFIX}Position`;
+const PART_PREFIX = `${PREFIX}|`;
 /** The copy is saved in 16 parts, by an id's last hex digit: one change rewrites one part, and each fits in a row. */
 const PARTS = [...'0123456789abcdef'];
-const PART_PREFIX = 'directory|';
-const SINCE_KEY = 'directorySince';
 
-/** For a member whose new role may not read customers. */
-export async function eraseDirectory(area: StorageArea): Promise<void> {
-    if ((await area.getItem(SINCE_KEY)) !== null) {
-        await area.removeItem(SINCE_KEY);
-        await Promise.all(PARTS.map(part => area.removeItem(PART_PREFIX + part)));
-    }
+export function toDirectoryCustomer(customer: Customer): DirectoryCustomer {
+    const {id, name, phone, locality, creditLimit} = customer;
+    return {id, name, phone, locality, creditLimit, owed: amountOwed(customer)};
 }
 
-/** The device's copy of the customers' names, towns and phones, so that search is instant and works offline. */
+/** For a member whose new role may not read customers. */
+export function eraseDirectory(area: StorageArea): Promise<void> {
+    return area.removeAll(PREFIX);
+}
+
+/**
+ * The device's copy of all customers, so that their list and search are instant and work offline. It is read, indexed
+ * and saved a part or a page at a time, with room for a tap in between.
+ */
 export function openDirectory(area: StorageArea, call: Call): Directory {
     const state: Directory['state'] = createStore(() => ({}));
-    const entries = new Map<string, Searchable<DirectoryEntry>>();
+    const byId = new Map<string, KeptCustomer>();
+    const keys = new Map<string, {item: string; key: string; sortKey: string}>();
     const unsaved = new Set<string>();
-    let since: string | null = null;
+    let index: Omit<DirectoryCopy, 'byId'> | undefined;
+    let position: Input<'syncDirectory'> = {};
 
-    function add(item: DirectoryEntry): void {
-        entries.set(item.id, {key: customerSearchKey(item), item});
+    function add(customer: KeptCustomer): void {
+        const {id, name} = customer;
+        byId.set(id, customer);
+        keys.set(id, {item: id, key: customerSearchKey(customer), sortKey: `${fold(name)}\n${id}`});
+    }
+
+    function change(id: string, customer?: KeptCustomer): void {
+        if (customer) {
+            add(customer);
+        } else {
+            byId.delete(id);
+            keys.delete(id);
+        }
+        index = undefined;
+        unsaved.add(id.slice(-1));
     }
 
     function publish(): void {
-        state.setState({search: createSearch([...entries.values()].sort((a, b) => (a.key < b.key ? -1 : 1)))});
+        if (!index) {
+            const sorted = [...keys.values()].sort((a, b) => (a.sortKey < b.sortKey ? -1 : 1));
+            index = {idsByName: sorted.map(({item}) => item), search: createSearch(sorted)};
+        }
+        state.setState({copy: {byId: new Map(byId), ...index}});
     }
 
     async function restore(): Promise<void> {
-        const saved = await area.getItem(SINCE_KEY);
-        if (saved !== null) {
-            for (const part of await area.getAll(PART_PREFIX)) {
-                for (const [id, name, phone, locality] of JSON.parse(part) as Row[]) {
-                    add({id, name, phone, locality});
-                }
+        for (const part of PARTS) {
+            const rows = JSON.parse((await area.getItem(PART_PREFIX + part)) ?? '[]') as Row[];
+            for (const [id, name, phone, locality, rest] of rows) {
+                add({id, name, phone, locality, ...(typeof rest === 'object' && rest)});
             }
-            since = saved;
+        }
+        position = JSON.parse((await area.getItem(POSITION_KEY)) ?? '{}') as typeof position;
+        if (position.since || byId.size > 0) {
             publish();
         }
     }
 
-    async function save(upTo: string): Promise<void> {
+    async function save(): Promise<void> {
+        const upTo = JSON.stringify(position);
         for (const part of [...unsaved]) {
-            const rows = [...entries.values()]
-                .filter(({item}) => item.id.endsWith(part))
-                .map(({item}): Row => [item.id, item.name, item.phone, item.locality]);
+            const rows = [...byId.values()]
+                .filter(({id}) => id.endsWith(part))
+                .map(({id, name, phone, locality, ...rest}): Row => [id, name, phone, locality, rest]);
             await area.setItem(PART_PREFIX + part, JSON.stringify(rows));
             unsaved.delete(part);
         }
         // Last, so that an interrupted save only means fetching the same changes again.
-        await area.setItem(SINCE_KEY, upTo);
+        await area.setItem(POSITION_KEY, upTo);
     }
 
     async function pull(): Promise<number> {
         for (;;) {
-            const changes = await call('syncDirectory', {since});
-            if (changes.restart || since === null) {
-                entries.clear();
+            const {items, removedIds, balances, restart, more, since, balancesSince} = await call(
+                'syncDirectory',
+                position,
+            );
+            if (restart || !position.since) {
+                [...byId.keys()].forEach(id => change(id));
                 PARTS.forEach(part => unsaved.add(part));
             }
-            for (const item of changes.items) {
-                add(item);
-                unsaved.add(item.id.slice(-1));
+            items.forEach(customer => change(customer.id, customer));
+            removedIds.forEach(id => change(id));
+            for (const {id, owed} of balances) {
+                const customer = byId.get(id);
+                if (customer && customer.owed !== owed) {
+                    byId.set(id, {...customer, owed});
+                    unsaved.add(id.slice(-1));
+                }
             }
-            for (const id of changes.removedIds) {
-                entries.delete(id);
-                unsaved.add(id.slice(-1));
-            }
-            since = changes.since;
-            if (!changes.more) {
+            position = {since, balancesSince};
+            if (!more) {
                 if (unsaved.size) {
                     publish();
-                    await save(since);
+                    await save();
                 }
-                return entries.size;
+                return byId.size;
             }
         }
     }
 
     // A copy that cannot be read is fetched again from the start.
     let last: Promise<unknown> = restore().catch(() => undefined);
+    /** One at a time, or a slow reply would undo a newer one. */
+    function inTurn<Result>(job: () => Promise<Result>): Promise<Result> {
+        const result = last.then(job);
+        last = result.catch(() => undefined);
+        return result;
+    }
+
     return {
         state,
-        sync() {
-            // One at a time, or a slow reply would undo a newer one.
-            const synced = last.then(pull);
-            last = synced.catch(() => undefined);
-            return synced;
+        put(id, customer) {
+            if (state.getState().copy) {
+                change(id, customer && toDirectoryCustomer(customer));
+                publish();
+                inTurn(save).catch(() => undefined);
+            }
         },
+        sync: () => inTurn(pull),
     };
 }

@@ -1,5 +1,6 @@
 import {type ChangeEvent, isOpen, LIMITS, type OrderDetail} from '@feed-erp/domain';
 import {createStore, type StoreApi} from 'zustand';
+import {batchesOf} from '../utils/batches';
 import type {Call} from './api';
 import type {StorageArea} from './memberStorage';
 
@@ -24,8 +25,8 @@ const PREFIX = 'openOrder|';
 const SCOPE_KEY = 'openOrdersScope';
 
 /**
- * The device's copy of the member's open orders, whole, so that each opens at once and without a signal. What was
- * saved under another `scope` is dropped. `onOrder` hears each order as it arrives, open or not.
+ * The device's copy of the open orders that the member may read, whole, so that each opens at once and without a
+ * signal. What was saved under another `scope` is dropped. `onOrder` hears each order that arrives, open or not.
  */
 export async function restoreOpenOrders(
     area: StorageArea,
@@ -42,21 +43,27 @@ export async function restoreOpenOrders(
         state.setState({orders: [...entries.values()].map(({order}) => order).sort((a, b) => (a.id < b.id ? -1 : 1))});
     }
 
-    // A save that fails leaves an older version, which the next start fetches again.
-    function keep(id: string, entry?: Entry): void {
-        if (entry && isOpen(entry.order.status)) {
-            entries.set(id, entry);
-            area.setItem(PREFIX + id, JSON.stringify(entry)).catch(() => undefined);
-        } else if (entries.delete(id)) {
-            area.removeItem(PREFIX + id).catch(() => undefined);
+    /** An id with no entry is no longer the member's to keep. */
+    function keep(arrivals: [id: string, entry?: Entry][]): void {
+        const unsaved: Record<string, string | null> = {};
+        for (const [id, entry] of arrivals) {
+            if (entry && isOpen(entry.order.status)) {
+                entries.set(id, entry);
+                unsaved[PREFIX + id] = JSON.stringify(entry);
+            } else if (entries.delete(id)) {
+                unsaved[PREFIX + id] = null;
+            }
+            if (entry) {
+                onOrder(entry.order);
+            }
         }
-        if (entry) {
-            onOrder(entry.order);
-        }
+        // A save that fails leaves an older version, which the next start fetches again.
+        area.change(unsaved).catch(() => undefined);
+        publish();
     }
 
     async function compareVersions(): Promise<void> {
-        const {items, more} = await call('listOpenOrders', {});
+        const {items, more} = await call('listOpenOrders', {all: 'true'});
         const versions = new Map(items.map(({id, version}) => [id, version]));
         for (const id of new Set([...versions.keys(), ...entries.keys()])) {
             if (versions.get(id) !== entries.get(id)?.version) {
@@ -68,11 +75,10 @@ export async function restoreOpenOrders(
 
     async function fetchOrders(ids: string[]): Promise<void> {
         ids.forEach(id => outdated.delete(id));
-        const {items} = await call('getOpenOrders', {ids: ids.join()});
+        const {items} = await call('getOpenOrders', {ids: ids.join(), all: 'true'});
         const fetched = new Map(items.map(entry => [entry.order.id, entry]));
         // One that changed again meanwhile may already be newer here, and is fetched again in any case.
-        ids.filter(id => !outdated.has(id)).forEach(id => keep(id, fetched.get(id)));
-        publish();
+        keep(ids.filter(id => !outdated.has(id)).map(id => [id, fetched.get(id)]));
     }
 
     async function pull(): Promise<number> {
@@ -82,9 +88,8 @@ export async function restoreOpenOrders(
                 allOutdated = false;
                 await compareVersions();
             }
-            const ids = [...outdated];
-            while (ids.length > 0) {
-                await fetchOrders(ids.splice(0, LIMITS.ordersInLoad));
+            for (const ids of batchesOf([...outdated], LIMITS.ordersInLoad)) {
+                await fetchOrders(ids);
             }
         } catch (error) {
             allOutdated = true;
@@ -125,8 +130,7 @@ export async function restoreOpenOrders(
         },
         put(order) {
             outdated.add(order.id);
-            keep(order.id, {version: '', order});
-            publish();
+            keep([[order.id, {version: '', order}]]);
         },
         sync() {
             // One at a time, or a slow reply would undo a newer one.

@@ -1,4 +1,4 @@
-import {can, type Input, type OrderDetail} from '@feed-erp/domain';
+import {can, type Customer, type Input, type OrderDetail} from '@feed-erp/domain';
 import type {QueryClient} from '@tanstack/react-query';
 import {AppState} from 'react-native';
 import {createStore, type StoreApi} from 'zustand';
@@ -7,12 +7,13 @@ import {watchNetwork} from '../device/network';
 import type {SignedIn} from './account';
 import {type Call, NoReply} from './api';
 import {type Connection, openConnection} from './connection';
-import {type Directory, eraseDirectory, openDirectory} from './directory';
+import {type Directory, DIRECTORY_KEY, eraseDirectory, openDirectory} from './directory';
 import {type DraftStore, openDraft, removeDraft} from './draft';
 import {type OpenOrders, restoreOpenOrders} from './openOrders';
 import {openPendingWrites, type PendingWrites} from './pendingWrites';
 import {openReadCache} from './readCache';
 import {createRefresher} from './refresher';
+import {showSaved} from './savedRecords';
 
 /** Everything that the screens of one signed-in member share. */
 export interface Workspace {
@@ -68,11 +69,17 @@ export async function openWorkspace({session, storage}: Omit<SignedIn, 'profile'
         }),
     ]);
     const refresher = createRefresher(cache.client);
+    const directory = openDirectory(storage.cache, call);
 
     const writes = await openPendingWrites(storage.work, call, async ({name, input, label}, outcome) => {
         if (outcome.status === 'saved') {
             if (name === 'bookOrder') {
                 await removeDraft(draft, (input as Input<'bookOrder'>).customerId);
+            }
+            showSaved(cache.client, name, input, outcome.reply);
+            if (name === 'createCustomer' || name === 'changeCustomer' || name === 'deleteCustomer') {
+                const customer = outcome.reply as Customer | undefined;
+                directory.put((customer ?? (input as Input<'deleteCustomer'>)).id, customer);
             }
             for (const order of ordersIn(outcome.reply)) {
                 openOrders.put(order);
@@ -84,6 +91,10 @@ export async function openWorkspace({session, storage}: Omit<SignedIn, 'profile'
             openOrders.outdate();
         }
         refresher.everything();
+        if (outcome.status === 'saved' && directory.state.getState().copy) {
+            // The customer's new balance, while there is a signal.
+            void cache.client.prefetchQuery({queryKey: DIRECTORY_KEY, queryFn: directory.sync});
+        }
     });
 
     function refetch(): void {
@@ -128,7 +139,7 @@ export async function openWorkspace({session, storage}: Omit<SignedIn, 'profile'
         reads: cache.client,
         writes,
         draft,
-        directory: openDirectory(storage.cache, call),
+        directory,
         openOrders,
         refetch,
         connection: connection.state,

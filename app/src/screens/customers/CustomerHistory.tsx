@@ -7,7 +7,7 @@ import {ItemList} from '../../containers/ItemList';
 import {usePages, useRead} from '../../hooks/useRead';
 import {useWorkspace} from '../../hooks/useWorkspace';
 import {OrderRow} from '../orders/OrderList';
-import {ORDERS_PAGE} from '../orders/useOrders';
+import {useOrdersOf} from '../orders/useOrders';
 import {PaymentRow} from '../payments/PaymentList';
 import {StatementRow} from '../payments/StatementRow';
 
@@ -39,7 +39,7 @@ export function CustomerHistory({customerId, header}: {customerId: string; heade
     const forStatement = history === 'statement' ? {id: customerId} : null;
     // Every booking in the company has these fetched again, so only the one that shows is read.
     const reads = {
-        orders: usePages('listOrders', history === 'orders' ? {customerId, limit: ORDERS_PAGE} : null),
+        orders: useOrdersOf(history === 'orders' ? customerId : undefined),
         payments: usePages('listPayments', history === 'payments' ? {customerId} : null),
         statement: usePages('listStatement', forStatement),
     };

@@ -1,16 +1,15 @@
-import {absolute, amountOwed, type Customer, type DirectoryEntry, isNegative, ZERO} from '@feed-erp/domain';
+import {absolute, type DirectoryEntry, type Figure, isNegative, ZERO} from '@feed-erp/domain';
 import type {ReactElement, ReactNode} from 'react';
 import {Row, type RowProps} from '../../components/Row';
 import {ItemList} from '../../containers/ItemList';
 import type {Read} from '../../hooks/useRead';
 import {useWorkspace} from '../../hooks/useWorkspace';
+import type {KeptCustomer} from '../../services/directory';
 import {dotted, type Formats} from '../../utils/formats';
-import type {ListedCustomer} from './useCustomers';
 
 export {useCustomers} from './useCustomers';
 
-function balanceOf(customer: Customer, {money}: Formats): Pick<RowProps, 'figure' | 'figureTone' | 'caption'> {
-    const owed = amountOwed(customer);
+function balanceOf(owed: Figure, {money}: Formats): Pick<RowProps, 'figure' | 'figureTone' | 'caption'> {
     if (isNegative(owed)) {
         return {figure: money(absolute(owed)), figureTone: 'good', caption: 'in credit'};
     }
@@ -18,27 +17,27 @@ function balanceOf(customer: Customer, {money}: Formats): Pick<RowProps, 'figure
 }
 
 interface RowOptions {
-    customer: ListedCustomer;
+    customer: KeptCustomer;
     detail?: string;
     onChoose(customer: DirectoryEntry): void;
 }
 
 export function CustomerRow({customer, detail, onChoose}: RowOptions): ReactElement {
     const {formats} = useWorkspace();
-    const {id, name, phone, locality} = customer;
+    const {id, name, phone, locality, owed} = customer;
     return (
         <Row
             title={name}
             subtitle={dotted(locality, phone)}
             detail={detail}
-            {...('outstanding' in customer && balanceOf(customer, formats))}
+            {...(owed && balanceOf(owed, formats))}
             onPress={() => onChoose({id, name, phone, locality})}
         />
     );
 }
 
 interface Props {
-    read: Read<ListedCustomer[]>;
+    read: Read<KeptCustomer[]>;
     searching: boolean;
     /** The button for an empty list. */
     add?: ReactNode;

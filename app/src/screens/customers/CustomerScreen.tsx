@@ -1,4 +1,4 @@
-import {can, Problem} from '@feed-erp/domain';
+import {amountOwed, can, Problem} from '@feed-erp/domain';
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {Button, IconButton} from '../../components/Button';
@@ -6,12 +6,13 @@ import {Block, Heading, Spread} from '../../components/Layout';
 import {PhoneLink} from '../../components/PhoneLink';
 import {Awaiting} from '../../containers/Loaded';
 import {Screen} from '../../containers/Screen';
+import {useDirectory} from '../../hooks/useDirectory';
 import {useRead} from '../../hooks/useRead';
-import {useWorkspace} from '../../hooks/useWorkspace';
+import {useOffline, useWorkspace} from '../../hooks/useWorkspace';
 import {type RouteProps, useAppNavigation} from '../../navigation/routes';
 import {GUTTER} from '../../styles/theme';
 import {CustomerHistory} from './CustomerHistory';
-import {CustomerSummary} from './CustomerSummary';
+import {CustomerSummary, KeptSummary} from './CustomerSummary';
 
 /** Opens on what the list knew, so that New order is there at once, and without a signal too. */
 export function CustomerScreen({route: {params}}: RouteProps<'Customer'>): ReactElement {
@@ -19,8 +20,15 @@ export function CustomerScreen({route: {params}}: RouteProps<'Customer'>): React
     const {member} = useWorkspace();
     const navigation = useAppNavigation();
     const read = useRead('getCustomer', {id});
-    const detail = read.data;
-    const {name, phone, locality} = detail ?? params.customer;
+    const directory = useDirectory();
+    const kept = directory.data?.byId.get(id);
+    const overtaken =
+        kept?.owed &&
+        read.data &&
+        directory.asOf > read.asOf &&
+        (kept.owed !== amountOwed(read.data) || kept.creditLimit !== read.data.creditLimit);
+    const detail = useOffline() && overtaken ? undefined : read.data;
+    const {name, phone, locality} = detail ?? kept ?? params.customer;
     const mayChange = !!detail && can(member, 'customer.change', {ownerIds: [detail.salesMemberId]});
 
     const header = (
@@ -31,11 +39,13 @@ export function CustomerScreen({route: {params}}: RouteProps<'Customer'>): React
                     <PhoneLink phone={phone} />
                 </View>
             )}
-            {detail && (
-                <Block flush>
+            <Block flush>
+                {detail ? (
                     <CustomerSummary customer={detail} mayChange={mayChange} />
-                </Block>
-            )}
+                ) : (
+                    kept && <KeptSummary customer={kept} />
+                )}
+            </Block>
             {!detail && read.error instanceof Problem && <Awaiting read={read} />}
         </>
     );
@@ -43,7 +53,7 @@ export function CustomerScreen({route: {params}}: RouteProps<'Customer'>): React
     return (
         <Screen
             title="Customer"
-            read={read}
+            read={!detail && kept ? directory : read}
             actions={
                 mayChange && (
                     <IconButton

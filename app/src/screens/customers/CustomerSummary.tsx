@@ -6,9 +6,17 @@ import {Text} from '../../components/Text';
 import {ActionButton} from '../../containers/ActionButton';
 import {useWorkspace} from '../../hooks/useWorkspace';
 import {useAppNavigation} from '../../navigation/routes';
+import type {KeptCustomer} from '../../services/directory';
 import {describePoint} from '../../utils/formats';
 import {CreditOffer} from '../payments/CreditOffer';
-import {accountFacts} from '../payments/wording';
+import {accountFacts, balanceFact} from '../payments/wording';
+
+/** What the device knows of every customer. */
+export function KeptSummary({customer: {owed, creditLimit}}: {customer: KeptCustomer}): ReactElement | null {
+    const {formats} = useWorkspace();
+    const limit = {label: 'Credit limit', value: creditLimit ? formats.money(creditLimit) : 'None'};
+    return owed ? <Facts facts={[{...balanceFact(owed, formats), strong: true}, limit]} /> : null;
+}
 
 /** What a customer owes, their terms, and what can be done about their credit. */
 export function CustomerSummary({customer, mayChange}: {customer: CustomerDetail; mayChange: boolean}): ReactElement {

@@ -6,6 +6,7 @@ import {Screen} from '../../containers/Screen';
 import {usePages} from '../../hooks/useRead';
 import {useWorkspace} from '../../hooks/useWorkspace';
 import {useAppNavigation} from '../../navigation/routes';
+import {toDirectoryCustomer} from '../../services/directory';
 import {counted} from '../../utils/formats';
 import {CustomerRow} from './CustomerList';
 
@@ -30,7 +31,7 @@ export function DebtorsScreen(): ReactElement {
             <ItemList read={read} empty={EMPTY}>
                 {debtor => (
                     <CustomerRow
-                        customer={debtor}
+                        customer={toDirectoryCustomer(debtor)}
                         detail={`Oldest due: ${ageOf(debtor.oldestDue)}`}
                         onChoose={customer => navigation.navigate('Customer', {customer})}
                     />

@@ -9,7 +9,7 @@ import type {Formats} from '../../utils/formats';
 import {useOrderSearch} from './useOrderSearch';
 
 /** Every booking in the company has the list fetched again, so a page is a few screenfuls and no more. */
-export const ORDERS_PAGE = 25;
+const ORDERS_PAGE = 25;
 
 /** A filter as the server is asked for it, and as the device applies it without a signal. */
 interface Rule {
@@ -41,22 +41,35 @@ function together(...lists: (Order[] | undefined)[]): Order[] | undefined {
     return lists.some(Boolean) ? [...byId.values()].sort((a, b) => (a.id < b.id ? 1 : -1)) : undefined;
 }
 
-/** The server's list. Without a signal, the member's open orders and what was last listed, searched on the device. */
-export function useOrders(filter: OrderFilter, text: string): Read<Order[]> {
-    const {member, formats} = useWorkspace();
+/** The server's list. Without a signal, the open orders and what was last listed, searched on the device. */
+function useRuledOrders(rule: Rule | undefined, text = ''): Read<Order[]> {
     const offline = useOffline();
-    const rule = useMemo(() => ruleOf(filter, member.id, formats), [filter, member.id, formats]);
-    const query = {...rule.query, limit: ORDERS_PAGE};
+    const query = rule ? {...rule.query, limit: ORDERS_PAGE} : null;
     const q = useDebounced(text.trim()) || undefined;
-    const listed = usePages('listOrders', {...query, q});
+    const listed = usePages('listOrders', query && {...query, q});
     const unsearched = usePages('listOrders', offline ? query : null);
     const open = useOpenOrders();
 
     const onDevice = useMemo(
-        () => (offline ? together(unsearched.data, listed.data, open.data)?.filter(rule.fits) : undefined),
+        () => (offline && rule ? together(unsearched.data, listed.data, open.data)?.filter(rule.fits) : undefined),
         [offline, unsearched.data, listed.data, open.data, rule],
     );
     const data = useOrderSearch(onDevice, text);
     const times = [unsearched, listed, open].map(({asOf}) => asOf).filter(Boolean);
     return offline ? {...listed, data, asOf: times.length ? Math.min(...times) : 0, more: undefined} : listed;
+}
+
+export function useOrders(filter: OrderFilter, text: string): Read<Order[]> {
+    const {member, formats} = useWorkspace();
+    const rule = useMemo(() => ruleOf(filter, member.id, formats), [filter, member.id, formats]);
+    return useRuledOrders(rule, text);
+}
+
+/** Without a customer it reads nothing. */
+export function useOrdersOf(customerId: string | undefined): Read<Order[]> {
+    const rule = useMemo(
+        () => ({query: {customerId}, fits: (order: Order) => order.customerId === customerId}),
+        [customerId],
+    );
+    return useRuledOrders(customerId ? rule : undefined);
 }
