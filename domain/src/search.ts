@@ -21,8 +21,11 @@ export interface Searchable<Item> {
     item: Item;
 }
 
+/** `correctedFrom` is the typed text, if that matched nothing and these are spelt like it. */
+export type Found<Item> = Item[] & {correctedFrom?: string};
+
 /** Gives the best matches first, and equal ones in the order given. Blank text matches everything. */
-export type Search<Item> = (text: string) => Item[];
+export type Search<Item> = (text: string) => Found<Item>;
 
 const SHORTEST_CORRECTED_TERM = 3;
 const NEAREST_WORDS = 8;
@@ -67,52 +70,32 @@ function anyWordOf(words: string[]): Matcher {
     return anyOf(words.map(termMatcher));
 }
 
-/** The longest start that the words share, which a key with any of them holds. */
-function commonStart([first = '', ...rest]: string[]): string {
-    let length = first.length;
-    while (!rest.every(word => word.startsWith(first.slice(0, length)))) {
-        length -= 1;
-    }
-    return first.slice(0, length);
+/** A key must hold every typed word, in any order. */
+export function matcherAsTyped(text: string): Matcher {
+    return allOf(searchTerms(text).map(termMatcher));
 }
 
 /**
- * The one search rule: a key must hold every typed word, in any order, and misspellings are allowed for when none
- * does. Keep the result while `keys` stand, as it remembers their words. Keys added since can be given with the text.
- * A caller with an index gives `narrowed`, which may leave out any key that lacks one of the terms. Every match
- * holds the matcher's `foundTerms`.
+ * The one search rule: as typed, or allowing for misspellings when that finds none of the keys. Keep the result while
+ * `keys` stand, as it remembers their words.
  */
-export function createMatchers(
-    keys: readonly string[],
-    narrowed: (terms: readonly string[]) => Iterable<string> = () => keys,
-): (text: string, addedKeys?: readonly string[]) => Matcher & {foundTerms: readonly string[]} {
+export function createMatchers(keys: readonly string[]): (text: string) => {matches: Matcher; corrected: boolean} {
     let vocabulary: string[] | undefined;
 
-    return (text, addedKeys = []) => {
-        function findsAny(matches: Matcher, foundTerms: readonly string[]): boolean {
-            for (const key of narrowed(foundTerms)) {
-                if (matches(key)) {
-                    return true;
-                }
-            }
-            return addedKeys.some(matches);
-        }
-        const terms = searchTerms(text);
-        const asTyped = allOf(terms.map(termMatcher));
-        if (!terms.some(mayBeMisspelt) || findsAny(asTyped, terms)) {
-            return Object.assign(asTyped, {foundTerms: terms});
-        }
+    function readingOf(term: string): Matcher {
+        const stands = !mayBeMisspelt(term) || keys.some(termMatcher(term));
+        return anyWordOf(stands ? [term] : nearestWords(term, (vocabulary ??= vocabularyOf(keys))));
+    }
 
-        const foundTerms = terms.filter(term => !mayBeMisspelt(term) || findsAny(termMatcher(term), [term]));
-        const readings = terms.map(term => {
-            const near = foundTerms.includes(term)
-                ? []
-                : nearestWords(term, (vocabulary ??= vocabularyOf(keys)).concat(vocabularyOf(addedKeys)));
-            return near.length > 0 ? near : [term];
-        });
-        const [corrected, starts] = [readings.map(anyWordOf), readings.map(commonStart)];
-        if (terms.length === 1 || findsAny(allOf(corrected), starts)) {
-            return Object.assign(allOf(corrected), {foundTerms: starts});
+    return text => {
+        const terms = searchTerms(text);
+        const asTyped = matcherAsTyped(text);
+        if (!terms.some(mayBeMisspelt) || keys.some(asTyped)) {
+            return {matches: asTyped, corrected: false};
+        }
+        const readings = terms.map(readingOf);
+        if (terms.length === 1 || keys.some(allOf(readings))) {
+            return {matches: allOf(readings), corrected: true};
         }
 
         // A slip can spell another record's word. So each word in turn is looked for among the keys that hold the rest.
@@ -120,11 +103,10 @@ export function createMatchers(
             if (!mayBeMisspelt(term)) {
                 return [];
             }
-            const others = allOf(corrected.filter((_, other) => other !== place));
-            const candidates = [...narrowed(foundTerms.filter(found => found !== term)), ...addedKeys].filter(others);
-            return allOf([anyWordOf(nearestWords(term, vocabularyOf(candidates))), others]);
+            const others = allOf(readings.filter((_, other) => other !== place));
+            return allOf([anyWordOf(nearestWords(term, vocabularyOf(keys.filter(others)))), others]);
         });
-        return Object.assign(anyOf(withOneSlip), {foundTerms: foundTerms.filter(term => !mayBeMisspelt(term))});
+        return {matches: anyOf(withOneSlip), corrected: true};
     };
 }
 
@@ -133,7 +115,7 @@ export function createSearch<Item>(entries: readonly Searchable<Item>[]): Search
     const matcherFor = createMatchers(entries.map(({key}) => key));
 
     return text => {
-        const matches = matcherFor(text);
+        const {matches, corrected} = matcherFor(text);
         const typedNumber = readNumberSearch(text);
         const [first = ''] = searchTerms(text);
         const [startOfName, startOfWord] = [KEY_DIVIDER + first, ` ${first}`];
@@ -153,6 +135,7 @@ export function createSearch<Item>(entries: readonly Searchable<Item>[]): Search
                 (key.includes(startOfName) ? ranks.name : inside).push(item);
             }
         }
-        return ranks.exact.concat(ranks.part, ranks.name, ranks.word, ranks.rest);
+        const found = ranks.exact.concat(ranks.part, ranks.name, ranks.word, ranks.rest);
+        return corrected && found.length > 0 ? Object.assign(found, {correctedFrom: text}) : found;
     };
 }

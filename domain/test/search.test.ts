@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
-import {createMatchers, createSearch, customerSearchKey, type Search, searchKey} from '../src';
+import {createSearch, customerSearchKey, type Search, searchKey} from '../src';
 
 const CUSTOMERS = [
     ['100% Feed_Store', 'Market Road', '95555 66666'],
@@ -58,7 +58,7 @@ const CASES: [string, string, string[]][] = [
     ['nothing when one word is nowhere', 'lake zzzzzz', []],
 ];
 for (const [name, text, found] of CASES) {
-    test(`search: ${name}`, () => assert.deepEqual(search(text), found));
+    test(`search: ${name}`, () => assert.deepEqual([...search(text)], found));
 }
 
 test('a SKU is found however it is hyphenated', () => {
@@ -71,16 +71,17 @@ test('a SKU is found however it is hyphenated', () => {
 test('a misspelling is corrected even when it spells a word of another record', () => {
     const found = among('belapur broilers shiramwada', 'belpur dairy kolhalli', 'ganesh dairy shiramwada');
     assert.deepEqual(found('belpur'), ['belpur dairy kolhalli']);
-    assert.deepEqual(found('belpur broilers'), ['belapur broilers shiramwada']);
-    assert.deepEqual(found('shiramwada belpur'), ['belapur broilers shiramwada']);
+    assert.deepEqual([...found('belpur broilers')], ['belapur broilers shiramwada']);
+    assert.deepEqual([...found('shiramwada belpur')], ['belapur broilers shiramwada']);
     assert.deepEqual(found('ganesh kolhalli'), []);
 });
 
-test('keys added since count both as matches and as spellings', () => {
-    const [old, added] = [searchKey('Belapur Dairy'), searchKey('Belpur Hatchery')];
-    const matcherFor = createMatchers([old]);
-    assert.deepEqual([old, added].filter(matcherFor('belpur', [added])), [added]);
-    assert.deepEqual([old, added].filter(matcherFor('hatchry', [added])), [added]);
+test('only what was found by another spelling says what it was corrected from', () => {
+    assert.deepEqual(
+        ['Sunrse', 'tradrs lake', 'sunrise', 'cafe creme', 'zzzzzz', ''].map(text => search(text).correctedFrom),
+        ['Sunrse', 'tradrs lake', undefined, undefined, undefined, undefined],
+    );
+    assert.equal(among('belapur broilers', 'belpur dairy')('belpur broilers').correctedFrom, 'belpur broilers');
 });
 
 test('the start of a name comes before the start of a word, and that before the middle', () => {
@@ -110,5 +111,5 @@ test('an exact order number comes first, then numbers that end so, then customer
         assert.deepEqual(found(text), ['SO-2026-00123'], text);
     }
     assert.deepEqual(found('DN-2026'), []);
-    assert.deepEqual(found('sunrse'), ['SO-2027-00230', 'SO-2027-00023']);
+    assert.deepEqual([...found('sunrse')], ['SO-2027-00230', 'SO-2027-00023']);
 });

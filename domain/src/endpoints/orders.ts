@@ -1,4 +1,4 @@
-import {pageOf} from '../entities/common';
+import {pageOf, searched} from '../entities/common';
 import {listedOrder, orderDetail} from '../entities/orders';
 import {amendment, goodsReturn, newOrder, orderQuery, reasonForChange} from '../requests/orders';
 import type {Endpoint} from './endpoint';
@@ -10,7 +10,7 @@ export const ORDER_ENDPOINTS = {
         path: '/orders',
         action: 'order.read',
         query: orderQuery,
-        reply: pageOf(listedOrder),
+        reply: pageOf(listedOrder).extend(searched),
         outdatedBy: ['order.changed', 'customer.changed'],
     },
     getOrder: {

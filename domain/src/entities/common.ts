@@ -9,6 +9,11 @@ export interface Page<Item> {
     nextCursor: string | null;
 }
 
+/** What a list that can be searched adds to its page. */
+export const searched = {
+    correctedFrom: z.string().optional().describe('The search, if it matched nothing and similar spellings were used'),
+};
+
 export function pageOf<Item extends z.ZodType>(
     item: Item,
 ): z.ZodObject<{items: z.ZodArray<Item>; nextCursor: z.ZodNullable<z.ZodString>}> {

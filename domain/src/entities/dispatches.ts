@@ -1,6 +1,6 @@
 import {z} from 'zod';
 import {productLabel} from './catalogue';
-import {figure, id, instant, pageOf} from './common';
+import {figure, id, instant, pageOf, searched} from './common';
 
 export const calendarDay = z.string().describe("A day in the company's time zone, such as 2027-01-08");
 
@@ -53,6 +53,7 @@ export const dayTotal = cargo.extend({day: calendarDay});
 export type DayTotal = z.infer<typeof dayTotal>;
 
 export const dispatchPage = pageOf(dispatch).extend({
+    ...searched,
     days: z
         .array(dayTotal)
         .describe('For each day on this page, all that left on it and fits the search, apart from what was undone'),

@@ -1,5 +1,5 @@
 import {z} from 'zod';
-import {figure, id, instant, pageOf} from './common';
+import {figure, id, instant, pageOf, searched} from './common';
 
 export const PAYMENT_METHODS = ['cash', 'bank', 'cheque', 'upi'] as const;
 export type PaymentMethod = (typeof PAYMENT_METHODS)[number];
@@ -58,6 +58,7 @@ export const paymentDay = z.object({
 export type PaymentDay = z.infer<typeof paymentDay>;
 
 export const paymentPage = pageOf(payment).extend({
+    ...searched,
     days: z.array(paymentDay).describe('The whole of each day that is on this page. Empty for a search'),
 });
 export type PaymentPage = z.infer<typeof paymentPage>;

@@ -42,5 +42,5 @@ export const newLoad = write.extend({
 
 export const dispatchQuery = stockQuery.extend({
     limit: stockQuery.shape.limit.unwrap().default(REGISTER_PAGE_SIZE),
-    q: blankable(text).describe("A vehicle, what finds the customer, or the dispatch's or order's number"),
+    q: blankable(text).describe("A vehicle, a driver, what finds the customer, or the dispatch's or order's number"),
 });

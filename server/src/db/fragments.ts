@@ -35,25 +35,20 @@ export function unindexed(column: string): RawBuilder<string> {
     return sql`(${sql.ref(column)} || '')`;
 }
 
-/** The same test, hidden from the indexes, and taken by PostgreSQL to pass most rows, so that it reads them in order. */
-export function likely(condition: Condition): Condition {
-    return sql`(case when ${condition} then 1 else 0 end) + 0 <> 0`;
+/** The same test, hidden from the indexes. */
+export function rowByRow(condition: Condition): Condition {
+    return sql`(${condition}) is true`;
 }
 
-/**
- * The first rows, by id, of several index ranges that are each in the order of id. Both engines merge the ranges and
- * stop at the limit, where an IN over the same values would read and sort them all. Unless the index `covers` all
- * that is read and tested, each range needs the limit too, or PostgreSQL plans to read the whole of it.
- */
-export function mergedRanges<Row>(
-    table: string,
-    columns: (keyof Row & string)[],
-    ranges: Condition[],
-    {direction, limit, covers = true}: {direction: Direction; limit: number; covers?: boolean},
-): RawBuilder<Row> {
-    const list = columns.map(column => `"${column}"`).join();
-    const [head, order] = [sql.raw(`select ${list} from (select ${list} from "${table}"`), `order by id ${direction}`];
-    const tail = sql.raw(covers ? order : `${order} limit ${limit}`);
-    const parts = ranges.map(range => sql`${head} where ${range} ${tail}) part`);
-    return sql`${sql.join(parts, sql` union all `)} ${sql.raw(order)} limit ${rowLimit(limit)}`;
+export function allHold(conditions: readonly Condition[]): Condition {
+    return sql`(${sql.join(conditions, sql` and `)})`;
+}
+
+export function anyHolds(conditions: readonly Condition[]): Condition {
+    return sql`(${sql.join(conditions, sql` or `)})`;
+}
+
+/** That the column has one of the values, as a choice for `anyHolds`. With no values there is no such choice. */
+export function among(column: string, values: readonly string[]): Condition[] {
+    return values.length > 0 ? [sql`${sql.ref(column)} in ${oneOf(values)}`] : [];
 }

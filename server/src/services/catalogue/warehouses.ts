@@ -58,6 +58,11 @@ export function selectWarehousesIn(db: Db, scope: Scope): SelectQueryBuilder<Tab
         .where(scope.column === 'warehouseId' ? 'id' : 'companyId', '=', scope.id);
 }
 
+/** The warehouses in `scopeOf`. */
+export async function warehouseIdsFor(call: Call, asked?: string | null): Promise<string[]> {
+    return (await selectWarehousesIn(call.db, await scopeOf(call, asked)).execute()).map(row => row.id);
+}
+
 async function replay(call: Call, id: string): Promise<Warehouse> {
     return toWarehouse(await findWarehouse(call, id));
 }

@@ -1,5 +1,7 @@
+import {sql} from 'kysely';
 import {DateTime} from 'luxon';
 import {LruMap} from 'toad-cache';
+import type {Condition} from '../../db/fragments';
 import {idBoundary} from '../../db/ids';
 import type {Call} from './call';
 
@@ -17,6 +19,11 @@ export function localYear(call: Pick<Call, 'now' | 'company'>): bigint {
 export interface IdRange {
     after: string;
     before: string;
+}
+
+export function madeWithin(table: string, {after, before}: IdRange): Condition {
+    const id = sql.ref(`${table}.id`);
+    return sql`${id} > ${after} and ${id} < ${before}`;
 }
 
 /** The ids of records made on the day of `local`, in its time zone. */

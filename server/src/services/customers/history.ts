@@ -1,10 +1,10 @@
 import type {Call} from '../core/call';
+import {firstIds} from '../core/finding';
 import type {CustomerRow} from '../directory/records';
-import {firstOrders} from '../orders/finding/ranges';
+import {ordersWhere} from '../orders/finding/filter';
 
-export async function latestOrderIds({db, company}: Call, customerId: string, count: number): Promise<string[]> {
-    const scope = {column: 'companyId', id: company.id} as const;
-    return (await firstOrders(db, {scope, customerId, direction: 'desc'}, count)).map(order => order.id);
+export function latestOrderIds(call: Call, customerId: string, count: number): Promise<string[]> {
+    return firstIds(call, ordersWhere({customerId}), count);
 }
 
 /** What keeps a customer from being deleted, if anything does. */

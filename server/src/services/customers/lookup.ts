@@ -6,7 +6,7 @@ import type {Call, Query} from '../core/call';
 import {mapPage, nameCursor, pageByName, pageFrom, readCursor} from '../core/paging';
 import {type CustomerRow, findCustomerRow, selectCustomers, toCustomer} from '../directory/records';
 import {searchCustomers} from '../directory/search';
-import {compareByName, take} from '../directory/searchIndex';
+import {compareByName} from '../directory/searchIndex';
 import {historyOf, latestOrderIds} from './history';
 
 const ORDERS_THAT_SET_HABITS = 20;
@@ -22,16 +22,14 @@ export const listCustomers: Query<'listCustomers'> = async (call, {q, phone, ids
 
     const [sortKey = '', id = ''] = cursor ? readCursor(cursor, 2) : [];
     const number = phone && nationalNumber(phone);
-    const matches = (await searchCustomers(call, q ?? number ?? '')).matches({sortKey, id});
+    const {entries, correctedFrom} = await searchCustomers(call, q ?? number ?? '');
     const wanted = ids && new Set(ids);
-    const rest = take(
-        matches,
-        limit + 1,
-        match => (wanted?.has(match.id) ?? true) && (!phone || (!!number && match.phone === number)),
-    );
+    const rest = entries
+        .filter(match => (wanted?.has(match.id) ?? true) && (!phone || (!!number && match.phone === number)))
+        .filter(match => compareByName(match, {sortKey, id}) > 0);
     const {items, nextCursor} = pageFrom(rest, limit, nameCursor);
     const rows = await customers.where('id', 'in', anyOf(items.map(match => match.id))).execute();
-    return {items: rows.sort(compareByName).map(toCustomer), nextCursor};
+    return {items: rows.sort(compareByName).map(toCustomer), nextCursor, correctedFrom};
 };
 
 async function usualProductIds({db}: Call, orderIds: string[]): Promise<string[]> {

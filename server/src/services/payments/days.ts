@@ -1,10 +1,10 @@
 import {PAYMENT_METHODS, type PaymentDay} from '@feed-erp/domain';
 import {DateTime} from 'luxon';
 import {toFigure} from '../../db/values';
-import {idsOfDay, localTime} from '../core/calendar';
+import {idsOfDay, localTime, madeWithin} from '../core/calendar';
 import type {Call} from '../core/call';
+import type {History} from '../core/finding';
 import {groupBy} from '../core/lists';
-import {fitting, type PaymentFilter} from './filter';
 import type {PaymentRow} from '../orders/records/payments';
 
 type Subtotal = Pick<PaymentRow, 'method' | 'byMemberId' | 'byName' | 'amount'>;
@@ -28,13 +28,13 @@ function toDay(date: string, rows: readonly Subtotal[]): PaymentDay {
     return {date, total: totalOf(rows), byMethod: byMethodOf(rows), byCollector};
 }
 
-function wholeDay({db, company}: Call, filter: PaymentFilter, date: string): Promise<Subtotal[]> {
-    const {after, before} = idsOfDay(DateTime.fromISO(date, {zone: company.timeZone}));
+function wholeDay({db, company}: Call, {owner}: History, date: string): Promise<Subtotal[]> {
+    const day = idsOfDay(DateTime.fromISO(date, {zone: company.timeZone}));
     const sums = db
         .selectFrom('payments')
         .select(({fn}) => ['method', 'byMemberId', fn.sum<bigint>('amount').as('amount')])
-        .where(fitting({...filter, before}))
-        .where('id', '>', after)
+        .where(owner)
+        .where(madeWithin('payments', day))
         .where('reversedAt', 'is', null)
         .groupBy(['method', 'byMemberId']);
     return db
@@ -45,16 +45,12 @@ function wholeDay({db, company}: Call, filter: PaymentFilter, date: string): Pro
 }
 
 /** The totals of the whole of each day on a page. Only its first and last days can run on to another. */
-export async function paymentDays(
-    call: Call,
-    filter: PaymentFilter,
-    page: readonly PaymentRow[],
-): Promise<PaymentDay[]> {
+export async function paymentDays(call: Call, payments: History, page: readonly PaymentRow[]): Promise<PaymentDay[]> {
     const byDate = groupBy(page, ({at}) => localTime({now: new Date(at), company: call.company}).toISODate() ?? '');
     const days: PaymentDay[] = [];
     for (const [date, rows] of byDate) {
         const atEdge = days.length === 0 || days.length === byDate.size - 1;
-        days.push(toDay(date, atEdge ? await wholeDay(call, filter, date) : rows.filter(row => !row.reversedAt)));
+        days.push(toDay(date, atEdge ? await wholeDay(call, payments, date) : rows.filter(row => !row.reversedAt)));
     }
     return days;
 }

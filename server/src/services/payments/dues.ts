@@ -15,8 +15,9 @@ import {sql} from 'kysely';
 import {anyOf} from '../../db/fragments';
 import {toFigure} from '../../db/values';
 import type {Call, Query} from '../core/call';
+import {firstIds} from '../core/finding';
 import {type CustomerRow, findCustomerRow, toCustomer} from '../directory/records';
-import {firstOrders} from '../orders/finding/ranges';
+import {ordersWhere} from '../orders/finding/filter';
 import {ordersWithIds} from '../orders/records/orders';
 import {unallocatedPayments} from '../orders/records/payments';
 import {DEBT_LABELS} from './wording';
@@ -27,12 +28,8 @@ const FIRST_BATCH = 10;
 /** Oldest first, which is the opening balance and then the order of ids. */
 async function duesOf(call: Call, customer: CustomerRow, limit: number): Promise<Due[]> {
     const {id: customerId, openingBalance, openingUnallocated, createdAt} = customer;
-    const scope = {column: 'companyId', id: call.company.id} as const;
-    const unpaid = await firstOrders(call.db, {scope, customerId, unpaid: true, direction: 'asc'}, limit);
-    const orders = await ordersWithIds(
-        call,
-        unpaid.map(order => order.id),
-    );
+    const unpaid = await firstIds(call, ordersWhere({customerId, unpaid: true, direction: 'asc'}), limit);
+    const orders = await ordersWithIds(call, unpaid);
     const refunds = (await unallocatedPayments(call, customerId)).filter(row => row.unallocated < 0n);
     const other = (kind: Exclude<DebtKind, 'order'>, id: string, at: string, total: bigint, due: bigint): Due => {
         return {kind, id, label: DEBT_LABELS[kind], at, total: toFigure(total), balanceDue: toFigure(due)};

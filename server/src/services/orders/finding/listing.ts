@@ -1,15 +1,17 @@
 import {isOpen, type ListedOrder, OPEN_STATUSES, type Order} from '@feed-erp/domain';
 import {sql} from 'kysely';
-import {anyOf, type Condition} from '../../../db/fragments';
+import {anyHolds, anyOf, type Condition, rowByRow} from '../../../db/fragments';
 import {toFigure} from '../../../db/values';
 import {findProduct} from '../../catalogue/products';
-import {scopeOf} from '../../catalogue/warehouses';
+import {warehouseIdsFor} from '../../catalogue/warehouses';
 import {todaysIds} from '../../core/calendar';
 import type {Call, Query} from '../../core/call';
+import {firstIds, firstMatching, type History, narrowed} from '../../core/finding';
 import {pageFrom, readIdCursor} from '../../core/paging';
 import {findCustomer} from '../../directory/records';
-import {firstListed, following, type OrderFilter} from './ranges';
+import {searchCustomers} from '../../directory/search';
 import {ordersWithIds} from '../records/orders';
+import {ordersWhere} from './filter';
 import {searchOrders} from './search';
 
 /** A scalar subquery, which neither planner turns into a scan of all the lines. */
@@ -29,31 +31,47 @@ async function withReservedQty({db}: Call, orders: Order[], productId: string): 
     return orders.map(order => ({...order, reservedQty: reserved.get(order.id)}));
 }
 
-export const listOrders: Query<'listOrders'> = async (call, query) => {
-    const {customerId, q, limit} = query;
-    const productId = query.productId && (await findProduct(call, query.productId)).id;
-    const filter: OrderFilter = {
-        scope: await scopeOf(call, query.warehouseId),
-        direction: query.sort === 'oldest' ? 'asc' : 'desc',
-        customerId: customerId && (await findCustomer(call, customerId)).id,
-        statuses: productId ? (query.status ?? OPEN_STATUSES).filter(isOpen) : query.status,
-        unpaid: query.unpaid,
-        memberId: query.mine ? call.member.id : undefined,
-        conditions: productId ? [reserves(productId)] : [],
-        ...(query.today && todaysIds(call)),
-    };
-    const afterId = readIdCursor(query.cursor);
-    if (filter.statuses?.length === 0) {
-        return {items: [], nextCursor: null};
-    }
-    const keys = q
-        ? await searchOrders(call, filter, q, {afterId, limit: limit + 1})
-        : await firstListed(call, following(filter, afterId), limit + 1);
+/** An order is a member's if they booked it, or if its customer is theirs. */
+function ownedBy(memberId: string): Condition[] {
+    return [
+        sql`"salesMemberId" = ${memberId}`,
+        sql`"customerId" in (select id from customers where customers."salesMemberId" = ${memberId})`,
+    ];
+}
 
-    const {items, nextCursor} = pageFrom(keys, limit, key => key.id);
-    const orders = await ordersWithIds(
-        call,
-        items.map(key => key.id),
-    );
-    return {items: productId ? await withReservedQty(call, orders, productId) : orders, nextCursor};
+async function filtered(call: Call, query: Parameters<Query<'listOrders'>>[1]): Promise<History> {
+    const {customerId, productId, status, today} = query;
+    const orders = ordersWhere({
+        warehouseIds: await warehouseIdsFor(call, query.warehouseId),
+        customerId: customerId && (await findCustomer(call, customerId)).id,
+        statuses: productId ? (status ?? OPEN_STATUSES).filter(isOpen) : status,
+        unpaid: query.unpaid,
+        booked: today ? todaysIds(call) : undefined,
+        direction: query.sort === 'oldest' ? 'asc' : 'desc',
+    });
+    orders.short ||= Boolean(today);
+    return productId ? narrowed(orders, reserves((await findProduct(call, productId)).id)) : orders;
+}
+
+export const listOrders: Query<'listOrders'> = async (call, query) => {
+    const {productId, q, limit} = query;
+    const all = await filtered(call, query);
+    const mine = query.mine && ownedBy(call.member.id);
+    const page = [limit + 1, readIdCursor(query.cursor)] as const;
+    const customers = q ? await searchCustomers(call, q) : undefined;
+    let ids: string[];
+    if (q && customers) {
+        const listed = mine ? narrowed(all, rowByRow(anyHolds(mine))) : all;
+        ids = await searchOrders(call, listed, {typed: q, customerIds: customers.ids}, ...page);
+    } else {
+        ids = await (mine ? firstMatching(call, all, mine, ...page) : firstIds(call, all, ...page));
+    }
+
+    const {items, nextCursor} = pageFrom(ids, limit, id => id);
+    const orders = await ordersWithIds(call, items);
+    return {
+        items: productId ? await withReservedQty(call, orders, productId) : orders,
+        nextCursor,
+        correctedFrom: customers?.correctedFrom,
+    };
 };

@@ -1,10 +1,11 @@
 import {type Figure, ORDER_STATUSES} from '@feed-erp/domain';
 import {toFigure} from '../../../db/values';
-import {scopeOf} from '../../catalogue/warehouses';
+import {warehouseIdsFor} from '../../catalogue/warehouses';
 import {todaysIds} from '../../core/calendar';
 import type {Call} from '../../core/call';
-import {knownWeightWithin, warehouseIdsIn} from './dispatchRanges';
-import {sumOrders} from './ranges';
+import {cargoWithin} from './cargo';
+import {measureOrders} from './filter';
+import {registerOf} from './register';
 
 export interface TodaysTrade {
     ordersToday: number;
@@ -14,10 +15,12 @@ export interface TodaysTrade {
 
 /** Leaves out cancelled orders, undone dispatches, and bags whose weight is unknown. */
 export async function todaysTrade(call: Call): Promise<TodaysTrade> {
-    const scope = await scopeOf(call, null);
+    const warehouseIds = await warehouseIdsFor(call);
     const today = todaysIds(call);
-    const statuses = ORDER_STATUSES.filter(status => status !== 'cancelled');
-    const {count, total} = await sumOrders(call.db, {scope, statuses, direction: 'asc', ...today});
-    const dispatchedTodayKg = await knownWeightWithin(call, await warehouseIdsIn(call, scope), today);
-    return {ordersToday: Number(count), bookedToday: toFigure(total), dispatchedTodayKg};
+    const orders = {warehouseIds, booked: today, statuses: ORDER_STATUSES.filter(status => status !== 'cancelled')};
+    return {
+        ordersToday: Number(await measureOrders(call, orders, 'count(*)')),
+        bookedToday: toFigure(await measureOrders(call, orders, 'sum(total)')),
+        dispatchedTodayKg: (await cargoWithin(call, registerOf(warehouseIds), today)).knownKg,
+    };
 }

@@ -1,6 +1,7 @@
 import {formatQuantity, LIMITS, Problem, quantity} from '@feed-erp/domain';
+import {warehouseIdsFor} from '../../catalogue/warehouses';
 import type {File, ReadAsCaller} from '../../core/call';
-import {countOrders} from '../../orders/finding/ranges';
+import {measureOrders} from '../../orders/finding/filter';
 import {balancesSheet, stockSheet} from './positionSheets';
 import {spanOf} from './span';
 import {dispatchesSheet, ordersSheet, paymentsSheet} from './tradeSheets';
@@ -10,10 +11,11 @@ import {writeWorkbook} from './workbook';
 const underWay = new Map<string, Promise<unknown>>();
 
 export async function exportDays(read: ReadAsCaller, days: {from: string; to: string}): Promise<File> {
-    const {companyId, span} = await read(async ({db, company}) => {
+    const {companyId, span} = await read(async call => {
+        const {company} = call;
         const ofDays = spanOf(days, company.timeZone);
-        const scope = {column: 'companyId', id: company.id} as const;
-        if ((await countOrders(db, {scope, direction: 'asc', ...ofDays})) > LIMITS.exportOrders) {
+        const orders = {warehouseIds: await warehouseIdsFor(call), booked: ofDays};
+        if ((await measureOrders(call, orders, 'count(*)')) > LIMITS.exportOrders) {
             const most = formatQuantity(quantity.parse(LIMITS.exportOrders));
             throw new Problem('too_large', `An export can have ${most} orders at most. Choose fewer days.`);
         }

@@ -1,9 +1,11 @@
 import {dispatchNumber, lineTotal, PAYMENT_METHOD_NAMES, STANDING_NAMES, standingsOf, weightOf} from '@feed-erp/domain';
-import {sql} from 'kysely';
-import {anyOf, type Condition, mergedRanges, rowLimit} from '../../../db/fragments';
+import {anyOf, oneOf, rowLimit} from '../../../db/fragments';
 import {toFigure, toFigureOrNull} from '../../../db/values';
+import {warehouseIdsFor} from '../../catalogue/warehouses';
+import {madeWithin} from '../../core/calendar';
 import type {ReadAsCaller} from '../../core/call';
-import {firstOrders} from '../../orders/finding/ranges';
+import {firstIds} from '../../core/finding';
+import {ordersWhere} from '../../orders/finding/filter';
 import {HAS_RETURNS, numberOf} from '../../orders/records/orders';
 import {asNumber, inBatches, type Span} from './span';
 import type {SheetToWrite} from './workbook';
@@ -32,14 +34,15 @@ export function ordersSheet(read: ReadAsCaller, {after: start, before, wallClock
             {header: 'Town', kind: 'word'},
             {header: 'Warehouse', kind: 'word'},
         ],
-        batches: inBatches(read, start, async ({db, company}, after) => {
-            const scope = {column: 'companyId', id: company.id} as const;
-            const keys = await firstOrders(
-                db,
-                {scope, direction: 'asc', after, before},
-                ROWS_AT_ONCE / LINES_OF_AN_ORDER,
-            );
-            const ids = anyOf(keys.map(({id}) => id));
+        batches: inBatches(read, start, async (call, after) => {
+            const {db} = call;
+            const rest = ordersWhere({
+                warehouseIds: await warehouseIdsFor(call),
+                booked: {after, before},
+                direction: 'asc',
+            });
+            const orderIds = await firstIds(call, rest, ROWS_AT_ONCE / LINES_OF_AN_ORDER);
+            const ids = anyOf(orderIds);
             const orders = await db
                 .selectFrom('orders')
                 .innerJoin('customers', 'customers.id', 'orders.customerId')
@@ -84,7 +87,7 @@ export function ordersSheet(read: ReadAsCaller, {after: start, before, wallClock
                 const figures = billed ? [asNumber(order.discount), asNumber(order.total)] : [null, null];
                 return first ? [...row, ...figures, order.locality, order.warehouse] : row;
             });
-            return {rows, next: keys.at(-1)?.id};
+            return {rows, next: orderIds.at(-1)};
         }),
     };
 }
@@ -105,20 +108,17 @@ export function dispatchesSheet(read: ReadAsCaller, {after: start, before, wallC
             {header: 'Kg sent', kind: 'quantity'},
             {header: 'Returned', kind: 'quantity'},
         ],
-        batches: inBatches(read, start, async ({db, company}, after) => {
-            const warehouses = await db
-                .selectFrom('warehouses')
+        batches: inBatches(read, start, async (call, after) => {
+            const {db} = call;
+            const keys = await db
+                .selectFrom('stockMovements')
                 .select('id')
-                .where('companyId', '=', company.id)
+                .where('warehouseId', 'in', oneOf(await warehouseIdsFor(call)))
+                .where(madeWithin('stockMovements', {after, before}))
+                .orderBy('id')
+                .limit(rowLimit(ROWS_AT_ONCE))
                 .execute();
-            const ranges = warehouses.map(
-                ({id}): Condition => sql`"warehouseId" = ${id} and id > ${after} and id < ${before}`,
-            );
-            const merged = mergedRanges<{id: string}>('stockMovements', ['id'], ranges, {
-                direction: 'asc',
-                limit: ROWS_AT_ONCE,
-            });
-            const ids = (await merged.execute(db)).rows.map(({id}) => id);
+            const ids = keys.map(({id}) => id);
             const moves = await db
                 .selectFrom('stockMovements as move')
                 .innerJoin('orders', 'orders.id', 'move.orderId')
