@@ -95,6 +95,10 @@ export const orderDetail = order.extend({
     payments: z.array(payment),
     timeline: z.array(timelineEntry).describe('Oldest first'),
     abridged: z.literal(true).optional().describe('Its history is too long for one reply, which gives the latest'),
+    historyAfter: z
+        .number()
+        .optional()
+        .describe('With newHistoryOnly: the history is what the write added to this revision'),
 });
 export type OrderDetail = z.infer<typeof orderDetail>;
 

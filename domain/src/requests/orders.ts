@@ -45,6 +45,10 @@ export const revision = z
     .int('Must be a whole number')
     .describe('The revision that the user saw. Any other is refused');
 
+export const newHistoryOnly = flag
+    .optional()
+    .describe("The reply may leave out each order's earlier history, and then has historyAfter");
+
 /** What a booking and an amendment may both say. */
 const terms = {
     discount: blankable(amountOrZero),
@@ -65,6 +69,7 @@ export const newOrder = orderForm.extend({
 /** What is left out stays as it is. */
 export const amendment = write.extend({
     expectedRevision: revision,
+    newHistoryOnly,
     warehouseId: recordId.optional(),
     lines: bookingLines.optional().describe('The whole order, each line with its new full quantity'),
     ...terms,

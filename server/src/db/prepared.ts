@@ -18,7 +18,8 @@ export type ById = Given<{id: string}>;
 
 type Insert<Table extends keyof Tables> = InsertQueryBuilder<Tables, Table, InsertResult>;
 
-const KEPT_ROW_COUNTS = 16;
+/** Of one query: its counts of rows, or its sets of names. */
+const KEPT_SHAPES = 64;
 /** Keeps a statement within the 32,766 parameters that SQLite takes. */
 const ROWS_AT_ONCE = 500;
 
@@ -43,17 +44,17 @@ function standInsFor<Values extends object>(values: Values, row: number): Given<
 
 function preparedForRows<Values extends object, Row>(
     build: (db: Db, given: Given<Values>[]) => Compilable<Row>,
-): (db: Db, rows: readonly Values[]) => Promise<QueryResult<Row>> {
+): (db: Db, rows: readonly Values[], shape: string | number) => Promise<QueryResult<Row>> {
     const dialects = new WeakMap<object, LruMap<CompiledQuery<Row>>>();
-    return (db, rows) => {
+    return (db, rows, shape) => {
         const dialect = db.getExecutor().adapter;
         let kept = dialects.get(dialect);
         if (!kept) {
-            dialects.set(dialect, (kept = new LruMap(KEPT_ROW_COUNTS)));
+            dialects.set(dialect, (kept = new LruMap(KEPT_SHAPES)));
         }
-        let query = kept.get(rows.length);
+        let query = kept.get(shape);
         if (!query) {
-            kept.set(rows.length, (query = build(db, rows.map(standInsFor)).compile()));
+            kept.set(shape, (query = build(db, rows.map(standInsFor)).compile()));
         }
         const parameters = query.parameters.map(each => (each instanceof Slot ? each.valueIn(rows) : each));
         return db.executeQuery({...query, parameters});
@@ -62,13 +63,13 @@ function preparedForRows<Values extends object, Row>(
 
 /**
  * A query that is built and compiled once, for paths as hot as a booking: Kysely takes longer to build a simple query
- * than SQLite takes to run it. Every call must give the same names.
+ * than SQLite takes to run it. It is built again for each other set of names that it is given.
  */
 export function prepared<Values extends object, Row>(
     build: (db: Db, given: Given<Values>) => Compilable<Row>,
 ): (db: Db, values: Values) => Promise<Row[]> {
     const run = preparedForRows<Values, Row>((db, [given]) => build(db, given as Given<Values>));
-    return async (db, values) => (await run(db, [values])).rows;
+    return async (db, values) => (await run(db, [values], Object.keys(values).join())).rows;
 }
 
 /** The same for inserting any number of whole rows. It gives how many were written. */
@@ -82,7 +83,8 @@ export function preparedInsert<Table extends keyof Tables>(
     return async (db, rows) => {
         let written = 0;
         for (let start = 0; start < rows.length; start += ROWS_AT_ONCE) {
-            written += Number((await run(db, rows.slice(start, start + ROWS_AT_ONCE))).numAffectedRows);
+            const batch = rows.slice(start, start + ROWS_AT_ONCE);
+            written += Number((await run(db, batch, batch.length)).numAffectedRows);
         }
         return written;
     };

@@ -92,7 +92,7 @@ async function executeWrite(
     const once = (apply?: (call: WriteCall) => Promise<unknown>): Promise<Outcome> =>
         runtime.store.write(caller.companyId, async (db, publish) => {
             const opened = await openCall(runtime, db, caller, endpoint.action);
-            const call = {publish, newRecordId: apply ? newId(opened.now) : NOTHING_SAVED, ...opened};
+            const call = {...opened, publish, newRecordId: apply ? newId(opened.now) : NOTHING_SAVED};
             const id = pathIdOf(invocation);
             const savedId = await claim(call, id ? `${name} ${id}` : name, clientRequestId);
             return savedId

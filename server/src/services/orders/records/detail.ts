@@ -98,6 +98,14 @@ export async function withHistory(call: Call, order: OrderWithLines): Promise<Or
     return detail;
 }
 
+/** An order as a write leaves it, with the entries that the write added to its timeline. */
+export type Written<Each = OrderWithLines> = Each & Pick<OrderDetail, 'timeline'>;
+
+/** For a client that has the revision before this write. It reads nothing. */
+export function withNewHistory(order: Written, dispatches: Dispatch[] = []): OrderDetail {
+    return {...order, dispatches, payments: [], historyAfter: order.revision - 1};
+}
+
 /** In the order of `ids`. Refuses them all unless the member may read each. */
 export async function findOrderDetails(call: Call, ids: readonly string[]): Promise<OrderDetail[]> {
     const orders = await ordersWithLines(call, ids);

@@ -61,7 +61,7 @@ export function lineRow(line: OrderLine, warehouseId: string, removed: boolean):
 
 export const insertOrders = preparedInsert('orders');
 
-const updates = new Map<string, (db: Db, values: {id: string}) => Promise<unknown>>();
+const setColumns = prepared((db, {id, ...columns}: ById) => db.updateTable('orders').set(columns).where('id', '=', id));
 
 /** Sets only the columns that differ, since SQLite rewrites the indexes of every column that is named. */
 export async function updateOrder(db: Db, before: Order, after: Order): Promise<void> {
@@ -69,15 +69,9 @@ export async function updateOrder(db: Db, before: Order, after: Order): Promise<
     const changed = Object.entries(changeableColumns(after)).filter(
         ([name, value]) => value !== was[name as keyof ChangeableColumns],
     );
-    if (changed.length === 0) {
-        return;
+    if (changed.length > 0) {
+        await setColumns(db, {id: after.id, ...Object.fromEntries(changed)});
     }
-    const names = changed.map(([name]) => name).join();
-    const update =
-        updates.get(names) ??
-        prepared((on, {id, ...columns}: ById) => on.updateTable('orders').set(columns).where('id', '=', id));
-    updates.set(names, update);
-    await update(db, {id: after.id, ...Object.fromEntries(changed)});
 }
 
 export const upsertLines = preparedInsert('orderLines', insert =>
