@@ -1,7 +1,7 @@
-import {isTimeZone} from '@feed-erp/domain';
-import {type RawTimeZone, rawTimeZones} from '@vvo/tzdb';
+import {isTimeZone, searchKey} from '@feed-erp/domain';
+import type {RawTimeZone} from '@vvo/tzdb';
 import {FixedOffsetZone} from 'luxon';
-import {type ReactElement, useMemo, useState} from 'react';
+import {type ReactElement, useEffect, useState} from 'react';
 import {useController} from 'react-hook-form';
 import {FlatList} from 'react-native';
 import {Button} from '../../components/Button';
@@ -9,18 +9,27 @@ import {FieldFrame} from '../../components/Fields';
 import {EmptyBox} from '../../components/Layout';
 import {PickerPanel} from '../../components/PickerPanel';
 import {Row} from '../../components/Row';
+import {Spinner} from '../../containers/Loaded';
+import {loadTimeZones} from '../../device/timeZones';
 import {useSearch} from '../../hooks/useSearch';
 import {dotted} from '../../utils/formats';
 
+/** The country leads, so that "ind" ranks India above the zones of the Indian Ocean. */
 function zoneWords({name, countryName, mainCities}: RawTimeZone): string {
-    return [name.replace(/[/_]/g, ' '), countryName, ...mainCities].join(' ');
+    return [countryName, name.replace(/[/_]/g, ' '), ...mainCities].join(' ');
 }
 
-/** Those at the device's own offset come first. Hermes has no list of zones, so this one is the library's. */
-function zonesNearestFirst(): RawTimeZone[] {
+/** Those at the device's own offset come first. */
+function nearestFirst(zones: RawTimeZone[]): RawTimeZone[] {
     const deviceOffset = -new Date().getTimezoneOffset();
     const distance = (zone: RawTimeZone): number => Math.abs(zone.rawOffsetInMinutes - deviceOffset);
-    return [...rawTimeZones].sort((one, other) => distance(one) - distance(other));
+    return [...zones].sort((one, other) => distance(one) - distance(other));
+}
+
+/** A country's whole name puts it before those that only begin alike, as Niger before Nigeria. */
+function namedCountryFirst(zones: RawTimeZone[], text: string): RawTimeZone[] {
+    const typed = searchKey(text);
+    return [...new Set([...zones.filter(zone => searchKey(zone.countryName) === typed), ...zones])];
 }
 
 /** A phone may know a zone only by an older name, as Asia/Calcutta for Asia/Kolkata. */
@@ -29,10 +38,26 @@ function nameOnThisDevice({name, group}: RawTimeZone): string {
 }
 
 function Zones({text, onChoose}: {text: string; onChoose(name: string): void}): ReactElement {
+    const [zones, setZones] = useState<RawTimeZone[]>();
+    const [failed, setFailed] = useState(false);
+    const found = useSearch(zones, zoneWords, text);
+    useEffect(() => {
+        loadTimeZones().then(
+            all => setZones(nearestFirst(all)),
+            () => setFailed(true),
+        );
+    }, []);
+    if (!found) {
+        return failed ? (
+            <EmptyBox title="The time zones did not load" hint="Connect, and load this page again." />
+        ) : (
+            <Spinner />
+        );
+    }
     return (
         <FlatList
             key={text}
-            data={useSearch(useMemo(zonesNearestFirst, []), zoneWords, text)}
+            data={namedCountryFirst(found, text)}
             keyExtractor={({name}) => name}
             keyboardShouldPersistTaps="handled"
             ListEmptyComponent={<EmptyBox title="No time zone matches" hint="Try your country or a large city." />}
