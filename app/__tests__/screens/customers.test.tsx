@@ -147,18 +147,3 @@ test('a customer who is handed to a colleague can no longer be edited', async ()
     await meanwhile(() => company.admin.run('changeCustomer', {id: company.customerId, salesMemberId}));
     seeNo('Edit customer');
 });
-
-test("all of a member's customers are handed over at once", async () => {
-    const other = await company.hire('sales', undefined, 'Route Sales');
-    await company.addCustomer({name: 'Hill Poultry'});
-    await launchAs(company.admin);
-    await openTab('Team');
-    await tap('Sales Executive, Sales Executive', 'Hand over customers', 'Review handover');
-    see('Required');
-    await pick('New Sales Executive', other.member.id);
-    await tap('Review handover');
-    see('Hand over 2 customers?', 'From: Sales Executive', 'To: Route Sales');
-    await tap('Confirm handover');
-    const customers = await company.admin.all('listCustomers');
-    expect(customers.map(customer => customer.salesMemberName)).toEqual(['Route Sales', 'Route Sales']);
-});

@@ -9,6 +9,7 @@ import {useAll, useRead} from '../../hooks/useRead';
 import {useWriteForm} from '../../hooks/useWriteForm';
 import type {RouteProps} from '../../navigation/routes';
 import {counted} from '../../utils/formats';
+import {memberNames} from '../../utils/memberNames';
 import {salesChoices} from './salesChoices';
 
 const TITLE = 'Hand over customers';
@@ -23,7 +24,8 @@ export function HandoverScreen({route: {params}}: RouteProps<'Handover'>): React
 }
 
 function Form({memberId, members, count}: {memberId: string; members: Member[]; count: number}): ReactElement {
-    const nameOf = (wanted: string): string => members.find(({id}) => id === wanted)?.name ?? '';
+    const names = memberNames(members);
+    const nameOf = (id: string): string => names.get(id) ?? '';
     const customers = counted(count, 'customer');
     const form = useWriteForm({
         endpoint: 'handOverCustomers',

@@ -4,15 +4,14 @@ import {ScrollView} from 'react-native';
 import {ActionButton} from '../../containers/ActionButton';
 import {Button} from '../../components/Button';
 import {Block, Facts, Heading} from '../../components/Layout';
-import {useAsk} from '../../components/Questions';
 import {Loaded} from '../../containers/Loaded';
 import {Screen} from '../../containers/Screen';
-import {useAll, useRead} from '../../hooks/useRead';
+import {useAll} from '../../hooks/useRead';
 import {useWarehouses} from '../../hooks/useWarehouses';
 import {type RouteProps, useAppNavigation} from '../../navigation/routes';
-import {counted} from '../../utils/formats';
 import {DEACTIVATED_TAG} from '../../utils/labels';
 import {ResetCodeSection} from './ResetCodeSection';
+import {useHandoverOffer} from './useHandoverOffer';
 
 export function MemberScreen({route: {params}}: RouteProps<'Member'>): ReactElement {
     const read = useAll('listMembers', {});
@@ -31,15 +30,11 @@ function Details({member}: {member: Member}): ReactElement {
     const {id, name, email, role, active} = member;
     const navigation = useAppNavigation();
     const warehouse = useWarehouses().nameOf(member.warehouseId);
-    const ask = useAsk();
-    const customerCount = useRead('countCustomersOf', {id}).data?.count ?? 0;
-    const customers = counted(customerCount, 'customer');
+    const {hasCustomers, offerHandover} = useHandoverOffer(id);
     const handOver = (): void => navigation.navigate('Handover', {memberId: id});
 
-    async function offerHandover(saved: Member): Promise<void> {
-        const text = `${name} is deactivated, and is still the Sales Executive of ${customers}.`;
-        const question = {title: 'Hand their customers over?', text, confirm: 'Hand over', dismiss: 'Later'};
-        if (!saved.active && customerCount > 0 && (await ask(question))) {
+    async function onSaved(saved: Member): Promise<void> {
+        if (!saved.active && (await offerHandover(`${name} is deactivated`))) {
             handOver();
         }
     }
@@ -59,7 +54,7 @@ function Details({member}: {member: Member}): ReactElement {
                     look="outlined"
                     onPress={() => navigation.navigate('EditMember', {member})}
                 />
-                {customerCount > 0 && <Button label="Hand over customers" look="outlined" onPress={handOver} />}
+                {hasCustomers && <Button label="Hand over customers" look="outlined" onPress={handOver} />}
                 {active && <ResetCodeSection member={member} />}
                 <ActionButton
                     label={active ? 'Deactivate' : 'Reactivate'}
@@ -71,7 +66,7 @@ function Details({member}: {member: Member}): ReactElement {
                             ? {title: `Deactivate ${name}?`, text: 'They are signed out at once. Their history stays.'}
                             : undefined
                     }
-                    onSaved={offerHandover}
+                    onSaved={onSaved}
                 />
             </Block>
         </ScrollView>

@@ -10,6 +10,7 @@ import {useWarehouses} from '../../hooks/useWarehouses';
 import {useAppNavigation} from '../../navigation/routes';
 import {dotted} from '../../utils/formats';
 import {DEACTIVATED_TAG} from '../../utils/labels';
+import {memberNames} from '../../utils/memberNames';
 
 interface Entry {
     id: string;
@@ -23,6 +24,7 @@ function useTeam(): Read<Entry[]> {
     const members = useAll('listMembers', {});
     const invites = useAll('listInvites', {});
     const {read: warehouses, nameOf} = useWarehouses();
+    const names = useMemo(() => memberNames(members.data ?? []), [members.data]);
     const data = useMemo(
         () =>
             members.data &&
@@ -33,7 +35,7 @@ function useTeam(): Read<Entry[]> {
                     group: 'Members',
                     row: {
                         icon: 'account-outline',
-                        title: name,
+                        title: names.get(id) ?? name,
                         subtitle: dotted(ROLE_NAMES[role], nameOf(warehouseId)),
                         tags: [!active && DEACTIVATED_TAG],
                         onPress: () => navigation.navigate('Member', {id}),
@@ -60,7 +62,7 @@ function useTeam(): Read<Entry[]> {
                     },
                 })),
             ],
-        [members.data, invites.data, warehouses.data, nameOf, navigation],
+        [members.data, invites.data, warehouses.data, names, nameOf, navigation],
     );
     return {
         ...members,
