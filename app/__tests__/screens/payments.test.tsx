@@ -108,6 +108,16 @@ test("an order's form offers the credit first, and its amount follows the balanc
     expect(field(AMOUNT)).toHaveDisplayValue('8000');
 });
 
+test('Use credit after a colleague has used it says that there is nothing to move', async () => {
+    await giveCredit();
+    await launchIntoLakeDairy();
+    await tap('Use credit');
+    await meanwhile(() => company.admin.run('useCredit', {id: company.customerId}));
+    await tap('Use credit');
+    see(/Nothing to move: they have no credit left/);
+    seeNo(/^Done/);
+});
+
 test('an Administrator refunds credit, warned of the dues, and reverses the refund', async () => {
     await giveCredit();
     await launchIntoLakeDairy(company.admin);

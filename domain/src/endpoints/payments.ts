@@ -1,8 +1,8 @@
 import {pageOf} from '../entities/common';
 import {customer} from '../entities/customers';
 import {account, payment, paymentDetail, paymentPage, statementEntry} from '../entities/payments';
-import {reasonGiven, write} from '../requests/fields';
-import {newPayment, newRefund, paymentQuery} from '../requests/payments';
+import {reasonGiven} from '../requests/fields';
+import {creditUse, newPayment, newRefund, paymentQuery} from '../requests/payments';
 import {paging} from '../requests/queries';
 import type {Endpoint} from './endpoint';
 
@@ -55,7 +55,7 @@ export const PAYMENT_ENDPOINTS = {
         method: 'POST',
         path: '/customers/:id/use-credit',
         action: 'payment.record',
-        body: write,
+        body: creditUse,
         reply: customer,
     },
     getAccount: {

@@ -1,5 +1,5 @@
 import {PAYMENT_METHODS} from '../entities/payments';
-import {amount, blankable, checkedWrite, choice, recordId, text} from './fields';
+import {amount, blankable, checkedWrite, choice, figureSeen, recordId, text, write} from './fields';
 import {paging, switchedOn} from './queries';
 
 const money = {amount, method: choice(PAYMENT_METHODS), reference: blankable(text)};
@@ -16,6 +16,10 @@ export const newPayment = checkedWrite
     });
 
 export const newRefund = checkedWrite.extend({customerId: recordId, ...money});
+
+export const creditUse = write.extend({
+    expectedAmount: blankable(figureSeen).describe('How much the user was shown would move. Any other is refused'),
+});
 
 export const paymentQuery = paging.extend({
     customerId: blankable(recordId),

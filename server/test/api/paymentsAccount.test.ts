@@ -94,7 +94,21 @@ test('an overpaid order gives up its newest payment first', async () => {
     await co.assertAccount(100, 0);
 });
 
-test('a refund takes the oldest credit, is due again if that bounces, and once reversed is an advance', async () => {
+test('using credit is refused if it would not move the amount that was seen', async () => {
+    const co = await companyOwed(server);
+    const use = (expectedAmount: number) => co.sales.send('useCredit', {id: co.customerId, expectedAmount});
+    await co.collect(500);
+    assert.equal((await refused(use(500), 'changed')).detail, 'Nothing to move: nothing is due any more.');
+    await accepted(co.book([[co.feed, 800]]));
+    assert.match((await refused(use(300), 'changed')).detail, /₹500 of credit would move, not ₹300/);
+    await co.assertAccount(800, 500);
+    await accepted(use(500), 200);
+    assert.equal((await refused(use(500), 'changed')).detail, 'Nothing to move: they have no credit left.');
+    await co.useCredit();
+    await co.assertAccount(300, 0);
+});
+
+test('a refund takes the oldest credit, is to be recovered if that bounces, and once reversed is an advance', async () => {
     const co = await companyOwed(server, 1000);
     const older = await accepted(co.pay(co.orders[0]!, 1000));
     const newer = await co.collect(500);

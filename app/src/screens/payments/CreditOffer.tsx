@@ -12,10 +12,11 @@ export function CreditOffer({customerId: id}: {customerId: string}): ReactElemen
     const customer = useRead('getCustomer', can(member, 'payment.record') ? {id} : null).data;
     const hasCredit = !!customer && isPositive(customer.credit);
     const hasDues = hasCredit && isPositive(customer.outstanding);
-    const account = useRead('getAccount', hasDues ? {id} : null).data;
+    const balance = useRead('getAccount', hasDues ? {id} : null).data;
     if (!hasCredit) {
         return null;
     }
+    const plan = balance && planPayment(balance, ZERO);
     return (
         <Notice
             tone="info"
@@ -29,12 +30,10 @@ export function CreditOffer({customerId: id}: {customerId: string}): ReactElemen
                 <ActionButton
                     label="Use credit"
                     endpoint="useCredit"
-                    input={{id}}
+                    input={{id, expectedAmount: plan?.creditUsed}}
                     describes={`use of the credit of ${customer.name}`}
-                    disabled={!account}
-                    confirm={
-                        account && {title: 'Use their credit?', facts: planFacts(planPayment(account, ZERO), formats)}
-                    }
+                    disabled={!plan}
+                    confirm={plan && {title: 'Use their credit?', facts: planFacts(plan, formats)}}
                 />
             )}
         </Notice>

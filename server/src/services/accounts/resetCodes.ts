@@ -59,6 +59,15 @@ export const revokeResetCode: Command<'revokeResetCode'> = {
     replay: nothing,
     async apply(call, {id}) {
         const {companyId, email} = await findMember(call, id);
+        const latest = await call.db
+            .selectFrom('accessCodes')
+            .select('usedAt')
+            .where(where => where.and({companyId, memberId: id}))
+            .orderBy('id', 'desc')
+            .executeTakeFirst();
+        if (latest?.usedAt) {
+            throw new Problem('wrong_state', 'This code has been used to set a new password, so it cannot be revoked.');
+        }
         await withdrawCodes(call.db, {companyId, email});
         announceToAdmins(call, id);
     },
