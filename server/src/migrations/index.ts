@@ -5,6 +5,7 @@ import {addOrderChanges} from './20270106141000-order-changes';
 import {addCustomerAccounts} from './20270106142000-customer-accounts';
 import {nameRequestRecords} from './20270106143000-request-ids';
 import {createImports} from './20270106144000-imports';
+import {addDuplicateKeys} from './20270106210000-duplicates';
 import {indexStatementTimes} from './20270106213000-statement-times';
 
 /** In order. A released migration is never edited: a change to the schema is a new one. */
@@ -16,5 +17,6 @@ export const MIGRATIONS = {
     '20270106142000-customer-accounts': addCustomerAccounts,
     '20270106143000-request-ids': nameRequestRecords,
     '20270106144000-imports': createImports,
+    '20270106210000-duplicates': addDuplicateKeys,
     '20270106213000-statement-times': indexStatementTimes,
 };

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import {randomUUID} from 'node:crypto';
 import {test} from 'node:test';
-import {accepted, idsOf, outcomes, together} from '../support/client';
+import {accepted, type Answer, CHECKED, idsOf, outcomes, together, type User} from '../support/client';
 import {companyFields, type Line, newEmail, PASSWORD, testCompany} from '../support/company';
 import {eitherWay} from '../support/races';
 import {csvFile} from '../support/scene';
@@ -41,6 +41,44 @@ test('one request id sent many times at once is one order', async () => {
     const answers = await together(16, () => co.book([[feed, 10]], {clientRequestId}));
     assert.deepEqual(outcomes(answers), {201: 1, 200: 15});
     assert.equal(new Set(idsOf(answers.map(answer => answer.body))).size, 1);
+});
+
+test('one event that two people enter at once is one record, which the other is shown', async () => {
+    const co = await testCompany(server);
+    const people = [co.admin, await co.hire('admin')];
+    await eitherWay(async both => {
+        const [feed, bran] = [await co.addProduct(100), await co.addProduct(0)];
+        const {id: customerId} = await co.addCustomer();
+        const money = {customerId, method: 'cash', ...CHECKED};
+        const events: ((by: User) => Promise<Answer<{id: string}>>)[] = [
+            by => by.send('recordPayment', {...money, amount: 900}),
+            by => by.send('recordRefund', {...money, amount: 200}),
+            by => co.book([[feed, 40]], {customerId, ...CHECKED}, by),
+            by => co.receive([[bran, 200]], {reference: 'none', ...CHECKED}, by),
+            by => by.send('createCustomer', {name: `Neighbour of ${customerId}`, ...CHECKED}),
+        ];
+        for (const enter of events) {
+            const answers = await both(...people.map(by => () => enter(by)));
+            assert.deepEqual(outcomes(answers), {201: 1, possible_duplicate: 1});
+            assert.deepEqual(
+                answers.flatMap(({body}) => body.duplicateIds ?? []),
+                answers.flatMap(({body}) => body.id ?? []),
+            );
+        }
+        await co.assertStock(feed, 100, 40);
+        await co.assertStock(bran, 200, 0);
+        assert.equal((await co.admin.run('getCustomer', {id: customerId})).credit, '700.00');
+    });
+});
+
+test('one count that is entered many times at once moves the stock once', async () => {
+    const co = await testCompany(server);
+    const feed = await co.addProduct(100);
+    assert.deepEqual(outcomes(await together(8, () => co.adjust(feed, -5, {expectedOnHand: 100}))), {
+        201: 1,
+        changed: 7,
+    });
+    await co.assertStock(feed, 95, 0);
 });
 
 test('of several dispatches of the same goods, one goes and the rest see a stock error', async () => {

@@ -17,8 +17,13 @@ test('random operations agree with an independent model, and each account adds u
         played += count;
     }
     t.diagnostic(`${played} operations: ${JSON.stringify(seen, Object.keys(seen).sort())}`);
+    const expected = [
+        ...Object.keys(STEPS).map(kind => `${kind} saved`),
+        ...['book', 'payOrder', 'lumpSum', 'receive', 'addCustomer'].map(kind => `${kind} possible_duplicate`),
+        'adjust changed',
+    ];
     assert.deepEqual(
-        Object.keys(STEPS).filter(kind => !seen[`${kind} saved`]),
+        expected.filter(outcome => !seen[outcome]),
         [],
     );
 });

@@ -56,12 +56,20 @@ export function clientOf(app: FastifyInstance, accessToken?: string, extra: Inje
     return {send, run, all};
 }
 
+/** Asks for the check for duplicates, having seen none. */
+export const CHECKED = {notDuplicateOf: []};
+
 export type Client = ReturnType<typeof clientOf>;
 export type User = Client & SignIn & {app: FastifyInstance};
 
 export function userOf(app: FastifyInstance, signIn: SignIn): User {
     return {...signIn, app, ...clientOf(app, signIn.accessToken)};
 }
+
+let visitors = 0;
+
+/** From an address of its own, so that wrong codes never add up to the limit. */
+export const newVisitor = (app: FastifyInstance) => clientOf(app, undefined, {remoteAddress: `192.0.2.${++visitors}`});
 
 export async function accepted<Body>(pending: Answer<Body> | Promise<Answer<Body>>, expected = 201): Promise<Body> {
     const {status, body} = await pending;
@@ -81,6 +89,13 @@ export async function invalidAt(pending: Promise<Answer>, path: string) {
     const problem = await refused(pending, 'invalid_input');
     assert.equal(problem.errors?.[0]?.path, path);
     return problem;
+}
+
+/** Refused as a possible duplicate of exactly these records, which are given newest first. */
+export async function askedAbout(pending: Promise<Answer>, ...records: {id: string}[]) {
+    const {duplicateIds, duplicates = []} = await refused(pending, 'possible_duplicate');
+    assert.deepEqual([duplicateIds, idsOf(duplicates)], [idsOf(records), idsOf(records)]);
+    return duplicates;
 }
 
 export function together<Result>(count: number, job: (index: number) => Promise<Result>) {

@@ -25,13 +25,24 @@ export function companyFields(fields: Fields<'createCompany'> = {}) {
 }
 
 /** A company with one warehouse, a member of each role and one customer with no credit limit. */
-export async function testCompany({app, guest}: TestServer, fields: Fields<'createCompany'> = {}) {
+export async function testCompany({app, guest, clock}: TestServer, fields: Fields<'createCompany'> = {}) {
     const admin = userOf(app, await guest.run('createCompany', companyFields(fields)));
     const warehouseId = (await admin.all('listWarehouses'))[0]!.id;
 
+    const users = [admin];
     async function hire(role: Role, at?: string, name: string = role) {
         const {code} = await admin.run('createInvite', {email: newEmail(), role, warehouseId: at});
-        return userOf(app, await guest.run('redeemCode', {code, password: PASSWORD, name}));
+        const user = userOf(app, await guest.run('redeemCode', {code, password: PASSWORD, name}));
+        users.push(user);
+        return user;
+    }
+
+    /** Lets time pass, with everyone still signed in. */
+    async function wait(milliseconds: number) {
+        clock.advance(milliseconds);
+        for (const user of users) {
+            Object.assign(user, userOf(app, await guest.run('signIn', {email: user.member.email, password: PASSWORD})));
+        }
     }
     const sales = await hire('sales', undefined, 'Sales Executive');
     const manager = await hire('warehouse', warehouseId, 'Warehouse Manager');
@@ -137,7 +148,7 @@ export async function testCompany({app, guest}: TestServer, fields: Fields<'crea
     return {
         ...{admin, sales, manager, warehouseId, customerId, hire, addWarehouse, addCustomer, addProduct, usualOrder},
         ...{receive, expect, adjust, book, dispatch, pay, cancel, close, reload, outstanding, stockOf, assertStock},
-        ...{load, amend, undo, takeBack},
+        ...{load, amend, undo, takeBack, wait},
     };
 }
 

@@ -4,6 +4,8 @@ export interface CustomerTables {
     customers: Named & {
         phone: string;
         locality: string;
+        phoneKey: string;
+        nameAndTownKey: string;
         lat: number | null;
         lng: number | null;
         creditLimit: Hundredths | null;

@@ -14,6 +14,7 @@ export interface PaymentTables {
             method: PaymentMethod;
             reference: string;
             referenceKey: string;
+            referenceDigits: string;
             reversedBy: string | null;
             reversedAt: Instant | null;
             reverseReason: string | null;

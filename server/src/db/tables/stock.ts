@@ -6,6 +6,8 @@ export interface StockTables {
         warehouseId: string;
         supplier: string;
         reference: string;
+        supplierKey: string;
+        referenceDigits: string;
         status: ReceiptStatus;
         rejectReason: string | null;
         createdBy: string;

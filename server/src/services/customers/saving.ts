@@ -3,6 +3,7 @@ import {can, type newCustomer, OPEN_STATUSES, Problem} from '@feed-erp/domain';
 import type {z} from 'zod';
 import {anyOf} from '../../db/fragments';
 import {newId} from '../../db/ids';
+import {customerKeys} from '../../db/matchKeys';
 import {preparedInsert} from '../../db/prepared';
 import type {Tables} from '../../db/tables';
 import {named, toHundredthsOrNull} from '../../db/values';
@@ -13,6 +14,7 @@ import {invalid} from '../core/validation';
 import type {Opening} from '../balances/posting';
 import {setOpeningBalances} from '../payments/opening';
 import {logChanges} from '../directory/changeLog';
+import {refuseDuplicateCustomers} from './duplicates';
 
 type Row = Tables['customers'];
 type Fields = Omit<z.output<typeof newCustomer>, 'clientRequestId' | 'lastAttempt'>;
@@ -24,7 +26,7 @@ const SHOWN_ON_ORDERS = ['name', 'phone', 'locality', 'salesMemberId'] as const;
 
 const CHANGEABLE = [
     ...SHOWN_ON_ORDERS,
-    ...(['sortKey', 'lat', 'lng', 'revision'] as const),
+    ...(['sortKey', 'phoneKey', 'nameAndTownKey', 'lat', 'lng', 'revision'] as const),
     ...(['creditLimit', 'limitChangedBy', 'limitChangedAt', 'limitChangedFrom'] as const),
 ];
 
@@ -44,6 +46,8 @@ function blankCustomer({company, member, now}: WriteCall, id: string): Row {
         sortKey: '',
         phone: '',
         locality: '',
+        phoneKey: '',
+        nameAndTownKey: '',
         lat: null,
         lng: null,
         creditLimit: null,
@@ -95,16 +99,8 @@ function withFields({member, now}: WriteCall, before: Row, fields: CustomerToSav
     const {name = before.name, phone = before.phone, locality = before.locality} = fields;
     const {lat = before.lat, lng = before.lng, salesMemberId = before.salesMemberId} = fields;
     const creditLimit = fields.creditLimit === undefined ? before.creditLimit : toHundredthsOrNull(fields.creditLimit);
-    const after = {
-        ...before,
-        ...named(name),
-        phone: phone ?? '',
-        locality: locality ?? '',
-        lat,
-        lng,
-        salesMemberId,
-        creditLimit,
-    };
+    const contact = {...named(name), phone: phone ?? '', locality: locality ?? ''};
+    const after = {...before, ...contact, ...customerKeys(contact), lat, lng, salesMemberId, creditLimit};
     return fields.id && creditLimit !== before.creditLimit
         ? {...after, limitChangedBy: member.id, limitChangedAt: now.toISOString(), limitChangedFrom: before.creditLimit}
         : after;
@@ -146,6 +142,7 @@ export async function saveCustomers(call: WriteCall, customers: readonly Custome
             requireAdministrator(call, 'set an opening balance');
             openings.push({customer: after, openingBalance});
         }
+        await refuseDuplicateCustomers(call, before, after, fields.notDuplicateOf);
         if (fields.id && SHOWN_ON_ORDERS.some(field => after[field] !== before[field])) {
             reworded.push(fields.id);
         }

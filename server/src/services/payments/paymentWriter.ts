@@ -1,5 +1,6 @@
 /** The one writer of payments and refunds. Until it is allocated, a payment is credit and a refund is outstanding. */
 import {type Payment, referenceKey} from '@feed-erp/domain';
+import {referenceDigitsOf} from '../../db/matchKeys';
 import {type Given, prepared, preparedInsert} from '../../db/prepared';
 import type {Hundredths} from '../../db/tables';
 import {toHundredths} from '../../db/values';
@@ -34,6 +35,7 @@ export async function enterPayment(
             method,
             reference,
             referenceKey: referenceKey(reference),
+            referenceDigits: referenceDigitsOf(reference),
             reversedBy: null,
             reversedAt: null,
             reverseReason: null,

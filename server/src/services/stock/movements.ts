@@ -60,14 +60,18 @@ export const listMovements: Query<'listMovements'> = async (call, {warehouseId, 
 
 export const adjustStock: Command<'adjustStock'> = {
     replay: findMovement,
-    async apply(call, {warehouseId, productId, quantity, reason}) {
+    async apply(call, {warehouseId, productId, quantity, reason, expectedOnHand}) {
         await activeWarehouse(call, warehouseId);
         const lines = await withStock(call, warehouseId, [{productId}]);
         for (const {stock} of lines) {
             const onHand = toFigure(stock.onHand);
+            const facts = {productId, productName: stock.name, onHand};
+            const detail = `${stock.name}: ${formatQuantity(onHand, call.company.currency)} on hand`;
+            if (expectedOnHand && expectedOnHand !== onHand) {
+                throw new Problem('changed', `The stock has changed. ${detail}.`, facts);
+            }
             if (isNegative(add(onHand, quantity))) {
-                const shortage = {productId, productName: stock.name, available: onHand, onHand};
-                const detail = `${stock.name}: ${formatQuantity(onHand, call.company.currency)} on hand`;
+                const shortage = {...facts, available: onHand};
                 throw new Problem('insufficient_stock', detail, {...shortage, shortages: [shortage]});
             }
         }

@@ -13,7 +13,7 @@ type ReceiptRow = Tables['receipts'] & {decidedByName: string | null; position: 
 const LINES_IN_PAGE = 5 * LIMITS.lines;
 
 /** A receipt is listed when it was decided, or until then when it was recorded. The indexes hold this expression. */
-const POSITION = sql<string>`(coalesce("decidedAt", receipts."createdAt") || receipts.id)`;
+export const POSITION = sql<string>`(coalesce("decidedAt", receipts."createdAt") || receipts.id)`;
 
 /** Compares text without its letter case, spaces, hyphens and dots. An index holds this expression for `reference`. */
 function sameText(column: 'supplier' | 'reference', text: string): RawBuilder<boolean> {

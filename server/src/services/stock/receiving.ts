@@ -8,11 +8,13 @@ import {
     type ValidInput,
 } from '@feed-erp/domain';
 import {newId} from '../../db/ids';
+import {receiptKeys} from '../../db/matchKeys';
 import {toHundredths, toHundredthsOrNull} from '../../db/values';
 import {activeWarehouse} from '../catalogue/warehouses';
 import {announce} from '../core/announce';
 import {type Command, notFound, type WriteCall} from '../core/call';
 import {invalid} from '../core/validation';
+import {type NewReceipt, refuseDuplicateReceipts} from './duplicates';
 import {requireUnarchived, shiftStock, type WithStock, withStock} from './levels';
 import {findReceipt} from './receipts';
 
@@ -53,15 +55,12 @@ function requireUnitsSeen(lines: WithStock<{unit?: Unit}>[]): void {
     }
 }
 
-async function open(
-    call: WriteCall,
-    id: string,
-    input: ValidInput<'expectReceipt'>,
-): Promise<Delivery & {lines: Line[]}> {
+async function open(call: WriteCall, id: string, input: NewReceipt): Promise<Delivery & {lines: Line[]}> {
     const {db, now, member, company} = call;
     const {warehouseId, supplier, reference} = input;
     await activeWarehouse(call, warehouseId);
     const stocked = await withStock(call, warehouseId, input.lines);
+    await refuseDuplicateReceipts(call, input);
     requireUnarchived(stocked);
     requireUnitsSeen(stocked);
     // Nothing moves yet, but the products now count as used here.
@@ -71,7 +70,7 @@ async function open(
     const origin = {companyId: company.id, createdBy: member.id, createdAt: now.toISOString()};
     await db
         .insertInto('receipts')
-        .values({...delivery, ...origin, status: 'pending'})
+        .values({...delivery, ...origin, ...receiptKeys(delivery), status: 'pending'})
         .execute();
     const lines = input.lines.map(line => ({...line, id: newId(now), receivedQty: null}));
     await saveLines(call, delivery, lines);
@@ -116,7 +115,7 @@ async function findPending(call: WriteCall, id: string): Promise<Receipt> {
 /** Records and confirms one receipt, under the id given. It takes `LIMITS.lines` at most, each of another product. */
 export async function receiveAtOnce(call: WriteCall, id: string, input: ValidInput<'receiveUnplanned'>): Promise<void> {
     const expected = input.lines.map(({receivedQty, ...product}) => ({...product, expectedQty: receivedQty}));
-    const delivery = await open(call, id, {...input, lines: expected});
+    const delivery = await open(call, id, {...input, lines: expected, unplanned: true});
     const received = delivery.lines.map(line => ({...line, receivedQty: line.expectedQty}));
     await takeIn(call, delivery, received);
 }

@@ -1,14 +1,16 @@
 import {csvFile} from '../scene';
 import {Account} from './account';
-import {type Customer, figure} from './records';
+import {anyReference, paymentsLike, typedReference} from './duplicates';
+import {type Customer, figure, figureIfAny} from './records';
 import {type Step, step, type StepMakers, type World} from './world';
 
-const method = 'cheque';
 const CREDIT_LIMITS = [null, null, 0, 500_000, 5_000_000];
 
 const anyAmount = ({dice}: World) => dice.oneOf([1, dice.between(1, 5_000), dice.between(1, 900_000)]);
 const anyBalance = (world: World) => world.dice.oneOf([0, 1, 1, -1]) * anyAmount(world) || 0;
-const limitField = (limit: number | null) => (limit === null ? null : figure(limit));
+const anyPhone = ({dice}: World) => dice.oneOf([0, 9_000_000_000 + dice.between(1, 6)]);
+const typedPhone = ({dice}: World, phone: number) => (phone ? dice.oneOf(['', '0', '+91 ']) + phone : null);
+const sharing = ({customers}: World, phone: number) => customers.filter(other => phone && other.phone === phone);
 const hasTraded = ({account}: Customer) => account.orders.length + account.payments.length > 0;
 
 /** For a step on one customer, mostly one who suits it. */
@@ -28,17 +30,57 @@ const hasCredit = (customer: Customer) => customer.account.credit() > 0;
 function addCustomer(world: World) {
     const {dice, customers} = world;
     const [by, creditLimit, name] = [world.seller(), dice.oneOf(CREDIT_LIMITS), `Dairy ${world.now()}`];
+    const phone = anyPhone(world);
     const opening = dice.chance(by.role === 'admin' ? 70 : 5) ? anyBalance(world) : 0;
     return step({
         name: 'createCustomer',
         by,
-        input: {name, creditLimit: limitField(creditLimit), openingBalance: opening ? figure(opening) : undefined},
+        input: {
+            name,
+            creditLimit: figureIfAny(creditLimit),
+            phone: typedPhone(world, phone),
+            openingBalance: opening ? figure(opening) : undefined,
+        },
+        matches: sharing(world, phone),
         refusals: {forbidden: opening !== 0 && by.role !== 'admin'},
         apply({id}) {
-            const customer = {id, name, creditLimit, salesMemberId: by.id, account: new Account()};
+            const customer = {
+                id,
+                name,
+                creditLimit,
+                salesMemberId: by.id,
+                phone,
+                account: new Account(),
+                tenders: new Map(),
+            };
             customer.account.setOpening(opening);
             customers.push(customer);
             this.touches = {customers: [customer]};
+        },
+    });
+}
+
+/** A payment or refund of `usual`, or sometimes of an amount that has been entered before. */
+function tender(
+    world: World,
+    customer: Customer,
+    name: 'recordPayment' | 'recordRefund',
+    usual: number,
+    rest: (amount: number) => Omit<Step<typeof name>, 'name' | 'by'>,
+) {
+    const {dice} = world;
+    const isRefund = name === 'recordRefund';
+    const [by, reference] = [isRefund ? world.admin : world.seller(), anyReference(dice)];
+    const amount = (dice.chance(25) && dice.recent(customer.account.payments, () => true)?.amount) || usual;
+    const {input, apply, ...others} = rest(amount);
+    const method = dice.oneOf(['cash', 'cheque']);
+    return step({
+        ...{name, by, ...others},
+        input: {...input, amount: figure(amount), method, reference: typedReference(dice, reference)},
+        matches: paymentsLike(world, customer, {by, amount, reference, refund: isRefund}),
+        apply(reply) {
+            customer.tenders.set(reply.id, {by: by.id, at: world.now(), reference});
+            apply(reply);
         },
     });
 }
@@ -49,15 +91,12 @@ function payOrder(world: World) {
         return undefined;
     }
     const {account} = order.customer;
-    const amount = world.dice.partOf(account.due(order)) || 1;
-    return step({
-        name: 'recordPayment',
-        by: world.seller(),
-        input: {orderId: order.id, amount: figure(amount), method},
+    return tender(world, order.customer, 'recordPayment', world.dice.partOf(account.due(order)) || 1, amount => ({
+        input: {orderId: order.id},
         refusals: {wrong_state: order.cancelled, overpayment: !order.cancelled && amount > account.due(order)},
         apply: ({id}) => account.pay(id, amount, order),
         touches: {orders: [order]},
-    });
+    }));
 }
 
 function handOver(world: World) {
@@ -72,15 +111,14 @@ function handOver(world: World) {
     });
 }
 
-const lumpSum = forCustomer((world, {id, account}) => {
-    const amount = (world.dice.chance(50) && world.dice.partOf(Math.max(0, account.owed()))) || anyAmount(world);
-    return step({
-        name: 'recordPayment',
-        by: world.seller(),
-        input: {customerId: id, amount: figure(amount), method},
+const lumpSum = forCustomer((world, customer) => {
+    const {id, account} = customer;
+    const usual = (world.dice.chance(50) && world.dice.partOf(Math.max(0, account.owed()))) || anyAmount(world);
+    return tender(world, customer, 'recordPayment', usual, amount => ({
+        input: {customerId: id},
         refusals: {},
         apply: payment => account.pay(payment.id, amount),
-    });
+    }));
 });
 
 const useCredit = forCustomer(
@@ -89,15 +127,13 @@ const useCredit = forCustomer(
     hasCredit,
 );
 
-const refund = forCustomer(({dice, admin}, {id, account}) => {
-    const amount = dice.partOf(account.credit()) || 1;
-    return step({
-        name: 'recordRefund',
-        by: admin,
-        input: {customerId: id, amount: figure(amount), method},
+const refund = forCustomer((world, customer) => {
+    const {id, account} = customer;
+    return tender(world, customer, 'recordRefund', world.dice.partOf(account.credit()) || 1, amount => ({
+        input: {customerId: id},
         refusals: {overpayment: amount > account.credit()},
         apply: made => account.refund(made.id, amount),
-    });
+    }));
 }, hasCredit);
 
 const reverse = forCustomer(({dice, admin}, {account}) => {
@@ -127,12 +163,14 @@ const correctOpening = forCustomer((world, {id, account}) => {
 
 const editCustomer = forCustomer((world, customer) => {
     const [creditLimit, salesMemberId] = [world.dice.oneOf(CREDIT_LIMITS), world.seller().id];
+    const phone = world.dice.oneOf([customer.phone, anyPhone(world)]);
     return step({
         name: 'changeCustomer',
         by: world.admin,
-        input: {id: customer.id, creditLimit: limitField(creditLimit), salesMemberId},
+        input: {id: customer.id, creditLimit: figureIfAny(creditLimit), salesMemberId, phone: typedPhone(world, phone)},
+        matches: phone === customer.phone ? [] : sharing(world, phone),
         refusals: {},
-        apply: () => Object.assign(customer, {creditLimit, salesMemberId}),
+        apply: () => Object.assign(customer, {creditLimit, salesMemberId, phone}),
     });
 });
 

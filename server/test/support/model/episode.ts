@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import {randomUUID} from 'node:crypto';
 import {Problem} from '@feed-erp/domain';
 import {checkBooks} from '../../../src/services/audit';
+import {idsOf} from '../client';
 import {DAY, MINUTE, serverOn} from '../server';
 import {freshStore} from '../store';
 import {ACCOUNT_STEPS} from './accountSteps';
@@ -9,10 +10,11 @@ import {compareEverything, compareTouched} from './comparison';
 import {diceFrom} from './dice';
 import {DISPATCH_STEPS} from './dispatchSteps';
 import {ORDER_STEPS} from './orderSteps';
+import {RECEIPT_STEPS} from './receiptSteps';
 import {STOCK_STEPS} from './stockSteps';
-import {newWorld, type Step, type World} from './world';
+import {firstOfAll, newWorld, type Step, type World} from './world';
 
-export const STEPS = {...STOCK_STEPS, ...ORDER_STEPS, ...DISPATCH_STEPS, ...ACCOUNT_STEPS};
+export const STEPS = {...STOCK_STEPS, ...RECEIPT_STEPS, ...ORDER_STEPS, ...DISPATCH_STEPS, ...ACCOUNT_STEPS};
 const DECK = Object.entries(STEPS).flatMap(([kind, [weight]]) => Array<string>(weight).fill(kind));
 
 const STEPS_BETWEEN_AUDITS = 500;
@@ -22,14 +24,31 @@ const START = '2027-12-10T06:00:00.000Z';
 /** The reply, or the code of the refusal. */
 function attempt(world: World, {name, input, by}: Step, fields: object) {
     return world.call(name, {...input, ...fields}, by).then(
-        reply => ({reply, code: undefined}),
-        error => (error instanceof Problem ? {reply: error.message, code: error.code} : Promise.reject(error)),
+        reply => ({reply, code: undefined, facts: undefined}),
+        error =>
+            error instanceof Problem
+                ? {reply: error.message, code: error.code, facts: error.facts}
+                : Promise.reject(error),
     );
+}
+
+/** Asks about duplicates, mostly, naming none, all, or all but one. */
+function askAboutDuplicates({dice}: World, step: Step) {
+    const ids = idsOf(step.matches ?? [])
+        .slice(-20)
+        .reverse();
+    const seen = step.matches && dice.oneOf([undefined, [], [], ids, ids.slice(1), ids.slice(0, -1)]);
+    Object.assign(step.input, {notDuplicateOf: seen});
+    if (seen && seen.length < ids.length) {
+        step.refusals = firstOfAll('possible_duplicate', step.refusals);
+    }
+    return ids;
 }
 
 /** Sends a step as a phone might: once, again, or withdrawn before or after it arrives. Gives what became of it. */
 async function play(world: World, step: Step) {
     const request = {clientRequestId: randomUUID()};
+    const duplicateIds = askAboutDuplicates(world, step);
     if (world.dice.chance(3)) {
         assert.equal((await attempt(world, step, {...request, withdraw: true})).code, 'withdrawn');
         assert.equal((await attempt(world, step, request)).code, 'wrong_state');
@@ -39,6 +58,9 @@ async function play(world: World, step: Step) {
     const refusals = Object.entries(step.refusals).flatMap(([code, applies]) => (applies ? [code] : []));
     if (answer.code) {
         assert.ok(refusals.includes(answer.code), `${answer.code} (${answer.reply}), but the model says [${refusals}]`);
+        if (answer.code === 'possible_duplicate') {
+            assert.deepEqual(answer.facts.duplicateIds, duplicateIds);
+        }
         return answer.code;
     }
     assert.deepEqual(refusals, [], `saved, but the model says [${refusals}]`);

@@ -1,8 +1,10 @@
 import type {Member, OrderDetail} from '@feed-erp/domain';
+import {ordersLike} from './duplicates';
 import {
     anythingOut,
     type Customer,
     figure,
+    figureIfAny,
     isOpen,
     type Line,
     lowering,
@@ -40,25 +42,34 @@ function creditAnswer({dice}: World, {account, creditLimit}: Customer, rise: num
     const owed = account.owed();
     const confirmCredit = dice.chance(75);
     const shown = confirmCredit ? dice.oneOf([undefined, owed, owed, owed + 1, owed - 1]) : undefined;
+    const limit = creditLimit ?? 0;
+    const limitShown = dice.oneOf([undefined, limit, limit, limit + 1, Math.max(0, limit - 1)]);
     const past = creditLimit !== null && owed + rise > creditLimit;
     return {
         past,
-        warns: past && (!confirmCredit || owed > (shown ?? owed)),
-        fields: {confirmCredit, expectedOutstanding: shown === undefined ? undefined : figure(shown)},
+        warns: past && (!confirmCredit || owed > (shown ?? owed) || limit < (limitShown ?? limit)),
+        fields: {confirmCredit, expectedOutstanding: figureIfAny(shown), expectedCreditLimit: figureIfAny(limitShown)},
     };
 }
 
 function book(world: World) {
     const {dice, orders, available} = world;
-    const [customer, warehouseId, by] = [world.customer(), dice.oneOf(world.warehouseIds), world.seller()];
+    const again = dice.chance(25) ? dice.recent(orders, () => true) : undefined;
+    const [customer, warehouseId, by] = [
+        again?.customer ?? world.customer(),
+        dice.oneOf(world.warehouseIds),
+        world.seller(),
+    ];
     if (!customer) {
         return undefined;
     }
-    const typed = Array.from({length: dice.between(1, 3)}, () => {
+    const anyLine = () => {
         const product = dice.oneOf(world.products);
         const free = Math.max(0, available(warehouseId, product));
         return newLine(product, (dice.chance(5) && dice.partOf(free)) || dice.quantity());
-    });
+    };
+    const copied = (again?.lines ?? []).filter(line => line.quantity > 0);
+    const typed = copied.length ? copied : Array.from({length: dice.between(1, 3)}, anyLine);
     const lines = [...new Set(typed.map(line => line.product))].map(product =>
         newLine(
             product,
@@ -85,6 +96,7 @@ function book(world: World) {
                 expectedUnitPrice: figure(product.price + Number(priceSeenIsOld)),
             })),
         },
+        matches: ordersLike(world, customer, lines),
         refusals: {
             invalid_input: discount > subtotalOf(lines) || days < 0,
             wrong_state: lines.some(line => line.product.archived),
@@ -96,6 +108,7 @@ function book(world: World) {
             const order: Order = {
                 ...{id: reply.id, number: nextNumber(world, 'SO', orders), customer, warehouseId, bookedBy: by.id},
                 ...{lines, discount, note: null, revision: 1, cancelled: false, overLimit: credit.past, dispatches: []},
+                at: world.now(),
             };
             takeLineIds(order, reply);
             orders.push(order);
@@ -162,7 +175,7 @@ function amend(world: World) {
         input: {
             ...credit.fields,
             ...{id: order.id, expectedRevision, warehouseId, note},
-            discount: asked === undefined ? undefined : figure(asked),
+            discount: figureIfAny(asked),
             lines: newLines
                 ? typed.map(line => ({productId: line.product.id, quantity: figure(line.quantity)}))
                 : undefined,
@@ -219,7 +232,7 @@ function ending(name: 'cancelOrder' | 'closeOrder', from: string, end: (order: O
 }
 
 export const ORDER_STEPS: StepMakers = {
-    book: [15, book],
+    book: [18, book],
     amend: [14, amend],
     cancel: [3, ending('cancelOrder', 'booked', order => (order.cancelled = true))],
     close: [

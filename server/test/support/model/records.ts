@@ -17,15 +17,22 @@ export interface Customer {
     name: string;
     creditLimit: number | null;
     salesMemberId: string;
+    /** 0 for none. */
+    phone: number;
     account: Account;
+    /** How each payment or refund was entered, by its id. */
+    tenders: Map<string, {by: string; at: number; reference: number}>;
 }
 
-export interface Line {
-    id: string;
+export interface Goods {
     product: Product;
+    quantity: number;
+}
+
+export interface Line extends Goods {
+    id: string;
     price: number;
     bagWeight: number | null;
-    quantity: number;
     sent: number;
     returned: number;
 }
@@ -36,6 +43,7 @@ export interface Order {
     customer: Customer;
     warehouseId: string;
     bookedBy: string;
+    at: number;
     lines: Line[];
     discount: number;
     note: string | null;
@@ -56,13 +64,25 @@ export interface Dispatch {
     returnedSince: boolean;
 }
 
-export interface Move {
+export interface Move extends Goods {
     warehouseId: string;
-    product: Product;
-    quantity: number;
+}
+
+export interface Receipt {
+    id: string;
+    warehouseId: string;
+    supplier: string;
+    reference: number;
+    goods: Goods[];
+    /** By product. */
+    lineIds: Record<string, string>;
+    status: 'pending' | 'confirmed' | 'rejected';
+    at: number;
 }
 
 export const figure = (hundredths: number) => (hundredths / 100).toFixed(2);
+export const figureIfAny = (hundredths?: number | null) =>
+    typeof hundredths === 'number' ? figure(hundredths) : hundredths;
 export const sumOf = <Item>(items: Item[], valueOf: (item: Item) => number) =>
     items.reduce((sum, item) => sum + valueOf(item), 0);
 

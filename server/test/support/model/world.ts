@@ -4,7 +4,17 @@ import type {Fields} from '../client';
 import {testCompany} from '../company';
 import type {TestServer} from '../server';
 import type {Dice} from './dice';
-import {type Customer, type Dispatch, figure, type Move, type Order, type Product, remainderOf, sumOf} from './records';
+import {
+    type Customer,
+    type Dispatch,
+    figure,
+    type Move,
+    type Order,
+    type Product,
+    type Receipt,
+    remainderOf,
+    sumOf,
+} from './records';
 
 /** The test company is in India. */
 const ZONE_OFFSET_MS = 330 * 60_000;
@@ -17,6 +27,8 @@ export interface Step<Name extends WriteName = WriteName> {
     input: Fields<Name>;
     /** Each refusal that applies. With none, the write must be saved. */
     refusals: Partial<Record<ProblemCode, boolean>>;
+    /** For a write that can ask about them, its possible duplicates. */
+    matches?: {id: string}[];
     /** Makes the same change in the model. */
     apply(reply: Reply<Name>): void;
     /** What to compare straight afterwards. */
@@ -62,6 +74,7 @@ export async function newWorld(server: TestServer, dice: Dice) {
     return {
         ...{dice, admin, sales, colleague, manager, warehouseIds, products, customers, orders, dispatches, moves},
         ...{now, onHand, reserved},
+        receipts: [] as Receipt[],
         available: (warehouseId: string, product: Product) =>
             onHand(warehouseId, product) - reserved(warehouseId, product),
         seller: () => dice.oneOf([admin, sales, colleague]),
@@ -88,6 +101,12 @@ export function revisionSeen({dice}: World, order: Order, required = false) {
     return {stale, expectedRevision: stale ? dice.between(1, order.revision - 1) : current};
 }
 
-/** An older revision is refused before any check of state or stock. */
+/** A refusal that comes before any check of state, stock or money. */
+export const firstOfAll = (code: ProblemCode, refusals: Step['refusals']): Step['refusals'] => ({
+    [code]: true,
+    forbidden: refusals.forbidden,
+    invalid_input: refusals.invalid_input,
+});
+
 export const unlessStale = (stale: boolean, refusals: Step['refusals']): Step['refusals'] =>
-    stale ? {changed: true, forbidden: refusals.forbidden, invalid_input: refusals.invalid_input} : refusals;
+    stale ? firstOfAll('changed', refusals) : refusals;

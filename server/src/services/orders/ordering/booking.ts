@@ -5,6 +5,7 @@ import {findCustomer} from '../../directory/records';
 import {withStock} from '../../stock/levels';
 import {findOrderDetail} from '../records/detail';
 import {openOrder, type TimelineNotes} from '../writer/orderWriter';
+import {refuseDuplicateOrders} from './duplicates';
 import {checkCreditLimit, newLines, requireAvailable, requireDayNotPast, requireValidTotals} from './terms';
 import {describeGoods} from '../writer/wording';
 
@@ -17,6 +18,7 @@ export const bookOrder: Command<'bookOrder'> = {
         const customer = await findCustomer(call, input.customerId);
         await activeWarehouse(call, warehouseId);
         const wanted = await withStock(call, warehouseId, input.lines);
+        await refuseDuplicateOrders(call, input);
         const lines = newLines(call, id, wanted);
         const totals = orderTotals(lines, input.discount ?? ZERO);
         requireValidTotals(totals);
