@@ -2,16 +2,14 @@ import assert from 'node:assert/strict';
 import {randomUUID} from 'node:crypto';
 import {test} from 'node:test';
 import {issueResetCodeByEmail} from '../../src/services/accounts/resetCodes';
-import {accepted, clientOf, idsOf, outcomes, refused, together} from '../support/client';
+import {accepted, idsOf, newVisitor, outcomes, refused, together} from '../support/client';
 import {newEmail, PASSWORD, testCompany} from '../support/company';
 import {MINUTE, testServer} from '../support/server';
 
 const server = await testServer();
 const {app, clock} = server;
 
-let addresses = 0;
-const newVisitor = () => clientOf(app, undefined, {remoteAddress: `192.0.2.${(addresses += 1)}`});
-const redeem = ({code}: {code: string}, more: object = {}, visitor = newVisitor()) =>
+const redeem = ({code}: {code: string}, more: object = {}, visitor = newVisitor(app)) =>
     visitor.send('redeemCode', {code, password: PASSWORD, ...more});
 
 for (const change of [{active: false}, {role: 'sales'}]) {
@@ -76,7 +74,7 @@ test('every Administrator sees that a reset code is open and can revoke it, but 
 
 test("after others' wrong codes at an address, members carry on, and a code works with its e-mail", async () => {
     const {admin, sales, manager} = await testCompany(server);
-    const office = newVisitor();
+    const office = newVisitor(app);
     const reset = await admin.run('issueResetCode', {id: sales.member.id});
     await together(10, () => redeem({code: 'WRONG'}, {}, office));
     await accepted(office.send('refresh', manager), 200);
@@ -90,7 +88,7 @@ test("after others' wrong codes at an address, members carry on, and a code work
 
 test('a redeemed reset code lifts the wrong-password lock at every address', async () => {
     const {admin, sales} = await testCompany(server);
-    const office = newVisitor();
+    const office = newVisitor(app);
     const signIn = (password: string) => office.send('signIn', {email: sales.member.email, password});
     await together(10, () => signIn('not this one'));
     const reset = await admin.run('issueResetCode', {id: sales.member.id});

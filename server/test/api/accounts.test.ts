@@ -2,20 +2,14 @@ import assert from 'node:assert/strict';
 import {test} from 'node:test';
 import type {Problem} from '@feed-erp/domain';
 import {issueResetCodeByEmail} from '../../src/services/accounts/resetCodes';
-import {accepted, clientOf, idsOf, invalidAt, namesOf, refused, userOf} from '../support/client';
+import {accepted, clientOf, idsOf, invalidAt, namesOf, newVisitor, refused, userOf} from '../support/client';
 import {companyFields, newEmail, PASSWORD, testCompany} from '../support/company';
 import {DAY, MINUTE, testServer} from '../support/server';
 
 const server = await testServer();
 const {app, guest, clock} = server;
 
-/** Each from an address of its own, so that wrong codes here never add up to the limit. */
-let addresses = 0;
-function redeem(code: string, more: object = {}) {
-    addresses += 1;
-    const visitor = clientOf(app, undefined, {remoteAddress: `192.0.2.${addresses}`});
-    return visitor.send('redeemCode', {code, password: PASSWORD, ...more});
-}
+const redeem = (code: string, more = {}) => newVisitor(app).send('redeemCode', {code, password: PASSWORD, ...more});
 
 test("a new company has its Administrator and warehouse, and the server's time zone if it sends none", async () => {
     const signIn = await accepted(guest.send('createCompany', companyFields({currency: 'kes', timeZone: undefined})));

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import {test} from 'node:test';
 import {readXlsx} from 'hucre/xlsx';
 import {accepted, invalidAt, refused, userOf} from '../support/client';
-import {PASSWORD, testCompany} from '../support/company';
+import {testCompany} from '../support/company';
 import {DAY, MINUTE, testServer} from '../support/server';
 
 const server = await testServer();
@@ -93,12 +93,8 @@ test('what is due moves to the next column on its 31st, 61st and 91st day', asyn
     await co.usualOrder();
     const columns = [];
     for (const days of [30, 1, 29, 1, 29, 1]) {
-        server.clock.advance(days * DAY);
-        const admin = userOf(
-            server.app,
-            await server.guest.run('signIn', {email: co.admin.member.email, password: PASSWORD}),
-        );
-        const {Balances} = await sheetsOf(await admin.run('downloadExport', {from: '1900-01-01', to: '9999-12-31'}));
+        await co.wait(days * DAY);
+        const {Balances} = await sheetsOf(await co.admin.run('downloadExport', {from: '1900-01-01', to: '9999-12-31'}));
         columns.push(Balances('0–30 days', '31–60 days', '61–90 days', 'Over 90 days')[0].indexOf(10_000));
     }
     assert.deepEqual(columns, [0, 1, 1, 2, 2, 3]);

@@ -1,51 +1,19 @@
 import assert from 'node:assert/strict';
-import {readFileSync} from 'node:fs';
 import {after, test} from 'node:test';
-import {gunzipSync} from 'node:zlib';
-import Database from 'better-sqlite3';
-import {migrate} from '../../src/db/migrate';
-import {TABLE_NAMES} from '../../src/db/tables';
-import {MIGRATIONS} from '../../src/migrations';
 import {checkBooks} from '../../src/services/audit';
-import {FIXTURE_PASSWORD, FIXTURES} from '../operations/support/folders';
-import {accepted, userOf} from '../support/client';
-import {serverOn} from '../support/server';
-import {emptyStore} from '../support/store';
+import {accepted, idsOf} from '../support/client';
+import {releasedStore, upgraded} from '../support/releases';
 
-/** The database that 0.1.0 stored, as a copy in memory, which cannot be in WAL mode. */
-function releasedDatabase() {
-    const bytes = gunzipSync(readFileSync(`${FIXTURES}/0.1.0/feed-erp.sqlite.gz`));
-    return new Database(bytes.fill(1, 18, 20)).defaultSafeIntegers();
-}
-
-const old = releasedDatabase();
-const column = (query: string) => old.prepare(query).pluck().all() as string[];
-const dispatchIds = column('select id from dispatches order by at, id');
+const store = await releasedStore('0.1.0');
+const dispatchIds = idsOf(await store.db.selectFrom('dispatches').select('id').orderBy('at').orderBy('id').execute());
 // One vehicle in three spellings, and a dispatch on each side of the company's new year.
-const rewrite = old.prepare('update dispatches set vehicleNo = ?, at = coalesce(?, at) where id = ?');
-rewrite.run('ZZ 01 AB 1', '2025-12-31T18:29:59.999Z', dispatchIds[0]);
-rewrite.run('zz-01-ab-1', '2025-12-31T18:30:00.000Z', dispatchIds[1]);
-rewrite.run('ZZ01AB1', null, dispatchIds.at(-1));
-
-const store = await emptyStore();
-const released = column('select name from kysely_migration');
-await migrate(store, Object.fromEntries(Object.entries(MIGRATIONS).filter(([name]) => released.includes(name))));
-const tables = column(`select name from sqlite_schema where type = 'table'`);
-for (const table of TABLE_NAMES.filter(name => tables.includes(name))) {
-    for (const row of old.prepare(`select * from "${table}"`).all()) {
-        await store.db
-            .insertInto(table)
-            .values(row as never)
-            .execute();
-    }
-}
-await migrate(store);
-const server = await serverOn(store);
-after(server.close);
-const admin = userOf(
-    server.app,
-    await server.guest.run('signIn', {email: 'admin@example.test', password: FIXTURE_PASSWORD}),
-);
+const rewrite = (place: number, vehicleNo: string, at?: string) =>
+    store.db.updateTable('dispatches').set({vehicleNo, at}).where('id', '=', dispatchIds.at(place)!).execute();
+await rewrite(0, 'ZZ 01 AB 1', '2025-12-31T18:29:59.999Z');
+await rewrite(1, 'zz-01-ab-1', '2025-12-31T18:30:00.000Z');
+await rewrite(-1, 'ZZ01AB1');
+const {admin, close} = await upgraded(store);
+after(close);
 
 test('the books of 0.1.0 balance once upgraded', async () => {
     assert.deepEqual(await checkBooks(store), []);
@@ -77,7 +45,8 @@ test('its orders are marked over the limit or closed short from their timelines'
         ['overLimit', 'credit_confirmed'],
         ['closedShort', 'closed'],
     ] as const) {
-        const marked = column(`select orderId from timelineEntries where type = '${type}' order by orderId`);
+        const entries = store.db.selectFrom('timelineEntries').select('orderId as id').where('type', '=', type);
+        const marked = idsOf(await entries.execute()).sort();
         assert.ok(marked.length > 0);
         assert.deepEqual(
             orders.filter(order => order[mark]).map(order => order.id),
