@@ -1,4 +1,14 @@
-import {allocate, type Due, type Figure, formatMoney, isPositive, least, negate, subtract} from '@feed-erp/domain';
+import {
+    allocate,
+    type Due,
+    type Figure,
+    formatMoney,
+    isPositive,
+    least,
+    negate,
+    Problem,
+    subtract,
+} from '@feed-erp/domain';
 import {sql} from 'kysely';
 import {toFigure} from '../../db/values';
 import {announce} from '../core/announce';
