@@ -7,6 +7,7 @@ import {useSelectOnFocus} from '../device/selectOnFocus';
 import {RADIUS, TARGET, themedStyles, TYPE, useColors} from '../styles/theme';
 import {IconButton} from './Button';
 import type {Choice} from './Choices';
+import {useFaultMark} from './faults';
 import {Text} from './Text';
 
 const VERBATIM = {autoCapitalize: 'none', autoCorrect: false} as const;
@@ -31,10 +32,13 @@ interface FrameProps {
 }
 
 export function FieldError({error}: {error?: string}): ReactElement | null {
+    const mark = useFaultMark(!!error);
     return error ? (
-        <Text kind="label" color="wrong" role="alert">
-            {error}
-        </Text>
+        <View ref={mark} collapsable={false}>
+            <Text kind="label" color="wrong" role="alert">
+                {error}
+            </Text>
+        </View>
     ) : null;
 }
 

@@ -1,6 +1,7 @@
 import type {ReactElement, ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {GUTTER, RADIUS, type Tone, TONE_ICONS, useColors} from '../styles/theme';
+import {useFaultMark} from './faults';
 import {Glyph} from './Glyph';
 import {LiveRegion} from './LiveRegion';
 import {Text} from './Text';
@@ -17,8 +18,9 @@ interface Props {
 
 export function Notice({tone, title, text, strip, children}: Props): ReactElement {
     const shades = useColors().tones[tone];
+    const mark = useFaultMark(tone === 'wrong');
     return (
-        <View style={[styles.notice, strip ? styles.strip : styles.box, {backgroundColor: shades.tint}]}>
+        <View ref={mark} style={[styles.notice, strip ? styles.strip : styles.box, {backgroundColor: shades.tint}]}>
             <LiveRegion
                 role="alert"
                 spoken={[title, text].filter(Boolean).join('. ')}

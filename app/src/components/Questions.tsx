@@ -11,14 +11,19 @@ export interface Question {
     title: string;
     text?: string;
     facts?: (Fact | false | null)[];
+    /** Other records to compare with, each as its name and some lines under it. */
+    records?: string[][];
     /** Left out, there is nothing to agree to. */
     confirm?: string;
+    /** For a question whose "no" does something too, so that going back must be a third way out. */
+    deny?: string;
     dismiss?: string;
     danger?: boolean;
 }
 
-/** Resolves to whether the user agreed. */
-type Ask = (question: Question) => Promise<boolean>;
+/** True for `confirm`, false for `deny`, and nothing if the user went back. */
+type Answer = boolean | undefined;
+type Ask = (question: Question) => Promise<Answer>;
 
 const AskContext = createContext<Ask>(() => Promise.reject(new Error('useAsk needs a QuestionHost above it')));
 
@@ -33,13 +38,13 @@ const TALLEST = 0.82;
 export function QuestionHost({children}: {children: ReactNode}): ReactElement {
     const {height} = useWindowDimensions();
     const {bottom} = useSafeAreaInsets();
-    const [open, setOpen] = useState<Question & {resolve(agreed: boolean): void}>();
+    const [open, setOpen] = useState<Question & {resolve(agreed: Answer): void}>();
     const ask = useCallback<Ask>(question => {
         Keyboard.dismiss();
         return new Promise(resolve => setOpen({...question, resolve}));
     }, []);
 
-    function answer(agreed: boolean): void {
+    function answer(agreed: Answer): void {
         setOpen(undefined);
         open?.resolve(agreed);
     }
@@ -48,7 +53,7 @@ export function QuestionHost({children}: {children: ReactNode}): ReactElement {
         <AskContext.Provider value={ask}>
             {children}
             {open && (
-                <Overlay label={open.title} onClose={() => answer(false)}>
+                <Overlay label={open.title} onClose={() => answer(undefined)}>
                     <View style={[styles.sheet, {maxHeight: height * TALLEST, paddingBottom: bottom}]}>
                         <ScrollView>
                             <Block>
@@ -57,19 +62,27 @@ export function QuestionHost({children}: {children: ReactNode}): ReactElement {
                                 </Text>
                                 {!!open.text && <Text>{open.text}</Text>}
                                 {open.facts && <Facts facts={open.facts} />}
+                                {open.records?.map(([name, ...lines], index) => (
+                                    <View key={index}>
+                                        <Text kind="strong">{name}</Text>
+                                        {lines.map((line, place) => (
+                                            <Text key={place}>{line}</Text>
+                                        ))}
+                                    </View>
+                                ))}
                             </Block>
                         </ScrollView>
                         {/* The way back lies where the form's button was, so a double tap agrees to nothing. */}
                         <View style={styles.buttons}>
                             {!!open.confirm && (
-                                <Button
-                                    label={open.confirm}
-                                    danger={open.danger}
-
-                                    onPress={() => answer(true)}
-                                />
+                                <Button label={open.confirm} danger={open.danger} onPress={() => answer(true)} />
                             )}
-                            <Button label={open.dismiss ?? 'Go back'} look="outlined" onPress={() => answer(false)} />
+                            {!!open.deny && <Button label={open.deny} look="outlined" onPress={() => answer(false)} />}
+                            <Button
+                                label={open.dismiss ?? 'Go back'}
+                                look="outlined"
+                                onPress={() => answer(undefined)}
+                            />
                         </View>
                     </View>
                 </Overlay>

@@ -1,5 +1,6 @@
 import type {Input, Reply, WriteName} from '@feed-erp/domain';
 import type {ReactElement} from 'react';
+import {useWorkspace} from '../hooks/useWorkspace';
 import {useWrite} from '../hooks/useWrite';
 import {type Question, useAsk} from '../components/Questions';
 import {WriteButton} from './WriteButton';
@@ -21,11 +22,10 @@ interface Props<Name extends WriteName> {
 /** A write that needs no form: delete, archive, deactivate. */
 export function ActionButton<Name extends WriteName>(props: Props<Name>): ReactElement {
     const {label, endpoint, input, describes, warning, confirm, disabled, onSaved} = props;
+    const {writes} = useWorkspace();
     const ask = useAsk();
-    const {pending, send, resend} = useWrite(endpoint, `${input.id} ${describes}`, {
-        onSaved,
-        onRefused: ({message}) => ask({title: `Not saved: ${describes}`, text: message, dismiss: 'Close'}),
-    });
+    const {pending, send} = useWrite(endpoint, `${input.id} ${describes}`, {formless: true, onSaved});
+    const unconfirmed = pending?.status === 'unconfirmed' && !pending.asking;
 
     async function act(): Promise<void> {
         const question = warning ?? confirm;
@@ -36,12 +36,12 @@ export function ActionButton<Name extends WriteName>(props: Props<Name>): ReactE
 
     return (
         <WriteButton
-            label={pending?.unconfirmed ? `Not confirmed: ${describes}. Send again` : label}
+            label={unconfirmed ? `Not confirmed: ${describes}. Send again` : label}
             look="outlined"
             danger={!!warning}
             disabled={disabled && !pending}
-            busy={pending?.sending}
-            onPress={pending ? resend : act}
+            busy={!!pending && !unconfirmed}
+            onPress={pending ? () => writes.resend(pending.slot) : act}
         />
     );
 }

@@ -1,11 +1,12 @@
 import type {WriteName} from '@feed-erp/domain';
-import {type ReactElement, type ReactNode, useEffect, useState} from 'react';
-import {type FieldValues, FormProvider} from 'react-hook-form';
+import {type ComponentType, type ReactElement, type ReactNode, useEffect, useState} from 'react';
+import {type FieldValues, FormProvider, useFormContext} from 'react-hook-form';
 import {Keyboard, ScrollView, StyleSheet, View} from 'react-native';
 import {FormScroll} from '../device/keyboard';
 import type {Write} from '../hooks/useWrite';
 import type {WriteForm} from '../hooks/useWriteForm';
-import type {ButtonProps} from '../components/Button';
+import {Button, type ButtonProps} from '../components/Button';
+import {MarksContext, useFaultScroll} from '../components/faults';
 import {Notice} from '../components/Notice';
 import {Screen, type ScreenProps} from './Screen';
 import {Unconfirmed} from './Unconfirmed';
@@ -16,10 +17,23 @@ interface FrameProps extends Omit<ScreenProps, 'onFooterHeight'> {
     failure?: string;
     /** Nothing can be changed, as what was sent may have been saved. */
     locked?: boolean;
+    /** Sends the form. If that ends with something marked in red, the form scrolls there. */
+    button?: Omit<ButtonProps, 'onPress'> & {onPress(): Promise<void>};
+    ButtonKind?: ComponentType<ButtonProps>;
+}
+
+/** The first message in react-hook-form's tree of errors. */
+function firstMessage(errors: object): string | undefined {
+    return 'message' in errors ? String(errors.message) : Object.values(errors).filter(Boolean).map(firstMessage)[0];
 }
 
 /** A scrolling form over a fixed footer, both clear of the keyboard. */
-export function FormFrame({failure, locked, footer, children, ...screen}: FrameProps): ReactElement {
+export function FormFrame(props: FrameProps): ReactElement {
+    const {failure, locked, footer, button, ButtonKind = Button, children, ...screen} = props;
+    const {scroll, content, setMarks, marked, show} = useFaultScroll();
+    // The booking form checks itself, and has no such context.
+    const invalid = firstMessage(useFormContext()?.formState.errors ?? {});
+    const fault = !locked && (failure ?? (invalid && marked ? 'Check the fields marked in red.' : invalid));
     const [footerHeight, setFooterHeight] = useState(0);
     useEffect(() => {
         if (locked) {
@@ -33,18 +47,25 @@ export function FormFrame({failure, locked, footer, children, ...screen}: FrameP
             onFooterHeight={setFooterHeight}
             footer={
                 <>
-                    {!!failure && (
+                    {!!fault && (
                         <ScrollView style={styles.failure}>
-                            <Notice tone="wrong" text={failure} />
+                            <Notice tone="wrong" text={fault} />
                         </ScrollView>
                     )}
                     {footer}
+                    {button && (
+                        <ButtonKind
+                            {...button}
+                            disabled={button.disabled && !marked}
+                            onPress={button.disabled ? show : () => button.onPress().then(show)}
+                        />
+                    )}
                 </>
             }>
-            <FormScroll bottomOffset={footerHeight}>
+            <FormScroll ref={scroll} bottomOffset={footerHeight}>
                 {/* Android crashes if a View starts or stops being flattened while its screen is leaving. */}
-                <View collapsable={false} style={locked && styles.locked} aria-disabled={locked}>
-                    {children}
+                <View ref={content} collapsable={false} style={locked && styles.locked} aria-disabled={locked}>
+                    <MarksContext.Provider value={setMarks}>{children}</MarksContext.Provider>
                 </View>
             </FormScroll>
         </Screen>
@@ -52,28 +73,21 @@ export function FormFrame({failure, locked, footer, children, ...screen}: FrameP
 }
 
 interface WriteFrameProps extends FrameProps {
-    write: Pick<Write<WriteName>, 'pending' | 'problem' | 'resend' | 'withdraw'>;
-    button: ButtonProps;
+    write: Pick<Write<WriteName>, 'pending' | 'problem'>;
 }
 
 /** A form around one write. While the write's outcome is unknown, the form is locked and offers only to resend it. */
-export function WriteFrame({write, button, failure, footer, ...frame}: WriteFrameProps): ReactElement {
-    const {pending, problem, resend, withdraw} = write;
-    return (
+export function WriteFrame({write, button, ...frame}: WriteFrameProps): ReactElement {
+    const {pending, problem} = write;
+    return pending?.status === 'unconfirmed' ? (
+        <FormFrame {...frame} locked footer={<Unconfirmed write={pending} />} />
+    ) : (
         <FormFrame
             {...frame}
             locked={!!pending}
-            failure={pending ? undefined : (problem?.message ?? failure)}
-            footer={
-                pending?.unconfirmed ? (
-                    <Unconfirmed write={pending} onResend={resend} onWithdraw={withdraw} />
-                ) : (
-                    <>
-                        {footer}
-                        <WriteButton {...button} busy={!!pending} />
-                    </>
-                )
-            }
+            failure={problem?.message ?? frame.failure}
+            button={button && {...button, busy: !!pending}}
+            ButtonKind={WriteButton}
         />
     );
 }

@@ -11,6 +11,7 @@ import {TAB_HOME, useAppNavigation} from '../navigation/routes';
 import {GUTTER, themedStyles} from '../styles/theme';
 import {Button, IconButton} from '../components/Button';
 import {Notice} from '../components/Notice';
+import {NotSaved} from './NotSaved';
 import {StaleBanner} from './StaleBanner';
 import {Toast} from './Toast';
 import {TopBar} from '../components/TopBar';
@@ -85,6 +86,7 @@ export function Screen({
             />
             <RootWarning />
             {signedIn && <StaleBanner read={read} />}
+            {signedIn && <NotSaved />}
             {signedIn && !modal && <UnconfirmedWrites />}
             <View style={styles.content}>{children}</View>
             {signedIn && !modal && <Toast />}

@@ -1,22 +1,24 @@
+import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {useStore} from 'zustand';
 import {Button} from '../components/Button';
 import {Notice} from '../components/Notice';
 import {useAsk} from '../components/Questions';
+import {useDuplicateQuestion} from '../hooks/useDuplicateQuestion';
 import {useOffline, useWorkspace} from '../hooks/useWorkspace';
-import type {Outcome, PendingWrite} from '../services/pendingWrites';
+import {isUnseenRefusal, type PendingWrite} from '../services/pendingWrites';
 
 interface Props {
     write: PendingWrite;
     strip?: boolean;
-    onResend(): void;
-    onWithdraw(): void;
+    /** After the answer to Send again, or the wait for one. */
+    onResent?(): void;
 }
 
 const LOOK_FIRST = 'It may be saved already. Look for it in the list before you enter it again.';
 
 /** A write whose reply never came. It can be sent again or dropped, and either way it is saved once at most. */
-export function Unconfirmed({write, strip, onResend, onWithdraw}: Props): ReactElement {
+export function Unconfirmed({write, strip, onResent}: Props): ReactElement {
     const {writes} = useWorkspace();
     const offline = useOffline();
     const ask = useAsk();
@@ -24,7 +26,7 @@ export function Unconfirmed({write, strip, onResend, onWithdraw}: Props): ReactE
     async function drop(): Promise<void> {
         const text = 'The server will say whether it was saved. If it was not, it never will be.';
         if (await ask({title: `Drop the ${write.label}?`, text, confirm: 'Drop it', danger: true})) {
-            onWithdraw();
+            await writes.withdraw(write.slot);
         }
     }
 
@@ -43,8 +45,13 @@ export function Unconfirmed({write, strip, onResend, onWithdraw}: Props): ReactE
             title={`Not confirmed: ${write.label}`}
             text={`${write.obstacle ?? advice} Sending again never makes a second one.`}>
             {!!write.obstacle && <Button label="Give up" look="bare" onPress={giveUp} />}
-            <Button label="Drop" look="outlined" disabled={offline || write.sending} onPress={drop} />
-            <Button label="Send again" disabled={offline} busy={write.sending} onPress={onResend} />
+            <Button label="Drop" look="outlined" disabled={offline || write.asking} onPress={drop} />
+            <Button
+                label="Send again"
+                disabled={offline}
+                busy={write.asking}
+                onPress={() => writes.resend(write.slot).then(onResent)}
+            />
         </Notice>
     );
 }
@@ -52,28 +59,22 @@ export function Unconfirmed({write, strip, onResend, onWithdraw}: Props): ReactE
 /** Every unconfirmed write, on every screen outside a form, so that none is forgotten. */
 export function UnconfirmedWrites(): ReactElement | null {
     const {writes} = useWorkspace();
-    const ask = useAsk();
+    const navigation = useNavigation();
+    const askIfSame = useDuplicateQuestion();
     // One at a time, so that several never crowd the screen out.
-    const write = useStore(writes.state, state => Object.values(state).find(pending => pending?.unconfirmed));
+    const write = useStore(writes.state, state => Object.values(state).find(each => each?.status === 'unconfirmed'));
     const unreadableSlot = useStore(writes.unreadable, ({slots}) => slots[0]);
 
-    async function report(label: string, asked: Promise<Outcome>): Promise<void> {
-        const outcome = await asked;
-        if (outcome.status === 'refused') {
-            await ask({title: `Not saved: ${label}`, text: outcome.problem.message, dismiss: 'Close'});
+    // That question needs no form, so a member who is still here is asked at once.
+    async function askIfDuplicate(slot: string): Promise<void> {
+        const answered = writes.state.getState()[slot];
+        if (isUnseenRefusal(answered) && answered.problem.code === 'possible_duplicate' && navigation.isFocused()) {
+            await askIfSame(answered);
         }
     }
 
-    if (write) {
-        const {slot, label} = write;
-        return (
-            <Unconfirmed
-                strip
-                write={write}
-                onResend={() => report(label, writes.resend(slot))}
-                onWithdraw={() => report(label, writes.withdraw(slot))}
-            />
-        );
+    if (write?.status === 'unconfirmed') {
+        return <Unconfirmed strip write={write} onResent={() => askIfDuplicate(write.slot)} />;
     }
     return unreadableSlot === undefined ? null : (
         <Notice strip tone="attention" title="Not confirmed: a change that this device cannot read" text={LOOK_FIRST}>

@@ -1,6 +1,7 @@
 import type {PropsWithChildren, ReactElement, Ref} from 'react';
 import {
     KeyboardAwareScrollView,
+    KeyboardController,
     KeyboardProvider,
     KeyboardStickyView,
     type KeyboardAwareScrollViewRef,
@@ -21,6 +22,11 @@ export function FormScroll({ref, ...props}: FormScrollProps): ReactElement {
             {...props}
         />
     );
+}
+
+/** Resolves once it has gone. */
+export function hideKeyboard(): Promise<void> {
+    return KeyboardController.dismiss();
 }
 
 /** How much of the window's bottom the keyboard covers. Drawn edge to edge, neither platform shrinks the window. */

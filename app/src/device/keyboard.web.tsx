@@ -1,5 +1,5 @@
 import type {PropsWithChildren, ReactElement} from 'react';
-import {ScrollView, View} from 'react-native';
+import {Keyboard, ScrollView, View} from 'react-native';
 import type {FormScrollProps, KeyboardFooterProps} from './keyboardProps';
 
 // A browser makes room for its keyboard and scrolls to the focused field by itself.
@@ -10,6 +10,10 @@ export function KeyboardRoot({children}: PropsWithChildren): ReactElement {
 
 export function FormScroll({bottomOffset, ...props}: FormScrollProps): ReactElement {
     return <ScrollView keyboardShouldPersistTaps="handled" {...props} />;
+}
+
+export async function hideKeyboard(): Promise<void> {
+    Keyboard.dismiss();
 }
 
 export function useKeyboardHeight(): number {

@@ -1,19 +1,10 @@
 import type {Problem} from '@feed-erp/domain';
 import {zodResolver} from '@hookform/resolvers/zod';
-import {
-    type DefaultValues,
-    type FieldError,
-    type FieldValues,
-    type Path,
-    useForm,
-    type UseFormReturn,
-} from 'react-hook-form';
+import {type DefaultValues, type FieldValues, type Path, useForm, type UseFormReturn} from 'react-hook-form';
 import type {z} from 'zod';
 
 export interface CheckedForm<Values extends FieldValues> {
     form: UseFormReturn<Values, unknown, object>;
-    /** A line for beside the button, since the field at fault may be scrolled out of sight. */
-    fault?: string;
     whenValid(act: (valid: object) => Promise<void>): Promise<void>;
     /** Shows the server's complaints beside the fields that they name. */
     markRefused(problem: Problem): void;
@@ -24,12 +15,8 @@ export function useCheckedForm<Values extends FieldValues>(schema: z.ZodType, va
         defaultValues: values as DefaultValues<Values>,
         resolver: zodResolver(schema as z.ZodType<object, Values>),
     });
-    const {errors} = form.formState;
-    const ofLines = errors.lines as FieldError | undefined;
-    const ofFields = Object.keys(errors).length ? 'Check the fields marked in red.' : undefined;
     return {
         form,
-        fault: ofLines?.root?.message ?? ofLines?.message ?? ofFields,
         whenValid: act => form.handleSubmit(act)(),
         markRefused: ({facts}) =>
             facts.errors?.forEach(({path, message}) => form.setError(path as Path<Values>, {message})),

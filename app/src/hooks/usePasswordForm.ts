@@ -18,7 +18,7 @@ interface Options<Valid, Values> {
 interface PasswordForm<Values extends FieldValues> extends Pick<CheckedForm<Values>, 'form'> {
     failure?: string;
     busy: boolean;
-    submit(): void;
+    submit(): Promise<void>;
 }
 
 /**
@@ -28,7 +28,7 @@ interface PasswordForm<Values extends FieldValues> extends Pick<CheckedForm<Valu
 export function usePasswordForm<Valid extends object, Values extends FieldValues>(
     options: Options<Valid, Values>,
 ): PasswordForm<Values> {
-    const {form, fault, whenValid, markRefused} = useCheckedForm(options.schema, options.values);
+    const {form, whenValid, markRefused} = useCheckedForm(options.schema, options.values);
     const [failure, setFailure] = useState<string>();
     const requestIds = useRef(new Map<string, string>());
     const busy = form.formState.isSubmitting;
@@ -48,12 +48,12 @@ export function usePasswordForm<Valid extends object, Values extends FieldValues
         }
     }
 
-    function submit(): void {
+    async function submit(): Promise<void> {
         if (!busy) {
             setFailure(undefined);
-            void whenValid(send);
+            await whenValid(send);
         }
     }
 
-    return {form, failure: failure ?? fault, busy, submit};
+    return {form, failure, busy, submit};
 }

@@ -1,97 +1,89 @@
-import {type Input, Problem, type Reply, type WriteName} from '@feed-erp/domain';
-import {useCallback, useEffect, useRef, useState} from 'react';
+import type {Input, Problem, Reply, WriteName} from '@feed-erp/domain';
+import {useNavigation, useRoute} from '@react-navigation/native';
+import {useEffect} from 'react';
 import {useStore} from 'zustand';
-import type {Outcome, PendingWrite} from '../services/pendingWrites';
+import {useInFront} from '../navigation/InFront';
+import {isUnseenRefusal, type PendingWrite, type SavedWrite, type TrackedWrite} from '../services/pendingWrites';
+import {useDuplicateQuestion} from './useDuplicateQuestion';
 import {useLatest} from './useLatest';
-import {useOffline, useWorkspace} from './useWorkspace';
+import {useWorkspace} from './useWorkspace';
 
 export interface Write<Name extends WriteName> {
-    /** Present from sending until the outcome is known. The form is held for as long. */
-    pending?: PendingWrite;
+    /** Present from sending until it is refused, or the form has heard that it is saved. The form is held for as long. */
+    pending?: PendingWrite | SavedWrite;
     /** The last refusal. */
     problem?: Problem;
     send(input: Omit<Input<Name>, 'clientRequestId'>, label: string, typed?: object): Promise<void>;
-    resend(): Promise<void>;
-    withdraw(): Promise<void>;
-    /** Shows why nothing was sent, until the connection next comes back. */
-    fail(message: string): void;
     clearProblem(): void;
 }
 
-interface WriteListeners<Name extends WriteName> {
+interface WriteOptions<Name extends WriteName> {
+    /** It is sent by a button, so a refusal has no form to show in or to lead back to. */
+    formless?: boolean;
     onSaved?(reply: Reply<Name>): void;
     onRefused?(problem: Problem): void;
+    /** The member has said that it is recorded already. By default the form closes. */
+    onSame?(): void;
 }
-
-const SIGNAL_WENT = 'Not saved: the signal went just before it was sent.';
 
 export function slotOf(name: WriteName, subject = ''): string {
     return `${name} ${subject}`;
 }
 
-/** The one way to write. `subject` is the id of the record concerned, where there can be several at once. */
+export function useTrackedWrite(name: WriteName, subject?: string): TrackedWrite | undefined {
+    return useStore(useWorkspace().writes.state, state => state[slotOf(name, subject)]);
+}
+
+/**
+ * The one way to write. `subject` is the id of the record concerned, where there can be several at once. It must follow
+ * from the screen's route, by which "Not saved" leads back. The listeners are called only while the screen is in front.
+ */
 export function useWrite<Name extends WriteName>(
     name: Name,
     subject: string | undefined,
-    listeners: WriteListeners<Name> = {},
+    options: WriteOptions<Name>,
 ): Write<Name> {
-    const {writes, toast, connection} = useWorkspace();
+    const {writes, connection} = useWorkspace();
+    const navigation = useNavigation();
+    const route = useRoute();
+    const inFront = useInFront();
+    const askIfSame = useDuplicateQuestion();
     const slot = slotOf(name, subject);
-    const pending = useStore(writes.state, state => state[slot]);
-    const [problem, setProblem] = useState<Problem>();
-    const latest = useLatest(listeners);
-    const open = useRef(true);
+    const write = useTrackedWrite(name, subject);
+    const {formless, onSaved, onRefused, onSame = navigation.goBack} = options;
+    const form = formless ? undefined : {name: route.name, params: route.params};
 
-    const report = useCallback(
-        async (sent: Promise<Outcome>): Promise<void> => {
-            setProblem(undefined);
-            const outcome = await sent;
-            if (outcome.status === 'saved' && open.current) {
-                latest.current.onSaved?.(outcome.reply as Reply<Name>);
-            } else if (outcome.status === 'refused' && open.current) {
-                setProblem(outcome.problem);
-                latest.current.onRefused?.(outcome.problem);
-            } else if (outcome.status === 'refused') {
-                toast.setState({message: `Not saved: ${outcome.problem.message}`});
-                writes.release(slot);
+    useEffect(() => writes.watch(slot), [writes, slot]);
+
+    const hear = useLatest(async () => {
+        if (write?.status === 'saved') {
+            onSaved?.(write.reply as Reply<Name>);
+            // A form stays held until it has closed.
+            if (formless) {
+                await writes.forget(slot);
             }
-        },
-        [latest, toast, writes, slot],
-    );
-
-    useEffect(() => {
-        open.current = true;
-        // A form that is reopened before the reply comes must hear it, or it would offer to send the same again.
-        const underWay = writes.underWay(slot);
-        if (underWay) {
-            void report(underWay);
+        } else if (isUnseenRefusal(write) && form) {
+            const {problem} = write;
+            writes.markSeen(slot, problem);
+            if (problem.code !== 'possible_duplicate') {
+                onRefused?.(problem);
+            } else if (await askIfSame(write)) {
+                onSame();
+            }
         }
-        return () => {
-            open.current = false;
-            writes.release(slot);
-        };
-    }, [writes, slot, report]);
-
-    const offline = useOffline();
+    });
     useEffect(() => {
-        if (!offline) {
-            setProblem(last => (last?.code === 'unavailable' ? undefined : last));
+        if (inFront) {
+            void hear.current();
         }
-    }, [offline]);
+    }, [write, inFront, hear]);
 
+    const problem = write?.status === 'refused' ? write.problem : undefined;
     return {
-        pending,
+        pending: write?.status === 'refused' ? undefined : write,
         problem,
-        // The signal can go while a summary is up, after the button that opened it was still enabled.
         send: (input, label, typed) =>
-            report(
-                connection.getState().offline
-                    ? Promise.resolve({status: 'refused', problem: new Problem('unavailable', SIGNAL_WENT)})
-                    : writes.submit({slot, name, input, label, typed}),
-            ),
-        resend: () => report(writes.resend(slot)),
-        withdraw: () => report(writes.withdraw(slot)),
-        fail: message => setProblem(new Problem('unavailable', message)),
-        clearProblem: () => setProblem(undefined),
+            writes.submit({slot, name, input, label, typed, form}, connection.getState().offline),
+        clearProblem: () => problem && writes.markSeen(slot, undefined),
     };
 }

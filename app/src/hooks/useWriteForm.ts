@@ -8,15 +8,14 @@ import {
     type WriteName,
 } from '@feed-erp/domain';
 import {useNavigation} from '@react-navigation/native';
-import {useEffect, useRef} from 'react';
+import {useEffect} from 'react';
 import type {FieldValues} from 'react-hook-form';
 import type {z} from 'zod';
 import {type Question, useAsk} from '../components/Questions';
-import {messageOf} from '../services/api';
 import {type CheckedForm, useCheckedForm} from './useCheckedForm';
 import {useLatest} from './useLatest';
 import {useLeaveGuard} from './useLeaveGuard';
-import {useWrite, type Write} from './useWrite';
+import {useTrackedWrite, useWrite, type Write} from './useWrite';
 
 interface WriteFormOptions<Name extends WriteName, Values> {
     endpoint: Name;
@@ -29,8 +28,6 @@ interface WriteFormOptions<Name extends WriteName, Values> {
     label(input: ValidInput<Name>): string;
     /** Fields that are sent without being typed, such as the revision. It is read before the summary is shown. */
     extraInput?(): object;
-    /** Asked before the summary, when what was typed looks like a second copy of a record. */
-    lookAlike?(input: ValidInput<Name>): Promise<Question | undefined>;
     /** For anything final: the summary to confirm before it is sent. */
     review?(input: ValidInput<Name>): Question | undefined;
     /** Stops the form from being sent, also when it turns true while the summary is up. */
@@ -43,6 +40,8 @@ interface WriteFormOptions<Name extends WriteName, Values> {
 export interface WriteForm<Name extends WriteName, Values extends FieldValues> extends CheckedForm<Values> {
     write: Write<Name>;
     blocked?: boolean;
+    /** Why it is blocked, for beside the button. */
+    fault?: string;
     /** `extra` is sent along with the fields, for a second button that saves them too. */
     submit(extra?: object): Promise<void>;
     /** Closes the form without asking about what was typed. */
@@ -61,10 +60,18 @@ export function useWriteForm<Name extends WriteName, Values extends FieldValues>
     const checked = useCheckedForm(options.schema ?? (body as z.ZodType), options.values);
     const {reset, getValues, formState} = checked.form;
     const {isDirty, dirtyFields} = formState;
-    const submitting = useRef(false);
+
+    const sent = useTrackedWrite(endpoint, subject);
+    const showAsSent = useLatest(() => {
+        if (sent?.typed) {
+            reset({...getValues(), ...carried(sent.typed, sent.input)}, {keepDefaultValues: true});
+        }
+    });
+    useEffect(() => showAsSent.current(), [showAsSent]);
 
     const write = useWrite(endpoint, subject, {
         onSaved: reply => (options.onSaved ? leave(() => options.onSaved?.(reply)) : close()),
+        onSame: () => close(),
         onRefused(problem) {
             checked.markRefused(problem);
             options.onRefused?.(problem);
@@ -73,41 +80,24 @@ export function useWriteForm<Name extends WriteName, Values extends FieldValues>
     const leave = useLeaveGuard(isDirty && !write.pending);
     const close = (): void => leave(navigation.goBack);
 
-    const sentValues = write.pending?.unconfirmed ? write.pending.typed : undefined;
-    useEffect(() => sentValues && reset(sentValues as Values, {keepDefaultValues: true}), [sentValues, reset]);
-
-    async function isAgreed(input: ValidInput<Name>): Promise<boolean> {
-        const twin = await options.lookAlike?.(input);
-        if (twin && !(await ask(twin))) {
-            return false;
-        }
-        const summary = options.review?.(input);
-        return !summary || ask(summary);
+    /** An edit carries only what was changed, so that it cannot undo a colleague's edit of another field. */
+    function carried(fields: object, changed: object): object {
+        return Object.fromEntries(Object.entries(fields).filter(([field]) => method !== 'PATCH' || field in changed));
     }
 
-    async function send(valid: object, extra?: object): Promise<void> {
-        // An edit carries only what was changed, so that it cannot undo a colleague's edit of another field.
-        const fields = Object.entries(valid).filter(([field]) => method !== 'PATCH' || field in dirtyFields);
+    async function send(valid: ValidInput<Name>, extra?: object): Promise<void> {
         const id = path.includes(':id') && {id: subject};
-        const input = {...Object.fromEntries(fields), ...options.extraInput?.(), ...extra, ...id};
+        const input = {...carried(valid as object, dirtyFields), ...options.extraInput?.(), ...extra, ...id};
         const typed = getValues();
-        try {
-            if (!(await isAgreed(valid as ValidInput<Name>)) || latest.current.blocked) {
-                return;
-            }
-        } catch (error) {
-            return write.fail(`Not saved. ${messageOf(error)}`);
+        const summary = options.review?.(valid);
+        if ((!summary || (await ask(summary))) && !latest.current.blocked) {
+            await write.send(input as Input<Name>, options.label(valid), typed);
         }
-        await write.send(input as Input<Name>, options.label(valid as ValidInput<Name>), typed);
     }
 
     async function submit(extra?: object): Promise<void> {
-        // Looking for a twin takes a round trip, during which the button can be tapped again.
-        if (!submitting.current) {
-            submitting.current = true;
-            write.clearProblem();
-            await checked.whenValid(valid => send(valid, extra)).finally(() => (submitting.current = false));
-        }
+        write.clearProblem();
+        await checked.whenValid(valid => send(valid as ValidInput<Name>, extra));
     }
 
     return {...checked, write, blocked, submit, close};

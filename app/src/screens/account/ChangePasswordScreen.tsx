@@ -35,7 +35,8 @@ export function ChangePasswordScreen(): ReactElement {
             <FormFrame
                 title="Change password"
                 failure={failure}
-                footer={<WriteButton label="Save password" busy={busy} onPress={submit} />}>
+                ButtonKind={WriteButton}
+                button={{label: 'Save password', busy, onPress: submit}}>
                 <Block>
                     <TextField name="currentPassword" label="Current password" keypad="password" autoFocus />
                     <NewPasswordField name="newPassword" label="New password" />

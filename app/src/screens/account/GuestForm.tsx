@@ -2,7 +2,6 @@ import type {Input, Problem} from '@feed-erp/domain';
 import {type ReactElement, type ReactNode, useEffect} from 'react';
 import {FormProvider, useFormContext} from 'react-hook-form';
 import type {z} from 'zod';
-import {Button} from '../../components/Button';
 import {TextBox} from '../../components/Fields';
 import {Block} from '../../components/Layout';
 import {FormFrame} from '../../containers/FormScreen';
@@ -60,11 +59,7 @@ export function GuestForm<Name extends SignInEndpoint>(props: Props<Name>): Reac
 
     return (
         <FormProvider {...form}>
-            <FormFrame
-                title={title}
-                first={signingIn}
-                failure={failure}
-                footer={<Button label={title} busy={busy} onPress={submit} />}>
+            <FormFrame title={title} first={signingIn} failure={failure} button={{label: title, busy, onPress: submit}}>
                 <Block>
                     {children(submit)}
                     <ServerAddressField />

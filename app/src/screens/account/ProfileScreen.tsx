@@ -12,6 +12,7 @@ import {useWarehouses} from '../../hooks/useWarehouses';
 import {useWorkspace} from '../../hooks/useWorkspace';
 import {useAppNavigation} from '../../navigation/routes';
 import {listDrafts} from '../../services/draft';
+import {isPending} from '../../services/pendingWrites';
 import {GUTTER, useColors} from '../../styles/theme';
 import {counted} from '../../utils/formats';
 
@@ -32,7 +33,9 @@ export function ProfileScreen(): ReactElement {
     const navigation = useAppNavigation();
 
     async function confirmSignOut(): Promise<void> {
-        const unconfirmed = Object.values(writes.state.getState()).flatMap(write => write?.label ?? []);
+        const unconfirmed = Object.values(writes.state.getState())
+            .filter(isPending)
+            .map(({label}) => label);
         const drafts = listDrafts(draft.getState()).length;
         const warnings = [
             unconfirmed.length > 0 &&

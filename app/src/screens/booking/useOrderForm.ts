@@ -55,7 +55,7 @@ export interface OrderForm {
     order?: OrderDetail;
     offer: Offer;
     totals: Totals;
-    write: Pick<Write<OrderWrite>, 'pending' | 'problem' | 'resend' | 'withdraw'>;
+    write: Pick<Write<OrderWrite>, 'pending' | 'problem'>;
     /** Whether the warehouse can still be changed. */
     mayMove: boolean;
     /** The first error, once the user has tried to send it. */

@@ -1,4 +1,4 @@
-import {amountOwed, can, type Customer, formatForTyping, nationalNumber, ZERO} from '@feed-erp/domain';
+import {can, type Customer, formatForTyping, ZERO} from '@feed-erp/domain';
 import {type ReactElement, useState} from 'react';
 import {SelectField, TextField} from '../../components/Fields';
 import {Block} from '../../components/Layout';
@@ -7,7 +7,6 @@ import {FormScreen} from '../../containers/FormScreen';
 import {useAll} from '../../hooks/useRead';
 import {useWorkspace} from '../../hooks/useWorkspace';
 import {useWriteForm} from '../../hooks/useWriteForm';
-import {balanceFact} from '../payments/wording';
 import {LocationField, type LocationState} from './LocationField';
 import {OpeningBalanceField} from './OpeningBalanceField';
 import {salesChoices} from './salesChoices';
@@ -27,33 +26,12 @@ const STILL_LOCATING: Question = {
 };
 
 export function CustomerForm({title, customer, onSaved}: Props): ReactElement {
-    const {member, formats, call} = useWorkspace();
+    const {member, formats} = useWorkspace();
     const manages = can(member, 'customer.manage');
     const members = useAll('listMembers', manages ? {} : null).data ?? [];
     const [location, setLocation] = useState<LocationState>('idle');
     const {name = '', phone = '', locality = '', creditLimit, lat = null, lng = null} = customer ?? {};
     const {openingBalance = ZERO, salesMemberId = member.id, salesMemberName = member.name} = customer ?? {};
-
-    async function askIfPhoneTaken(typed: string | null | undefined): Promise<Question | undefined> {
-        if (!typed || nationalNumber(typed) === nationalNumber(phone)) {
-            return undefined;
-        }
-        const other = (await call('listCustomers', {phone: typed, limit: 2})).items.find(({id}) => id !== customer?.id);
-        return (
-            other && {
-                title: `${other.name} has this phone number`,
-                text: 'Save only if this is another customer. Each has a balance and a credit limit of their own.',
-                facts: [
-                    !!other.locality && {label: 'Village or town', value: other.locality},
-                    {label: 'Phone', value: other.phone},
-                    {label: 'Sales Executive', value: other.salesMemberName},
-                    other.creditLimit !== null && {label: 'Credit limit', value: formats.money(other.creditLimit)},
-                    balanceFact(amountOwed(other), formats),
-                ],
-                confirm: 'It is another customer',
-            }
-        );
-    }
 
     const form = useWriteForm({
         endpoint: customer ? 'changeCustomer' : 'createCustomer',
@@ -66,7 +44,6 @@ export function CustomerForm({title, customer, onSaved}: Props): ReactElement {
             }),
         },
         label: input => (customer ? `changes to ${name}` : `new customer ${input.name}`),
-        lookAlike: input => askIfPhoneTaken(input.phone),
         review: () => (location === 'locating' ? STILL_LOCATING : undefined),
         onSaved,
     });

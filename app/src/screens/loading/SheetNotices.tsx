@@ -6,7 +6,6 @@ import {Notice} from '../../components/Notice';
 import {Text} from '../../components/Text';
 import {Unconfirmed} from '../../containers/Unconfirmed';
 import {useOrder} from '../../hooks/useOpenOrders';
-import {useWrite} from '../../hooks/useWrite';
 import type {PendingWrite} from '../../services/pendingWrites';
 import {dotted} from '../../utils/formats';
 import {OrderChanges} from '../orders/OrderChanges';
@@ -46,11 +45,9 @@ export function ChangedOrder({planned, current, alone, onRefill, onLeaveOff, onC
 
 /** A write that may already have sent an order of this sheet. Nothing more goes until its outcome is known. */
 export function EarlierWrite({write}: {write: PendingWrite}): ReactElement {
-    const {name, slot, label} = write;
-    const {resend, withdraw} = useWrite(name, slot.slice(`${name} `.length));
-    return write.unconfirmed ? (
-        <Unconfirmed write={write} onResend={resend} onWithdraw={withdraw} />
+    return write.status === 'unconfirmed' ? (
+        <Unconfirmed write={write} />
     ) : (
-        <Notice tone="attention" text={`The ${label} is still being sent.`} />
+        <Notice tone="attention" text={`The ${write.label} is still being sent.`} />
     );
 }

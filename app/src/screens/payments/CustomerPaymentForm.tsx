@@ -6,7 +6,7 @@ import {FormScreen} from '../../containers/FormScreen';
 import {useWorkspace} from '../../hooks/useWorkspace';
 import {useWriteForm} from '../../hooks/useWriteForm';
 import {CreditOffer} from './CreditOffer';
-import {askIfRepeated, moneyFacts} from './moneyChecks';
+import {moneyFacts} from './moneyChecks';
 import {BLANK_MONEY, MoneyFields, type MoneyValues} from './MoneyFields';
 import {accountFacts, planFacts} from './wording';
 
@@ -18,15 +18,13 @@ interface Props {
 }
 
 export function CustomerPaymentForm({title, customer, account, onChooseOrder}: Props): ReactElement {
-    const workspace = useWorkspace();
-    const {formats} = workspace;
+    const {formats} = useWorkspace();
     const {id: customerId, name} = customer;
     const form = useWriteForm({
         endpoint: 'recordPayment',
         subject: customerId,
         values: {...BLANK_MONEY, customerId},
         label: ({amount}) => `payment of ${formats.money(amount)} from ${name}`,
-        lookAlike: input => askIfRepeated(workspace, 'payment', customerId, input),
         review: input => ({
             title: 'Record this payment?',
             text: 'Only an Administrator can reverse it.',

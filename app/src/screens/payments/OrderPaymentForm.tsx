@@ -6,7 +6,7 @@ import {useWorkspace} from '../../hooks/useWorkspace';
 import {useWriteForm} from '../../hooks/useWriteForm';
 import {OrderHeading} from '../orders/OrderHeading';
 import {CreditOffer} from './CreditOffer';
-import {askIfRepeated, atMost, moneyFacts} from './moneyChecks';
+import {atMost, moneyFacts} from './moneyChecks';
 import {BLANK_MONEY, MoneyFields, type MoneyValues} from './MoneyFields';
 
 interface Props {
@@ -17,8 +17,7 @@ interface Props {
 }
 
 export function OrderPaymentForm({title, order, typed}: Props): ReactElement {
-    const workspace = useWorkspace();
-    const {formats} = workspace;
+    const {formats} = useWorkspace();
     const {id: orderId, balanceDue} = order;
     const due = formats.money(balanceDue);
     const form = useWriteForm({
@@ -31,7 +30,6 @@ export function OrderPaymentForm({title, order, typed}: Props): ReactElement {
         ),
         values: {...BLANK_MONEY, orderId, amount: formatForTyping(balanceDue)},
         label: ({amount}) => `payment of ${formats.money(amount)} on ${order.number}`,
-        lookAlike: input => askIfRepeated(workspace, 'payment', order.customerId, input),
         review: input => ({
             title: 'Record this payment?',
             text: 'Only an Administrator can reverse it.',

@@ -8,7 +8,7 @@ import {useRead} from '../../hooks/useRead';
 import {useWorkspace} from '../../hooks/useWorkspace';
 import {useWriteForm} from '../../hooks/useWriteForm';
 import type {RouteProps} from '../../navigation/routes';
-import {askIfRepeated, atMost, moneyFacts} from './moneyChecks';
+import {atMost, moneyFacts} from './moneyChecks';
 import {BLANK_MONEY, MoneyFields} from './MoneyFields';
 import {balanceAfter} from './wording';
 
@@ -23,8 +23,7 @@ export function RefundScreen({route: {params}}: RouteProps<'Refund'>): ReactElem
 }
 
 function Form({customer}: {customer: Customer}): ReactElement {
-    const workspace = useWorkspace();
-    const {formats} = workspace;
+    const {formats} = useWorkspace();
     const {id: customerId, name, credit, outstanding} = customer;
     const warning = isPositive(outstanding)
         ? `They also have ${formats.money(outstanding)} due, which this credit could pay.`
@@ -35,7 +34,6 @@ function Form({customer}: {customer: Customer}): ReactElement {
         schema: atMost(newRefund, credit, `This is more than their credit of ${formats.money(credit)}.`),
         values: {...BLANK_MONEY, customerId, amount: formatForTyping(credit)},
         label: ({amount}) => `refund of ${formats.money(amount)} to ${name}`,
-        lookAlike: input => askIfRepeated(workspace, 'refund', customerId, input),
         review: input => ({
             title: 'Record this refund?',
             text: warning,

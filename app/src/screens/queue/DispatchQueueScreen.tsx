@@ -148,7 +148,7 @@ export function DispatchQueueScreen(): ReactElement {
                             ticked={ticked.includes(order)}
                             tickable={fits && !pending.has(id)}
                             ticking={ticked.length > 0}
-                            unconfirmed={!!pending.get(id)?.unconfirmed}
+                            unconfirmed={pending.get(id)?.status === 'unconfirmed'}
                             onTick={tick}
                         />
                     );

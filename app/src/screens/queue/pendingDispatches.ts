@@ -2,7 +2,7 @@ import type {Input} from '@feed-erp/domain';
 import {useMemo} from 'react';
 import {useStore} from 'zustand';
 import {useWorkspace} from '../../hooks/useWorkspace';
-import type {PendingWrite} from '../../services/pendingWrites';
+import {isPending, type PendingWrite, type WritesBySlot} from '../../services/pendingWrites';
 
 function orderIdsIn({name, input}: PendingWrite): string[] {
     // Release 0.1.0 sent each order by itself, and may have left such a write on the device.
@@ -13,8 +13,8 @@ function orderIdsIn({name, input}: PendingWrite): string[] {
 }
 
 /** By order: the write, if any, that may already have dispatched it. */
-export function pendingDispatches(writes: Partial<Record<string, PendingWrite>>): Map<string, PendingWrite> {
-    const pending = Object.values(writes).filter(write => write !== undefined);
+export function pendingDispatches(writes: WritesBySlot): Map<string, PendingWrite> {
+    const pending = Object.values(writes).filter(isPending);
     return new Map(pending.flatMap(write => orderIdsIn(write).map(id => [id, write] as const)));
 }
 

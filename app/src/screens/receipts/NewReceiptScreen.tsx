@@ -16,7 +16,6 @@ import {useWorkspace} from '../../hooks/useWorkspace';
 import {useWriteForm} from '../../hooks/useWriteForm';
 import type {RouteProps} from '../../navigation/routes';
 import {changeTo, type ProductSeen, seenAs} from './productSeen';
-import {useTwinReceipt} from './useTwinReceipt';
 
 const KINDS = {
     expected: {
@@ -55,14 +54,12 @@ function Form({kind: {title, endpoint, field, header, confirm, text}}: {kind: Ki
     const {choices, nameOf} = useWarehouses();
     const catalogue = useAll('listProducts', {});
     const [picking, setPicking] = useState(false);
-    const findTwin = useTwinReceipt();
     const onlyWarehouse = choices.length === 1 ? choices[0]?.value : undefined;
 
     const form = useWriteForm({
         endpoint,
         values: {warehouseId: onlyWarehouse ?? '', supplier: '', reference: '', lines: [] as Line[]},
         label: ({supplier, reference}) => `receipt ${reference} from ${supplier}`,
-        lookAlike: input => findTwin(input, ['pending', 'confirmed']),
         review: input => ({
             title: `${header} from ${input.supplier}`,
             text,

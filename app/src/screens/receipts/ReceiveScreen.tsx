@@ -13,7 +13,6 @@ import {useWriteForm} from '../../hooks/useWriteForm';
 import {type RouteProps, useAppNavigation} from '../../navigation/routes';
 import {dotted} from '../../utils/formats';
 import {ReceiptHeading, ReceiptLineRow} from './ReceiptParts';
-import {useTwinReceipt} from './useTwinReceipt';
 
 const TITLE = 'Receive';
 
@@ -65,14 +64,12 @@ function Form({receipt}: {receipt: Receipt}): ReactElement {
     const {id, status, lines} = receipt;
     const {quantity, measure} = useWorkspace().formats;
     const navigation = useAppNavigation();
-    const findTwin = useTwinReceipt();
     const final = status !== 'pending';
     const form = useWriteForm({
         endpoint: 'confirmReceipt',
         subject: id,
         values: {lines: lines.map(line => ({receiptLineId: line.id, receivedQty: ''}))},
         label: () => `receipt ${receipt.reference} from ${receipt.supplier}`,
-        lookAlike: () => findTwin(receipt, ['confirmed']),
         review: input => ({
             title: 'Add this to stock?',
             text: 'A confirmed receipt is final.',
