@@ -1,4 +1,4 @@
-import {pageOf} from '../entities/common';
+import {pageOf, searched} from '../entities/common';
 import {customer, customerCount, customerDetail, debtor, directorySync} from '../entities/customers';
 import {customerChange, customerQuery, directoryQuery, handover, newCustomer} from '../requests/customers';
 import {write} from '../requests/fields';
@@ -12,7 +12,7 @@ export const CUSTOMER_ENDPOINTS = {
         path: '/customers',
         action: 'customer.read',
         query: customerQuery,
-        reply: pageOf(customer),
+        reply: pageOf(customer).extend(searched),
         outdatedBy: ['customer.changed', 'order.changed'],
     },
     listDebtors: {

@@ -49,7 +49,11 @@ export const dispatch = vehicle.extend({
 });
 export type Dispatch = z.infer<typeof dispatch>;
 
-export const dayTotal = cargo.extend({day: calendarDay});
+export const dayTotal = cargo.extend({
+    day: calendarDay,
+    knownWeightKg: figure,
+    unweighedBags: figure.describe('The bags that knownWeightKg leaves out'),
+});
 export type DayTotal = z.infer<typeof dayTotal>;
 
 export const dispatchPage = pageOf(dispatch).extend({

@@ -6,6 +6,7 @@ export const dashboard = z.object({
     ordersToday: z.number(),
     bookedToday: figure.describe("The value of today's orders, apart from cancelled ones"),
     dispatchedTodayKg: figure.describe('Bags of unknown weight count for nothing'),
+    unweighedBagsToday: figure.describe('The bags that dispatchedTodayKg leaves out'),
     awaitingDispatch: z.number(),
     unpaidBalance: figure.describe("The sum of the customers' `outstanding`"),
     credit: figure.describe("The sum of the customers' `credit`"),

@@ -1,8 +1,8 @@
 import {LIMITS, OPEN_STATUSES} from '@feed-erp/domain';
 import {type SelectQueryBuilder, sql} from 'kysely';
-import {anyOf, type Condition, rowLimit, unindexed} from '../db/fragments';
+import {anyOf, type Condition, oneOf, rowLimit, unindexed} from '../db/fragments';
 import type {Tables} from '../db/tables';
-import {scopeOf} from './catalogue/warehouses';
+import {warehouseIdsFor} from './catalogue/warehouses';
 import type {Call, Query} from './core/call';
 import {findOrderDetails} from './orders/records/detail';
 
@@ -27,9 +27,8 @@ function selectVersions(call: Call, all?: boolean | null): Versions {
 }
 
 export const listOpenOrders: Query<'listOpenOrders'> = async (call, {all}) => {
-    const scope = await scopeOf(call, null);
     const rows = await selectVersions(call, all)
-        .where(`orders.${scope.column}`, '=', scope.id)
+        .where('orders.warehouseId', 'in', oneOf(await warehouseIdsFor(call)))
         .where('orders.status', 'in', OPEN_STATUSES)
         .orderBy(isOwn(call), 'desc')
         // Shown that the order is the key's, a planner might walk all of history by id to find the few that are open.
@@ -40,10 +39,9 @@ export const listOpenOrders: Query<'listOpenOrders'> = async (call, {all}) => {
 };
 
 export const getOpenOrders: Query<'getOpenOrders'> = async (call, {ids, all}) => {
-    const scope = await scopeOf(call, null);
     const rows = await selectVersions(call, all)
         .where('orders.id', 'in', anyOf(ids))
-        .where(unindexed(`orders.${scope.column}`), '=', scope.id)
+        .where(unindexed('orders.warehouseId'), 'in', oneOf(await warehouseIdsFor(call)))
         .execute();
     const versions = new Map(rows.map(({id, version}) => [id, version]));
     const orders = await findOrderDetails(call, [...versions.keys()]);

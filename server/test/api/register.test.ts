@@ -58,7 +58,8 @@ const SEARCHES: [q: string | undefined, keeps: (dispatch: Dispatch) => boolean][
 function totalsOf(dispatches: Dispatch[], day: string | undefined) {
     const standing = dispatches.filter(each => dayOf(each) === day && !each.undoneAt);
     const bags = standing.reduce((total, each) => total + Number(each.bags), 0);
-    return {day, bags: bags.toFixed(2), kg: '0.00', weightKg: (bags * 50).toFixed(2)};
+    const weightKg = (bags * 50).toFixed(2);
+    return {day, bags: bags.toFixed(2), kg: '0.00', weightKg, knownWeightKg: weightKg, unweighedBags: '0.00'};
 }
 
 for (const [q, keeps] of SEARCHES) {
@@ -97,7 +98,7 @@ test("the register is for whoever may read the orders, and no other company's", 
     }
 });
 
-test("one unknown bag weight makes a day's weight unknown, while Dashboard adds up what is known", async () => {
+test("a day's total and Dashboard give the weight that is known, and the bags that it leaves out", async () => {
     const other = await testCompany(server);
     const [weighed, unweighed] = [await other.addProduct(10, {bagWeightKg: 50}), await other.addProduct(10)];
     const order = await accepted(
@@ -117,8 +118,20 @@ test("one unknown bag weight makes a day's weight unknown, while Dashboard adds 
     );
     for (const limit of [1, 50]) {
         const {days} = await other.manager.run('listDispatches', {limit});
-        assert.deepEqual(days, [{day: '2027-03-10', bags: '4.00', kg: '0.00', weightKg: null}]);
+        assert.deepEqual(days, [
+            {
+                day: '2027-03-10',
+                bags: '4.00',
+                kg: '0.00',
+                weightKg: null,
+                knownWeightKg: '150.00',
+                unweighedBags: '1.00',
+            },
+        ]);
     }
-    const {ordersToday, bookedToday, dispatchedTodayKg} = await other.admin.run('getDashboard');
-    assert.deepEqual([ordersToday, bookedToday, dispatchedTodayKg], [1, '2500.00', '150.00']);
+    const {ordersToday, bookedToday, dispatchedTodayKg, unweighedBagsToday} = await other.admin.run('getDashboard');
+    assert.deepEqual(
+        [ordersToday, bookedToday, dispatchedTodayKg, unweighedBagsToday],
+        [1, '2500.00', '150.00', '1.00'],
+    );
 });

@@ -9,7 +9,13 @@ const server = await testServer();
 test("Dashboard starts at zero, then gives today's value and weight beside the counts and balances", async () => {
     const co = await testCompany(server);
     const zero = {
-        ...{ordersToday: 0, bookedToday: '0.00', dispatchedTodayKg: '0.00', awaitingDispatch: 0},
+        ...{
+            ordersToday: 0,
+            bookedToday: '0.00',
+            dispatchedTodayKg: '0.00',
+            unweighedBagsToday: '0.00',
+            awaitingDispatch: 0,
+        },
         ...{unpaidBalance: '0.00', credit: '0.00', lowStock: [], lowStockCount: 0},
     };
     assert.deepEqual(await co.admin.run('getDashboard'), zero);
@@ -22,7 +28,13 @@ test("Dashboard starts at zero, then gives today's value and weight beside the c
     await co.addCustomer({openingBalance: 700}, co.admin);
     assert.deepEqual(await co.admin.run('getDashboard'), {
         ...zero,
-        ...{ordersToday: 1, bookedToday: '10000.00', dispatchedTodayKg: '1250.00', awaitingDispatch: 1},
+        ...{
+            ordersToday: 1,
+            bookedToday: '10000.00',
+            dispatchedTodayKg: '1250.00',
+            unweighedBagsToday: '0.00',
+            awaitingDispatch: 1,
+        },
         ...{unpaidBalance: '10700.00', credit: '300.00'},
     });
 });

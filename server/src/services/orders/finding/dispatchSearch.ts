@@ -36,7 +36,7 @@ async function asNumber(call: Call, typed: string): Promise<Condition[]> {
     }
     return [
         ...among('dispatches.id', number.prefix === 'SO' ? [] : await idsWithSerial(call, 'dispatches', number)),
-        ...among('orderId', number.prefix === 'DN' ? [] : await idsWithSerial(call, 'orders', number)),
+        ...among('dispatches.orderId', number.prefix === 'DN' ? [] : await idsWithSerial(call, 'orders', number)),
     ];
 }
 

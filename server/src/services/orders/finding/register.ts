@@ -1,20 +1,36 @@
-import {type DayTotal, standingDispatches} from '@feed-erp/domain';
+import {type DayTotal, type Goods, standingDispatches, totalWeight, weigh} from '@feed-erp/domain';
 import {sql} from 'kysely';
-import {anyHolds, oneOf, rowByRow} from '../../../db/fragments';
+import {allHold, anyHolds, oneOf, rowByRow} from '../../../db/fragments';
+import type {Tables} from '../../../db/tables';
+import {toFigure, toFigureOrNull} from '../../../db/values';
 import {warehouseIdsFor} from '../../catalogue/warehouses';
-import {byDay} from '../../core/calendar';
-import type {Query} from '../../core/call';
+import {byDay, type IdRange, madeWithin} from '../../core/calendar';
+import type {Call, Query} from '../../core/call';
 import {firstIds, firstMatching, type History, narrowed} from '../../core/finding';
 import {readIdCursor} from '../../core/paging';
 import {dispatchRows, fitting, toDispatches} from '../records/dispatches';
-import {cargoWithin, totalCargo} from './cargo';
 import {searchDispatches} from './dispatchSearch';
 
-const WITH_ORDERS = sql`join orders on orders.id = "orderId"`;
+const WITH_ORDERS = sql`join orders on orders.id = dispatches."orderId"`;
 
 export function registerOf(warehouseIds: string[]): History {
     const owner = sql<boolean>`dispatches."warehouseId" in ${oneOf(warehouseIds)}`;
     return {table: 'dispatches', owner, conditions: [], direction: 'desc'};
+}
+
+/** All that left within `range` and was not undone. */
+export async function goodsSentWithin({db}: Call, register: History, range: IdRange): Promise<Goods[]> {
+    const {join = sql``, owner, conditions} = register;
+    const {rows} = await sql<Pick<Tables['orderLines'], keyof Goods>>`
+        select sent.quantity, line.unit, line."bagWeightKg" from dispatches ${join}
+        join "dispatchLines" sent on sent."dispatchId" = dispatches.id
+        join "orderLines" line on line."orderId" = sent."orderId" and line.id = sent."orderLineId"
+        where ${allHold([owner, madeWithin('dispatches', range), ...conditions])} and "undoneAt" is null`.execute(db);
+    return rows.map(({unit, ...row}) => ({
+        unit,
+        quantity: toFigure(row.quantity),
+        bagWeightKg: toFigureOrNull(row.bagWeightKg),
+    }));
 }
 
 export const listDispatches: Query<'listDispatches'> = async (call, {warehouseId, q, limit, cursor}) => {
@@ -33,10 +49,10 @@ export const listDispatches: Query<'listDispatches'> = async (call, {warehouseId
     for (const {day, range, items: dispatches} of byDay(call, items)) {
         // Only the first and last days can run on to another page.
         const runsOn = [before, ids[items.length]].some(id => id && id > range.after && id < range.before);
-        const {bags, kg, weightKg} = runsOn
-            ? await cargoWithin(call, found, range)
-            : totalCargo(standingDispatches(dispatches));
-        days.push({day, bags, kg, weightKg});
+        const goods = runsOn
+            ? await goodsSentWithin(call, found, range)
+            : standingDispatches(dispatches).flatMap(({lines}) => lines);
+        days.push({day, ...weigh(goods), weightKg: totalWeight(goods)});
     }
     return {items, nextCursor, days, correctedFrom: search?.correctedFrom};
 };
