@@ -53,13 +53,7 @@ export function FormFrame(props: FrameProps): ReactElement {
                         </ScrollView>
                     )}
                     {footer}
-                    {button && (
-                        <ButtonKind
-                            {...button}
-                            disabled={button.disabled && !marked}
-                            onPress={button.disabled ? show : () => button.onPress().then(show)}
-                        />
-                    )}
+                    {button && <ButtonKind {...button} onPress={() => button.onPress().then(show)} />}
                 </>
             }>
             <FormScroll ref={scroll} bottomOffset={footerHeight}>
@@ -109,7 +103,12 @@ export function FormScreen<Name extends WriteName, Values extends FieldValues>(
                 {...frame}
                 write={form.write}
                 failure={form.fault}
-                button={{label: submitLabel, danger, disabled: form.blocked, onPress: form.submit}}
+                button={{
+                    label: submitLabel,
+                    danger,
+                    disabled: form.blocked && !form.fault,
+                    onPress: async () => (form.fault ? undefined : form.submit()),
+                }}
             />
         </FormProvider>
     );

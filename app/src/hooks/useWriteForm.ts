@@ -40,7 +40,7 @@ interface WriteFormOptions<Name extends WriteName, Values> {
 export interface WriteForm<Name extends WriteName, Values extends FieldValues> extends CheckedForm<Values> {
     write: Write<Name>;
     blocked?: boolean;
-    /** Why it is blocked, for beside the button. */
+    /** For a form blocked by something marked in red: said beside the button, which then only scrolls there. */
     fault?: string;
     /** `extra` is sent along with the fields, for a second button that saves them too. */
     submit(extra?: object): Promise<void>;
