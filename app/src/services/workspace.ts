@@ -10,6 +10,7 @@ import {type Connection, openConnection} from './connection';
 import {type Directory, DIRECTORY_KEY, eraseDirectory, openDirectory} from './directory';
 import {type DraftStore, openDraft, removeDraft} from './draft';
 import {type OpenOrders, restoreOpenOrders} from './openOrders';
+import {sparingHistory} from './orderHistory';
 import {openPendingWrites, type PendingWrites} from './pendingWrites';
 import {openReadCache} from './readCache';
 import {createRefresher} from './refresher';
@@ -71,7 +72,8 @@ export async function openWorkspace({session, storage}: Omit<SignedIn, 'profile'
     const refresher = createRefresher(cache.client);
     const directory = openDirectory(storage.cache, call);
 
-    const writes = await openPendingWrites(storage.work, call, async ({name, input, label}, outcome) => {
+    const write = sparingHistory(call, () => openOrders.state.getState().orders);
+    const writes = await openPendingWrites(storage.work, write, async ({name, input, label}, outcome) => {
         if (outcome.status === 'saved') {
             if (name === 'bookOrder') {
                 await removeDraft(draft, (input as Input<'bookOrder'>).customerId);

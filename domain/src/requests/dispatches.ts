@@ -3,7 +3,7 @@ import {isPositive} from '../decimal';
 import {LIMITS} from '../limits';
 import {digitsOf, PHONE_MIN_DIGITS} from '../text';
 import {blankable, linesOf, merging, quantityOrZero, recordId, text, write} from './fields';
-import {revision} from './orders';
+import {newHistoryOnly, revision} from './orders';
 import {stockQuery} from './queries';
 
 /** A row of the register is a whole slip, and an open register is fetched again after each colleague's change. */
@@ -30,6 +30,7 @@ export const newDispatch = write.extend({...orderInLoad.shape, ...vehicleForm.sh
 
 export const newLoad = write.extend({
     ...vehicleForm.shape,
+    newHistoryOnly,
     orders: z
         .array(orderInLoad, 'Must be a list')
         .min(1, 'Choose at least one order')
