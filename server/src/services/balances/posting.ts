@@ -158,3 +158,8 @@ export async function postOpeningBalances(call: WriteCall, openings: readonly Op
     await insertStatementEntries(call.db, entries);
     await addToTotals(call, total);
 }
+
+/** For a customer with no history, whose statement can only hold an opening balance that was corrected to nothing. */
+export async function removeStatement({db}: WriteCall, customerId: string): Promise<void> {
+    await db.deleteFrom('statementEntries').where('customerId', '=', customerId).execute();
+}

@@ -1,9 +1,8 @@
 import {Problem} from '@feed-erp/domain';
 import {type Command, nothing} from '../core/call';
-import {logChanges} from '../directory/changeLog';
 import {findCustomer, findCustomerRow} from '../directory/records';
 import {historyOf} from './history';
-import {requireOwnCustomer, saveCustomers} from './saving';
+import {removeCustomer, requireOwnCustomer, saveCustomers} from './saving';
 
 export const createCustomer: Command<'createCustomer'> = {
     replay: findCustomer,
@@ -30,9 +29,6 @@ export const deleteCustomer: Command<'deleteCustomer'> = {
         if (history) {
             throw new Problem('in_use', `${customer.name} has ${history}, and so cannot be deleted.`);
         }
-        // An opening balance that was corrected to nothing is all that can be on the statement.
-        await call.db.deleteFrom('statementEntries').where('customerId', '=', id).execute();
-        await call.db.deleteFrom('customers').where('id', '=', id).execute();
-        await logChanges(call, [id], {removed: true});
+        await removeCustomer(call, id);
     },
 };

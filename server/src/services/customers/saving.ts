@@ -11,7 +11,7 @@ import {findMember} from '../accounts/members';
 import {announce} from '../core/announce';
 import {requireInCompany, requireOwnership, type WriteCall} from '../core/call';
 import {invalid} from '../core/validation';
-import type {Opening} from '../balances/posting';
+import {type Opening, removeStatement} from '../balances/posting';
 import {setOpeningBalances} from '../payments/opening';
 import {logChanges} from '../directory/changeLog';
 import {refuseDuplicateCustomers} from './duplicates';
@@ -161,4 +161,10 @@ export async function saveCustomers(call: WriteCall, customers: readonly Custome
         await announceOpenOrders(call, reworded);
     }
     return ids;
+}
+
+export async function removeCustomer(call: WriteCall, id: string): Promise<void> {
+    await removeStatement(call, id);
+    await call.db.deleteFrom('customers').where('id', '=', id).execute();
+    await logChanges(call, [id], {removed: true});
 }
