@@ -61,7 +61,7 @@ export const problemDetails = z.object({
     ...shortage.partial().shape,
     shortages: z.array(shortage).optional(),
     creditLimit: figure.optional(),
-    outstanding: figure.optional(),
+    outstanding: figure.optional().describe("What they owe: the customer's `outstanding` less `credit`"),
     total: figure.optional(),
     unitPrice: figure.optional(),
     priceChanges: z.array(priceChange).optional(),

@@ -22,13 +22,22 @@ test('Unpaid balance opens those who owe, largest first, less their credit and w
     await company.addCustomer({name: 'Paid Up Farm'});
     jest.setSystemTime(Date.parse('2027-03-13T00:10:00+05:30'));
     await launchAs(company.admin);
-    await tap('Unpaid balance, ₹19,000 ₹2,000 of credit');
+    await tap('Unpaid balance, ₹17,000');
     expect(screen.getAllByRole('button', {name: /owed/})).toEqual(
         [
             'Hill Poultry, ₹9,000 owed, Oldest due: over 3 days (opening balance)',
-            'Lake Dairy, Lakeside · 98765 43987, ₹8,000 owed, Oldest due: 3 days',
+            'Lake Dairy, Lakeside · 98765 43987, ₹8,000 owed, Oldest due: 3 days · ₹10,000 outstanding, less ₹2,000 of credit',
         ].map(name => screen.getByRole('button', {name})),
     );
     await tap(/^Lake Dairy/);
     see('Owes: ₹8,000', '₹2,000 of credit');
+});
+
+test('dues that credit covers are no unpaid balance, and those who hold credit are listed', async () => {
+    await bookedOrder([starter, 16]);
+    await company.admin.run('changeCustomer', {id: company.customerId, openingBalance: -4_000});
+    await company.addCustomer({name: 'Hill Poultry', phone: '', locality: '', openingBalance: -900}, company.admin);
+    await launchAs(company.admin);
+    await tap('Unpaid balance, ₹0 ₹900 in credit');
+    see(/^Lake Dairy.* nothing owed, ₹4,000 outstanding, less ₹4,000 of credit$/, 'Hill Poultry, ₹900 in credit');
 });

@@ -1,8 +1,7 @@
 import {pageOf, searched} from '../entities/common';
 import {customer, customerCount, customerDetail, debtor, directorySync} from '../entities/customers';
-import {customerChange, customerQuery, directoryQuery, handover, newCustomer} from '../requests/customers';
+import {customerChange, customerQuery, debtorQuery, directoryQuery, handover, newCustomer} from '../requests/customers';
 import {write} from '../requests/fields';
-import {paging} from '../requests/queries';
 import type {Endpoint} from './endpoint';
 
 export const CUSTOMER_ENDPOINTS = {
@@ -20,7 +19,7 @@ export const CUSTOMER_ENDPOINTS = {
         method: 'GET',
         path: '/customers/owing',
         action: 'payment.read',
-        query: paging,
+        query: debtorQuery,
         reply: pageOf(debtor),
         outdatedBy: ['customer.changed', 'order.changed'],
     },

@@ -32,7 +32,10 @@ export const customerDetail = customer.extend({
 export type CustomerDetail = z.infer<typeof customerDetail>;
 
 export const debtor = customer.extend({
-    oldestDue: z.object({kind: z.enum(DEBT_KINDS), at: instant}),
+    oldestDue: z
+        .object({kind: z.enum(DEBT_KINDS), at: instant})
+        .nullable()
+        .describe('The oldest that their credit does not cover. Null only for those who owe nothing'),
 });
 export type Debtor = z.infer<typeof debtor>;
 

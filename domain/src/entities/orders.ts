@@ -34,7 +34,7 @@ export const order = z.object({
     paidAmount: figure,
     paymentStatus: z.enum(PAYMENT_STATUSES),
     balanceDue: figure,
-    refundDue: figure,
+    refundDue: figure.describe("What is paid beyond the bill, which is part of the customer's `credit`"),
     orderedBags: figure.describe('Over the products sold by the bag'),
     orderedKg: figure.describe('Over the products sold by the kg'),
     remainingBags: figure.describe('Still to dispatch, over the products sold by the bag'),

@@ -10,6 +10,8 @@ export const dashboard = z.object({
     awaitingDispatch: z.number(),
     unpaidBalance: figure.describe("The sum of the customers' `outstanding`"),
     credit: figure.describe("The sum of the customers' `credit`"),
+    owed: figure.describe('The sum of what each customer owes after their own credit'),
+    inCredit: figure.describe('The sum of the credit that each customer holds beyond their own dues'),
     lowStock: z.array(stockRow).describe('The first few'),
     lowStockCount: z.number(),
 });

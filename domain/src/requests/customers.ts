@@ -1,7 +1,7 @@
 import {z} from 'zod';
 import {digitsOf, PHONE_MIN_DIGITS} from '../text';
 import {amountOrZero, blankable, checkedWrite, recordId, signedAmount, text, write} from './fields';
-import {commaList, opaque, paging} from './queries';
+import {commaList, opaque, paging, switchedOn} from './queries';
 
 function degrees(bound: number): z.ZodType<number | null | undefined, number | null | undefined> {
     const error = `Must be a number from -${bound} to ${bound}`;
@@ -28,7 +28,16 @@ export const customerQuery = paging.extend({
     ids: blankable(commaList(recordId)).describe('A comma list'),
 });
 
-export const handover = write.extend({toMemberId: recordId});
+export const debtorQuery = paging.extend({
+    withCredit: switchedOn.describe('Those who owe nothing but hold credit follow the rest'),
+});
+
+export const handover = write.extend({
+    toMemberId: recordId,
+    expectedCount: blankable(z.int('Must be a whole number')).describe(
+        'How many customers the user saw. Any other is refused',
+    ),
+});
 
 export const directoryQuery = z.object({
     since: opaque,

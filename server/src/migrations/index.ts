@@ -7,6 +7,7 @@ import {nameRequestRecords} from './20270106143000-request-ids';
 import {createImports} from './20270106144000-imports';
 import {addDuplicateKeys} from './20270106210000-duplicates';
 import {indexStatementTimes} from './20270106213000-statement-times';
+import {indexEveryBalance} from './20270106215000-balances-index';
 
 /** In order. A released migration is never edited: a change to the schema is a new one. */
 export const MIGRATIONS = {
@@ -19,4 +20,5 @@ export const MIGRATIONS = {
     '20270106144000-imports': createImports,
     '20270106210000-duplicates': addDuplicateKeys,
     '20270106213000-statement-times': indexStatementTimes,
+    '20270106215000-balances-index': indexEveryBalance,
 };

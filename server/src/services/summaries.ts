@@ -2,6 +2,7 @@ import {toFigure} from '../db/values';
 import {type Scope, scopeOf, selectWarehousesIn} from './catalogue/warehouses';
 import type {Call, Query} from './core/call';
 import {todaysTrade} from './orders/finding/today';
+import {totalInCredit} from './payments/debtors';
 import {countLowStock, lowStock} from './stock/listing';
 
 async function runningFigures({db}: Call, scope: Scope): Promise<{awaitingDispatch: number; dueOnOrders: bigint}> {
@@ -20,11 +21,15 @@ export const getDashboard: Query<'getDashboard'> = async call => {
         .select(['otherDues', 'credit'])
         .where('companyId', '=', call.company.id)
         .executeTakeFirst();
+    const [outstanding, credit] = [dueOnOrders + (totals?.otherDues ?? 0n), totals?.credit ?? 0n];
+    const inCredit = await totalInCredit(call);
     return {
         ...(await todaysTrade(call)),
         awaitingDispatch,
-        unpaidBalance: toFigure(dueOnOrders + (totals?.otherDues ?? 0n)),
-        credit: toFigure(totals?.credit ?? 0n),
+        unpaidBalance: toFigure(outstanding),
+        credit: toFigure(credit),
+        owed: toFigure(outstanding - (credit - inCredit)),
+        inCredit: toFigure(inCredit),
         lowStock: await lowStock(call, scope),
         lowStockCount: await countLowStock(call, scope),
     };

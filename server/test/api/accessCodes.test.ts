@@ -70,6 +70,7 @@ test('every Administrator sees that a reset code is open and can revoke it, but 
 
     await accepted(redeem(await admin.run('issueResetCode', {id})), 200);
     assert.equal(await openCode(), null);
+    await refused(admin.send('revokeResetCode', {id}), 'wrong_state');
 });
 
 test("after others' wrong codes at an address, members carry on, and a code works with its e-mail", async () => {

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
+import {amountOwed} from '@feed-erp/domain';
 import {sql} from 'kysely';
 import {newId} from '../../src/db/ids';
 import {checkBooks} from '../../src/services/audit';
@@ -83,7 +84,12 @@ test("all of a member's customers can be handed over, also after the member has 
     await co.admin.run('changeMember', {id, active: false});
     await invalidAt(co.admin.send('handOverCustomers', {id: co.admin.member.id, toMemberId: id}), 'toMemberId');
     assert.equal(await count(id), 2);
-    await co.admin.run('handOverCustomers', {id, toMemberId: successor.member.id});
+    const handOver = (expectedCount?: number) =>
+        co.admin.send('handOverCustomers', {id, toMemberId: successor.member.id, expectedCount});
+    assert.match((await refused(handOver(1), 'changed')).detail, /from 1 to 2/);
+    await accepted(handOver(2), 200);
+    assert.match((await refused(handOver(2), 'changed')).detail, /^Nothing to hand over/);
+    await accepted(handOver(), 200);
     assert.deepEqual([await count(id), await count(successor.member.id), await count(co.admin.member.id)], [0, 2, 1]);
     assert.equal((await successor.run('changeCustomer', {id: co.customerId, locality: 'Ford'})).createdBy, id);
 });
@@ -110,6 +116,31 @@ test('those who owe come largest first, net of credit, with their oldest due', a
             {kind: 'order', at: oldestUnpaid.createdAt},
         ],
     );
+});
+
+test('the oldest due is the first that credit does not cover, to the last paisa', async () => {
+    const co = await companyOwed(server, ...Array(11).fill(10));
+    server.clock.advance(MINUTE);
+    const latest = await accepted(co.book([[co.feed, 50]]));
+    const oldestWith = async (advance: number) => {
+        await co.setOpening(-advance);
+        return (await co.admin.all('listDebtors', {withCredit: 'true'}))[0]?.oldestDue;
+    };
+    assert.deepEqual(await oldestWith(109.99), {kind: 'order', at: co.orders[10]?.createdAt});
+    assert.deepEqual(await oldestWith(110), {kind: 'order', at: latest.createdAt});
+    assert.equal(await oldestWith(160), null);
+});
+
+test("Dashboard's sums are those of the list, in which one customer's credit pays for no other's dues", async () => {
+    const co = await companyOwed(server, 4000);
+    await co.setOpening(-4000);
+    for (const openingBalance of [-30, 700, 0, -30, -200]) {
+        await co.addCustomer({openingBalance}, co.admin);
+    }
+    const listed = await co.admin.all('listDebtors', {withCredit: 'true', limit: 1});
+    assert.deepEqual(listed.map(amountOwed).map(Number), [700, 0, -30, -30, -200]);
+    const {owed, inCredit, unpaidBalance, credit} = await co.admin.run('getDashboard');
+    assert.deepEqual([owed, inCredit, unpaidBalance, credit].map(Number), [700, 260, 4700, 4260]);
 });
 
 test('a batch of customers is saved with their balances under one event', async () => {

@@ -16,7 +16,7 @@ test("Dashboard starts at zero, then gives today's value and weight beside the c
             unweighedBagsToday: '0.00',
             awaitingDispatch: 0,
         },
-        ...{unpaidBalance: '0.00', credit: '0.00', lowStock: [], lowStockCount: 0},
+        ...{unpaidBalance: '0.00', credit: '0.00', owed: '0.00', inCredit: '0.00', lowStock: [], lowStockCount: 0},
     };
     assert.deepEqual(await co.admin.run('getDashboard'), zero);
 
@@ -35,6 +35,6 @@ test("Dashboard starts at zero, then gives today's value and weight beside the c
             unweighedBagsToday: '0.00',
             awaitingDispatch: 1,
         },
-        ...{unpaidBalance: '10700.00', credit: '300.00'},
+        ...{unpaidBalance: '10700.00', credit: '300.00', owed: '10400.00'},
     });
 });

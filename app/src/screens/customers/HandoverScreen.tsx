@@ -2,6 +2,7 @@ import type {Member} from '@feed-erp/domain';
 import type {ReactElement} from 'react';
 import {SelectField} from '../../components/Fields';
 import {Block, Heading} from '../../components/Layout';
+import {Notice} from '../../components/Notice';
 import {Text} from '../../components/Text';
 import {FormScreen} from '../../containers/FormScreen';
 import {Loaded} from '../../containers/Loaded';
@@ -32,6 +33,7 @@ function Form({memberId, members, count}: {memberId: string; members: Member[]; 
         subject: memberId,
         values: {toMemberId: ''},
         blocked: count === 0,
+        extraInput: () => ({expectedCount: count}),
         label: ({toMemberId}) => `handover of ${customers} to ${nameOf(toMemberId)}`,
         review: ({toMemberId}) => ({
             title: `Hand over ${customers}?`,
@@ -46,6 +48,9 @@ function Form({memberId, members, count}: {memberId: string; members: Member[]; 
         <FormScreen title={TITLE} form={form} submitLabel="Review handover">
             <Heading name={nameOf(memberId)} reference={`Sales Executive of ${customers}`} />
             <Block flush>
+                {count === 0 && !form.write.pending && (
+                    <Notice tone="attention" text="Nothing to hand over: they have no customers left." />
+                )}
                 <Text>Whoever takes them over can edit them, and change or cancel their orders.</Text>
                 <SelectField name="toMemberId" label="New Sales Executive" choices={salesChoices(members, memberId)} />
             </Block>

@@ -46,9 +46,11 @@ export function DashboardScreen(): ReactElement {
                         />
                         <Row
                             title="Unpaid balance"
-                            figure={formats.money(figures.unpaidBalance)}
+                            figure={formats.money(figures.owed)}
                             caption={
-                                isPositive(figures.credit) ? `${formats.money(figures.credit)} of credit` : undefined
+                                isPositive(figures.inCredit)
+                                    ? `${formats.money(figures.inCredit)} in credit`
+                                    : undefined
                             }
                             onPress={() => navigation.navigate('Debtors')}
                         />

@@ -32,6 +32,15 @@ export function readCursor(cursor: string, keyCount: number): string[] {
     }
 }
 
+/** A cursor whose first key is a whole number, with the keys that follow it. */
+export function readWholeCursor(cursor: string, keyCount: number): {whole: bigint; rest: string[]} {
+    const [first = '', ...rest] = readCursor(cursor, keyCount);
+    if (!/^-?\d{1,18}$/.test(first)) {
+        throw badCursor();
+    }
+    return {whole: BigInt(first), rest};
+}
+
 /** History is in the order of its ids, so its cursor is simply the last id. */
 export function readIdCursor(cursor: Paging['cursor']): string | undefined {
     const {data, success} = recordId.optional().safeParse(cursor ?? undefined);

@@ -1,9 +1,8 @@
 import {PAYMENT_METHOD_NAMES, type StatementKind} from '@feed-erp/domain';
 import {toFigure} from '../../db/values';
 import type {Query} from '../core/call';
-import {mapPage, pageFrom, writeCursor} from '../core/paging';
+import {mapPage, pageFrom, readWholeCursor, writeCursor} from '../core/paging';
 import {findCustomerRow} from '../directory/records';
-import {readWholeCursor} from './cursors';
 import {noteOf} from '../orders/writer/wording';
 import {numberOrNull} from '../orders/records/payments';
 

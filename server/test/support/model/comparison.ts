@@ -132,10 +132,13 @@ export async function compareEverything(world: World) {
         );
         await compareStatement(world, customer);
     }
+    const owed = customers.map(({account}) => account.outstanding() - account.credit());
     assertHas(await world.call('getDashboard'), {
         awaitingDispatch: orders.filter(isOpen).length,
         unpaidBalance: figure(sumOf(customers, ({account}) => account.outstanding())),
         credit: figure(sumOf(customers, ({account}) => account.credit())),
+        owed: figure(sumOf(owed, each => (each > 0 ? each : 0))),
+        inCredit: figure(sumOf(owed, each => (each < 0 ? -each : 0))),
     });
     await compareStock(world);
 }
