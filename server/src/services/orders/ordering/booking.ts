@@ -1,6 +1,6 @@
 import {orderTotals, ZERO} from '@feed-erp/domain';
 import {activeWarehouse} from '../../catalogue/warehouses';
-import {authorship, type Command} from '../../core/call';
+import type {Command} from '../../core/call';
 import {findCustomer} from '../../directory/records';
 import {withStock} from '../../stock/levels';
 import {findOrderDetail} from '../records/detail';
@@ -25,7 +25,6 @@ export const bookOrder: Command<'bookOrder'> = {
         requireAvailable(wanted);
         const creditNotes = checkCreditLimit(call, customer, totals.total, input, 'Booked');
 
-        const {byMemberId, at} = authorship(call);
         const facts = {
             id,
             companyId: company.id,
@@ -43,20 +42,12 @@ export const bookOrder: Command<'bookOrder'> = {
             discount: totals.discount,
             paidAmount: ZERO,
             clientRequestId,
-            createdAt: at,
+            createdAt: call.now.toISOString(),
             cancelReason: null,
             lines,
         };
         const notes: TimelineNotes = [{type: 'booked', note: describeGoods(lines, company.currency)}, ...creditNotes];
         const stock = wanted.map(line => line.stock);
-        const order = await openOrder(call, facts, notes, stock);
-        const timeline = notes.map((entry, place) => ({
-            ...entry,
-            revision: place === 0 ? order.revision : null,
-            at,
-            byMemberId,
-            byName: member.name,
-        }));
-        return {...order, dispatches: [], payments: [], timeline};
+        return {...(await openOrder(call, facts, notes, stock)), dispatches: [], payments: []};
     },
 };
