@@ -1,4 +1,4 @@
-import {type Endpoint, ENDPOINTS, type Input, LIMITS, Problem, type WriteName} from '@feed-erp/domain';
+import {DAY_MS, type Endpoint, ENDPOINTS, type Input, LIMITS, Problem, type WriteName} from '@feed-erp/domain';
 import {v4 as uuid} from 'uuid';
 import {z} from 'zod';
 import {createStore, type StoreApi} from 'zustand';
@@ -53,7 +53,7 @@ export interface PendingWrites {
 
 type Repeat = {lastAttempt: true} | {withdraw: true};
 
-const RESEND_MS = LIMITS.resendDays * 86_400_000;
+const RESEND_MS = LIMITS.resendDays * DAY_MS;
 /** These are answered before the server looks the request id up, so they say nothing about an earlier attempt. */
 const BEFORE_THE_ID = [401, 403, 429];
 

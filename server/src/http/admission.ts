@@ -1,12 +1,11 @@
 import {isIP} from 'node:net';
-import {type Endpoint, LIMITS} from '@feed-erp/domain';
+import {type Endpoint, LIMITS, MINUTE_MS} from '@feed-erp/domain';
 import rateLimit, {normalizeIP} from '@fastify/rate-limit';
 import type {FastifyInstance, FastifyRequest} from 'fastify';
 import {z} from 'zod';
 import type {Caller} from '../services/accounts/identity';
 import {RateLimited} from '../services/accounts/strikes';
 import {type Tokens, tokensOf} from '../services/accounts/tokens';
-import {MINUTE_MS} from '../services/core/calendar';
 import type {Runtime} from '../services/core/call';
 
 declare module 'fastify' {

@@ -1,7 +1,6 @@
 import {setImmediate as nextTurn} from 'node:timers/promises';
-import {type Endpoint, ENDPOINTS} from '@feed-erp/domain';
+import {type Endpoint, ENDPOINTS, MINUTE_MS} from '@feed-erp/domain';
 import type {FastifyBaseLogger} from 'fastify';
-import {MINUTE_MS} from '../services/core/calendar';
 import type {Runtime} from '../services/core/call';
 import {advanceMark, type ClockMark, isBehind, readMark, wrongClock} from '../services/core/clock';
 import {logFailure} from './errors';

@@ -74,6 +74,3 @@ export function byDay<Item extends {id: string; at: string}>(
 export function later(now: Date, milliseconds: number): string {
     return new Date(now.getTime() + milliseconds).toISOString();
 }
-
-export const MINUTE_MS = 60_000;
-export const DAY_MS = 24 * 60 * MINUTE_MS;

@@ -1,10 +1,9 @@
-import {type DirectoryChanges, type DirectoryCustomer, LIMITS} from '@feed-erp/domain';
+import {type DirectoryChanges, type DirectoryCustomer, LIMITS, MINUTE_MS} from '@feed-erp/domain';
 import {sql} from 'kysely';
 import {rowLimit, unindexed} from '../../db/fragments';
 import {preparedInsert} from '../../db/prepared';
 import {toFigure, toFigureOrNull, toFlag} from '../../db/values';
 import {announce} from '../core/announce';
-import {MINUTE_MS} from '../core/calendar';
 import type {Call, Query, WriteCall} from '../core/call';
 
 const BEGINNING = '0';
