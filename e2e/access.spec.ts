@@ -1,7 +1,8 @@
 import AxeBuilder from '@axe-core/playwright';
+import {start} from '../server/test/operations/support/command';
+import {passwordOf} from '../server/test/operations/support/demo';
 import {expect, test} from './support/fixtures';
 import {enlargeText, layoutFaults, restoreText} from './support/layout';
-import {startDemo} from './support/server';
 import {untilStill, tour} from './support/tour';
 
 const SETTINGS = [
@@ -11,27 +12,23 @@ const SETTINGS = [
 const RULES = ['color-contrast', 'button-name', 'label', 'select-name', 'aria-toggle-field-name', 'nested-interactive'];
 
 for (const {name, colorScheme, scale} of SETTINGS) {
-    test(`every screen is labelled, legible and unclipped at 320 wide, ${name}`, async ({openApp}) => {
+    test(`every screen is labelled, legible and unclipped at 320 wide, ${name}`, async ({scope, openApp}) => {
         test.slow();
-        const demo = await startDemo();
-        try {
-            for (const role of ['sales', 'warehouse', 'admin'] as const) {
-                const phone = await openApp(demo.url, {viewport: {width: 320, height: 640}, colorScheme});
-                await tour(phone, role, demo.password, async screen => {
-                    await untilStill(phone);
-                    await enlargeText(phone.page, scale);
-                    const {violations} = await new AxeBuilder({page: phone.page})
-                        .exclude('[aria-hidden="true"]')
-                        .withRules(RULES)
-                        .setLegacyMode()
-                        .analyze();
-                    const broken = violations.flatMap(({id, nodes}) => nodes.map(node => `${id}: ${node.html}`));
-                    expect.soft([...broken, ...(await layoutFaults(phone.page))], screen).toEqual([]);
-                    await restoreText(phone.page);
-                });
-            }
-        } finally {
-            await demo.stop();
+        const demo = await start(scope, ['demo', '--rate-limit', '0']);
+        for (const role of ['sales', 'warehouse', 'admin'] as const) {
+            const phone = await openApp(demo.url, {viewport: {width: 320, height: 640}, colorScheme});
+            await tour(phone, role, passwordOf(demo), async screen => {
+                await untilStill(phone);
+                await enlargeText(phone.page, scale);
+                const {violations} = await new AxeBuilder({page: phone.page})
+                    .exclude('[aria-hidden="true"]')
+                    .withRules(RULES)
+                    .setLegacyMode()
+                    .analyze();
+                const broken = violations.flatMap(({id, nodes}) => nodes.map(node => `${id}: ${node.html}`));
+                expect.soft([...broken, ...(await layoutFaults(phone.page))], screen).toEqual([]);
+                await restoreText(phone.page);
+            });
         }
     });
 }

@@ -1,3 +1,4 @@
+import {scratch, serve} from '../server/test/operations/support/command';
 import {newEmail} from './support/company';
 import {expect, test} from './support/fixtures';
 import {
@@ -11,7 +12,8 @@ import {
     stockRow,
 } from './support/steps';
 
-test('from an empty server to a paid, dispatched order, through the screens alone', async ({server, openApp}) => {
+test('from an empty server to a paid, dispatched order, through the screens alone', async ({scope, openApp}) => {
+    const server = await serve(scope, scratch());
     const [admin, sales, manager] = [await openApp(server.url), await openApp(server.url), await openApp(server.url)];
     await createCompany(admin, newEmail());
     await acceptInvite(sales, await invite(admin, newEmail()));

@@ -1,3 +1,4 @@
+import {availableParallelism} from 'node:os';
 import {defineConfig} from '@playwright/test';
 import {LAUNCH} from './support/browser';
 
@@ -6,7 +7,7 @@ export default defineConfig({
     outputDir: '../test-results',
     reporter: 'list',
     fullyParallel: true,
-    workers: 2,
+    workers: Math.min(availableParallelism(), 4),
     timeout: 180_000,
     expect: {timeout: 15_000},
     use: {launchOptions: LAUNCH, actionTimeout: 20_000},

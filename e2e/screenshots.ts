@@ -1,9 +1,10 @@
 // Makes the pictures in docs/pictures from the running app and its sample company.
 import {fileURLToPath} from 'node:url';
 import {type Browser, chromium} from '@playwright/test';
+import {inScope, start} from '../server/test/operations/support/command';
+import {passwordOf} from '../server/test/operations/support/demo';
 import {LAUNCH, PHONE} from './support/browser';
 import {Phone} from './support/phone';
-import {startDemo} from './support/server';
 import {untilStill, tour} from './support/tour';
 
 /** Each picture is a row of screens from the tour, with their captions. */
@@ -27,12 +28,12 @@ const STYLE = `
 async function photograph(browser: Browser): Promise<Map<string, Buffer>> {
     const wanted = Object.values(PICTURES).flatMap(Object.keys);
     const shots = new Map<string, Buffer>();
-    const demo = await startDemo();
-    try {
+    await inScope(async scope => {
+        const demo = await start(scope, ['demo', '--rate-limit', '0']);
         for (const role of ['sales', 'warehouse', 'admin'] as const) {
             const phone = new Phone(await (await browser.newContext(PHONE)).newPage());
             await phone.page.goto(demo.url);
-            await tour(phone, role, demo.password, async screen => {
+            await tour(phone, role, passwordOf(demo), async screen => {
                 if (wanted.includes(screen)) {
                     await untilStill(phone);
                     await phone.page.getByRole('status').waitFor({state: 'hidden'});
@@ -42,9 +43,7 @@ async function photograph(browser: Browser): Promise<Map<string, Buffer>> {
                 }
             });
         }
-    } finally {
-        await demo.stop();
-    }
+    });
     return shots;
 }
 

@@ -1,5 +1,6 @@
 import {readFileSync} from 'node:fs';
 import {readXlsx} from 'hucre/xlsx';
+import {scratch, serve} from '../server/test/operations/support/command';
 import {newEmail} from './support/company';
 import {expect, test} from './support/fixtures';
 import {layoutFaults} from './support/layout';
@@ -23,9 +24,10 @@ async function chooseFile(phone: Phone, name: string, buffer: Buffer): Promise<v
 }
 
 test('from an empty server, through an import, to a paid order that is found in the export', async ({
-    server,
+    scope,
     openApp,
 }) => {
+    const server = await serve(scope, scratch());
     const admin = await openApp(server.url, {viewport: {width: 320, height: 640}});
     const look = async (name: string) => {
         expect(await layoutFaults(admin.page)).toEqual([]);

@@ -1,4 +1,5 @@
 // Usage: node-tests.ts FOLDER... Runs each *.test.ts below them, which Node 20's runner cannot find by itself.
+import {availableParallelism} from 'node:os';
 import {filesUnder} from './files';
 import {run} from './run';
 
@@ -7,5 +8,12 @@ const files = process.argv
     .flatMap(folder => filesUnder(folder))
     .filter(file => file.endsWith('.test.ts'));
 
-// The time limit is for a whole file, and only turns a hang into a failure.
-run(process.execPath, ['--import', 'tsx', '--test', '--test-reporter=spec', '--test-timeout=600000', ...files]);
+run(process.execPath, [
+    '--import=tsx',
+    '--test',
+    '--test-reporter=spec',
+    `--test-concurrency=${availableParallelism()}`,
+    // For a whole file. It only turns a hang into a failure.
+    '--test-timeout=600000',
+    ...files,
+]);

@@ -1,12 +1,11 @@
 import {randomUUID} from 'node:crypto';
-import {clientOf} from '../../server/test/operations/support/client';
+import {type Address, clientOf} from '../../server/test/operations/support/client';
 import {companyFields, newEmail, PASSWORD} from '../../server/test/support/company';
-import type {Running} from './server';
 
 export {newEmail, PASSWORD};
 
 /** A company set up through the API: a member of each role, the customer Hill Dairy, and Dairy Pellet at ₹250. */
-export async function setUpCompany(server: Running) {
+export async function setUpCompany(server: Address) {
     const guest = clientOf(server);
     const as = ({accessToken, member}) => ({...clientOf(server, accessToken), id: member.id, email: member.email});
     const admin = as(await guest.post('/companies', companyFields({name: 'Office'})));

@@ -1,25 +1,22 @@
 import {type BrowserContext, type BrowserContextOptions, test as base, expect} from '@playwright/test';
-import {scratch} from '../../server/test/operations/support/command';
+import {inScope, type Scope, scratch, serve, type Serving} from '../../server/test/operations/support/command';
 import {PHONE} from './browser';
 import {PASSWORD, setUpCompany} from './company';
 import {Phone} from './phone';
-import {type Running, startServer} from './server';
 
 interface Fixtures {
-    /** A server of the test's own, with no data. */
-    server: Running;
+    /** For starting a server of the test's own. */
+    scope: Scope;
     company: Awaited<ReturnType<typeof setUpCompany>>;
     /** Opens the app on a new phone. An uncaught error or a blocked script on any of them fails the test. */
     openApp(url: string, options?: BrowserContextOptions): Promise<Phone>;
     phoneOf(member: {email: string}, options?: BrowserContextOptions): Promise<Phone>;
 }
 
-export const test = base.extend<Fixtures>({
-    async server({}, provide) {
-        const server = await startServer(['serve', '--data', scratch(), '--signup']);
-        await provide(server);
-        await server.stop();
-    },
+export const test = base.extend<Fixtures, {server: Serving}>({
+    // A worker's tests share one server, each with a company of its own.
+    server: [({}, provide) => inScope(async scope => provide(await serve(scope, scratch()))), {scope: 'worker'}],
+    scope: ({}, provide) => inScope(provide),
     async company({server}, provide) {
         await provide(await setUpCompany(server));
     },

@@ -25,7 +25,7 @@ test('two servers started together on one PostgreSQL share sign-ins, events and 
     const shop = await openShop(one);
     const socket = await listen(other, shop.accessToken);
 
-    const booked = await ledger.write(shop.at(one), '/orders', shop.booking());
+    const booked = await ledger.book(shop.at(one), shop.booking());
     await socket.hears({type: 'order.changed', id: booked!.body.id});
     await tradeAWhile(ledger, shop, [one, other], 150);
     await ledger.assertMatches(shop.at(other));
@@ -54,7 +54,7 @@ test('a server recovers by itself from a restart and a crash of PostgreSQL under
         // An event with no id has a phone fetch whatever it missed.
         await socket.hears({type: 'order.changed', id: undefined});
         await ledger.resend(shop.at(server));
-        const booked = await ledger.write(shop.at(server), '/orders', shop.booking());
+        const booked = await ledger.book(shop.at(server), shop.booking());
         await socket.hears({type: 'order.changed', id: booked!.body.id});
     }
 
@@ -90,7 +90,7 @@ describe('move-to-postgres', () => {
     test('carries every record, sign-in and request id over, and trade goes on', needsPostgres, async t => {
         const {data, ledger, server, shop} = await sqliteShop(t, 1_100);
         const booking = shop.booking();
-        await ledger.write(shop.at(server), '/orders', booking);
+        await ledger.book(shop.at(server), booking);
         const paths = ['/orders', '/payments', '/stock', '/stock/movements', '/customers', '/receipts', '/members'];
         const everythingAt = address => Promise.all(paths.map(path => shop.at(address).list(path)));
         const before = await everythingAt(server);

@@ -4,7 +4,6 @@ import {once} from 'node:events';
 import {mkdtempSync, readFileSync, rmSync, writeFileSync} from 'node:fs';
 import {tmpdir} from 'node:os';
 import {join} from 'node:path';
-import type {TestContext} from 'node:test';
 import {setTimeout as sleep} from 'node:timers/promises';
 import {fileURLToPath} from 'node:url';
 
@@ -60,8 +59,18 @@ export async function fails(args: string[], expected: string[], options?: Launch
     return stderr;
 }
 
-/** Starts `serve` or `demo` on a free port and waits for its banner. It is stopped when the test ends. */
-export async function start(t: TestContext, args: string[], options?: Launch) {
+/** A test of node:test, or whatever else cleans up at its end. */
+export interface Scope {
+    after(cleanUp: () => unknown): unknown;
+}
+
+export async function inScope(work: (scope: Scope) => Promise<void>) {
+    const cleanUps: (() => unknown)[] = [];
+    await work({after: cleanUp => cleanUps.push(cleanUp)}).finally(() => Promise.all(cleanUps.map(run => run())));
+}
+
+/** Starts `serve` or `demo` on a free port and waits for its banner. It is stopped when `t` ends. */
+export async function start(t: Scope, args: string[], options?: Launch) {
     const {child, output, ended} = launch([...args, '--port', '0'], options);
     const stop = (signal: NodeJS.Signals = 'SIGTERM') => {
         child.kill(signal);
@@ -73,20 +82,22 @@ export async function start(t: TestContext, args: string[], options?: Launch) {
         void ended.then(({stdout, stderr}) => reject(new Error(`The server ended: ${stdout}${stderr}`)));
     });
     const banner = output.stdout;
+    const port = Number(/is serving at \S+:(\d+)/.exec(banner)![1]);
     const authorityFile = /Or copy +(.+)/.exec(banner)?.[1];
     return {
         banner,
         output,
         stop,
         pid: child.pid!,
-        port: Number(/is serving at \S+:(\d+)/.exec(banner)![1]),
+        port,
+        url: `https://127.0.0.1:${port}`,
         ca: authorityFile && readFileSync(authorityFile, 'utf8'),
     };
 }
 
 export type Serving = Awaited<ReturnType<typeof start>>;
 
-export function serve(t: TestContext, data: string, args: string[] = [], options?: Launch) {
+export function serve(t: Scope, data: string, args: string[] = [], options?: Launch) {
     return start(t, ['serve', '--data', data, '--rate-limit', '0', '--signup', ...args], options);
 }
 

@@ -4,10 +4,11 @@ import {signIn} from './client';
 import type {Serving} from './command';
 import {dispatchOf} from './trade';
 
+export const passwordOf = (demo: Serving) => /^Password: (\S+)$/m.exec(demo.banner)![1];
+
 /** Signs in with nothing but what the demo printed. */
 export async function demoMembers(demo: Serving) {
-    const password = /^Password: (\S+)$/m.exec(demo.banner)![1];
-    const as = role => signIn(demo, new RegExp(`${role} +(\\S+)`).exec(demo.banner)![1], password);
+    const as = role => signIn(demo, new RegExp(`${role} +(\\S+)`).exec(demo.banner)![1], passwordOf(demo));
     return {
         admin: await as('Administrator'),
         sales: await as('Sales Executive'),

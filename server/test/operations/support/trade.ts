@@ -80,8 +80,8 @@ export class Ledger {
     private waiting?: {count: number; resolve: () => void};
 
     /** Books `shop.booking()`. Gives the reply, or nothing if the write was not acknowledged. */
-    async write(client: Client, path: '/orders', body: object) {
-        const write = {method: 'POST', path, body, effect: BOOKING};
+    async book(client: Client, body: object) {
+        const write = {method: 'POST', path: '/orders', body, effect: BOOKING};
         return this.record({write}, await send(client, write));
     }
 
