@@ -1,3 +1,4 @@
+import {DAY_MS} from '@feed-erp/domain';
 import {sql} from 'kysely';
 import {DateTime} from 'luxon';
 import {LruMap} from 'toad-cache';
