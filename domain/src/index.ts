@@ -1,4 +1,4 @@
-export * from './accountRules';
+export * from './balanceRules';
 export * from './amendmentRules';
 export * from './billing';
 export * from './decimal';

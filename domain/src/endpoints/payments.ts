@@ -1,6 +1,6 @@
 import {pageOf} from '../entities/common';
 import {customer} from '../entities/customers';
-import {account, payment, paymentDetail, paymentPage, statementEntry} from '../entities/payments';
+import {customerBalance, payment, paymentDetail, paymentPage, statementEntry} from '../entities/payments';
 import {reasonGiven} from '../requests/fields';
 import {creditUse, newPayment, newRefund, paymentQuery} from '../requests/payments';
 import {paging} from '../requests/queries';
@@ -63,7 +63,7 @@ export const PAYMENT_ENDPOINTS = {
         method: 'GET',
         path: '/customers/:id/account',
         action: 'payment.read',
-        reply: account,
+        reply: customerBalance,
         outdatedBy: ['order.changed', 'customer.changed'],
     },
     listStatement: {

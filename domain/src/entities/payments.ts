@@ -71,13 +71,13 @@ export const due = z.object({
 });
 export type Due = z.infer<typeof due>;
 
-export const account = z.object({
+export const customerBalance = z.object({
     outstanding: figure,
     credit: figure,
     undispatched: figure.describe('How much of what they owe is for goods not yet dispatched'),
     dues: z.array(due).describe('Oldest first, and 100 at most'),
 });
-export type Account = z.infer<typeof account>;
+export type CustomerBalance = z.infer<typeof customerBalance>;
 
 export const STATEMENT_KINDS = [
     'opening',

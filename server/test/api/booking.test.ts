@@ -159,7 +159,7 @@ test('passing the credit limit needs a confirmation, which the timeline records'
     const {timeline} = await accepted(co.book([[feed, 1]], {customerId, confirmCredit: true}));
     assert.deepEqual(
         [timeline[1]?.type, timeline[1]?.byName, timeline[1]?.note],
-        ['credit_confirmed', 'Sales Executive', 'Booked past a credit limit of ₹10,000, with ₹10,000 outstanding'],
+        ['credit_confirmed', 'Sales Executive', 'Booked past a credit limit of ₹10,000, with ₹10,000 owed'],
     );
 });
 

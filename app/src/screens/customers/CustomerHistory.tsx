@@ -43,15 +43,15 @@ export function CustomerHistory({customerId, header}: {customerId: string; heade
         payments: usePages('listPayments', history === 'payments' ? {customerId} : null),
         statement: usePages('listStatement', forStatement),
     };
-    const account = useRead('getAccount', forStatement).data;
+    const balance = useRead('getAccount', forStatement).data;
     const top = (
         <>
             {header}
             <Choices label="History" choices={HISTORIES} value={history} onChange={setHistory} />
-            {account && isPositive(account.undispatched) && (
+            {balance && isPositive(balance.undispatched) && (
                 <Block>
                     <Facts
-                        facts={[{label: 'For goods not yet dispatched', value: formats.money(account.undispatched)}]}
+                        facts={[{label: 'For goods not yet dispatched', value: formats.money(balance.undispatched)}]}
                     />
                 </Block>
             )}

@@ -9,7 +9,7 @@ import {useAppNavigation} from '../../navigation/routes';
 import type {KeptCustomer} from '../../services/directory';
 import {describePoint} from '../../utils/formats';
 import {CreditOffer} from '../payments/CreditOffer';
-import {accountFacts, balanceFact} from '../payments/wording';
+import {balanceFacts, balanceFact} from '../payments/wording';
 
 /** What the device knows of every customer. */
 export function KeptSummary({customer: {owed, creditLimit}}: {customer: KeptCustomer}): ReactElement | null {
@@ -28,7 +28,7 @@ export function CustomerSummary({customer, mayChange}: {customer: CustomerDetail
         <>
             <Facts
                 facts={[
-                    ...accountFacts(customer, formats),
+                    ...balanceFacts(customer, formats),
                     {label: 'Sales Executive', value: customer.salesMemberName},
                     lat !== null && lng !== null && {label: 'Location', value: describePoint(lat, lng)},
                     {label: 'Credit limit', value: limitOf(creditLimit, 'None')},

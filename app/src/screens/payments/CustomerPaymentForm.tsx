@@ -1,4 +1,4 @@
-import {type Account, type Customer, isPositive, planPayment} from '@feed-erp/domain';
+import {type CustomerBalance, type Customer, isPositive, planPayment} from '@feed-erp/domain';
 import type {ReactElement} from 'react';
 import {Block, Facts, Heading, SectionHeader} from '../../components/Layout';
 import {Row} from '../../components/Row';
@@ -8,16 +8,16 @@ import {useWriteForm} from '../../hooks/useWriteForm';
 import {CreditOffer} from './CreditOffer';
 import {moneyFacts} from './moneyChecks';
 import {BLANK_MONEY, MoneyFields, type MoneyValues} from './MoneyFields';
-import {accountFacts, planFacts} from './wording';
+import {balanceFacts, planFacts} from './wording';
 
 interface Props {
     title: string;
     customer: Customer;
-    account: Account;
+    balance: CustomerBalance;
     onChooseOrder(choice: {orderId: string; typed: MoneyValues}): void;
 }
 
-export function CustomerPaymentForm({title, customer, account, onChooseOrder}: Props): ReactElement {
+export function CustomerPaymentForm({title, customer, balance, onChooseOrder}: Props): ReactElement {
     const {formats} = useWorkspace();
     const {id: customerId, name} = customer;
     const form = useWriteForm({
@@ -31,7 +31,7 @@ export function CustomerPaymentForm({title, customer, account, onChooseOrder}: P
             facts: [
                 {label: 'From', value: name},
                 ...moneyFacts(input, formats),
-                ...planFacts(planPayment(account, input.amount), formats),
+                ...planFacts(planPayment(balance, input.amount), formats),
             ],
             confirm: 'Confirm payment',
         }),
@@ -46,20 +46,23 @@ export function CustomerPaymentForm({title, customer, account, onChooseOrder}: P
         <FormScreen title={title} form={form} submitLabel="Review payment">
             <Heading name={name} reference={customer.locality} />
             <Block flush>
-                <Facts facts={accountFacts(account, formats)} />
+                <Facts facts={balanceFacts(balance, formats)} />
                 <CreditOffer customerId={customerId} />
                 <MoneyFields autoFocus />
             </Block>
-            {isPositive(account.outstanding) && (
+            {isPositive(balance.outstanding) && (
                 <SectionHeader title="Dues" note="The oldest are paid first. Tap an order to pay only that one." />
             )}
-            {account.dues.map(({kind, id, label, at, total, balanceDue}) => (
+            {balance.dues.map(({kind, id, label, at, total, balanceDue}) => (
                 <Row
                     key={id}
                     title={label}
                     subtitle={kind === 'opening' ? undefined : formats.day(at)}
                     figure={formats.money(balanceDue)}
-                    caption={balanceDue === total ? 'due' : `due of ${formats.money(total)}`}
+                    caption={
+                        (kind === 'refund' ? 'to recover' : 'due') +
+                        (balanceDue === total ? '' : ` of ${formats.money(total)}`)
+                    }
                     onPress={kind === 'order' ? () => choose(id) : undefined}
                 />
             ))}

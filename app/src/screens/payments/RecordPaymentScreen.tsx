@@ -15,15 +15,15 @@ export function RecordPaymentScreen({route: {params}}: RouteProps<'RecordPayment
     const ofCustomer = orderId ? null : {id: params.customerId};
     const orderRead = useOrder(orderId);
     const customerRead = useRead('getCustomer', ofCustomer);
-    const accountRead = useRead('getAccount', ofCustomer);
+    const balanceRead = useRead('getAccount', ofCustomer);
     return orderId ? (
         <Loaded key={orderId} title={TITLE} form reads={[orderRead]}>
             {order => <OrderPaymentForm title={TITLE} order={order} typed={typed} />}
         </Loaded>
     ) : (
-        <Loaded title={TITLE} form reads={[customerRead, accountRead]}>
-            {(customer, account) => (
-                <CustomerPaymentForm title={TITLE} customer={customer} account={account} onChooseOrder={narrow} />
+        <Loaded title={TITLE} form reads={[customerRead, balanceRead]}>
+            {(customer, balance) => (
+                <CustomerPaymentForm title={TITLE} customer={customer} balance={balance} onChooseOrder={narrow} />
             )}
         </Loaded>
     );

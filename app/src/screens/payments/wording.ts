@@ -1,6 +1,6 @@
 import {
     absolute,
-    type Account,
+    type CustomerBalance,
     amountOwed,
     type Figure,
     isNegative,
@@ -38,12 +38,15 @@ export function balanceFact(owed: Figure, {money}: Formats): Fact {
 }
 
 /** With both dues and credit the subtraction is shown, so that nobody takes the credit off a second time. */
-export function accountFacts(account: Pick<Account, 'outstanding' | 'credit'>, formats: Formats): (Fact | false)[] {
-    const both = isPositive(account.outstanding) && isPositive(account.credit);
+export function balanceFacts(
+    balance: Pick<CustomerBalance, 'outstanding' | 'credit'>,
+    formats: Formats,
+): (Fact | false)[] {
+    const both = isPositive(balance.outstanding) && isPositive(balance.credit);
     return [
-        both && {label: 'Outstanding', value: formats.money(account.outstanding)},
-        both && {label: 'Less credit', value: formats.money(account.credit)},
-        {...balanceFact(amountOwed(account), formats), strong: true},
+        both && {label: 'Outstanding', value: formats.money(balance.outstanding)},
+        both && {label: 'Less credit', value: formats.money(balance.credit)},
+        {...balanceFact(amountOwed(balance), formats), strong: true},
     ];
 }
 

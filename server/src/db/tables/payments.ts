@@ -9,7 +9,7 @@ export interface PaymentTables {
             orderId: string | null;
             customerId: string;
             amount: Hundredths;
-            /** The part of a payment that is an advance, or of a refund that is due. */
+            /** The part of a payment that is an advance, or of a refund that is to be recovered. */
             unallocated: Hundredths;
             method: PaymentMethod;
             reference: string;

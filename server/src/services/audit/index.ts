@@ -2,7 +2,7 @@ import {orderNumber} from '@feed-erp/domain';
 import {sql} from 'kysely';
 import type {Store} from '../../db/store';
 import {toFigure} from '../../db/values';
-import {ACCOUNT_COMPARISONS} from './accounts';
+import {BALANCE_COMPARISONS} from './balances';
 import type {Comparison} from './comparison';
 import {GOODS_COMPARISONS} from './goods';
 
@@ -28,7 +28,7 @@ function describe({figure, source, whole}: Comparison, {id, label, year, serial,
 export function checkBooks(store: Store): Promise<string[]> {
     return store.read(async db => {
         const faults: string[] = [];
-        for (const comparison of [...GOODS_COMPARISONS, ...ACCOUNT_COMPARISONS]) {
+        for (const comparison of [...GOODS_COMPARISONS, ...BALANCE_COMPARISONS]) {
             const mismatches = sql<Mismatch>`select * from (${sql.raw(comparison.query)}) figures where kept <> derived`;
             for (const row of (await mismatches.execute(db)).rows) {
                 faults.push(describe(comparison, row));

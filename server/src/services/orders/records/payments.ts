@@ -84,7 +84,7 @@ const selectUnallocated = prepared((db, {id}: ById) =>
         .where('unallocated', '<>', sql.lit(0n)),
 );
 
-/** A customer's advances, and their refunds that are due. */
+/** A customer's advances, and their refunds that are to be recovered. */
 export function unallocatedPayments({db}: Call, customerId: string): ReturnType<typeof selectUnallocated> {
     return selectUnallocated(db, {id: customerId});
 }

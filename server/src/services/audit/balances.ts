@@ -26,7 +26,7 @@ function ofCompany(kept: string, each: string): string {
         from companies r left join "accountTotals" t on t."companyId" = r.id`;
 }
 
-export const ACCOUNT_COMPARISONS: Comparison[] = [
+export const BALANCE_COMPARISONS: Comparison[] = [
     {
         figure: 'the paid amount',
         source: 'the payments',

@@ -1,5 +1,5 @@
 import {add, atLeastZero, exceeds, type Figure, isPositive, least, subtract, sum} from './decimal';
-import type {Account, Due} from './entities/payments';
+import type {CustomerBalance, Due} from './entities/payments';
 import {fold} from './text';
 
 export interface Allocation<Item> {
@@ -11,7 +11,7 @@ export interface PaymentPlan {
     creditUsed: Figure;
     /** What goes to each due that gets anything, from the credit and the payment together. */
     allocations: Allocation<Due>[];
-    /** What goes to dues after the last that the account lists. */
+    /** What goes to dues after the last that the balance lists. */
     toLaterDues: Figure;
     /** The part of the payment that is left over. */
     advance: Figure;
@@ -51,8 +51,11 @@ export function allocate<Item>(
 }
 
 /** A payment from the customer first uses their credit, then pays the oldest dues. Use credit is a payment of 0. */
-export function planPayment(account: Pick<Account, 'outstanding' | 'credit' | 'dues'>, amount: Figure): PaymentPlan {
-    const {outstanding, credit, dues} = account;
+export function planPayment(
+    balance: Pick<CustomerBalance, 'outstanding' | 'credit' | 'dues'>,
+    amount: Figure,
+): PaymentPlan {
+    const {outstanding, credit, dues} = balance;
     const creditUsed = least(credit, outstanding);
     const paid = least(add(credit, amount), outstanding);
     const allocations = allocate(paid, dues, due => due.balanceDue);
@@ -61,7 +64,7 @@ export function planPayment(account: Pick<Account, 'outstanding' | 'credit' | 'd
         allocations,
         toLaterDues: subtract(paid, sum(allocations.map(allocation => allocation.amount))),
         advance: atLeastZero(subtract(amount, subtract(outstanding, creditUsed))),
-        owedAfter: subtract(amountOwed(account), amount),
+        owedAfter: subtract(amountOwed(balance), amount),
     };
 }
 
