@@ -70,6 +70,19 @@ test('narrowing to one order keeps what was typed, and too much for it is named 
     expect(await allPayments()).toMatchObject([{orderId: second.id, method: 'cheque', reference: '004512'}]);
 });
 
+test('a refused payment that was narrowed to an order opens on that order, as typed', async () => {
+    await launchIntoLakeDairy();
+    await tap('Record payment', /^SO-2027-00002/);
+    await fill({[AMOUNT]: '4,000'});
+    const release = fake.holdRequest('recordPayment');
+    await tap('Review payment', 'Confirm payment', /^(Cancel|Close)$/);
+    await meanwhile(() => company.pay(second, 3_000));
+    await meanwhile(release);
+    await tap('Open');
+    see('Balance due: ₹2,000');
+    expect(field(AMOUNT)).toHaveDisplayValue('4,000');
+});
+
 test('an amount that is not a number is named as such', async () => {
     await launchIntoLakeDairy();
     await tap('Record payment', /^SO-2027-00002/);

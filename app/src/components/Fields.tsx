@@ -8,6 +8,7 @@ import {RADIUS, TARGET, themedStyles, TYPE, useColors} from '../styles/theme';
 import {IconButton} from './Button';
 import type {Choice} from './Choices';
 import {useFaultMark} from './faults';
+import {ReadAs} from './ReadAs';
 import {Text} from './Text';
 
 const VERBATIM = {autoCapitalize: 'none', autoCorrect: false} as const;
@@ -93,6 +94,7 @@ export function TextBox(props: InputProps & {value: string; onChange(text: strin
                     />
                 )}
             </View>
+            {keypad === 'number' && <ReadAs typed={props.value} />}
         </FieldFrame>
     );
 }

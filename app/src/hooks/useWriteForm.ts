@@ -90,7 +90,12 @@ export function useWriteForm<Name extends WriteName, Values extends FieldValues>
         const input = {...carried(valid as object, dirtyFields), ...options.extraInput?.(), ...extra, ...id};
         const typed = getValues();
         const summary = options.review?.(valid);
-        if ((!summary || (await ask(summary))) && !latest.current.blocked) {
+        if ((summary && !(await ask(summary))) || latest.current.blocked) {
+            return;
+        }
+        if (method === 'PATCH' && !isDirty && !extra) {
+            close();
+        } else {
             await write.send(input as Input<Name>, options.label(valid), typed);
         }
     }

@@ -1,4 +1,4 @@
-import {can, type Customer, formatForTyping, ZERO} from '@feed-erp/domain';
+import {can, type Customer, formatAmountForTyping, ZERO} from '@feed-erp/domain';
 import {type ReactElement, useState} from 'react';
 import {SelectField, TextField} from '../../components/Fields';
 import {Block} from '../../components/Layout';
@@ -7,6 +7,7 @@ import {FormScreen} from '../../containers/FormScreen';
 import {useAll} from '../../hooks/useRead';
 import {useWorkspace} from '../../hooks/useWorkspace';
 import {useWriteForm} from '../../hooks/useWriteForm';
+import {memberNames} from '../../utils/memberNames';
 import {LocationField, type LocationState} from './LocationField';
 import {OpeningBalanceField} from './OpeningBalanceField';
 import {salesChoices} from './salesChoices';
@@ -37,10 +38,10 @@ export function CustomerForm({title, customer, onSaved}: Props): ReactElement {
         endpoint: customer ? 'changeCustomer' : 'createCustomer',
         subject: customer?.id,
         values: {
-            ...{name, phone, locality, creditLimit: formatForTyping(creditLimit), lat, lng},
+            ...{name, phone, locality, creditLimit: formatAmountForTyping(creditLimit), lat, lng},
             ...(manages && {
                 salesMemberId,
-                openingBalance: openingBalance === ZERO ? '' : formatForTyping(openingBalance),
+                openingBalance: openingBalance === ZERO ? '' : formatAmountForTyping(openingBalance),
             }),
         },
         label: input => (customer ? `changes to ${name}` : `new customer ${input.name}`),
@@ -66,7 +67,10 @@ export function CustomerForm({title, customer, onSaved}: Props): ReactElement {
                             name="salesMemberId"
                             label="Sales Executive"
                             choices={[
-                                {value: salesMemberId, label: salesMemberName},
+                                {
+                                    value: salesMemberId,
+                                    label: memberNames(members).get(salesMemberId) ?? salesMemberName,
+                                },
                                 ...salesChoices(members, salesMemberId),
                             ]}
                         />

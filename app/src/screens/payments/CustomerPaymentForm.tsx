@@ -14,7 +14,7 @@ interface Props {
     title: string;
     customer: Customer;
     balance: CustomerBalance;
-    onChooseOrder(choice: {orderId: string; typed: MoneyValues}): void;
+    onChooseOrder(orderId: string, typed: MoneyValues): void;
 }
 
 export function CustomerPaymentForm({title, customer, balance, onChooseOrder}: Props): ReactElement {
@@ -39,7 +39,7 @@ export function CustomerPaymentForm({title, customer, balance, onChooseOrder}: P
 
     function choose(orderId: string): void {
         const {amount, method, reference} = form.form.getValues();
-        onChooseOrder({orderId, typed: {amount, method, reference}});
+        onChooseOrder(orderId, {amount, method, reference});
     }
 
     return (

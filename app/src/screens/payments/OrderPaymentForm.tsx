@@ -1,4 +1,4 @@
-import {formatForTyping, newPayment, type OrderDetail} from '@feed-erp/domain';
+import {formatAmountForTyping, newPayment, type OrderDetail} from '@feed-erp/domain';
 import {type ReactElement, useEffect} from 'react';
 import {Block, Facts} from '../../components/Layout';
 import {FormScreen} from '../../containers/FormScreen';
@@ -28,7 +28,7 @@ export function OrderPaymentForm({title, order, typed}: Props): ReactElement {
             balanceDue,
             `This is more than the ${due} due on this order. A payment from the customer's page can be larger.`,
         ),
-        values: {...BLANK_MONEY, orderId, amount: formatForTyping(balanceDue)},
+        values: {...BLANK_MONEY, orderId, amount: formatAmountForTyping(balanceDue)},
         label: ({amount}) => `payment of ${formats.money(amount)} on ${order.number}`,
         review: input => ({
             title: 'Record this payment?',
@@ -47,7 +47,7 @@ export function OrderPaymentForm({title, order, typed}: Props): ReactElement {
     useEffect(() => {
         // Using credit lowers the balance, and an amount that nobody has typed follows it.
         if (!sent && !getFieldState('amount').isDirty) {
-            resetField('amount', {defaultValue: formatForTyping(balanceDue)});
+            resetField('amount', {defaultValue: formatAmountForTyping(balanceDue)});
         }
         // eslint-disable-next-line react-hooks/exhaustive-deps -- a refused payment keeps the amount that was sent
     }, [balanceDue]);

@@ -1,4 +1,4 @@
-import {amountOwed, type Customer, add, formatForTyping, isPositive, newRefund} from '@feed-erp/domain';
+import {amountOwed, type Customer, add, formatAmountForTyping, isPositive, newRefund} from '@feed-erp/domain';
 import type {ReactElement} from 'react';
 import {Block, Facts, Heading} from '../../components/Layout';
 import {Notice} from '../../components/Notice';
@@ -32,7 +32,7 @@ function Form({customer}: {customer: Customer}): ReactElement {
         endpoint: 'recordRefund',
         subject: customerId,
         schema: atMost(newRefund, credit, `This is more than their credit of ${formats.money(credit)}.`),
-        values: {...BLANK_MONEY, customerId, amount: formatForTyping(credit)},
+        values: {...BLANK_MONEY, customerId, amount: formatAmountForTyping(credit)},
         label: ({amount}) => `refund of ${formats.money(amount)} to ${name}`,
         review: input => ({
             title: 'Record this refund?',
