@@ -5,6 +5,7 @@ import type {Read} from '../hooks/useRead';
 import {useWorkspace} from '../hooks/useWorkspace';
 import {useInFront} from '../navigation/InFront';
 import {EmptyBox, type EmptyProps, SectionHeader, type SectionProps} from '../components/Layout';
+import {SpellingNotice} from '../components/SpellingNotice';
 import {Awaiting, Spinner} from './Loaded';
 
 interface Props<Item> {
@@ -111,5 +112,10 @@ const RowsInFront = memo(Rows, (_, next) => !next.inFront) as typeof Rows;
 
 /** A divided list with its loading, empty and error states. It pulls to refresh and loads more on scroll. */
 export function ItemList<Item>(props: Props<Item>): ReactElement {
-    return <RowsInFront {...props} inFront={useInFront()} />;
+    return (
+        <>
+            <SpellingNotice correctedFrom={props.read.correctedFrom} />
+            <RowsInFront {...props} inFront={useInFront()} />
+        </>
+    );
 }

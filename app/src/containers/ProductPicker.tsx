@@ -21,7 +21,7 @@ function Matches({products, text, children}: ListProps & {text: string}): ReactE
         ? {title: 'No product matches', hint: 'Try fewer letters.'}
         : {title: 'No more products to add', hint: 'The Administrator adds products in Catalogue.'};
     return (
-        <ItemList read={{...products, data, key: text}} empty={empty}>
+        <ItemList read={{...products, data, correctedFrom: data?.correctedFrom, key: text}} empty={empty}>
             {children}
         </ItemList>
     );

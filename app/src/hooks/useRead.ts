@@ -13,6 +13,8 @@ export interface Read<Data> {
     asOf: number;
     /** The data is known to be out of date, and newer is on its way. */
     outdated: boolean;
+    /** What was searched for, if that matched nothing and the data is spelt like it. */
+    correctedFrom?: string;
     refresh(): Promise<unknown>;
     /** Fetches the next page of a list that has one. */
     more?(): void;
@@ -91,7 +93,9 @@ export function usePages<Name extends ListName>(
     const result = useInfiniteQuery({
         queryKey,
         queryFn: ({pageParam}) =>
-            call(name, {...(input as object), cursor: pageParam} as Input<Name>) as Promise<Page<ItemOf<Name>>>,
+            call(name, {...(input as object), cursor: pageParam} as Input<Name>) as Promise<
+                Page<ItemOf<Name>> & {correctedFrom?: string}
+            >,
         initialPageParam: null as string | null,
         getNextPageParam: page => page.nextCursor,
         enabled: input !== null,
@@ -110,5 +114,10 @@ export function usePages<Name extends ListName>(
         }
     }, [wantedFor, read.key, isFetching, fetchNextPage]);
     const more = (): void => setWantedFor(result.isFetchingNextPage ? undefined : read.key);
-    return {...read, pages: data?.pages as Reply<Name>[] | undefined, more: hasNextPage ? more : undefined};
+    return {
+        ...read,
+        correctedFrom: data?.pages[0]?.correctedFrom,
+        pages: data?.pages as Reply<Name>[] | undefined,
+        more: hasNextPage ? more : undefined,
+    };
 }

@@ -1,4 +1,4 @@
-import {createSearch, searchKey} from '@feed-erp/domain';
+import {createSearch, type Found, searchKey} from '@feed-erp/domain';
 import {useMemo} from 'react';
 
 /**
@@ -10,7 +10,7 @@ export function useSearch<Item>(
     wordsOf: (item: Item) => string,
     text: string,
     numberOf?: (item: Item) => string,
-): Item[] | undefined {
+): Found<Item> | undefined {
     const wanted = text.trim();
     const searching = wanted !== '';
     const search = useMemo(

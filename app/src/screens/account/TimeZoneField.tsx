@@ -9,6 +9,7 @@ import {FieldFrame} from '../../components/Fields';
 import {EmptyBox} from '../../components/Layout';
 import {PickerPanel} from '../../components/PickerPanel';
 import {Row} from '../../components/Row';
+import {SpellingNotice} from '../../components/SpellingNotice';
 import {Spinner} from '../../containers/Loaded';
 import {loadTimeZones} from '../../device/timeZones';
 import {useSearch} from '../../hooks/useSearch';
@@ -60,6 +61,7 @@ function Zones({text, onChoose}: {text: string; onChoose(name: string): void}): 
             data={namedCountryFirst(found, text)}
             keyExtractor={({name}) => name}
             keyboardShouldPersistTaps="handled"
+            ListHeaderComponent={<SpellingNotice correctedFrom={found.correctedFrom} />}
             ListEmptyComponent={<EmptyBox title="No time zone matches" hint="Try your country or a large city." />}
             renderItem={({item}) => (
                 <Row

@@ -27,7 +27,7 @@ export function CatalogueScreen(): ReactElement {
             read={read}
             footer={<Button label="Add product" icon="plus" onPress={() => navigation.navigate('ProductForm')} />}>
             <SearchBox label="Search name or SKU" onChange={setText} />
-            <ItemList read={{...read, data, key: text}} empty={empty}>
+            <ItemList read={{...read, data, correctedFrom: data?.correctedFrom, key: text}} empty={empty}>
                 {product => (
                     <Row
                         title={product.name}

@@ -10,10 +10,16 @@ export function useCustomers(text: string): Read<KeptCustomer[]> {
     const wanted = text.trim();
     // A large company's first copy takes a while to fetch, so until then the server lists them.
     const listed = usePages('listCustomers', copy || directory.asOf ? null : {});
-    const ids = useMemo(() => (wanted ? copy?.search(wanted) : copy?.idsByName), [copy, wanted]);
+    const found = useMemo(() => (wanted ? copy?.search(wanted) : undefined), [copy, wanted]);
+    const ids = found ?? copy?.idsByName;
     const data = useMemo(
         () => (ids || wanted ? ids?.flatMap(id => copy?.byId.get(id) ?? []) : listed.data?.map(toDirectoryCustomer)),
         [ids, wanted, copy, listed.data],
     );
-    return {...(copy || wanted || directory.asOf ? directory : listed), key: wanted, data};
+    return {
+        ...(copy || wanted || directory.asOf ? directory : listed),
+        key: wanted,
+        data,
+        correctedFrom: found?.correctedFrom,
+    };
 }

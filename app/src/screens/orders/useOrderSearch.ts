@@ -1,4 +1,4 @@
-import {customerWords, type Order} from '@feed-erp/domain';
+import {customerWords, type Found, type Order} from '@feed-erp/domain';
 import {useSearch} from '../../hooks/useSearch';
 
 function wordsOf({customerName, customerLocality, customerPhone}: Order): string {
@@ -10,6 +10,6 @@ function numberOf({number}: Order): string {
 }
 
 /** The orders that `text` finds on the device, by number or by customer. */
-export function useOrderSearch<Each extends Order>(orders: Each[] | undefined, text: string): Each[] | undefined {
+export function useOrderSearch<Each extends Order>(orders: Each[] | undefined, text: string): Found<Each> | undefined {
     return useSearch<Each>(orders, wordsOf, text, numberOf);
 }

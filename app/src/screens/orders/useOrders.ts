@@ -56,7 +56,15 @@ function useRuledOrders(rule: Rule | undefined, text = ''): Read<Order[]> {
     );
     const data = useOrderSearch(onDevice, text);
     const times = [unsearched, listed, open].map(({asOf}) => asOf).filter(Boolean);
-    return offline ? {...listed, data, asOf: times.length ? Math.min(...times) : 0, more: undefined} : listed;
+    return offline
+        ? {
+              ...listed,
+              data,
+              correctedFrom: data?.correctedFrom,
+              asOf: times.length ? Math.min(...times) : 0,
+              more: undefined,
+          }
+        : listed;
 }
 
 export function useOrders(filter: OrderFilter, text: string): Read<Order[]> {

@@ -32,7 +32,7 @@ export function StockScreen(): ReactElement {
             <ItemList
                 read={
                     warehouseId
-                        ? {...read, data, key: read.key + text}
+                        ? {...read, data, correctedFrom: data?.correctedFrom, key: read.key + text}
                         : {...warehouses.read, data: noWarehouse ? [] : undefined}
                 }
                 empty={
