@@ -6,6 +6,7 @@ import {addCustomerAccounts} from './20270106142000-customer-accounts';
 import {nameRequestRecords} from './20270106143000-request-ids';
 import {createImports} from './20270106144000-imports';
 import {addDuplicateKeys} from './20270106210000-duplicates';
+import {dropIndexes} from './20270106211000-fewer-indexes';
 import {indexStatementTimes} from './20270106213000-statement-times';
 import {indexEveryBalance} from './20270106215000-balances-index';
 
@@ -19,6 +20,7 @@ export const MIGRATIONS = {
     '20270106143000-request-ids': nameRequestRecords,
     '20270106144000-imports': createImports,
     '20270106210000-duplicates': addDuplicateKeys,
+    '20270106211000-fewer-indexes': dropIndexes,
     '20270106213000-statement-times': indexStatementTimes,
     '20270106215000-balances-index': indexEveryBalance,
 };

@@ -31,7 +31,8 @@ for (let index = 0; index < 3 * PER_DAY; index += 1) {
     };
     const order = await accepted(co.book([[feed, 10]], where));
     const vehicleNo = index % 5 ? `KA 05 MX ${7300 + (index % 9)}` : SPELLINGS[index % 3];
-    const sent = await accepted(co.dispatch(order, [[feed, 1 + (index % 7)]], {vehicleNo}, co.admin));
+    const driverName = index < 10 ? 'José Ware' : 'Imran Khan';
+    const sent = await accepted(co.dispatch(order, [[feed, 1 + (index % 7)]], {vehicleNo, driverName}, co.admin));
     register.unshift(index % 10 === 5 ? await accepted(co.undo(sent, {}, co.admin), 200) : sent);
 }
 
@@ -43,6 +44,11 @@ const SEARCHES: [q: string | undefined, keeps: (dispatch: Dispatch) => boolean][
     ['Mh 15-xx0101', ({vehicleNo}) => SPELLINGS.includes(vehicleNo)],
     ['0101', ({vehicleNo}) => SPELLINGS.includes(vehicleNo)],
     ['ka05', ({vehicleNo}) => vehicleNo.startsWith('KA')],
+    ['imran', ({driverName}) => driverName === 'Imran Khan'],
+    // Each of his vehicles has since had another driver.
+    ['WARE jose', ({driverName}) => driverName === 'José Ware'],
+    // It is one letter from Rare Poultry, but matches as typed.
+    ['ware', ({driverName}) => driverName === 'José Ware'],
     ['lake', ({customerId}) => customerId === co.customerId],
     ['rare', ({customerId}) => customerId === rare.id],
     ['rare poltry', ({customerId}) => customerId === rare.id],
@@ -78,6 +84,7 @@ for (const [q, keeps] of SEARCHES) {
                     page.days,
                     [...new Set(page.items.map(dayOf))].map(day => totalsOf(expected, day)),
                 );
+                assert.equal(page.correctedFrom, q === 'rare poltry' ? q : undefined);
                 found.push(...page.items);
                 cursor = page.nextCursor;
             } while (cursor);

@@ -56,7 +56,6 @@ export interface OrderTables {
             /** The id of the load's first dispatch. */
             loadId: string;
             orderId: string;
-            customerId: string;
             /** Where it left from. Once it is undone, the order may move elsewhere. */
             warehouseId: string;
             vehicleNo: string;
@@ -72,11 +71,10 @@ export interface OrderTables {
             undoReason: string | null;
         };
     dispatchLines: {dispatchId: string; id: string; orderId: string; orderLineId: string; quantity: Hundredths};
-    /** Each vehicle's latest dispatch from a warehouse. */
+    /** Each vehicle's latest dispatch from a warehouse, with each of its drivers. */
     vehicles: {
         warehouseId: string;
         key: string;
-        companyId: string;
         dispatchId: string;
         vehicleNo: string;
         driverName: string;
