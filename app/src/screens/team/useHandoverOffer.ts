@@ -5,7 +5,7 @@ import {counted} from '../../utils/formats';
 interface HandoverOffer {
     hasCustomers: boolean;
     /** Whether to hand them over now. `news` says what has become of the member. */
-    offerHandover(news: string): Promise<boolean>;
+    offerHandover(news: string): Promise<boolean | undefined>;
 }
 
 export function useHandoverOffer(memberId: string): HandoverOffer {
