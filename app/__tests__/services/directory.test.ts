@@ -9,11 +9,10 @@ inNewWorld();
 const shelf = openMemberStorage(SERVER_URL, 'member').cache;
 const call = (name, input) =>
     callEndpoint({transport: fake.transport, serverUrl: SERVER_URL}, name, input, company.sales.accessToken);
-const names = (directory, text = '') =>
-    directory.state
-        .getState()
-        .search?.(text)
-        .map(({name}) => name);
+function names(directory, text = '') {
+    const {copy} = directory.state.getState();
+    return copy?.search(text).map(id => copy.byId.get(id).name);
+}
 const rename = name => company.sales.run('changeCustomer', {id: company.customerId, name});
 
 /** What a start with no signal finds. */
@@ -59,7 +58,7 @@ test('after a restart, only what has changed is fetched and only its part is rew
 test('a position that the server does not know, as after a restore from backup, replaces the copy', async () => {
     await directory.sync();
     await company.sales.run('deleteCustomer', {id: hill.id});
-    await shelf.setItem('directorySince', `99.${hill.id}`);
+    await shelf.setItem('directoryPosition', JSON.stringify({since: `99.${hill.id}`}));
     await shelf.setItem('directory|0', JSON.stringify([['lost-0', 'Lost Farm', '', '', 'lost farm']]));
     await openDirectory(shelf, call).sync();
     expect(await restoredNames()).toEqual(['Lake Dairy']);

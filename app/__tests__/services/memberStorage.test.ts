@@ -19,6 +19,7 @@ beforeEach(() => AsyncStorage.clear());
 
 test.each([
     ['a newer value', area => area.setItem('draft', 'newer'), 'newer'],
+    ['a change of many', area => area.change({draft: 'newer', other: null}), 'newer'],
     ['a removal', area => area.removeItem('draft'), null],
     ['a wipe', area => area.wipe(), null],
     ['the next workspace', () => open().setItem('draft', 'newer'), 'newer'],
@@ -28,4 +29,14 @@ test.each([
     await Promise.resolve();
     await Promise.all([slow, next(area), finish()]);
     expect(await open().getItem('draft')).toBe(left);
+});
+
+test('no call names more keys than the 999 that an older Android can look up', async () => {
+    const area = open();
+    await area.change(Object.fromEntries(Array.from({length: 2000}, (_, number) => [`order|${number}`, 'kept'])));
+    const spies = [jest.spyOn(AsyncStorage, 'getMany'), jest.spyOn(AsyncStorage, 'removeMany')];
+    expect(await area.getAll('order|')).toHaveLength(2000);
+    await area.removeAll('order|');
+    expect(await area.keys('')).toEqual([]);
+    expect(Math.max(...spies.flatMap(spy => spy.mock.calls.map(([keys]) => keys.length)))).toBeLessThan(1000);
 });

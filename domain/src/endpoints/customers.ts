@@ -30,7 +30,7 @@ export const CUSTOMER_ENDPOINTS = {
         action: 'customer.read',
         query: directoryQuery,
         reply: directorySync,
-        outdatedBy: ['customer.changed'],
+        outdatedBy: ['customer.changed', 'order.changed'],
     },
     getCustomer: {
         summary: 'One customer',
