@@ -1,7 +1,8 @@
-import {type ReactElement, useDeferredValue} from 'react';
-import {ScrollView, View} from 'react-native';
+import type {ReactElement} from 'react';
+import {View} from 'react-native';
 import {GUTTER, themedStyles, useColors} from '../styles/theme';
 import {Glyph} from './Glyph';
+import {SideScroll} from './SideScroll';
 import {Tappable} from './Tappable';
 import {Text} from './Text';
 
@@ -21,16 +22,12 @@ interface Props<Value extends string> {
     onChange(value: NoInfer<Value>): void;
 }
 
-/** A queue can have a hundred towns. Those past this many are drawn after the first paint. */
-const DRAWN_AT_ONCE = 12;
-
 /** One of a few, each a single tap away. */
 export function Choices<Value extends string>(props: Props<Value>): ReactElement {
     const {label, choices, value, flush, wrap, onChange} = props;
     const styles = useStyles();
     const {primary} = useColors();
-    const drawn = useDeferredValue(Math.max(choices.length, DRAWN_AT_ONCE), DRAWN_AT_ONCE);
-    const chips = choices.slice(0, drawn).map(choice => {
+    const chips = choices.map(choice => {
         const chosen = choice.value === value;
         return (
             <Tappable
@@ -54,13 +51,9 @@ export function Choices<Value extends string>(props: Props<Value>): ReactElement
             {wrap ? (
                 chips
             ) : (
-                <ScrollView
-                    horizontal
-                    showsHorizontalScrollIndicator={false}
-                    keyboardShouldPersistTaps="handled"
-                    contentContainerStyle={styles.line}>
+                <SideScroll label={label} lineStyle={styles.line}>
                     {chips}
-                </ScrollView>
+                </SideScroll>
             )}
         </View>
     );
