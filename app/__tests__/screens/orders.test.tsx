@@ -139,6 +139,25 @@ describe('an order', () => {
         expect(title()).toMatch(/^Undo/);
     });
 
+    test('says why it offers no Cancel or Return', async () => {
+        const order = await bookedOrder([starter, 40]);
+        await launchIntoOrders();
+        await tap(/^Lake Dairy/);
+        seeNo(/cannot be cancelled/, /Only whoever/, /A return is/);
+        await meanwhile(() => company.dispatch(order, [[starter, 25]]));
+        see(
+            /^Goods have gone out, so it cannot be cancelled. Change can lower it/,
+            /A return is recorded by the Warehouse Manager/,
+        );
+    });
+
+    test("says who can cancel a colleague's", async () => {
+        await bookForHill(await company.hire('sales'));
+        await launchIntoOrders();
+        await tap(/^Hill Poultry/);
+        see(/^Only whoever booked this order.* can change or cancel it.$/);
+    });
+
     test("offers the customer's credit where a balance is due", async () => {
         const mistake = await bookedOrder([mash, 5]);
         await company.pay(mistake, 2_000);

@@ -1,7 +1,5 @@
 import {
     can,
-    isCancellable,
-    isClosable,
     isOpen,
     isPositive,
     lineTotal,
@@ -25,9 +23,9 @@ import {useWarehouses} from '../../hooks/useWarehouses';
 import {useWorkspace} from '../../hooks/useWorkspace';
 import {type RouteProps, useAppNavigation} from '../../navigation/routes';
 import {dotted} from '../../utils/formats';
-import {ReturnButton} from './ReturnButton';
 import {CreditOffer} from '../payments/CreditOffer';
 import {PaymentRow} from '../payments/PaymentList';
+import {Corrections} from './Corrections';
 import {OrderHeading} from './OrderHeading';
 import {Timeline} from './Timeline';
 import {OtherDispatches, Whereabouts} from './Whereabouts';
@@ -91,8 +89,6 @@ function Details({order, read}: {order: OrderDetail; read: Read<unknown>}): Reac
     const warehouse = useWarehouses().nameOf(warehouseId);
     const navigation = useAppNavigation();
     const mayChange = isOpen(status) && can(member, 'order.amend', ownersOf(order));
-    const mayCancel = isCancellable(status) && can(member, 'order.cancel', ownersOf(order));
-    const mayClose = isClosable(status) && can(member, 'order.close');
     const mayDispatch = isOpen(status) && can(member, 'order.dispatch', order);
     const mayPay = isPositive(order.balanceDue) && can(member, 'payment.record');
     const change = (productId?: string): void => navigation.navigate('ChangeOrder', {id, productId});
@@ -134,23 +130,7 @@ function Details({order, read}: {order: OrderDetail; read: Read<unknown>}): Reac
                 <Block>
                     <Bill order={order} />
                     {mayPay && <CreditOffer customerId={customerId} />}
-                    <ReturnButton order={order} />
-                    {mayCancel && (
-                        <Button
-                            label="Cancel order"
-                            look="outlined"
-                            danger
-                            onPress={() => navigation.navigate('CancelOrder', {id})}
-                        />
-                    )}
-                    {mayClose && (
-                        <Button
-                            label="Close remainder"
-                            look="outlined"
-                            danger
-                            onPress={() => navigation.navigate('CloseOrder', {id})}
-                        />
-                    )}
+                    <Corrections order={order} />
                 </Block>
                 <OtherDispatches order={order} />
                 {order.payments.length > 0 && <SectionHeader title="Payments" />}
