@@ -10,7 +10,7 @@ export interface Tab {
     icon: string;
     home: WithoutParams;
     /** The waiting work that the tab's badge counts. */
-    badge?: keyof Workload;
+    badge?: keyof Workload | 'drafts';
 }
 
 export const TABS: Record<Role, readonly [Tab, ...Tab[]]> = {
@@ -22,7 +22,7 @@ export const TABS: Record<Role, readonly [Tab, ...Tab[]]> = {
     ],
     sales: [
         {label: 'Customers', icon: 'storefront', home: 'Customers'},
-        {label: 'Orders', icon: 'clipboard-text', home: 'Orders'},
+        {label: 'Orders', icon: 'clipboard-text', home: 'Orders', badge: 'drafts'},
         {label: 'Payments', icon: 'cash-multiple', home: 'Payments'},
     ],
     warehouse: [

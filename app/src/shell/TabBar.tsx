@@ -1,6 +1,7 @@
 import type {BottomTabBarProps} from '@react-navigation/bottom-tabs';
 import type {ReactElement} from 'react';
 import {Platform, View, type ViewProps} from 'react-native';
+import {useStore} from 'zustand';
 import {Glyph} from '../components/Glyph';
 import {Tappable} from '../components/Tappable';
 import {Text} from '../components/Text';
@@ -8,6 +9,7 @@ import {dismissDone} from '../containers/Toast';
 import {useRead} from '../hooks/useRead';
 import {useWorkspace} from '../hooks/useWorkspace';
 import {useUnseenCount} from '../screens/queue/OrderNews';
+import {listDrafts} from '../services/draft';
 import {themedStyles, useColors} from '../styles/theme';
 import type {Tab} from '../navigation/tabs';
 
@@ -22,15 +24,16 @@ const ROLES: {bar: ViewProps; tab: ViewProps['role']} =
 export function TabBar({tabs, state, navigation, insets}: BottomTabBarProps & {tabs: readonly Tab[]}): ReactElement {
     const styles = useStyles();
     const {primary, faint} = useColors();
-    const {toast} = useWorkspace();
+    const {toast, draft} = useWorkspace();
     const unseenOrders = useUnseenCount();
-    const workload = useRead('getWorkload', tabs.some(tab => tab.badge) ? {} : null).data;
+    const workload = useRead('getWorkload', tabs.some(({badge}) => badge && badge !== 'drafts') ? {} : null).data;
+    const counts = {...workload, drafts: useStore(draft, drafts => listDrafts(drafts).length)};
     return (
         <View {...ROLES.bar} style={[styles.bar, {paddingBottom: insets.bottom}]}>
             {state.routes.map((route, index) => {
                 const {label, icon, badge} = tabs[index] as Tab;
                 const selected = index === state.index;
-                const waiting = (badge && workload?.[badge]) || 0;
+                const waiting = (badge && counts[badge]) || 0;
                 const unseen = badge === 'awaitingDispatch' ? unseenOrders : 0;
                 const open = (): void => {
                     dismissDone(toast);
@@ -43,7 +46,11 @@ export function TabBar({tabs, state, navigation, insets}: BottomTabBarProps & {t
                         key={route.key}
                         role={ROLES.tab}
                         aria-selected={selected}
-                        label={[label, waiting && `${waiting} waiting`, unseen && `${unseen} new`]
+                        label={[
+                            label,
+                            waiting && `${waiting} ${badge === 'drafts' ? 'not booked' : 'waiting'}`,
+                            unseen && `${unseen} new`,
+                        ]
                             .filter(Boolean)
                             .join(', ')}
                         onPress={open}
