@@ -16,19 +16,38 @@ test('status follows from the lines, and an order with nothing left is dispatche
 });
 
 test('an amendment shrinks the discount only once goods are out, and never raises it', () => {
-    const discountAfter = (out, quantity, set?) => domain.amendedTotals(orderOf(out), [line(quantity)], set).discount;
+    const discountAfter = (out, quantity, set?) =>
+        domain.amendedTotals(orderOf(out), [line(quantity)], {discount: set}).discount;
     assert.equal(discountAfter('0.00', '5.00'), '5.00');
     assert.equal(discountAfter('1.00', '5.00'), '2.50');
     assert.equal(discountAfter('1.00', '20.00'), '5.00');
     assert.equal(discountAfter('1.00', '5.00', '0.00'), '0.00');
 });
 
+const by = role => ({member: {role}, company: {currency: 'INR'}});
+
 test('only an Administrator has no ceiling on the discount once goods are out', () => {
-    const ceiling = (role, out) => domain.discountCeiling(role, orderOf(out), [line('5.00')]);
+    const refusal = (role, out, discount) => domain.billRefusal(by(role), orderOf(out), [line('5.00')], {discount});
+    assert.equal(refusal('sales', '0.00', '9.00'), undefined);
+    assert.equal(refusal('admin', '1.00', '9.00'), undefined);
+    assert.equal(refusal('sales', '1.00', '2.50'), undefined);
+    assert.match(refusal('sales', '1.00', '2.51').message, /above ₹2.50/);
+});
+
+test('a line stops at what is out, and is raised only while its product is sold as it was', () => {
+    const booked = {...line('10.00', '4.00'), productName: 'Bran', unit: 'bag', bagWeightKg: '50.00'};
+    const product = {archived: false, price: '10.00', bagWeightKg: '50.00'};
+    const why = (quantity, change = {}) =>
+        domain.lineRefusal(by('admin'), booked, {quantity}, {...product, ...change})?.message;
     assert.deepEqual(
-        [ceiling('sales', '0.00'), ceiling('sales', '1.00'), ceiling('admin', '1.00')],
-        [undefined, '2.50', undefined],
+        [why('4.00', {archived: true}), why('10.00', {price: '9.00'}), why('11.00')],
+        Array(3).fill(undefined),
     );
+    assert.equal(why('3.99'), 'Bran cannot go below the 4 bags already dispatched.');
+    assert.equal(domain.lineRefusal(by('admin'), booked).message, why('3.99'));
+    assert.match(why('11.00', {archived: true}), /archived/);
+    assert.match(why('11.00', {price: '9.00'}), /^The price/);
+    assert.match(why('11.00', {bagWeightKg: null}), /^The bag weight/);
 });
 
 test('a return shrinks the discount in proportion, half up', () => {

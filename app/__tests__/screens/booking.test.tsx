@@ -40,6 +40,33 @@ test("a colleague's booking while the credit warning is up brings a fresh warnin
     see('Over limit');
 });
 
+test('a limit that is lowered while its warning is up brings a fresh warning', async () => {
+    const limit = creditLimit => company.admin.run('changeCustomer', {id: company.customerId, creditLimit});
+    await limit(9_000);
+    await launchIntoDraft();
+    await tap('Book order');
+    await meanwhile(() => limit(1_000));
+    await tap('Book anyway');
+    see(/^Their limit has been lowered from ₹9,000/, 'Credit limit: ₹1,000');
+    expect(await allOrders()).toEqual([]);
+    await tap('Book anyway');
+    see('Over limit');
+});
+
+test('a price that falls below the discount is asked about, and the discount is then marked', async () => {
+    await launchIntoDraft({'Calf Starter': '2'});
+    await fill({'Discount (₹)': '400'});
+    await edit(starter, {price: 150});
+    await tap('Book order');
+    see('The price has changed', 'Calf Starter: ₹250 to ₹150', 'New subtotal: ₹300', 'Discount: ₹400');
+    await tap('Use the new price');
+    see('Subtotal: ₹300', 'The discount is above the subtotal');
+    expect(fake.sent('bookOrder')).toHaveLength(1);
+    await fill({'Discount (₹)': '40'});
+    await tap('Book order');
+    expect(await allOrders()).toMatchObject([{total: '260.00'}]);
+});
+
 test('a discount goes with the last line', async () => {
     await company.addCustomer({name: 'Hill Poultry'});
     await launchIntoDraft();

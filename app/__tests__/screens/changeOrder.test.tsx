@@ -122,12 +122,12 @@ describe('Change order', () => {
         await openForm();
         seeNo('Remove Calf Starter');
         await fill({[STARTER]: '20'});
-        see('It cannot go below the 25 bags already dispatched.');
+        see('Calf Starter cannot go below the 25 bags already dispatched.');
         await fill({[STARTER]: '32'});
         expect(field('Discount (₹)')).toHaveDisplayValue('500');
         await fill({'Discount (₹)': '600'});
         await tap('Review change');
-        see(/only an Administrator can give more than ₹500/);
+        see(/only an Administrator can set a discount above ₹500/);
         await fill({'Discount (₹)': '500'});
         await tap('Review change', 'Confirm change');
         see('Total: ₹9,500');
@@ -188,12 +188,80 @@ describe('Change order', () => {
         expect((await company.reload(order)).note).toBe('Friday');
     });
 
-    test('a removed line comes back if some of it has gone out meanwhile', async () => {
+    describe('an edit that no longer fits is named, and nothing is sent until it is settled', () => {
+        async function expectConflict(words: string) {
+            see(words);
+            await tap('Review change');
+            seeNo(/What you typed is kept/, 'Confirm change');
+        }
+
+        test.each([
+            ['Lower to 2 bags of Layer Mash', 2],
+            ['Keep 5 bags of Layer Mash', 5],
+        ])('a removed line of which some has gone out: %s', async (way, left) => {
+            await openForm();
+            await fill({[STARTER]: '50'});
+            await tap('Remove Layer Mash', 'Review change');
+            await meanwhile(() => company.dispatch(order, [[mash, 2]]));
+            await tap('Confirm change');
+            await expectConflict('You removed Layer Mash, but 2 bags of it went out meanwhile.');
+            await tap(way, 'Review change', 'Confirm change');
+            expect(await quantities()).toEqual([50, left]);
+        });
+
+        test('a switched warehouse', async () => {
+            await company.addWarehouse('Depot');
+            await openForm();
+            await choose('Depot');
+            await meanwhile(() => company.dispatch(order, [[mash, 2]]));
+            await tap('Cancel', 'Keep editing');
+            await fill({[STARTER]: '50'});
+            await expectConflict(
+                'You switched to Depot, but goods have since left Central, so the order has to stay there.',
+            );
+            await tap('Stay at Central', 'Review change', 'Confirm change');
+            expect(await company.reload(order)).toMatchObject({warehouseId: order.warehouseId, orderedBags: '55.00'});
+        });
+
+        test.each([
+            ['Add 8 bags of Layer Mash', [50, 8]],
+            ['Order none of Layer Mash', [50]],
+        ])('a changed line that has been taken off: %s', async (way, saved) => {
+            await openForm();
+            await fill({[STARTER]: '50', [MASH]: '8'});
+            await meanwhile(() => company.amend(order, [[starter, 40]], {}, company.admin));
+            await expectConflict('You changed Layer Mash to 8 bags, but it has since been taken off the order.');
+            await tap(way, 'Review change', 'Confirm change');
+            expect(await quantities()).toEqual(saved);
+        });
+
+        test('a changed line that has all come back', async () => {
+            await company.dispatch(order, [[mash, 5]]);
+            await openForm();
+            await fill({[MASH]: '8'});
+            await meanwhile(() => company.takeBack(order, [[mash, 5]]));
+            await expectConflict('You changed Layer Mash to 8 bags, but it has since all been returned.');
+            await tap('Add 8 bags of Layer Mash', 'Review change', 'Confirm change');
+            expect(await quantities()).toEqual([40, 8]);
+        });
+    });
+
+    test("adding a product and removing it again does not remove a colleague's line of it", async () => {
+        order = (await company.amend(order, [[starter, 40]])).body;
         await openForm();
-        await tap('Remove Layer Mash');
-        await meanwhile(() => company.dispatch(order, [[mash, 2]]));
-        see(/^Dispatched by Warehouse Manager/);
-        expect(field(MASH)).toHaveDisplayValue('5');
+        await tap('Add product', /^Layer Mash/, 'Remove Layer Mash');
+        await meanwhile(() =>
+            company.amend(
+                order,
+                [
+                    [starter, 40],
+                    [mash, 3],
+                ],
+                {},
+                company.admin,
+            ),
+        );
+        expect(field(MASH)).toHaveDisplayValue('3');
     });
 
     test('stops when the order is cancelled', async () => {

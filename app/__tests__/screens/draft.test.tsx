@@ -1,4 +1,4 @@
-import {field, fill, meanwhile, openTab, restart, see, seeNo, tap, waitOutTheDeadline} from '../support/phone';
+import {field, fill, meanwhile, openTab, restart, see, seeNo, tabs, tap, waitOutTheDeadline} from '../support/phone';
 import {launchIntoDraft, reopenDraft, setAirplaneMode} from '../support/steps';
 import {allOrders, company, failStorageOnce, fake, inNewWorld} from '../support/world';
 
@@ -62,11 +62,23 @@ describe('for each customer', () => {
         expect(await allOrders()).toMatchObject([{customerName: 'Lake Dairy'}, {customerName: 'Hill Poultry'}]);
     });
 
-    test('a draft written for the wrong customer moves to the right one', async () => {
-        await tap(/^Lake Dairy/, /^Hill Poultry/, 'Cancel');
+    test('a draft written for the wrong customer moves to the right one, once that is agreed', async () => {
+        await fill({'Discount (₹)': '500', 'Note for the warehouse': 'Back gate'});
+        await tap(/^Lake Dairy/, /^Hill Poultry/);
+        see('Move this order to Hill Poultry?', 'Calf Starter: 40 bags', 'Discount: ₹500', 'Note: Back gate');
+        await tap('Go back');
+        await tap(/^Lake Dairy/, /^Hill Poultry/, 'Move it', 'Cancel');
         await openTab('Orders');
-        see(/^Draft for Hill Poultry, Calf Starter, ₹10,000/);
+        see(/^Draft for Hill Poultry, Calf Starter, ₹9,500/);
         seeNo(/^Draft for Lake Dairy/);
+    });
+
+    test('or stays with the first, while the other starts from nothing', async () => {
+        await tap(/^Lake Dairy/, /^Hill Poultry/, 'Start another order');
+        see(/^Hill Poultry/, 'Total: ₹0');
+        await tap('Cancel');
+        await openTab('Orders');
+        see(/^Draft for Lake Dairy.*₹10,000/);
     });
 
     test('choosing a customer who has a draft overwrites neither', async () => {
@@ -76,6 +88,15 @@ describe('for each customer', () => {
         await tap('Cancel');
         await openTab('Orders');
         see(/^Draft for Lake Dairy.*₹10,000/, /^Draft for Hill Poultry.*₹2,000/);
+    });
+
+    test('the Orders tab counts them', async () => {
+        await draftForHill();
+        await tap('Cancel');
+        expect(tabs()).toEqual(['Customers', 'Orders, 2 not booked', 'Payments']);
+        await tap('New order', 'Book order');
+        expect(tabs()).toContain('Orders, 1 not booked');
+        expect(fake.sent('getWorkload')).toEqual([]);
     });
 
     test('discarding one leaves the others', async () => {

@@ -1,7 +1,9 @@
-import type {DirectoryEntry, Figure, Unit} from '@feed-erp/domain';
+import type {DirectoryEntry, Figure, Input, Unit} from '@feed-erp/domain';
 import {createStore, type StoreApi} from 'zustand';
 import {createJSONStorage, persist} from 'zustand/middleware';
+import {watchOtherTabs} from '../device/otherTabs';
 import type {StorageArea} from './memberStorage';
+import type {WriteRequest} from './storedWrites';
 
 /** The price, unit and bag weight are those that the user has seen. */
 export interface DraftLine {
@@ -33,7 +35,7 @@ export interface Drafts {
     lastWarehouseId: string | null;
 }
 
-export type DraftStore = StoreApi<Drafts>;
+export type DraftStore = StoreApi<Drafts> & {close(): void};
 
 const KEY = 'draft';
 
@@ -54,10 +56,9 @@ export function findDraft({drafts}: Drafts, customerId: string | undefined): Dra
     return drafts.find(({customer}) => customer?.id === customerId);
 }
 
-/** Takes the place of `replaced`, which is the same customer's draft unless the order is moving to another. */
-export function saveDraft(store: DraftStore, draft: Draft, replaced: Draft = draft): void {
+export function saveDraft(store: DraftStore, draft: Draft): void {
     store.setState(state => {
-        const old = findDraft(state, replaced.customer?.id);
+        const old = findDraft(state, draft.customer?.id);
         const placed = old ? state.drafts.map(each => (each === old ? draft : each)) : [...state.drafts, draft];
         return {
             drafts: placed.filter(each => each === draft || isStarted(each)),
@@ -66,9 +67,33 @@ export function saveDraft(store: DraftStore, draft: Draft, replaced: Draft = dra
     });
 }
 
+/** Gives a draft to another customer, unless that would overwrite one of theirs. */
+export function moveDraft(store: DraftStore, fromId: string | undefined, to: DirectoryEntry): void {
+    store.setState(state => {
+        const [moved, theirs] = [findDraft(state, fromId), findDraft(state, to.id)];
+        const others = state.drafts.filter(each => each !== theirs);
+        return theirs && isStarted(theirs)
+            ? state
+            : {drafts: others.map(each => (each === moved ? {...each, customer: to} : each))};
+    });
+}
+
 /** Resolves once the device has stored the removal. */
 export async function removeDraft(store: DraftStore, customerId: string | undefined): Promise<void> {
     await store.setState(({drafts}) => ({drafts: drafts.filter(({customer}) => customer?.id !== customerId)}));
+}
+
+/** Only another tab can change a draft that is being booked. Releases up to 0.2.0 stored no copy with the booking. */
+export function hasChangedSince(draft: Draft | undefined, booking?: WriteRequest): boolean {
+    return !!booking?.typed && JSON.stringify(booking.typed) !== JSON.stringify(draft);
+}
+
+/** Removes the draft of an order that is on the books, unless more has been typed into it. */
+export async function removeBookedDraft(store: DraftStore, booking: WriteRequest): Promise<void> {
+    const {customerId} = booking.input as Input<'bookOrder'>;
+    if (!hasChangedSince(findDraft(store.getState(), customerId), booking)) {
+        await removeDraft(store, customerId);
+    }
 }
 
 /** Version 1 had a single draft, whose warehouse outlived it. */
@@ -77,10 +102,10 @@ function fromSingleDraft(saved: unknown): Drafts {
     return {drafts: isStarted(draft) ? [draft] : [], lastWarehouseId: draft.warehouseId};
 }
 
-/** The orders being written, saved to the device on every change. */
+/** The orders being written, saved to the device on every change. A browser's tabs all show and edit the same ones. */
 export async function openDraft(area: StorageArea): Promise<DraftStore> {
     // Read here, as the library takes a failed read for no drafts, and the next change would overwrite the real ones.
-    const saved = await area.getItem(KEY);
+    let saved = await area.getItem(KEY);
     const store = createStore(
         persist<Drafts>(() => ({drafts: [], lastWarehouseId: null}), {
             name: KEY,
@@ -91,5 +116,11 @@ export async function openDraft(area: StorageArea): Promise<DraftStore> {
         }),
     );
     await store.persist.rehydrate();
-    return store;
+    const close = watchOtherTabs(async key => {
+        if (key.endsWith(KEY)) {
+            saved = await area.getItem(KEY);
+            await store.persist.rehydrate();
+        }
+    });
+    return {...store, close};
 }

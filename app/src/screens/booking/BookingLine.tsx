@@ -1,11 +1,13 @@
 import {
     add,
     atLeastZero,
+    bookedLineOf,
     exceeds,
     formatForTyping,
     isPositive,
     lineTotal,
     productNote,
+    quantityHeld,
     readTypedNumber,
     weightOf,
     ZERO,
@@ -19,7 +21,7 @@ import {QuantityBox} from '../../containers/QuantityBox';
 import {useWorkspace} from '../../hooks/useWorkspace';
 import type {DraftLine} from '../../services/draft';
 import {dotted} from '../../utils/formats';
-import {bookedLineOf, faultOfLine} from './faults';
+import {faultOfLine} from './faults';
 import {OtherWarehouses} from './OtherWarehouses';
 import {countLine} from './pricing';
 import type {OrderForm} from './useOrderForm';
@@ -34,8 +36,8 @@ interface Props {
 }
 
 export function BookingLine({form, line, error, autoFocus, onChange, onRemove}: Props): ReactElement {
-    const {formats} = useWorkspace();
-    const {money, quantity, measure} = formats;
+    const workspace = useWorkspace();
+    const {money, quantity, measure} = workspace.formats;
     const {offer, order} = form;
     const product = offer.productOf(line.productId);
     const booked = bookedLineOf(order, line.productId);
@@ -47,9 +49,9 @@ export function BookingLine({form, line, error, autoFocus, onChange, onRemove}: 
 
     // Stock may have fallen by this very order, so a form that awaits its reply says nothing of it.
     const held = !!form.write.pending;
-    const fault = held ? undefined : faultOfLine(line, offer, order, formats);
+    const fault = held ? undefined : faultOfLine(line, offer, order, workspace);
     const free = held || fault ? undefined : offer.availableOf(line.productId);
-    const reserved = booked && order?.warehouseId === offer.warehouseId ? booked.quantity : ZERO;
+    const reserved = order ? quantityHeld(order, offer.warehouseId, line.productId) : ZERO;
     const ceiling = free && add(reserved, atLeastZero(free));
     const stock = free && `${quantity(atLeastZero(free))} ${isPositive(reserved) ? 'more ' : ''}available`;
     const short = ceiling !== undefined && (exceeds(counted.quantity, ceiling) || !isPositive(ceiling));

@@ -1,4 +1,4 @@
-import {atLeastZero, isPositive, type Product, productNote} from '@feed-erp/domain';
+import {atLeastZero, bookedLineOf, isPositive, type Product, productNote} from '@feed-erp/domain';
 import {type ReactElement, useState} from 'react';
 import {Button} from '../../components/Button';
 import {Block, SectionHeader} from '../../components/Layout';
@@ -8,7 +8,6 @@ import {useWorkspace} from '../../hooks/useWorkspace';
 import type {DraftLine} from '../../services/draft';
 import {dotted} from '../../utils/formats';
 import {BookingLine} from './BookingLine';
-import {bookedLineOf} from './faults';
 import {lineFor, lineFrom} from './pricing';
 import type {OrderForm} from './useOrderForm';
 

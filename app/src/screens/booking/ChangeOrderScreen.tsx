@@ -1,5 +1,7 @@
 import {isOpen, type OrderDetail} from '@feed-erp/domain';
 import type {ReactElement} from 'react';
+import {Button} from '../../components/Button';
+import {Notice} from '../../components/Notice';
 import {Loaded} from '../../containers/Loaded';
 import {useBeforeWrite} from '../../hooks/useBeforeWrite';
 import {useOrder} from '../../hooks/useOpenOrders';
@@ -12,25 +14,43 @@ const TITLE = 'Change order';
 
 function Form({current, productId}: {current: OrderDetail; productId?: string}): ReactElement {
     const order = useBeforeWrite(current, 'amendOrder', current.id);
-    const {form, seenRevision} = useAmendment(order);
+    const {form, seenRevision, conflicts, setEdits} = useAmendment(order);
     const open = isOpen(order.status);
     const [first, second] = form.draft.lines;
+    const kept = conflicts.length > 0 ? undefined : 'What you typed is kept below.';
+    const news = (
+        <>
+            <OrderChanges
+                strip
+                order={order}
+                seenRevision={seenRevision}
+                advice={open ? kept : 'It can no longer be changed.'}
+            />
+            {open &&
+                conflicts.map(({message, waysOut}) => (
+                    <Notice key={message} strip tone="wrong" text={message}>
+                        {waysOut.map(({edits, ...words}) => (
+                            <Button
+                                key={words.label}
+                                {...words}
+                                look="outlined"
+                                onPress={() => {
+                                    form.reset();
+                                    setEdits(edits);
+                                }}
+                            />
+                        ))}
+                    </Notice>
+                ))}
+        </>
+    );
     return (
         <BookingForm
             form={form}
             title={TITLE}
             submitLabel="Review change"
             disabled={!open}
-            notice={
-                !form.write.pending && (
-                    <OrderChanges
-                        strip
-                        order={order}
-                        seenRevision={seenRevision}
-                        advice={open ? 'What you typed is kept below.' : 'It can no longer be changed.'}
-                    />
-                )
-            }
+            notice={!form.write.pending && news}
             focusedId={productId ?? (second ? undefined : first?.productId)}
         />
     );

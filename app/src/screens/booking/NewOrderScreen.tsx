@@ -1,15 +1,16 @@
 import type {DirectoryEntry} from '@feed-erp/domain';
-import {type ReactElement, useState} from 'react';
+import type {ReactElement} from 'react';
 import {useStore} from 'zustand';
 import {IconButton} from '../../components/Button';
 import {useAsk} from '../../components/Questions';
 import {useWorkspace} from '../../hooks/useWorkspace';
-import type {RouteProps} from '../../navigation/routes';
+import {type RouteProps, useAppNavigation} from '../../navigation/routes';
 import {useShowAfterForm} from '../../hooks/useShowAfterForm';
-import {blankDraft, findDraft, isStarted, removeDraft, saveDraft} from '../../services/draft';
+import {blankDraft, findDraft, isStarted, moveDraft, removeDraft, saveDraft} from '../../services/draft';
 import {BookingForm} from './BookingForm';
 import {bookingSubject} from './bookingSlot';
 import {draftTotals} from './pricing';
+import {moveQuestion} from './questions';
 import {useOrderForm} from './useOrderForm';
 
 /** Opens the customer's draft, or starts one. */
@@ -17,7 +18,8 @@ export function NewOrderScreen({route: {params}}: RouteProps<'NewOrder'>): React
     const {draft: store, writes, formats} = useWorkspace();
     const ask = useAsk();
     const show = useShowAfterForm();
-    const [customer, setCustomer] = useState(params?.customer ?? null);
+    const navigation = useAppNavigation();
+    const customer = params?.customer ?? null;
     const draft = useStore(store, state => findDraft(state, customer?.id)) ?? blankDraft(customer);
 
     const form = useOrderForm({
@@ -28,27 +30,31 @@ export function NewOrderScreen({route: {params}}: RouteProps<'NewOrder'>): React
         requestFor: (input, sent) => ({
             input,
             label: `order of ${formats.money(draftTotals(sent).total)} for ${customer?.name}`,
+            typed: sent,
         }),
         onChange: changed => saveDraft(store, changed),
         onSaved: ({id}) => show('Order', {id}),
     });
 
-    /** What has been written moves to the chosen customer, unless that would overwrite a draft of theirs. */
-    async function choose(chosen: DirectoryEntry): Promise<void> {
+    /** Whether what has been written goes with them. Nothing, if the user would rather not turn to them at all. */
+    async function movesTo(chosen: DirectoryEntry): Promise<boolean | undefined> {
         const theirs = findDraft(store.getState(), chosen.id);
-        if (chosen.id === customer?.id) {
-            return;
-        }
-        if (!theirs || !isStarted(theirs)) {
-            saveDraft(store, {...draft, customer: chosen}, draft);
-        } else if (isStarted(draft)) {
+        if (isStarted(draft) && theirs && isStarted(theirs)) {
             const text = 'Each customer has one draft. This one stays under Drafts, in Orders.';
-            if (!(await ask({title: `${chosen.name} already has a draft`, text, confirm: 'Open their draft'}))) {
-                return;
-            }
+            return ask({title: `${chosen.name} already has a draft`, text, deny: 'Open their draft'});
         }
-        form.reset();
-        setCustomer(chosen);
+        return !customer || !isStarted(draft) || ask(moveQuestion(draft, chosen, formats));
+    }
+
+    async function choose(chosen: DirectoryEntry): Promise<void> {
+        const moves = chosen.id === customer?.id ? undefined : await movesTo(chosen);
+        if (moves) {
+            moveDraft(store, customer?.id, chosen);
+        }
+        if (moves !== undefined) {
+            form.reset();
+            navigation.setParams({customer: chosen});
+        }
     }
 
     async function discard(): Promise<void> {

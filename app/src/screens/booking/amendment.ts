@@ -1,50 +1,61 @@
 import {
     amendedTotals,
     formatAmountForTyping,
+    type BillTerms,
+    bookedLineOf,
+    isMovable,
     isPositive,
     type OrderDetail,
-    standingDispatches,
     type Totals,
+    ZERO,
 } from '@feed-erp/domain';
 import type {Draft, DraftLine} from '../../services/draft';
-import {bookedLineOf} from './faults';
 import {countDiscount, countLine, lineFrom} from './pricing';
 
 const FIELDS = ['warehouseId', 'discount', 'note', 'deliverOn'] as const;
 
+export interface LineEdit extends DraftLine {
+    /** It changes a line that the order had, rather than adding one. */
+    booked?: boolean;
+}
+
 /** Only what the user has touched, so that the rest of the form follows a colleague's change to the order. */
 export interface Edits extends Partial<Pick<Draft, (typeof FIELDS)[number]>> {
     /** By product, in the order of adding. Null is a removal. */
-    lines: Record<string, DraftLine | null>;
+    lines: Partial<Record<string, LineEdit | null>>;
 }
 
 export const NO_EDITS: Edits = {lines: {}};
 
-export function isMovable(order: OrderDetail): boolean {
-    return standingDispatches(order.dispatches).length === 0;
+/** With no `edit`, the line is as the order has it. */
+export function withLine(edits: Edits, productId: string, edit?: LineEdit): Edits {
+    return {...edits, lines: {...edits.lines, [productId]: edit}};
 }
 
 function editedLines(order: OrderDetail, edits: Edits): DraftLine[] {
     const kept = order.lines.flatMap(line => {
         const edit = edits.lines[line.productId];
-        if (edit) {
+        if (edit && (!edit.booked || isPositive(line.quantity))) {
             return {...lineFrom(line), quantity: edit.quantity};
         }
         // A line that has come back whole stays on the order at 0, and one with goods out cannot be removed.
         return isPositive(edit === null ? line.dispatchedQty : line.quantity) ? lineFrom(line) : [];
     });
     const added = Object.values(edits.lines).flatMap(line =>
-        line && !bookedLineOf(order, line.productId) ? line : [],
+        line && !line.booked && !bookedLineOf(order, line.productId) ? line : [],
     );
     return [...kept, ...added];
 }
 
-export function editedTotals(order: OrderDetail, edits: Edits): Totals {
-    const discount = edits.discount === undefined ? undefined : countDiscount({discount: edits.discount});
-    return amendedTotals(order, editedLines(order, edits).map(countLine), discount);
+export function billTermsOf({discount}: Edits): BillTerms {
+    return discount === undefined ? {} : {discount: countDiscount({discount})};
 }
 
-/** The order as the form shows it. */
+export function editedTotals(order: OrderDetail, edits: Edits): Totals {
+    return amendedTotals(order, editedLines(order, edits).map(countLine), billTermsOf(edits));
+}
+
+/** The order as the form shows it, without the edits that `conflictsOf` names. */
 export function applyEdits(order: OrderDetail, edits: Edits): Draft {
     const {discount} = editedTotals(order, edits);
     return {
@@ -63,13 +74,14 @@ export function applyEdits(order: OrderDetail, edits: Edits): Draft {
 }
 
 /** The edits, with whatever the user has done to turn `before` into `after`. */
-export function recordEdits(edits: Edits, before: Draft, after: Draft): Edits {
+export function recordEdits(order: OrderDetail, edits: Edits, before: Draft, after: Draft): Edits {
     const lines = {...edits.lines};
+    const isBooked = (productId: string): boolean => isPositive(bookedLineOf(order, productId)?.quantity ?? ZERO);
     for (const {productId} of before.lines.filter(line => !after.lines.includes(line))) {
-        lines[productId] = null;
+        lines[productId] = isBooked(productId) ? null : undefined;
     }
     for (const line of after.lines.filter(each => !before.lines.includes(each))) {
-        lines[line.productId] = line;
+        lines[line.productId] = {...line, booked: isBooked(line.productId)};
     }
     const touched = FIELDS.filter(field => before[field] !== after[field]).map(field => [field, after[field]]);
     return {...edits, ...Object.fromEntries(touched), lines};

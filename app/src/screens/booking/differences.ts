@@ -1,8 +1,7 @@
-import {isPositive, type OrderDetail, type Totals} from '@feed-erp/domain';
+import {bookedLineOf, isPositive, type OrderDetail, type Totals} from '@feed-erp/domain';
 import type {Fact} from '../../components/Layout';
 import type {Draft} from '../../services/draft';
 import type {Formats} from '../../utils/formats';
-import {bookedLineOf} from './faults';
 import {countLine} from './pricing';
 
 /** A fact for each line whose quantity differs from the order's. */

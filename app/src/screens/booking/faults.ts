@@ -1,11 +1,14 @@
 import {
-    exceeds,
+    type Amender,
+    bookedLineOf,
     type FieldError,
+    isPastDay,
+    lineRefusal,
     type OrderDetail,
-    type OrderLine,
+    orderForm,
     type Product,
-    whyNotRaisable,
 } from '@feed-erp/domain';
+import type {z} from 'zod';
 import type {Draft, DraftLine} from '../../services/draft';
 import type {Formats} from '../../utils/formats';
 import {countLine, lineFor} from './pricing';
@@ -18,9 +21,7 @@ export interface LineFault {
     fix?: {label: string; line: DraftLine};
 }
 
-export function bookedLineOf(order: OrderDetail | undefined, productId: string): OrderLine | undefined {
-    return order?.lines.find(line => line.productId === productId);
-}
+type Viewer = Amender & {formats: Formats};
 
 function describeBag({bagWeightKg}: Pick<Product, 'bagWeightKg'>, {measure}: Formats): string {
     return bagWeightKg ? `${measure(bagWeightKg, 'kg')} a bag` : 'no stated weight';
@@ -48,31 +49,19 @@ function faultOfNewLine(line: DraftLine, product: Product | null, formats: Forma
     return undefined;
 }
 
-function whyNoMore(booked: OrderLine, product: Product): string | undefined {
-    return product.archived
-        ? 'This product has been archived, so no more can be added.'
-        : whyNotRaisable(booked, product);
-}
-
 /** `order` is the one being changed, whose own lines keep their price and weight. */
 export function faultOfLine(
     line: DraftLine,
     offer: Offer,
     order: OrderDetail | undefined,
-    formats: Formats,
+    viewer: Viewer,
 ): LineFault | undefined {
     const [product, booked] = [offer.productOf(line.productId), bookedLineOf(order, line.productId)];
     if (!booked) {
-        return product === undefined ? undefined : faultOfNewLine(line, product, formats);
+        return product === undefined ? undefined : faultOfNewLine(line, product, viewer.formats);
     }
-    const {quantity} = countLine(line);
-    if (line.quantity.trim() && exceeds(booked.dispatchedQty, quantity)) {
-        return {
-            message: `It cannot go below the ${formats.measure(booked.dispatchedQty, line.unit)} already dispatched.`,
-        };
-    }
-    const message = product && exceeds(quantity, booked.quantity) && whyNoMore(booked, product);
-    return message ? {message} : undefined;
+    const refusal = line.quantity.trim() && lineRefusal(viewer, booked, countLine(line), product);
+    return refusal ? {message: refusal.message} : undefined;
 }
 
 /** What the draft names that has since been deleted, deactivated or changed. It is marked without waiting for a tap. */
@@ -80,18 +69,57 @@ export function faultsOfDraft(
     draft: Draft,
     offer: Offer,
     order: OrderDetail | undefined,
-    formats: Formats,
+    viewer: Viewer,
 ): FieldError[] {
     const {customerDeleted, warehouseDeactivated, warehouseId, warehouses} = offer;
-    const dayPassed = !!draft.deliverOn && draft.deliverOn < formats.dayKey(Date.now());
+    const dayPassed = isPastDay(draft.deliverOn, viewer.formats.dayKey(Date.now()), order?.deliverOn);
     const faults = {
         customerId: customerDeleted && `${draft.customer?.name} has been deleted. Choose another customer.`,
         warehouseId:
             warehouseDeactivated && `${warehouses.nameOf(warehouseId)} has been deactivated. Choose another warehouse.`,
         ...Object.fromEntries(
-            draft.lines.map((line, index) => [`lines.${index}`, faultOfLine(line, offer, order, formats)?.message]),
+            draft.lines.map((line, index) => [`lines.${index}`, faultOfLine(line, offer, order, viewer)?.message]),
         ),
-        deliverOn: dayPassed && draft.deliverOn !== order?.deliverOn && 'The delivery day has passed. Choose another.',
+        deliverOn: dayPassed && 'The delivery day has passed. Choose another.',
     };
     return Object.entries(faults).flatMap(([path, message]) => (message ? [{path, message}] : []));
+}
+
+/** A draft that has passed the server's own schema. */
+export type CheckedOrder = z.output<typeof orderForm>;
+
+export function checkDraft(draft: Draft, warehouseId?: string): ReturnType<typeof orderForm.safeParse> {
+    const {customer, lines, discount, note, deliverOn} = draft;
+    return orderForm.safeParse({
+        customerId: customer?.id,
+        warehouseId,
+        lines: lines.map(({productId, quantity, unit, bagWeightKg, unitPrice}) => ({
+            productId,
+            quantity,
+            expectedUnitPrice: unitPrice,
+            expectedUnit: unit,
+            expectedBagWeightKg: bagWeightKg,
+        })),
+        discount,
+        note,
+        deliverOn,
+    });
+}
+
+/** The error in words that stand alone beside the button, as its field may be scrolled out of sight. */
+export function summarise({path, message}: FieldError, {customer, warehouseId, lines}: Draft): string {
+    const [field, index, part] = path.split('.');
+    const line = lines[Number(index)];
+    if (line) {
+        return message.includes(line.productName)
+            ? message
+            : `${part ? 'Quantity of ' : ''}${line.productName}: ${message}`;
+    }
+    if (field === 'customerId' && !customer) {
+        return 'Choose the customer.';
+    }
+    if (field === 'warehouseId' && !warehouseId) {
+        return 'Choose the warehouse.';
+    }
+    return field === 'note' ? `Note: ${message}` : message;
 }

@@ -1,10 +1,21 @@
-import {add, type Figure, type ProblemFacts, ZERO} from '@feed-erp/domain';
+import {
+    add,
+    exceeds,
+    type FieldError,
+    type Figure,
+    isPositive,
+    type ProblemFacts,
+    toldApart,
+    type Totals,
+    ZERO,
+} from '@feed-erp/domain';
 import type {Question} from '../../components/Questions';
 import type {Draft} from '../../services/draft';
 import type {Formats} from '../../utils/formats';
+import {countDiscount, countLine} from './pricing';
 
 /** How the two questions speak of a booking, and of a change to one. */
-export interface Wording {
+interface Wording {
     unsaved: string;
     /** What the refusal's `total` is. */
     addition: string;
@@ -12,27 +23,48 @@ export interface Wording {
     anyway: string;
 }
 
-export const BOOKING_WORDS: Wording = {
-    unsaved: 'Nothing is booked yet.',
-    addition: 'This order',
-    atNewTotal: 'Book at the new total',
-    anyway: 'Book anyway',
+export const WORDS = {
+    bookOrder: {
+        unsaved: 'Nothing is booked yet.',
+        addition: 'This order',
+        atNewTotal: 'Book at the new total',
+        anyway: 'Book anyway',
+    },
+    amendOrder: {
+        unsaved: 'Nothing is changed yet.',
+        addition: 'This change',
+        atNewTotal: 'Change at the new total',
+        anyway: 'Change anyway',
+    },
+} satisfies Record<string, Wording>;
+
+export const CHANGED_ELSEWHERE: Question = {
+    title: 'This order was changed in another tab',
+    text: WORDS.bookOrder.unsaved,
+    dismiss: 'Check the order',
 };
 
-export const CHANGE_WORDS: Wording = {
-    unsaved: 'Nothing is changed yet.',
-    addition: 'This change',
-    atNewTotal: 'Change at the new total',
-    anyway: 'Change anyway',
-};
+/** The figures of the credit warning that the user agreed to, if there was one. */
+export interface CreditConfirmation {
+    expectedOutstanding?: Figure;
+    expectedCreditLimit?: Figure;
+}
 
-/** `confirmed` is what they owed by a warning that was agreed to a moment ago. */
-export function creditQuestion(facts: ProblemFacts, words: Wording, {money}: Formats, confirmed?: Figure): Question {
+export function creditQuestion(
+    facts: ProblemFacts,
+    words: Wording,
+    {money}: Formats,
+    sent: CreditConfirmation,
+): Question {
     const {creditLimit = ZERO, outstanding: owed = ZERO, total = ZERO} = facts;
-    const risen = confirmed ? `What they owe has risen from ${money(confirmed)} since the last warning. ` : '';
+    const {expectedCreditLimit: limitThen = creditLimit, expectedOutstanding: owedThen = owed} = sent;
+    const risen = exceeds(owed, owedThen)
+        ? `What they owe has risen from ${money(owedThen)} since the last warning. `
+        : '';
+    const lowered = exceeds(limitThen, creditLimit) ? `Their limit has been lowered from ${money(limitThen)}. ` : '';
     return {
         title: 'Over the credit limit',
-        text: `${risen}${words.unsaved} If you go ahead, the order records that you confirmed it.`,
+        text: `${risen}${lowered}${words.unsaved} If you go ahead, the order records that you confirmed it.`,
         facts: [
             {label: 'Credit limit', value: money(creditLimit)},
             {label: 'Owes', value: money(owed)},
@@ -43,24 +75,59 @@ export function creditQuestion(facts: ProblemFacts, words: Wording, {money}: For
     };
 }
 
+/** `error` is what would stop the order at the new prices. They can then be taken, but nothing is sent. */
 export function priceQuestion(
     [before, after]: [Draft, Draft],
-    totalOf: (draft: Draft) => Figure,
+    totalsOf: (draft: Draft) => Totals,
     words: Wording,
     {money}: Formats,
+    error?: FieldError,
 ): Question {
-    const changes = after.lines.map(({productName, unitPrice}, index) => {
+    const {subtotal, discount, total} = totalsOf(after);
+    const changes = toldApart(after.lines).map(({productName, unitPrice}, index) => {
         const earlier = before.lines[index]?.unitPrice ?? unitPrice;
         return earlier !== unitPrice && {label: productName, value: `${money(earlier)} to ${money(unitPrice)}`};
     });
+    const title = 'The price has changed';
+    if (error) {
+        return {
+            title,
+            text: `${words.unsaved}\n${error.message}`,
+            facts: [
+                ...changes,
+                {label: 'New subtotal', value: money(subtotal), strong: true},
+                isPositive(discount) && {label: 'Discount', value: money(discount)},
+            ],
+            confirm: 'Use the new price',
+        };
+    }
     return {
-        title: 'The price has changed',
+        title,
         text: words.unsaved,
         facts: [
             ...changes,
-            {label: 'Total before', value: money(totalOf(before))},
-            {label: 'New total', value: money(totalOf(after)), strong: true},
+            {label: 'Total before', value: money(totalsOf(before).total)},
+            {label: 'New total', value: money(total), strong: true},
         ],
         confirm: words.atNewTotal,
+    };
+}
+
+export function moveQuestion(draft: Draft, to: {name: string}, {measure, money, date}: Formats): Question {
+    const {customer, lines, deliverOn, note} = draft;
+    const discount = countDiscount(draft);
+    return {
+        title: `Move this order to ${to.name}?`,
+        text: `It was written for ${customer?.name}. If you start another, it stays theirs, under Drafts in Orders.`,
+        facts: [
+            ...toldApart(lines)
+                .map(countLine)
+                .map(line => ({label: line.productName, value: measure(line.quantity, line.unit)})),
+            isPositive(discount) && {label: 'Discount', value: money(discount)},
+            !!deliverOn && {label: 'Delivery day', value: date(deliverOn)},
+            !!note.trim() && {label: 'Note', value: note.trim()},
+        ],
+        confirm: 'Move it',
+        deny: 'Start another order',
     };
 }

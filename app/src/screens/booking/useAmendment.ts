@@ -1,6 +1,6 @@
 import {
-    discountCeiling,
-    exceeds,
+    billRefusal,
+    bookedLineOf,
     type FieldError,
     type OrderDetail,
     statusOf,
@@ -14,13 +14,13 @@ import type {Question} from '../../components/Questions';
 import {useLeaveGuard} from '../../hooks/useLeaveGuard';
 import {useWarehouses} from '../../hooks/useWarehouses';
 import {useWorkspace} from '../../hooks/useWorkspace';
-import {slotOf} from '../../hooks/useWrite';
+import {useTrackedWrite} from '../../hooks/useWrite';
 import type {Draft} from '../../services/draft';
 import {describeChanges} from '../orders/OrderChanges';
 import {overpaidWarning} from '../orders/overpaid';
-import {applyEdits, editedTotals, type Edits, NO_EDITS, recordEdits} from './amendment';
+import {applyEdits, billTermsOf, editedTotals, type Edits, NO_EDITS, recordEdits} from './amendment';
+import {type Conflict, conflictsOf} from './conflicts';
 import {differences, lineDifferences} from './differences';
-import {bookedLineOf} from './faults';
 import {countLine} from './pricing';
 import {type OrderForm, useOrderForm} from './useOrderForm';
 
@@ -30,25 +30,35 @@ interface Typed {
     seenRevision: number;
 }
 
+interface Amendment {
+    form: OrderForm;
+    seenRevision: number;
+    conflicts: Conflict[];
+    setEdits(edits: Edits): void;
+}
+
 /** The booking form over an order. What is sent names the revision that its summary was worked out from. */
-export function useAmendment(order: OrderDetail): {form: OrderForm; seenRevision: number} {
-    const {member, formats, writes} = useWorkspace();
+export function useAmendment(order: OrderDetail): Amendment {
+    const {member, company, formats} = useWorkspace();
     const {nameOf} = useWarehouses();
     const navigation = useNavigation();
-    const [{edits, seenRevision}, setTyped] = useState(() => {
-        const unconfirmed = writes.state.getState()[slotOf('amendOrder', order.id)]?.typed as Typed | undefined;
-        return unconfirmed ?? {edits: NO_EDITS, seenRevision: order.revision};
-    });
+    const sent = useTrackedWrite('amendOrder', order.id)?.typed as Typed | undefined;
+    const [{edits, seenRevision}, setTyped] = useState(sent ?? {edits: NO_EDITS, seenRevision: order.revision});
     const draft = applyEdits(order, edits);
-    const editsFor = (changed: Draft): Edits => recordEdits(edits, draft, changed);
+    const conflicts = conflictsOf(order, edits, formats, nameOf);
+    const setEdits = (changed: Edits): void => setTyped({edits: changed, seenRevision});
+    const editsFor = (changed: Draft): Edits => recordEdits(order, edits, draft, changed);
     const totalsOf = (changed: Draft): Totals => editedTotals(order, editsFor(changed));
     const differencesOf = (changed: Draft): Fact[] => differences(order, changed, totalsOf(changed), formats, nameOf);
 
     function errorOf(changed: Draft): FieldError | undefined {
-        const ceiling = discountCeiling(member.role, order, changed.lines.map(countLine));
-        if (ceiling && exceeds(totalsOf(changed).discount, ceiling)) {
-            const message = `Goods have gone out, so only an Administrator can give more than ${formats.money(ceiling)}.`;
-            return {path: 'discount', message};
+        if (conflicts.length > 0) {
+            return {path: '', message: 'An edit no longer fits. Choose what becomes of it.'};
+        }
+        const lines = changed.lines.map(countLine);
+        const refusal = billRefusal({member, company}, order, lines, billTermsOf(editsFor(changed)));
+        if (refusal) {
+            return refusal.facts.errors?.[0];
         }
         return differencesOf(changed).length > 0 ? undefined : {path: '', message: 'Nothing has been changed yet.'};
     }
@@ -96,9 +106,9 @@ export function useAmendment(order: OrderDetail): {form: OrderForm; seenRevision
             summary: summaryOf(changed),
             typed: {edits: editsFor(changed), seenRevision} satisfies Typed,
         }),
-        onChange: changed => setTyped({edits: editsFor(changed), seenRevision}),
+        onChange: changed => setEdits(editsFor(changed)),
         onSaved: () => leave(navigation.goBack),
     });
-    const leave = useLeaveGuard(differencesOf(draft).length > 0 && !form.write.pending);
-    return {form, seenRevision};
+    const leave = useLeaveGuard(differencesOf(draft).length + conflicts.length > 0 && !form.write.pending);
+    return {form, seenRevision, conflicts, setEdits};
 }
