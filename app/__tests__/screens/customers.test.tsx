@@ -1,8 +1,8 @@
 import {fireEvent, screen} from '@testing-library/react-native';
 import {FlatList, Linking, NativeModules} from 'react-native';
 import {requestMultiple} from 'react-native-permissions';
-import {choose, field, fill, launchAs, meanwhile, openTab, see, seeNo, tap, title, wait} from '../support/phone';
-import {bookedOrder, company, fake, inNewWorld, starter} from '../support/world';
+import {choose, field, fill, launchAs, meanwhile, see, seeNo, tap, wait} from '../support/phone';
+import {company, inNewWorld} from '../support/world';
 
 inNewWorld();
 
