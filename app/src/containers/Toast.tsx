@@ -16,30 +16,22 @@ interface Look {
 }
 
 const DONE: Look = {tone: 'good', shownMs: 4_000};
-const FAILED: Look = {tone: 'wrong', shownMs: 10_000};
 const NEWS: Look = {tone: 'info', shownMs: 6_000};
-
-function lookOf(message = ''): Look {
-    if (message.startsWith('Done')) {
-        return DONE;
-    }
-    return message.startsWith('Not saved') ? FAILED : NEWS;
-}
 
 /** "Done" belongs to the tab where the work was done. Anything else follows the member, who may not have seen it. */
 export function dismissDone(toast: Workspace['toast']): void {
-    if (lookOf(toast.getState().message) === DONE) {
+    if (toast.getState().done) {
         toast.setState({message: undefined});
     }
 }
 
-/** Says how a write ended or what has just happened, on a strip of its own under the screen's content, so that it hides no row. */
+/** Says what was saved or has just happened, on a strip of its own under the screen's content, so that it hides no row. */
 export function Toast(): ReactElement | null {
     const {tones} = useColors();
     const {toast} = useWorkspace();
     const inFront = useInFront();
-    const message = useStore(toast, state => state.message);
-    const {tone, shownMs} = lookOf(message);
+    const {message, done} = useStore(toast);
+    const {tone, shownMs} = done ? DONE : NEWS;
     const dismiss = (): void => toast.setState({message: undefined});
     // The snackbar's own timer would stop under a form, and the message would be back when the form closed.
     useEffect(() => {

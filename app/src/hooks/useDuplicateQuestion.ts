@@ -38,7 +38,7 @@ export function useDuplicateQuestion(): (write: RefusedWrite) => Promise<boolean
                 await removeDraft(draft, (write.input as Input<'bookOrder'>).customerId);
             }
             await writes.forget(write.slot);
-            toast.setState({message: `Nothing was added, as that ${noun} is already recorded.`});
+            toast.setState({message: `Nothing was added, as that ${noun} is already recorded.`, done: false});
         } else if (same === false) {
             await writes.submit({...write, notDuplicateOf: duplicateIds}, connection.getState().offline);
         }

@@ -74,7 +74,7 @@ function isCheckedForDuplicates(name: WriteName): boolean {
 export async function openPendingWrites(
     area: StorageArea,
     call: Call,
-    onAnswer: (write: WriteRequest, outcome: SavedWrite | RefusedWrite) => Promise<void>,
+    onAnswer: (write: SavedWrite | RefusedWrite) => Promise<void>,
 ): Promise<PendingWrites> {
     const stored = await readWrites(area);
     const unreadable = createStore(() => ({slots: stored.unreadable}));
@@ -96,7 +96,7 @@ export async function openPendingWrites(
 
     async function settle(write: SavedWrite | RefusedWrite): Promise<void> {
         // In this order: a crash in between must never leave a booked order's draft without its id.
-        await onAnswer(write, write);
+        await onAnswer(write);
         if (write.status === 'refused') {
             await storeWrite(area, write);
             put(write);

@@ -25,8 +25,8 @@ export interface Workspace {
     directory: Directory;
     openOrders: OpenOrders;
     connection: Connection['state'];
-    /** A line that shows briefly on whichever screen is in front. */
-    toast: StoreApi<{message?: string}>;
+    /** A line that shows briefly on whichever screen is in front. It is `done` if it tells of something saved. */
+    toast: StoreApi<{message?: string; done?: boolean}>;
     reconnect(): void;
     /** Outdates every read. */
     refetch(): void;
@@ -73,7 +73,8 @@ export async function openWorkspace({session, storage}: Omit<SignedIn, 'profile'
     const directory = openDirectory(storage.cache, call);
 
     const write = sparingHistory(call, () => openOrders.state.getState().orders);
-    const writes = await openPendingWrites(storage.work, write, async ({name, input, label}, outcome) => {
+    const writes = await openPendingWrites(storage.work, write, async outcome => {
+        const {name, input, label} = outcome;
         if (outcome.status === 'saved') {
             if (name === 'bookOrder') {
                 await removeDraft(draft, (input as Input<'bookOrder'>).customerId);
@@ -87,7 +88,7 @@ export async function openWorkspace({session, storage}: Omit<SignedIn, 'profile'
                 openOrders.put(order);
                 cache.client.setQueryData(orderKey(order), order);
             }
-            toast.setState({message: `${outcome.tooLateToWithdraw ? 'Done already' : 'Done'}: ${label}`});
+            toast.setState({message: `${outcome.tooLateToWithdraw ? 'Done already' : 'Done'}: ${label}`, done: true});
         }
         if (outcome.status === 'refused') {
             openOrders.outdate();

@@ -25,7 +25,7 @@ export function ChangePasswordScreen(): ReactElement {
         noReply: 'No reply came, so the password may or may not have changed. Tap Save password again to make sure.',
         async send(input) {
             await changePassword(input);
-            toast.setState({message: 'Done: new password'});
+            toast.setState({message: 'Done: new password', done: true});
             leave(navigation.goBack);
         },
     });

@@ -42,7 +42,10 @@ export function watchOrders(
             const why = await whyGone(order);
             if (why && watching) {
                 const others = orders.length > 1 ? ` and ${orders.length - 1} more` : '';
-                toast.setState({message: `${order.customerName}, ${order.number}${others} left the queue. ${why}`});
+                toast.setState({
+                    message: `${order.customerName}, ${order.number}${others} left the queue. ${why}`,
+                    done: false,
+                });
                 return buzz();
             }
         }

@@ -50,7 +50,10 @@ export function ImportScreen({route: {params}}: RouteProps<'Import'>): ReactElem
     async function saveAndClose(): Promise<void> {
         const saved = await save();
         if (saved) {
-            toast.setState({message: `Done: ${counted(saved.added, NOUNS[kind])} added, ${saved.updated} updated`});
+            toast.setState({
+                message: `Done: ${counted(saved.added, NOUNS[kind])} added, ${saved.updated} updated`,
+                done: true,
+            });
             leave(() => navigation.isFocused() && navigation.goBack());
         }
     }
