@@ -50,7 +50,6 @@ test("a receipt shows a colleague's count, a changed unit and a second copy", as
     await addDairyPellet(admin, '40');
     await company.admin.send('PATCH', `/products/${company.product.id}`, {unit: 'kg'});
     await expect(admin.text('Now counted in kg, not bags. Check the quantity.')).toBeVisible();
-    await expect(admin.button('Review receipt')).toBeDisabled();
     await expectToFit(admin, 'unit changed');
     await admin.tap('Accept the change to Dairy Pellet');
 
@@ -65,8 +64,9 @@ test("a receipt shows a colleague's count, a changed unit and a second copy", as
     await expectToFit(manager, 'overtaken');
 
     await admin.tap('Review receipt');
-    await expect(admin.heading('DN-1 from Feed Mill is already received')).toBeVisible();
-    await expect(admin.fact('Dairy Pellet: 10 kg')).toBeVisible();
+    await admin.tap('Save receipt');
+    await expect(admin.heading('Is this delivery already recorded?')).toBeVisible();
+    await expect(admin.question()).toContainText('10 kg');
     await expectToFit(admin, 'twin');
 });
 
@@ -104,6 +104,5 @@ test('New receipt marks a deactivated warehouse and a deleted product', async ({
     await company.admin.send('DELETE', `/products/${company.product.id}`);
     await expect(admin.text('Riverside has been deactivated. Choose another warehouse.')).toBeVisible();
     await expect(admin.text('This product has been deleted. Remove it to continue.')).toBeVisible();
-    await expect(admin.button('Review receipt')).toBeDisabled();
     await expectToFit(admin, 'gone');
 });

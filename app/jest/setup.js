@@ -1,5 +1,8 @@
 /* eslint-env jest */
 
+// React records a stack for each element that it makes, and Jest's hundred frames make that slow.
+Error.stackTraceLimit = 10;
+
 // The libraries' own mocks.
 jest.mock('@react-native-async-storage/async-storage', () => require('@react-native-async-storage/async-storage/jest'));
 jest.mock('@react-native-community/netinfo', () => require('@react-native-community/netinfo/jest/netinfo-mock'));

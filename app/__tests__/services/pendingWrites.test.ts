@@ -1,3 +1,4 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import {blankDraft, listDrafts, saveDraft} from '../../src/services/draft';
 import {signedInAs, workspaceOf} from '../support/workspace';
 import {allOrders, bookedOrder, company, elapse, failStorageOnce, fake, inNewWorld, starter} from '../support/world';
@@ -42,6 +43,58 @@ test('two orders that are alike are two orders', async () => {
     await book('10');
     await book('10');
     expect(await allOrders()).toHaveLength(2);
+});
+
+test('nothing is sent until the device has finished storing it', async () => {
+    const {setItem} = AsyncStorage;
+    let finish;
+    const slowDisk = new Promise(resolve => (finish = resolve));
+    AsyncStorage.setItem = async (key, value) => {
+        await (key.includes('|write|') && slowDisk);
+        return setItem(key, value);
+    };
+    const booking = book('40');
+    await elapse(2_000);
+    const sentMeanwhile = fake.sent('bookOrder');
+    AsyncStorage.setItem = setItem;
+    finish();
+    expect(sentMeanwhile).toEqual([]);
+    expect((await booking).status).toBe('saved');
+});
+
+describe('an order with no reply', () => {
+    async function lose(how) {
+        const arrive = fake[how]('bookOrder');
+        void book('40');
+        await elapse(17_000);
+        return async () => {
+            arrive();
+            await elapse(100);
+        };
+    }
+
+    test.each([
+        ['holdRequest', 'resend', 1],
+        ['holdReply', 'resend', 1],
+        ['holdRequest', 'withdraw', 0],
+        ['holdReply', 'withdraw', 1],
+    ])('after %s waits for a tap, and by %s makes %i, whenever its first copy lands', async (how, ask, orders) => {
+        const land = await lose(how);
+        await elapse(60_000);
+        await reopen();
+        expect([pending().status, fake.sent('bookOrder').length]).toEqual(['unconfirmed', 1]);
+        await workspace.writes[ask](SLOT);
+        await land();
+        expect(await allOrders()).toHaveLength(orders);
+        expect(draftedQuantities()).toEqual(orders ? [] : ['40']);
+    });
+
+    test.each(['forbidden', 'rate_limited', 'unavailable'])('stays unconfirmed when the answer is %s', async code => {
+        await lose('holdReply');
+        fake.refuse('bookOrder', code, 'Not now.');
+        await workspace.writes.resend(SLOT);
+        expect(pending()).toMatchObject({status: 'unconfirmed', obstacle: 'Not now.'});
+    });
 });
 
 test('nothing is sent that the device could not store first', async () => {

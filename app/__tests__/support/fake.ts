@@ -11,6 +11,13 @@ function endpointOf({method, path}) {
     return named(route) ?? named(route.replace(/[\da-f-]{36}/, ':id'));
 }
 
+async function refusal(code, detail = 'The server refused this.', facts = {}) {
+    const status = PROBLEM_STATUS[code];
+    return {status, text: JSON.stringify({type: 'about:blank', title: code, status, code, detail, ...facts})};
+}
+
+const FATES = {lost: () => Promise.reject(new Error('The socket closed')), refused: () => refusal('wrong_state')};
+
 /**
  * The in-memory fake: the real server behind the app's `Transport`, over a link that can be told to fail. Each order
  * to fail applies to the next request for that endpoint. The link's deadlines and pings run on the app's timers.
@@ -126,11 +133,7 @@ export function createFake(app) {
         sent: name => requests.filter(request => request.name === name),
 
         /** Answers with this problem, such as `unauthenticated` (401), `forbidden` (403) or `wrong_state` (409). */
-        refuse(name, code, detail = 'The server refused this.', facts = {}) {
-            const status = PROBLEM_STATUS[code];
-            const text = JSON.stringify({type: 'about:blank', title: code, status, code, detail, ...facts});
-            plan(name, async () => ({status, text}));
-        },
+        refuse: (name, ...problem) => plan(name, () => refusal(...problem)),
         /** Answers with this body, as a later release might. */
         answer: (name, body) => plan(name, async () => ({status: 200, text: JSON.stringify(body)})),
         /** Answers as a gateway does while the server behind it is away. */
@@ -138,7 +141,8 @@ export function createFake(app) {
         timeOut: (name, when: 'before' | 'after') =>
             plan(name, pass => (when === 'after' ? pass().then(() => never) : never)),
         /** Keeps the request from the server until the function returned is called, even after the app has given up. */
-        holdRequest: name => hold(name, (pass, released) => released.then(pass)),
+        holdRequest: (name, fate?: keyof typeof FATES) =>
+            hold(name, (pass, released) => released.then(FATES[fate] ?? pass)),
         holdReply: name => hold(name, (pass, released) => pass().then(reply => released.then(() => reply))),
         /** The server turns down every access token used so far. */
         expireTokens: () => tokensSeen.forEach(token => expired.add(token)),
