@@ -13,7 +13,12 @@ const on = (platform, files) => ({
     setupFiles: ['<rootDir>/jest/setup.js'],
     setupFilesAfterEnv: ['<rootDir>/jest/failOnConsole.js'],
     transform: {'\\.ttf$': '@react-native/jest-preset/jest/assetFileTransformer.js'},
-    transformIgnorePatterns: [`/node_modules/(?!${uncompiled.join('|')})`],
+    transformIgnorePatterns: [
+        `/node_modules/(?!${uncompiled.join('|')})`,
+        // Compiled already, and large.
+        '/react-native/Libraries/Renderer/implementations/',
+        '/react-native-paper/lib/commonjs/',
+    ],
     modulePathIgnorePatterns: ['<rootDir>/build/'],
 });
 
