@@ -11,7 +11,7 @@ function inOrder(root, layers) {
 
 const LAYERS = {
     'app/src': 'App shell screens containers hooks services utils components navigation device styles',
-    'app/src/screens': 'loading queue booking customers orders payments',
+    'app/src/screens': 'loading queue booking customers orders payments drafts',
     'domain/src': 'endpoints requests entities',
     'server/src': 'cli demo operations tls storage app routes http services migrations|db',
     'server/src/services': 'spreadsheets customers payments orders balances directory stock accounts catalogue core',

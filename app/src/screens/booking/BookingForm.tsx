@@ -10,7 +10,7 @@ import {isStarted} from '../../services/draft';
 import {BookingCustomer} from './BookingCustomer';
 import {BookingLines} from './BookingLines';
 import {DeliveryFields} from './DeliveryFields';
-import {countLine} from './pricing';
+import {countLine} from '../drafts/pricing';
 import type {OrderForm} from './useOrderForm';
 
 interface Props {

@@ -23,7 +23,7 @@ import type {DraftLine} from '../../services/draft';
 import {dotted} from '../../utils/formats';
 import {faultOfLine} from './faults';
 import {OtherWarehouses} from './OtherWarehouses';
-import {countLine} from './pricing';
+import {countLine} from '../drafts/pricing';
 import type {OrderForm} from './useOrderForm';
 
 interface Props {

@@ -8,7 +8,7 @@ import {useWorkspace} from '../../hooks/useWorkspace';
 import type {DraftLine} from '../../services/draft';
 import {dotted} from '../../utils/formats';
 import {BookingLine} from './BookingLine';
-import {lineFor, lineFrom} from './pricing';
+import {lineFor, lineFrom} from '../drafts/pricing';
 import type {OrderForm} from './useOrderForm';
 
 const USUAL_SHOWN = 4;

@@ -8,8 +8,8 @@ import {type RouteProps, useAppNavigation} from '../../navigation/routes';
 import {useShowAfterForm} from '../../hooks/useShowAfterForm';
 import {blankDraft, findDraft, isStarted, moveDraft, removeDraft, saveDraft} from '../../services/draft';
 import {BookingForm} from './BookingForm';
-import {bookingSubject} from './bookingSlot';
-import {draftTotals} from './pricing';
+import {bookingSubject} from '../drafts/bookingSlot';
+import {draftTotals} from '../drafts/pricing';
 import {moveQuestion} from './questions';
 import {useOrderForm} from './useOrderForm';
 

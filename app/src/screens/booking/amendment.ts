@@ -10,7 +10,7 @@ import {
     ZERO,
 } from '@feed-erp/domain';
 import type {Draft, DraftLine} from '../../services/draft';
-import {countDiscount, countLine, lineFrom} from './pricing';
+import {countDiscount, countLine, lineFrom} from '../drafts/pricing';
 
 const FIELDS = ['warehouseId', 'discount', 'note', 'deliverOn'] as const;
 

@@ -2,7 +2,7 @@ import {bookedLineOf, isPositive, type OrderDetail, type Totals} from '@feed-erp
 import type {Fact} from '../../components/Layout';
 import type {Draft} from '../../services/draft';
 import type {Formats} from '../../utils/formats';
-import {countLine} from './pricing';
+import {countLine} from '../drafts/pricing';
 
 /** A fact for each line whose quantity differs from the order's. */
 export function lineDifferences(order: OrderDetail, {lines}: Draft, {measure, quantity}: Formats): Fact[] {

@@ -11,7 +11,7 @@ import {
 import type {z} from 'zod';
 import type {Draft, DraftLine} from '../../services/draft';
 import type {Formats} from '../../utils/formats';
-import {countLine, lineFor} from './pricing';
+import {countLine, lineFor} from '../drafts/pricing';
 import type {Offer} from './useOffer';
 
 /** Why a line cannot be sent as it is, whatever the stock. */

@@ -12,7 +12,7 @@ import {
 import type {Question} from '../../components/Questions';
 import type {Draft} from '../../services/draft';
 import type {Formats} from '../../utils/formats';
-import {countDiscount, countLine} from './pricing';
+import {countDiscount, countLine} from '../drafts/pricing';
 
 /** How the two questions speak of a booking, and of a change to one. */
 interface Wording {

@@ -21,7 +21,7 @@ import {overpaidWarning} from '../orders/overpaid';
 import {applyEdits, billTermsOf, editedTotals, type Edits, NO_EDITS, recordEdits} from './amendment';
 import {type Conflict, conflictsOf} from './conflicts';
 import {differences, lineDifferences} from './differences';
-import {countLine} from './pricing';
+import {countLine} from '../drafts/pricing';
 import {type OrderForm, useOrderForm} from './useOrderForm';
 
 interface Typed {

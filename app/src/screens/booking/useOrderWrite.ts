@@ -5,7 +5,7 @@ import {useWorkspace} from '../../hooks/useWorkspace';
 import {useTrackedWrite, useWrite, type Write} from '../../hooks/useWrite';
 import {type Draft, hasChangedSince} from '../../services/draft';
 import type {WriteRequest} from '../../services/storedWrites';
-import {repriced} from './pricing';
+import {repriced} from '../drafts/pricing';
 import {CHANGED_ELSEWHERE, creditQuestion, priceQuestion, WORDS} from './questions';
 
 export type OrderEndpoint = 'bookOrder' | 'amendOrder';

@@ -9,7 +9,7 @@ import {Screen} from '../../containers/Screen';
 import {useOffline, useWorkspace} from '../../hooks/useWorkspace';
 import {type OrderFilter, type RouteProps, useAppNavigation} from '../../navigation/routes';
 import {listDrafts} from '../../services/draft';
-import {DraftList} from '../booking/DraftList';
+import {DraftList} from '../drafts/DraftList';
 import {OrderList} from './OrderList';
 import {useOrders} from './useOrders';
 
