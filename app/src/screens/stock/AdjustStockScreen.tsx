@@ -36,6 +36,7 @@ function Form({row}: {row: StockRow}): ReactElement {
         subject: `${warehouseId} ${productId}`,
         values: {warehouseId, productId, quantity: '-', reason: ''},
         label: () => `adjustment of ${productName}`,
+        extraInput: () => ({expectedOnHand: onHand}),
         review: ({quantity, reason}) => {
             const after = add(onHand, quantity);
             const short = exceeds(reserved, after) && measure(subtract(reserved, after), unit);

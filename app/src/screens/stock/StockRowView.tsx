@@ -11,7 +11,7 @@ export function stockTags({available, low, archived}: StockRow, formats: Formats
     const short = isNegative(available);
     return [
         short && {label: `Short by ${formats.quantity(absolute(available))}`, tone: 'wrong'},
-        low && !short && {label: 'Low stock', tone: 'attention'},
+        low && !short && !archived && {label: 'Low stock', tone: 'attention'},
         archived && ARCHIVED_TAG,
     ];
 }
