@@ -89,6 +89,7 @@ test('the sheet says when its order changes, and sends nothing until that is see
     await expect(manager.text('This order has changed')).toBeVisible();
     await expect(manager.button('Review dispatch')).toBeDisabled();
     await manager.tap('Fill in what is left');
+    await manager.tap('It is another load');
     await expect(manager.field(QUANTITY)).toHaveValue('10');
     await dispatchBags(manager, '15');
     await expect(manager.text('Nothing to dispatch')).toBeVisible();

@@ -58,8 +58,8 @@ test('four orders are loaded in 8 taps and found in the register, and one is und
     await expect(manager.row('Mill Road Feeds')).toHaveCount(0);
 
     await manager.tap('Register');
-    await manager.fill({'Search vehicle, dealer or number': '0101'});
-    await expect(manager.fact('MH 15 XX 0101 · Route Driver, 125 bags · 5,750 kg')).toBeVisible();
+    await manager.fill({'Vehicle, driver, dealer or number': '0101'});
+    await expect(manager.text(/M · Matches only: 120 bags · 5,500 kg$/)).toBeVisible();
     await expect(manager.button(/, DN-\d+-\d+/)).toHaveCount(5);
     await expectToFit(manager, 'register');
 
@@ -78,7 +78,7 @@ test('four orders are loaded in 8 taps and found in the register, and one is und
     await expect(manager.text('Undone: these goods did not leave')).toBeVisible();
     await expectToFit(manager, 'undone');
     await manager.tap('Back');
-    await expect(manager.fact('MH 15 XX 0101 · Route Driver, 80 bags · 3,625 kg')).toBeVisible();
+    await expect(manager.text(/M · Matches only: 75 bags · 3,375 kg$/)).toBeVisible();
     await manager.tap('Back');
 
     const single = await tapsFor(manager, async () => {
@@ -107,6 +107,10 @@ test('a lost dispatch that a colleague records meanwhile goes out once', async (
     await expect(manager.text(/^Dispatched by Office.*20 bags/)).toBeVisible();
     await expect(manager.button('Review dispatch')).toBeDisabled();
     await expectToFit(manager, 'changed');
+    await manager.tap('Fill in what is left');
+    await expectToFit(manager, 'same load');
+    await manager.tap('It is the same load');
+    await expect(manager.button(/^Hill Dairy.*20 bags 1,000 kg/)).toBeVisible();
     expect((await company.admin.get(`/orders/${order.id}`)).remainingBags).toBe('20.00');
 });
 

@@ -96,11 +96,26 @@ describe('the queue', () => {
         see('Back gate', 'Quantity of Calf Starter');
     });
 
-    test('two products of one name are told apart by their bags', async () => {
-        const small = await company.addProduct(9, {name: 'Calf Starter', bagWeightKg: 10});
-        await bookedOrder([starter, 5], [small, 2]);
+    test('it and the sheet say that an order is over the limit, and what was changed', async () => {
+        await company.admin.run('changeCustomer', {id: company.customerId, creditLimit: 1000});
+        const order = (await company.book([[starter, 40]], {confirmCredit: true})).body;
         await launchIntoQueue();
-        see('5 Calf Starter (50 kg bag), 2 Calf Starter (10 kg bag)');
+        await tap(/^Lake Dairy.*Over limit$/);
+        see('Over limit');
+        await tap('Cancel');
+
+        await meanwhile(() => company.amend(order, [[starter, 30]]));
+        await meanwhile(() => company.amend(order, null, {note: 'Back gate'}));
+        const changes = /Changed by Sales Executive · Calf Starter 40 → 30 bags.*Note none → “Back gate”/;
+        await tap(changes);
+        see('Going now', changes);
+    });
+
+    test("an Administrator's queue says what was last changed too", async () => {
+        await company.amend(await bookedOrder([starter, 40]), [[starter, 30]]);
+        await launchAs(company.admin);
+        await tap(/^Waiting for dispatch/);
+        see(/Changed by Sales Executive · Calf Starter 40 → 30 bags/);
     });
 
     test("an Administrator cannot tick two warehouses' orders", async () => {
@@ -152,14 +167,51 @@ describe('the sheet', () => {
         const quantity = `Quantity of Calf Starter for ${second.number}`;
         expect(field(quantity)).toHaveDisplayValue('10');
         await fill({[quantity]: '11'});
-        expect(button('Review dispatch')).toBeDisabled();
+        await tap('Review dispatch');
+        see('More is entered than can go.');
+        seeNo('Confirm dispatch');
         await tap(`Take 10 of Calf Starter for ${second.number}`, `Leave ${first.number} off`);
         expect(field('Quantity of Calf Starter')).toHaveDisplayValue('45');
 
         await tap('Review dispatch');
-        see(/This takes stock that an older order needs. Lake Dairy, SO-2027-00001, will be short of 35 Calf Starter/);
+        see(/an order ahead in the queue needs. Lake Dairy, SO-2027-00001, will be short of 35 Calf Starter/);
         await tap('Confirm dispatch');
         await company.assertStock(starter, 15, 50);
+    });
+
+    test("today's order has the stock before an older one for next week", async () => {
+        const later = await orderOf('Hill Dairy', 'Hilltown', [[starter, 50]], {deliverOn: '2027-03-17'});
+        const due = await bookedOrder([starter, 45]);
+        await company.adjust(starter, -45);
+        await launchIntoLoad(later, due);
+        expect(field(`Quantity of Calf Starter for ${due.number}`)).toHaveDisplayValue('45');
+        expect(field(`Quantity of Calf Starter for ${later.number}`)).toHaveDisplayValue('5');
+        await tap(`Leave ${due.number} off`);
+        see(/Lake Dairy, SO-2027-00002, will be short of 45 Calf Starter/);
+
+        await restart();
+        await openTab('Dispatch');
+        see(/^Hill Dairy.*Short of 45 Calf Starter$/);
+        await tap(/^Lake Dairy.*Waiting 0 min$/);
+        seeNo(/will be short/);
+    });
+
+    test('a product with no weight is left out of the weight, and named', async () => {
+        const bran = await company.addProduct(50, {name: 'Bran'});
+        const order = await bookedOrder([starter, 40], [bran, 6]);
+        await launchIntoQueue();
+        await tick(`Load ${order.number}`);
+        const total = '46 bags · 2,000 kg + 6 bags not weighed';
+        see(total, `1 order · ${total}`, /^Lake Dairy.*2,000 kg \+ 6 bags not weighed/);
+        await tap('Load truck');
+        see(total);
+        await fill(VEHICLE);
+        await tap('Review dispatch');
+        see('Weight: 2,000 kg', 'Not in the weight: 6 Bran');
+        await tap('Confirm dispatch', 'Register');
+        see(total, `11:30 AM · ${total}`);
+        await tap(/^Lake Dairy.*2,000 kg \+ 6 bags not weighed/);
+        see('Weight: 2,000 kg', 'Not in the weight: 6 Bran');
     });
 
     test('lowered lines stay when the rest is filled in', async () => {
@@ -223,6 +275,33 @@ describe('a load is never sent twice', () => {
         see(/^Dispatched by Administrator.*25 bags/);
         expect(button('Review dispatch')).toBeDisabled();
         await company.assertStock(starter, 70, 15);
+    });
+
+    test('when a colleague records the part that was typed, the sheet asks whether it is the same', async () => {
+        const order = await launchIntoDispatch();
+        await tap('Go back');
+        await meanwhile(() => byAdmin(order, [[starter, 25]]));
+        await tap('Fill in what is left');
+        see('Is this the same load?', 'Calf Starter: 25 bags', /^Vehicle: KA 05 MX 7310/, 'Recorded by: Administrator');
+        await tap('Go back');
+        expect(field('Quantity of Calf Starter')).toHaveDisplayValue('25');
+        await tap('Fill in what is left', 'It is the same load');
+        see(/^Lake Dairy.*15 bags 750 kg/);
+        expect(fake.sent('createLoad')).toEqual([]);
+    });
+
+    test('of several orders, only the one that the colleague recorded is left off', async () => {
+        const [first, second] = [await bookedOrder([starter, 40]), await bookedOrder([mash, 5])];
+        await byAdmin(first, [[starter, 3]]);
+        await launchIntoLoad(first, second);
+        await fill({[`Quantity of Calf Starter for ${first.number}`]: '10'});
+        await meanwhile(() => byAdmin(first, [[starter, 10]]));
+        await tap('Fill in what is left');
+        see(/^DN-2027-00002/);
+        seeNo(/^DN-2027-00001/);
+        await tap('It is the same load', 'Review dispatch', 'Confirm dispatch');
+        await company.assertStock(starter, 82, 27);
+        await company.assertStock(mash, 15, 0);
     });
 
     test('the orders of an unconfirmed load cannot be ticked or sent by themselves', async () => {

@@ -116,7 +116,8 @@ describe('409 on dispatch', () => {
         await tap('Confirm dispatch');
         see(/Calf Starter.*18/, '18 can go');
         expect(field('Driver name')).toHaveDisplayValue('Night Driver');
-        expect(button('Review dispatch')).toBeDisabled();
+        await tap('Review dispatch');
+        seeNo('Confirm dispatch');
 
         await tap('Take 18 of Calf Starter', 'Review dispatch', 'Confirm dispatch');
         await company.assertStock(starter, 0, 22);
@@ -129,7 +130,7 @@ describe('409 on dispatch', () => {
         see('This order has changed');
         expect(fake.sent('createLoad')).toEqual([]);
 
-        await tap('Fill in what is left', 'Review dispatch', 'Confirm dispatch');
+        await tap('Fill in what is left', 'It is another load', 'Review dispatch', 'Confirm dispatch');
         await company.assertStock(starter, 60, 5);
     });
 

@@ -1,4 +1,4 @@
-import {screen} from '@testing-library/react-native';
+import {fireEvent, screen} from '@testing-library/react-native';
 import {button, field, fill, launchAs, meanwhile, openTab, see, seeNo, tap, title} from '../support/phone';
 import {setAirplaneMode} from '../support/steps';
 import {bookedOrder, company, fake, inNewWorld, mash, starter} from '../support/world';
@@ -21,25 +21,43 @@ async function launchIntoRegister() {
 }
 
 describe('the register', () => {
-    test('every dispatch is under its day and its truck, with totals that leave out what was undone', async () => {
-        await sent(20);
-        await sent(5, 'MH 15 XX 0202');
-        await sent(3, 'mh-15-xx-0101');
-        await company.undo((await sent(7)).dispatch);
-        await launchIntoRegister();
-        see(
-            'Today',
-            '28 bags · 1,400 kg',
-            /^MH 15 XX 0101 · Day Driver, 23 bags · 1,150 kg$/,
-            /DN-2027-00004.*Undone$/,
-        );
-        const numbers = screen.getAllByText(/^DN-/).map(text => text.children[0].slice(12, 13));
-        expect(numbers).toEqual(['4', '3', '1', '2']);
+    /** One load, of an order for each quantity. */
+    async function trip(quantities, vehicleNo = 'MH 15 XX 0101') {
+        const orders = [];
+        for (const quantity of quantities) {
+            orders.push([await bookedOrder([starter, quantity]), [[starter, quantity]]]);
+        }
+        return (await company.load(orders, {vehicleNo})).body;
+    }
 
-        await fill({'Search vehicle, dealer or number': '0202'});
+    const trips = () => screen.getAllByLabelText(/^MH 15/).map(({props}) => props['aria-label'].replace(/\s/g, ' '));
+
+    test("a vehicle's trips are apart, with totals that leave out what was undone", async () => {
+        await company.undo((await trip([20, 3, 7])).dispatches[2]);
+        later(0.1);
+        await trip([5], 'MH 15 XX 0202');
+        await trip([4, 6]);
+        await launchIntoRegister();
+        see('Today', '38 bags · 1,900 kg', /DN-2027-00003.*Undone$/);
+        expect(trips()).toEqual([
+            'MH 15 XX 0101 · Day Driver, 11:36 AM · 10 bags · 500 kg',
+            'MH 15 XX 0202 · Day Driver, 11:36 AM · 5 bags · 250 kg',
+            'MH 15 XX 0101 · Day Driver, 11:30 AM · 23 bags · 1,150 kg',
+        ]);
+
+        await fill({'Vehicle, driver, dealer or number': 'DN-2027-00002'});
         await meanwhile(() => undefined);
-        see(/DN-2027-00002/);
-        seeNo(/DN-2027-00001/, '28 bags · 1,400 kg');
+        expect(trips()).toEqual(['MH 15 XX 0101 · Day Driver, 11:30 AM · Matches only: 3 bags · 150 kg']);
+        seeNo('38 bags · 1,900 kg');
+    });
+
+    test('on a day longer than a page each trip has its total, and one that runs on says so', async () => {
+        await trip(Array(15).fill(1));
+        await trip([4, 6]);
+        await launchIntoRegister();
+        see('25 bags · 1,250 kg', '11:30 AM · 10 bags · 500 kg', '11:30 AM · So far: 13 bags · 650 kg');
+        await meanwhile(() => fireEvent(screen.getByText('Today'), 'endReached'));
+        see('11:30 AM · 15 bags · 750 kg');
     });
 
     test('a slip has all that a driver needs and no price, and opens without a signal', async () => {
@@ -103,8 +121,9 @@ describe('Return', () => {
         await company.pay(order, 4000);
         await launchIntoReturn();
         await fill({'Quantity of Calf Starter': '21', Reason: 'Refused'});
-        see('Only 20 bags went out');
-        expect(button('Review return')).toBeDisabled();
+        await tap('Review return');
+        see('Only 20 bags went out', 'More is entered than went out.');
+        seeNo('Confirm return');
         await fill({'Quantity of Calf Starter': '10', 'Damaged bags of Calf Starter': '11'});
         await tap('Review return');
         see('Cannot be more than came back');

@@ -1,28 +1,18 @@
 import {
     add,
-    type Cargo,
+    type Figure,
     type Goods,
     isPositive,
-    type OrderDetail,
-    type OrderLine,
-    productNote,
-    remainingOf,
-    totalWeight,
+    type Named,
+    toldApart,
+    weigh,
+    type Weighed,
+    weightOf,
 } from '@feed-erp/domain';
 import type {Fact} from '../components/Layout';
 import {dotted, type Formats} from './formats';
 
-export type NamedGoods = Goods & Pick<OrderLine, 'productId' | 'productName'>;
-
-/** The lines that have something left, each with that as its quantity. */
-export function goodsToGo({lines}: OrderDetail): OrderLine[] {
-    return lines.map(line => ({...line, quantity: remainingOf(line)})).filter(line => isPositive(line.quantity));
-}
-
-export function withBagWeight(goods: NamedGoods): NamedGoods {
-    const note = productNote({bagWeightKg: goods.bagWeightKg});
-    return note ? {...goods, productName: `${goods.productName} (${note})`} : goods;
-}
+type NamedGoods = Goods & Named;
 
 /** One entry for each product: what has to be fetched from the stacks. */
 export function byProduct(goods: readonly NamedGoods[]): NamedGoods[] {
@@ -31,10 +21,7 @@ export function byProduct(goods: readonly NamedGoods[]): NamedGoods[] {
         const earlier = totals.get(each.productId);
         totals.set(each.productId, earlier ? {...earlier, quantity: add(earlier.quantity, each.quantity)} : each);
     }
-    const products = [...totals.values()];
-    const hasTwin = (each: NamedGoods): boolean =>
-        products.some(other => other !== each && other.productName === each.productName);
-    return products.map(each => (hasTwin(each) ? withBagWeight(each) : each));
+    return toldApart([...totals.values()]);
 }
 
 /** `40 Calf Starter, 12.5 kg Molasses`. */
@@ -47,17 +34,24 @@ export function listGoods(goods: readonly NamedGoods[], {measure, quantity: plai
         .join(', ');
 }
 
-/** The bags, and under them the weight of everything. Goods that are all sold by the kg have only their weight. */
-export function cargoFigures({bags, kg, weightKg}: Cargo, {measure}: Formats): {figure: string; caption?: string} {
-    if (!isPositive(bags) && isPositive(kg)) {
-        return {figure: measure(kg, 'kg')};
-    }
-    const loose = isPositive(kg) ? `+ ${measure(kg, 'kg')}` : undefined;
-    return {figure: measure(bags, 'bag'), caption: weightKg === null ? loose : measure(weightKg, 'kg')};
+/** Follows a weight that leaves some bags out. */
+export function notWeighed(bags: Figure, {measure}: Formats): string | undefined {
+    return isPositive(bags) ? `+ ${measure(bags, 'bag')} not weighed` : undefined;
 }
 
-/** `120 bags · 6,000 kg`. */
-export function describeCargo(cargo: Cargo, formats: Formats): string {
+/** The bags, and under them what is known of the weight. Goods that are all sold by the kg have only their weight. */
+export function cargoFigures(cargo: Weighed, formats: Formats): {figure: string; caption?: string} {
+    const {bags, kg, knownWeightKg, unweighedBags} = cargo;
+    const weight = formats.measure(knownWeightKg, 'kg');
+    if (!isPositive(bags) && isPositive(kg)) {
+        return {figure: weight};
+    }
+    const caption = [weight, notWeighed(unweighedBags, formats)].filter(Boolean).join(' ');
+    return {figure: formats.measure(bags, 'bag'), caption: isPositive(knownWeightKg) ? caption : undefined};
+}
+
+/** `120 bags · 6,000 kg`, or `126 bags · 6,000 kg + 6 bags not weighed`. */
+export function describeCargo(cargo: Weighed, formats: Formats): string {
     const {figure, caption} = cargoFigures(cargo, formats);
     return dotted(figure, caption);
 }
@@ -70,7 +64,15 @@ export function productFacts(goods: readonly NamedGoods[], {measure}: Formats): 
     }));
 }
 
-export function weightFact(goods: readonly NamedGoods[], {measure}: Formats): Fact | null {
-    const weight = totalWeight(goods);
-    return weight && {label: 'Weight', value: measure(weight, 'kg')};
+/** The weight that is known, and the products that it leaves out. Nothing if no product has a weight. */
+export function weightFacts(goods: readonly NamedGoods[], formats: Formats): (Fact | false)[] {
+    const {knownWeightKg} = weigh(goods);
+    if (!isPositive(knownWeightKg)) {
+        return [];
+    }
+    const unweighed = byProduct(goods.filter(each => weightOf(each) === null));
+    return [
+        {label: 'Weight', value: formats.measure(knownWeightKg, 'kg')},
+        unweighed.length > 0 && {label: 'Not in the weight', value: listGoods(unweighed, formats), tone: 'attention'},
+    ];
 }

@@ -1,4 +1,4 @@
-import {cargoOf, type OrderDetail} from '@feed-erp/domain';
+import {type OrderDetail, weigh} from '@feed-erp/domain';
 import {type ReactElement, type ReactNode, useEffect, useRef} from 'react';
 import {Block, Facts, SectionHeader} from '../../components/Layout';
 import {Notice} from '../../components/Notice';
@@ -7,10 +7,12 @@ import {FormScreen} from '../../containers/FormScreen';
 import {Loaded} from '../../containers/Loaded';
 import {useOpenOrders, useOrder} from '../../hooks/useOpenOrders';
 import type {Read} from '../../hooks/useRead';
+import {useToldApart} from '../../hooks/useToldApart';
 import {useOffline, useWorkspace} from '../../hooks/useWorkspace';
 import type {RouteProps} from '../../navigation/routes';
 import {counted, dotted} from '../../utils/formats';
-import {describeCargo, productFacts, weightFact} from '../../utils/goods';
+import {describeCargo, productFacts, weightFacts} from '../../utils/goods';
+import {dueFirst} from '../queue/queue';
 import {goodsGoing} from './load';
 import {useMarkSeen} from '../queue/OrderNews';
 import {OrderOnSheet} from './OrderOnSheet';
@@ -27,12 +29,15 @@ export function DispatchSheetScreen({route: {params}}: RouteProps<'DispatchSheet
     const read = useOpenOrders();
     const stock = useOnHand().read;
     const offline = useOffline();
+    const {today} = useWorkspace().formats;
+    const tellApart = useToldApart();
 
     // An order that is opened from its own screen may not be in the copy.
     const inCopy = useRef(false);
     inCopy.current ||= !!read.data?.some(({id}) => ids.includes(id));
     const apart = useOrder(inCopy.current ? undefined : ids[0]);
-    const queue = [...(read.data ?? []), ...(apart.data && !apart.error ? [apart.data] : [])];
+    const open = [...(read.data ?? []), ...(apart.data && !apart.error ? [apart.data] : [])];
+    const queue = dueFirst(open.map(tellApart), today);
     const chosen = useRef<OrderDetail[]>([]);
     if (chosen.current.length === 0) {
         chosen.current = queue.filter(({id}) => ids.includes(id));
@@ -42,7 +47,14 @@ export function DispatchSheetScreen({route: {params}}: RouteProps<'DispatchSheet
     return (
         <Loaded title={title} modal reads={[orders, offline ? {...stock, data: []} : stock]}>
             {opened => (
-                <Sheet title={title} read={read} warehouseId={params.warehouseId} chosen={opened} queue={queue} />
+                <Sheet
+                    title={title}
+                    read={read}
+                    warehouseId={params.warehouseId}
+                    orderIds={ids}
+                    chosen={opened}
+                    queue={queue}
+                />
             )}
         </Loaded>
     );
@@ -51,9 +63,8 @@ export function DispatchSheetScreen({route: {params}}: RouteProps<'DispatchSheet
 function Sheet({title, read, ...props}: LoadProps & {title: string; read: Read<unknown>}): ReactElement {
     const {formats} = useWorkspace();
     const vehicles = useVehicles(props.warehouseId);
-    const {form, load, changed, earlierWrite, warning, refill, leaveOff} = useLoadForm(props);
+    const {form, load, several, changed, earlierWrite, warning, refill, leaveOff} = useLoadForm(props);
     const goods = goodsGoing(load);
-    const several = load.length > 1;
     const [firstChanged] = changed;
 
     const markSeen = useMarkSeen();
@@ -64,21 +75,21 @@ function Sheet({title, read, ...props}: LoadProps & {title: string; read: Read<u
             return <EarlierWrite write={earlierWrite} />;
         }
         if (firstChanged) {
-            const {id} = firstChanged.planned.order;
+            const {orderId} = firstChanged.typed;
             return (
                 <ChangedOrder
                     {...firstChanged}
+                    order={props.chosen.find(({id}) => id === orderId)}
                     alone={!several}
-                    onRefill={() => refill(id)}
-                    onLeaveOff={() => leaveOff(id)}
-                    onClose={form.close}
+                    onRefill={() => refill(firstChanged)}
+                    onLeaveOff={() => leaveOff(orderId)}
                 />
             );
         }
         return (
             <>
                 <Text kind="strong">
-                    {dotted(several && counted(load.length, 'order'), describeCargo(cargoOf(goods), formats))}
+                    {dotted(several && counted(load.length, 'order'), describeCargo(weigh(goods), formats))}
                 </Text>
                 {vehicles.length > 0 && <RecentVehicles vehicles={vehicles} />}
             </>
@@ -93,7 +104,7 @@ function Sheet({title, read, ...props}: LoadProps & {title: string; read: Read<u
                 <>
                     <SectionHeader title="To fetch" />
                     <Block>
-                        <Facts facts={[...productFacts(goods, formats), weightFact(goods, formats)]} />
+                        <Facts facts={[...productFacts(goods, formats), ...weightFacts(goods, formats)]} />
                     </Block>
                 </>
             )}
@@ -102,7 +113,7 @@ function Sheet({title, read, ...props}: LoadProps & {title: string; read: Read<u
                     key={planned.order.id}
                     planned={planned}
                     place={several ? `Order ${index + 1} of ${load.length}` : undefined}
-                    changed={changed.some(each => each.planned === planned)}
+                    changed={changed.some(({typed}) => typed.orderId === planned.order.id)}
                     onLeaveOff={() => leaveOff(planned.order.id)}
                 />
             ))}

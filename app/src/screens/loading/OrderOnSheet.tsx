@@ -1,15 +1,16 @@
 import {isPositive} from '@feed-erp/domain';
-import type {ReactElement} from 'react';
+import {type ReactElement, useState} from 'react';
 import {IconButton} from '../../components/Button';
 import {Block, Heading, SectionHeader} from '../../components/Layout';
 import {Notice} from '../../components/Notice';
 import {Row} from '../../components/Row';
 import {useWorkspace} from '../../hooks/useWorkspace';
 import {dotted} from '../../utils/formats';
-import {ORDER_TAGS, tagOf} from '../../utils/labels';
+import {describeChanges} from '../orders/OrderChanges';
+import {useChangedSince} from '../queue/OrderNews';
+import {dayTag, standingTags} from '../queue/tags';
 import {DispatchLine} from './DispatchLine';
 import type {PlannedOrder} from './load';
-import {dayTag} from '../queue/QueueRow';
 
 interface Props {
     planned: PlannedOrder;
@@ -21,12 +22,15 @@ interface Props {
 
 export function OrderOnSheet({planned: {order, lines}, place, changed, onLeaveOff}: Props): ReactElement {
     const {formats} = useWorkspace();
-    const {number, customerName, status, note} = order;
+    const {number, customerName, note} = order;
+    // Opening the sheet marks the order as seen. A change that is still to be read is told in the footer.
+    const [since] = useState(useChangedSince(order));
+    const changes = changed ? '' : describeChanges(order, since);
     const reference = dotted(number, order.customerLocality);
     const tags = [
         changed && ({label: 'Changed', tone: 'attention'} as const),
         dayTag(order, formats),
-        status !== 'booked' && tagOf(ORDER_TAGS, status),
+        ...standingTags(order),
     ];
     const empty = !changed && !lines.some(({going}) => isPositive(going));
     return (
@@ -44,9 +48,10 @@ export function OrderOnSheet({planned: {order, lines}, place, changed, onLeaveOf
             ) : (
                 <Heading name={customerName} reference={reference} tags={tags} />
             )}
-            {!!note && (
+            {!!(note || changes) && (
                 <Block flush={!place}>
-                    <Notice tone="info" title="Note" text={note} />
+                    {!!changes && <Notice tone="attention" text={changes} />}
+                    {!!note && <Notice tone="info" title="Note" text={note} />}
                 </Block>
             )}
             {!place && <SectionHeader title="Going now" />}

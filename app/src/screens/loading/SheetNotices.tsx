@@ -9,31 +9,29 @@ import {useOrder} from '../../hooks/useOpenOrders';
 import type {PendingWrite} from '../../services/pendingWrites';
 import {dotted} from '../../utils/formats';
 import {OrderChanges} from '../orders/OrderChanges';
-import type {PlannedOrder} from './load';
+import type {Overtaken} from './useLoadForm';
 
-interface ChangedProps {
-    planned: PlannedOrder;
-    /** Missing once the order has left this warehouse's queue. */
-    current?: OrderDetail;
+interface ChangedProps extends Overtaken {
+    /** As the sheet last knew it. */
+    order?: OrderDetail;
     /** It is the only order on the sheet. */
     alone: boolean;
     onRefill(): void;
     onLeaveOff(): void;
-    onClose(): void;
 }
 
 /** Says what has happened to an order since the sheet was filled in, and offers the one way on. */
-export function ChangedOrder({planned, current, alone, onRefill, onLeaveOff, onClose}: ChangedProps): ReactElement {
-    const {order, seenRevision} = planned;
-    const gone = useOrder(current ? undefined : order.id).data;
+export function ChangedOrder({typed, current, order, alone, onRefill, onLeaveOff}: ChangedProps): ReactElement {
+    const {orderId, expectedRevision} = typed;
+    const gone = useOrder(current ? undefined : orderId).data;
     const latest = current ?? gone ?? order;
-    const without = alone ? {label: 'Close the sheet', onPress: onClose} : {label: 'Leave it off', onPress: onLeaveOff};
+    const without = {label: alone ? 'Close the sheet' : 'Leave it off', onPress: onLeaveOff};
     return (
         <>
-            {!alone && <Text kind="strong">{dotted(order.customerName, order.number)}</Text>}
+            {!alone && latest && <Text kind="strong">{dotted(latest.customerName, latest.number)}</Text>}
             <FooterScroll>
-                {latest.revision > seenRevision ? (
-                    <OrderChanges order={latest} seenRevision={seenRevision} />
+                {latest && latest.revision > expectedRevision ? (
+                    <OrderChanges order={latest} seenRevision={expectedRevision} />
                 ) : (
                     <Notice tone="attention" text="This order is no longer in this warehouse's queue." />
                 )}

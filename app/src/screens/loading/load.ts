@@ -54,6 +54,11 @@ function figureOf(typed: string): Figure {
     return atLeastZero(readTypedNumber(typed).value ?? ZERO);
 }
 
+/** The user has typed a quantity of their own, and some of the line is to go. */
+export function isTypedPart({quantity, offered}: LineValues): boolean {
+    return quantity !== offered && isPositive(figureOf(quantity));
+}
+
 /** What is on hand, drawn down as one line after another is loaded. */
 function openStacks(onHand: OnHand): {
     canGo(order: OrderDetail, line: OrderLine): Figure;
@@ -152,8 +157,8 @@ export function goesInFull({lines}: PlannedOrder): boolean {
 }
 
 /**
- * The older orders that would be short of a product that the load takes, each with what it would be missing. The load
- * and the queue are of one warehouse, oldest first.
+ * The orders ahead that would be short of a product that the load takes, each with what it would be missing. The queue
+ * is that of the load's warehouse, in turn.
  */
 export function leftShort(
     load: readonly PlannedOrder[],
@@ -166,10 +171,11 @@ export function leftShort(
         const there = onHand(warehouseId, productId);
         return there && atLeastZero(subtract(there, taken.get(productId) ?? ZERO));
     };
+    const turns = new Map(queue.map(({id}, turn) => [id, turn]));
+    const isAhead = (id: string, of: string): boolean => (turns.get(id) ?? 0) < (turns.get(of) ?? 0);
     const overtaken = (line: OrderLine): boolean =>
-        going.some(({orderId, productId}) => productId === line.productId && orderId > line.orderId);
-    const newest = load[load.length - 1]?.order.id ?? '';
-    const others = queue.filter(({id}) => id < newest && !load.some(({order}) => order.id === id));
+        going.some(({orderId, productId}) => productId === line.productId && isAhead(line.orderId, orderId));
+    const others = queue.filter(({id, lines}) => lines.some(overtaken) && !load.some(({order}) => order.id === id));
     return planQueue(others, after)
         .map(order => ({order, missing: order.shortages.filter(overtaken)}))
         .filter(({missing}) => missing.length > 0);

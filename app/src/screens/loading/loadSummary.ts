@@ -1,12 +1,12 @@
-import {cargoOf, type ValidInput} from '@feed-erp/domain';
+import {type ValidInput, weigh} from '@feed-erp/domain';
 import type {Question} from '../../components/Questions';
 import {counted, dotted, type Formats} from '../../utils/formats';
-import {cargoFigures, listGoods, productFacts, weightFact} from '../../utils/goods';
+import {cargoFigures, listGoods, productFacts, weightFacts} from '../../utils/goods';
 import {goesInFull, goodsGoing, type leftShort, type PlannedOrder} from './load';
 
 const NAMED_SHORT_ORDERS = 3;
 
-/** Blank if no older order is left short. */
+/** Blank if no order ahead is left short. */
 export function describeShort(short: ReturnType<typeof leftShort>, formats: Formats): string {
     const named = short
         .slice(0, NAMED_SHORT_ORDERS)
@@ -15,7 +15,7 @@ export function describeShort(short: ReturnType<typeof leftShort>, formats: Form
                 `${order.customerName}, ${order.number}, will be short of ${listGoods(missing, formats)}.`,
         );
     const more = short.length - named.length;
-    const lead = `This takes stock that ${short.length > 1 ? 'older orders need' : 'an older order needs'}.`;
+    const lead = `This takes stock that ${short.length > 1 ? 'orders ahead in the queue need' : 'an order ahead in the queue needs'}.`;
     return short.length > 0 ? [lead, ...named, ...(more ? [`So will ${more} more.`] : [])].join(' ') : '';
 }
 
@@ -44,7 +44,7 @@ export function loadSummary(
     const single = load.length === 1 ? load[0] : undefined;
     const drops = load.map(planned => ({
         label: planned.order.customerName,
-        value: cargoFigures(cargoOf(goodsGoing([planned])), formats).figure,
+        value: cargoFigures(weigh(goodsGoing([planned])), formats).figure,
         tone: goesInFull(planned) ? undefined : ('attention' as const),
     }));
     return {
@@ -52,7 +52,7 @@ export function loadSummary(
         text: [outcomeOf(load), warning].filter(Boolean).join('\n\n'),
         facts: [
             ...productFacts(goods, formats),
-            weightFact(goods, formats),
+            ...weightFacts(goods, formats),
             {label: 'Vehicle', value: vehicleNo},
             {label: 'Driver', value: dotted(driverName, driverPhone)},
             ...(single ? [] : drops),

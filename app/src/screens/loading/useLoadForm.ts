@@ -1,8 +1,10 @@
 import {exceeds, isOpen, type OrderDetail} from '@feed-erp/domain';
 import {useEffect, useRef, useState} from 'react';
 import {useWatch} from 'react-hook-form';
+import {useAsk} from '../../components/Questions';
 import {useBeforeWrite} from '../../hooks/useBeforeWrite';
 import {useLatest} from '../../hooks/useLatest';
+import {useToldApart} from '../../hooks/useToldApart';
 import {useWorkspace} from '../../hooks/useWorkspace';
 import {useWriteForm, type WriteForm} from '../../hooks/useWriteForm';
 import type {PendingWrite} from '../../services/pendingWrites';
@@ -10,35 +12,46 @@ import {fillIn, leftShort, type OrderValues, planLoad, type PlannedOrder, unfill
 import {describeShort, loadSummary, nameOfLoad} from './loadSummary';
 import {usePendingDispatches} from '../queue/pendingDispatches';
 import {useOnHand} from '../queue/useOnHand';
+import {possiblySame, sameLoadQuestion} from './sameLoad';
 
 type Values = Record<'vehicleNo' | 'driverName' | 'driverPhone', string> & {orders: OrderValues[]};
 
 export interface LoadProps {
     warehouseId: string;
-    /** The orders that the sheet opened with. */
+    orderIds: string[];
+    /** Those of them that the sheet found when it opened. */
     chosen: OrderDetail[];
-    /** Every open order as it is now, oldest first. */
+    /** Every open order as it is now, in turn. */
     queue: OrderDetail[];
+}
+
+/** An order that is not as it was when the sheet was filled in. */
+export interface Overtaken {
+    typed: OrderValues;
+    /** Missing once the order has left this warehouse's queue. */
+    current?: OrderDetail;
 }
 
 interface LoadForm {
     form: WriteForm<'createLoad', Values>;
     load: PlannedOrder[];
-    /** The orders that are no longer as they were filled in, each with its new state if it can still go. */
-    changed: {planned: PlannedOrder; current?: OrderDetail}[];
+    several: boolean;
+    changed: Overtaken[];
     /** Another write, which may already have sent one of the orders. */
     earlierWrite?: PendingWrite;
-    /** What the load takes from older orders, in words. */
+    /** What the load takes from the orders ahead, in words. */
     warning: string;
-    refill(orderId: string): void;
+    refill(overtaken: Overtaken): Promise<void>;
     leaveOff(orderId: string): void;
 }
 
 /** The form behind the dispatch sheet: one vehicle, and what goes on it from each order. */
 export function useLoadForm(props: LoadProps): LoadForm {
     const {formats} = useWorkspace();
+    const ask = useAsk();
+    const tellApart = useToldApart();
     const {chosen} = props;
-    const subject = chosen.map(({id}) => id).join();
+    const subject = [...props.orderIds].sort().join();
     const stock = useOnHand();
     const {queue, onHand} = useBeforeWrite({queue: props.queue, onHand: stock.onHand}, 'createLoad', subject);
 
@@ -58,18 +71,21 @@ export function useLoadForm(props: LoadProps): LoadForm {
         blocked,
     });
     const {control, getValues, reset} = form.form;
-    const load = planLoad(useWatch({control, name: 'orders'}), known, onHand);
+    const typedOrders = useWatch({control, name: 'orders'});
+    const load = planLoad(typedOrders, known, onHand);
     const warning = describeShort(leftShort(load, open, onHand), formats);
-    const changed = load
-        .map(planned => ({planned, current: open.find(({id}) => id === planned.order.id)}))
-        .filter(({planned, current}) => current?.revision !== planned.seenRevision);
+    const changed = typedOrders
+        .map(typed => ({typed, current: open.find(({id}) => id === typed.orderId)}))
+        .filter(({typed, current}) => current?.revision !== typed.expectedRevision);
 
     const pending = usePendingDispatches();
     const earlierWrite = load
         .map(({order}) => pending.get(order.id))
         .find(write => write && write !== form.write.pending);
     const tooMuch = load.some(({lines}) => lines.some(({going, canGo}) => exceeds(going, canGo)));
-    if (blocked !== (changed.length > 0 || !!earlierWrite || tooMuch)) {
+    const heldUp = changed.length > 0 || !!earlierWrite;
+    const fault = tooMuch && !heldUp ? 'More is entered than can go.' : undefined;
+    if (blocked !== (heldUp || tooMuch)) {
         setBlocked(!blocked);
     }
 
@@ -99,14 +115,32 @@ export function useLoadForm(props: LoadProps): LoadForm {
         }
     }, [stock.read.outdated, followStock]);
 
+    /** Its bags are free for the others, whose lines may have been filled in short. */
+    function leaveOff(id: string): void {
+        const others = getValues('orders').filter(({orderId}) => orderId !== id);
+        return others.length > 0 ? setOrders(toppedUp(others)) : form.close();
+    }
+
+    async function refill({typed, current}: Overtaken): Promise<void> {
+        const theirs = current ? possiblySame(typed, current).map(tellApart) : [];
+        // What changes while the question is up has yet to be read.
+        const shown = new Map(known);
+        const same = theirs.length > 0 && (await ask(sameLoadQuestion(theirs, formats)));
+        if (same) {
+            leaveOff(typed.orderId);
+        } else if (same === false) {
+            setOrders(fillIn(getValues('orders'), shown, onHand, ({orderId}) => orderId === typed.orderId));
+        }
+    }
+
     return {
-        form,
+        form: {...form, fault},
         load,
+        several: typedOrders.length > 1,
         changed,
         earlierWrite,
         warning,
-        refill: id => setOrders(fillIn(getValues('orders'), known, onHand, ({orderId}) => orderId === id)),
-        // Its bags are free for the others, whose lines may have been filled in short.
-        leaveOff: id => setOrders(toppedUp(getValues('orders').filter(({orderId}) => orderId !== id))),
+        refill,
+        leaveOff,
     };
 }

@@ -1,5 +1,5 @@
-import {cargoOf, fold, LIMITS} from '@feed-erp/domain';
-import {type ReactElement, useEffect, useMemo, useState} from 'react';
+import {fold, LIMITS, MINUTE_MS, weigh} from '@feed-erp/domain';
+import {type ReactElement, useDeferredValue, useEffect, useMemo, useState} from 'react';
 import {useWindowDimensions} from 'react-native';
 import {Button, IconButton} from '../../components/Button';
 import {type Choice, Choices} from '../../components/Choices';
@@ -9,6 +9,7 @@ import {ItemList} from '../../containers/ItemList';
 import {Screen} from '../../containers/Screen';
 import {WarehouseChoices} from '../../containers/WarehouseChoices';
 import {useOpenOrders} from '../../hooks/useOpenOrders';
+import {useToldApart} from '../../hooks/useToldApart';
 import {useWorkspace} from '../../hooks/useWorkspace';
 import {useAppNavigation} from '../../navigation/routes';
 import {useOrderSearch} from '../orders/useOrderSearch';
@@ -23,9 +24,10 @@ import {useVehicles} from './useVehicles';
 
 const NOTHING = {title: 'Nothing to dispatch', hint: 'Orders appear here as soon as they are booked.'};
 const NO_MATCH = {title: 'No order matches', hint: 'Try the last digits of the number, or part of the name.'};
-const MINUTE_MS = 60_000;
 /** On a narrower screen, or with larger text, a word in the top bar would break its title. */
 const ROOM_FOR_A_WORD = 340;
+/** A queue can have a hundred towns. Those past this many are drawn after the first paint. */
+const TOWNS_AT_ONCE = 12;
 
 const townOf = (order: QueuedOrder): string => fold(order.customerLocality);
 
@@ -68,21 +70,21 @@ export function DispatchQueueScreen(): ReactElement {
     const read = useOpenOrders();
     const {onHand} = useOnHand();
     const pending = usePendingDispatches();
-    const queue = useMemo(() => read.data && planQueue(read.data, onHand), [read.data, onHand]);
+    const tellApart = useToldApart();
+    const queue = useMemo(
+        () => read.data && planQueue(dueFirst(read.data.map(tellApart), today), onHand),
+        [read.data, tellApart, today, onHand],
+    );
 
     const [warehouseId, setWarehouseId] = useState('');
     const [chosenTown, setTown] = useState('');
     const [text, setText] = useState('');
     const inWarehouse = useMemo(
-        () =>
-            queue &&
-            dueFirst(
-                queue.filter(order => !warehouseId || order.warehouseId === warehouseId),
-                today,
-            ),
-        [queue, warehouseId, today],
+        () => queue?.filter(order => !warehouseId || order.warehouseId === warehouseId),
+        [queue, warehouseId],
     );
     const towns = useMemo(() => townsIn(inWarehouse), [inWarehouse]);
+    const townsDrawn = useDeferredValue(Math.max(towns.length, TOWNS_AT_ONCE), TOWNS_AT_ONCE);
     const searching = text.trim() !== '';
     // A search looks in every town, and a town whose last order has gone no longer narrows the queue.
     const town = !searching && towns.some(({value}) => value === chosenTown) ? chosenTown : '';
@@ -123,7 +125,7 @@ export function DispatchQueueScreen(): ReactElement {
             {!searching && (towns.length > 1 || town !== '') && (
                 <Choices
                     label="Town"
-                    choices={[{value: '', label: 'All towns'}, ...towns]}
+                    choices={[{value: '', label: 'All towns'}, ...towns.slice(0, townsDrawn)]}
                     value={town}
                     onChange={setTown}
                 />
@@ -136,7 +138,7 @@ export function DispatchQueueScreen(): ReactElement {
                 empty={searching ? NO_MATCH : NOTHING}
                 keyOf={order => order.id}
                 groupOf={searching ? undefined : groupOf}
-                summaryOf={group => ({total: describeCargo(cargoOf(group.flatMap(({goods}) => goods)), formats)})}
+                summaryOf={group => ({total: describeCargo(weigh(group.flatMap(({goods}) => goods)), formats)})}
                 firstRows={4}>
                 {order => {
                     const {id, warehouseId: from} = order;

@@ -1,4 +1,4 @@
-import {cargoOf} from '@feed-erp/domain';
+import {weigh} from '@feed-erp/domain';
 import type {ReactElement} from 'react';
 import {ScrollView, StyleSheet} from 'react-native';
 import {Button} from '../../components/Button';
@@ -23,7 +23,7 @@ export function LoadBar({ticked, onClear, onLoad}: Props): ReactElement {
         <>
             <ScrollView style={styles.totals}>
                 <Text kind="strong">
-                    {dotted(counted(ticked.length, 'order'), describeCargo(cargoOf(goods), formats))}
+                    {dotted(counted(ticked.length, 'order'), describeCargo(weigh(goods), formats))}
                 </Text>
                 <Text kind="note">{listGoods(byProduct(goods), formats)}</Text>
             </ScrollView>

@@ -34,6 +34,16 @@ export function useNewsOf(order: OrderDetail): News | undefined {
     return useStore(useContext(SeenContext), ({seen}) => seen && newsOf(order, seen[order.id], member.id));
 }
 
+/** The revision from which the order's changes are told: all that the member has not seen, or else a last amendment. */
+export function useChangedSince(order: OrderDetail): number {
+    const {id, revision, timeline} = order;
+    const seenRevision = useStore(useContext(SeenContext), ({seen}) => seen?.[id]);
+    if (useNewsOf(order) === 'Changed') {
+        return seenRevision ?? revision - 1;
+    }
+    return timeline.some(step => step.type === 'amended' && step.revision === revision) ? revision - 1 : revision;
+}
+
 /** How many orders in the queue are marked as new or changed. */
 export function useUnseenCount(): number {
     const {member, openOrders} = useWorkspace();

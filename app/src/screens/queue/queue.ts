@@ -1,28 +1,28 @@
 import {
     atLeastZero,
-    type Cargo,
-    cargoOf,
+    type Figure,
     isPositive,
     type OrderDetail,
     type OrderLine,
+    remainingOf,
     subtract,
-    type Figure,
 } from '@feed-erp/domain';
-import {goodsToGo} from '../../utils/goods';
 import type {OnHand} from './useOnHand';
 
 export interface QueuedOrder extends OrderDetail {
+    /** The lines that have something left, each with that as its quantity. */
     goods: OrderLine[];
-    cargo: Cargo;
-    /** The lines that stock cannot cover once the older orders have had theirs, each with what is missing. */
+    /** The lines that stock cannot cover once the orders ahead have had theirs, each with what is missing. */
     shortages: OrderLine[];
 }
 
-/** Shares out what is on hand among `orders`, which are oldest first. */
+/** Shares out what is on hand among `orders`, each in its turn. */
 export function planQueue(orders: readonly OrderDetail[], onHand: OnHand): QueuedOrder[] {
     const left = new Map<string, Figure>();
     return orders.map(order => {
-        const goods = goodsToGo(order);
+        const goods = order.lines
+            .map(line => ({...line, quantity: remainingOf(line)}))
+            .filter(line => isPositive(line.quantity));
         const shortages = goods.flatMap(line => {
             const key = order.warehouseId + line.productId;
             const there = left.get(key) ?? onHand(order.warehouseId, line.productId);
@@ -33,7 +33,7 @@ export function planQueue(orders: readonly OrderDetail[], onHand: OnHand): Queue
             const missing = subtract(line.quantity, there);
             return isPositive(missing) ? [{...line, quantity: missing}] : [];
         });
-        return {...order, goods, cargo: cargoOf(goods), shortages};
+        return {...order, goods, shortages};
     });
 }
 
@@ -42,9 +42,9 @@ export function laterDay({deliverOn}: OrderDetail, today: string): string | unde
     return deliverOn !== null && deliverOn > today ? deliverOn : undefined;
 }
 
-/** Puts the orders for later days last, day by day, and otherwise keeps the order. */
-export function dueFirst(queue: readonly QueuedOrder[], today: string): QueuedOrder[] {
-    const dayOf = (order: QueuedOrder): string => laterDay(order, today) ?? today;
+/** The turn in which orders get stock: oldest first as they come, but those for later days last, day by day. */
+export function dueFirst(queue: readonly OrderDetail[], today: string): OrderDetail[] {
+    const dayOf = (order: OrderDetail): string => laterDay(order, today) ?? today;
     const days = [...new Set(queue.map(dayOf))].sort();
     return days.flatMap(day => queue.filter(each => dayOf(each) === day));
 }

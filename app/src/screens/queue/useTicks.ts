@@ -4,7 +4,6 @@ import {useWorkspace} from '../../hooks/useWorkspace';
 import type {QueuedOrder} from './queue';
 
 interface Ticks {
-    /** Oldest first. */
     ticked: QueuedOrder[];
     tick(order: OrderDetail, ticked: boolean): void;
     clear(): void;

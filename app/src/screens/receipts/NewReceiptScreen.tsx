@@ -1,4 +1,4 @@
-import {type Figure, type Product, productNote, ZERO} from '@feed-erp/domain';
+import {type Figure, type Product, productNote, toldApart, ZERO} from '@feed-erp/domain';
 import {type ReactElement, useState} from 'react';
 import {useFieldArray, useWatch} from 'react-hook-form';
 import {Button} from '../../components/Button';
@@ -75,7 +75,7 @@ function Form({kind: {title, endpoint, field, header, confirm, text}}: {kind: Ki
         }),
     });
     const lines = useFieldArray({control: form.form.control, name: 'lines'});
-    const fields: (Line & {id: string})[] = lines.fields;
+    const fields: (Line & {id: string})[] = toldApart(lines.fields);
     const others = catalogue.data?.filter(({id, archived}) => !archived && !fields.some(line => line.productId === id));
     const changes = fields.map(line => catalogue.data && changeTo(line, catalogue.data));
     const warehouseId = useWatch({control: form.form.control, name: 'warehouseId'});

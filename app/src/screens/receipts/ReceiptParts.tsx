@@ -10,7 +10,7 @@ import {counted, dotted} from '../../utils/formats';
 import {receiptTags} from './receiptTags';
 
 /** When it came or was turned away, or until then when it was recorded. */
-export function dateOf({decidedAt, createdAt}: Receipt): string {
+function dateOf({decidedAt, createdAt}: Receipt): string {
     return decidedAt ?? createdAt;
 }
 

@@ -1,4 +1,4 @@
-import {productNote, type Receipt, type ReceiptLine, ZERO} from '@feed-erp/domain';
+import {productNote, type Receipt, type ReceiptLine, toldApart, ZERO} from '@feed-erp/domain';
 import type {ReactElement} from 'react';
 import {Button} from '../../components/Button';
 import {FormScreen} from '../../containers/FormScreen';
@@ -61,7 +61,8 @@ function Line({line, name}: {line: ReceiptLine; name: string}): ReactElement {
 }
 
 function Form({receipt}: {receipt: Receipt}): ReactElement {
-    const {id, status, lines} = receipt;
+    const {id, status} = receipt;
+    const lines = toldApart(receipt.lines);
     const {quantity, measure} = useWorkspace().formats;
     const navigation = useAppNavigation();
     const final = status !== 'pending';

@@ -1,5 +1,5 @@
-import {cargoOf, type Dispatch, standingDispatches, vehicleKey} from '@feed-erp/domain';
-import {type ReactElement, useMemo, useState} from 'react';
+import {type Dispatch, standingDispatches, weigh} from '@feed-erp/domain';
+import {type ReactElement, useState} from 'react';
 import {View} from 'react-native';
 import {Glyph} from '../../components/Glyph';
 import {Row} from '../../components/Row';
@@ -10,13 +10,14 @@ import {Screen} from '../../containers/Screen';
 import {WarehouseChoices} from '../../containers/WarehouseChoices';
 import {useDebounced} from '../../hooks/useDebounced';
 import {usePages} from '../../hooks/useRead';
+import {useToldApart} from '../../hooks/useToldApart';
 import {useWorkspace} from '../../hooks/useWorkspace';
 import {type RouteProps, useAppNavigation} from '../../navigation/routes';
 import {GUTTER, themedStyles, useColors} from '../../styles/theme';
-import {dotted, type Formats} from '../../utils/formats';
-import {byProduct, cargoFigures, describeCargo, listGoods} from '../../utils/goods';
+import {dotted} from '../../utils/formats';
+import {cargoFigures, describeCargo, listGoods} from '../../utils/goods';
 
-const NOTHING = {title: 'Nothing has left yet', hint: 'Every dispatch is listed here, under its day and its truck.'};
+const NOTHING = {title: 'Nothing has left yet', hint: 'Every dispatch is listed here, under its day and its trip.'};
 const NO_MATCH = {
     title: 'No dispatch matches',
     hint: 'Try the last digits of a vehicle or a number, or part of a name.',
@@ -25,37 +26,27 @@ const NO_MATCH = {
 /** Its rows are large, and every change to an order fetches them again. */
 export const REGISTER_PAGE = 15;
 
-interface Entry {
-    dispatch: Dispatch;
-    /** On the first of a truck's dispatches, all of them. */
-    truck?: Dispatch[];
+interface TripProps {
+    /** The dispatches that left together, as far as they are listed. */
+    trip: [Dispatch, ...Dispatch[]];
+    /** Why they may not be all of the trip. */
+    partial?: string;
 }
 
-/** Gathers each day's dispatches by vehicle, the one that left last first. */
-function byTruck(dispatches: readonly Dispatch[], {dayKey}: Formats): Entry[] {
-    const trucks = new Map<string, Dispatch[]>();
-    for (const dispatch of dispatches) {
-        const key = `${dayKey(dispatch.at)} ${vehicleKey(dispatch.vehicleNo)}`;
-        trucks.set(key, [...(trucks.get(key) ?? []), dispatch]);
-    }
-    return [...trucks.values()].flatMap(truck =>
-        truck.map((dispatch, index) => ({dispatch, truck: index ? undefined : truck})),
-    );
-}
-
-function TruckHeader({truck, whole}: {truck: Dispatch[]; whole: boolean}): ReactElement {
+function TripHeader({trip, partial}: TripProps): ReactElement {
     const styles = useStyles();
     const {primary} = useColors();
     const {formats} = useWorkspace();
-    const drivers = [...new Set(truck.map(({driverName}) => driverName))].join(', ');
-    const name = dotted(truck[0]?.vehicleNo, drivers);
-    const total = whole ? describeCargo(cargoOf(standingDispatches(truck).flatMap(({lines}) => lines)), formats) : '';
+    const [{vehicleNo, driverName, at}] = trip;
+    const name = dotted(vehicleNo, driverName);
+    const cargo = describeCargo(weigh(standingDispatches(trip).flatMap(({lines}) => lines)), formats);
+    const total = dotted(formats.time(at), partial ? `${partial}: ${cargo}` : cargo);
     return (
-        <View accessible role="group" aria-label={[name, total].filter(Boolean).join(', ')} style={styles.truck}>
+        <View accessible role="group" aria-label={`${name}, ${total}`} style={styles.trip}>
             <Glyph name="truck" size={22} color={primary} />
             <View style={styles.words}>
                 <Text kind="strong">{name}</Text>
-                {total !== '' && <Text kind="label">{total}</Text>}
+                <Text kind="label">{total}</Text>
             </View>
         </View>
     );
@@ -65,12 +56,12 @@ function DispatchRow({dispatch}: {dispatch: Dispatch}): ReactElement {
     const {id, orderId, number, undoneAt} = dispatch;
     const {formats} = useWorkspace();
     const navigation = useAppNavigation();
-    const figures = cargoFigures(dispatch, formats);
+    const figures = cargoFigures(weigh(dispatch.lines), formats);
     return (
         <Row
             title={dispatch.customerName}
             subtitle={dotted(number, dispatch.customerLocality)}
-            detail={dotted(formats.time(dispatch.at), listGoods(byProduct(dispatch.lines), formats))}
+            detail={listGoods(dispatch.lines, formats)}
             {...(undoneAt === null && figures)}
             tags={[undoneAt !== null && {label: 'Undone', tone: 'wrong'}]}
             onPress={() => navigation.navigate('Slip', {id, orderId})}
@@ -84,39 +75,51 @@ export function RegisterScreen({route: {params}}: RouteProps<'Register'>): React
     const [text, setText] = useState('');
     const q = useDebounced(text.trim()) || undefined;
     const read = usePages('listDispatches', {warehouseId, q, limit: REGISTER_PAGE});
-    const entries = useMemo(() => read.data && byTruck(read.data, formats), [read.data, formats]);
     const days = new Map(read.pages?.flatMap(page => page.days).map(total => [total.day, total]));
-    // A truck's total would be too low while more of its day is still to be loaded.
-    const last = read.more && read.data?.[read.data.length - 1];
-    const unfinishedDay = last && formats.dayKey(last.at);
+    const tellApart = useToldApart();
+
+    /** Nothing unless the dispatch is listed first of its trip. */
+    function tripFrom(dispatch: Dispatch): TripProps | undefined {
+        const [first, ...rest] = read.data?.filter(({loadId}) => loadId === dispatch.loadId) ?? [];
+        if (first !== dispatch) {
+            return undefined;
+        }
+        const trip: TripProps['trip'] = [first, ...rest];
+        // A load has the id of its first dispatch, which is listed last.
+        const runsOn = read.more && !trip.some(({id, loadId}) => id === loadId);
+        return {trip, partial: q ? 'Matches only' : runsOn ? 'So far' : undefined};
+    }
 
     return (
         <Screen title="Register" read={read}>
-            <SearchBox label="Search vehicle, dealer or number" onChange={setText} />
+            <SearchBox label="Vehicle, driver, dealer or number" onChange={setText} />
             <WarehouseChoices withAll value={warehouseId} onChange={setWarehouseId} />
             <ItemList
-                read={{...read, data: entries}}
+                read={read}
                 empty={q ? NO_MATCH : NOTHING}
-                keyOf={({dispatch}) => dispatch.id}
-                dateOf={({dispatch}) => dispatch.at}
-                summaryOf={([{dispatch}]) => {
+                keyOf={dispatch => dispatch.id}
+                dateOf={dispatch => dispatch.at}
+                summaryOf={([dispatch]) => {
                     const total = days.get(formats.dayKey(dispatch.at));
                     return total && {total: describeCargo(total, formats)};
                 }}
                 firstRows={5}>
-                {({dispatch, truck}) => (
-                    <>
-                        {truck && <TruckHeader truck={truck} whole={formats.dayKey(dispatch.at) !== unfinishedDay} />}
-                        <DispatchRow dispatch={dispatch} />
-                    </>
-                )}
+                {dispatch => {
+                    const trip = tripFrom(dispatch);
+                    return (
+                        <>
+                            {trip && <TripHeader {...trip} />}
+                            <DispatchRow dispatch={tellApart(dispatch)} />
+                        </>
+                    );
+                }}
             </ItemList>
         </Screen>
     );
 }
 
 const useStyles = themedStyles(colors => ({
-    truck: {
+    trip: {
         flexDirection: 'row',
         alignItems: 'center',
         gap: 10,

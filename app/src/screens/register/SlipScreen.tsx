@@ -1,4 +1,4 @@
-import {can, canUndo, type Dispatch, UNDO_HOURS} from '@feed-erp/domain';
+import {can, canUndo, type Dispatch, UNDO_HOURS, withProductNote} from '@feed-erp/domain';
 import type {ReactElement} from 'react';
 import {ScrollView} from 'react-native';
 import {Button} from '../../components/Button';
@@ -9,11 +9,12 @@ import {Loaded} from '../../containers/Loaded';
 import {Screen} from '../../containers/Screen';
 import {useOrder} from '../../hooks/useOpenOrders';
 import {type Read, usePages, useRead} from '../../hooks/useRead';
+import {useToldApart} from '../../hooks/useToldApart';
 import {useWarehouses} from '../../hooks/useWarehouses';
 import {useOffline, useWorkspace} from '../../hooks/useWorkspace';
 import {type RouteProps, useAppNavigation} from '../../navigation/routes';
 import {dotted} from '../../utils/formats';
-import {productFacts, weightFact, withBagWeight} from '../../utils/goods';
+import {productFacts, weightFacts} from '../../utils/goods';
 import {REGISTER_PAGE} from './RegisterScreen';
 
 const TITLE = 'Slip';
@@ -36,7 +37,7 @@ export function whyNotUndone({returnedSince}: Dispatch): string {
 }
 
 function Slip({dispatch, read}: {dispatch: Dispatch; read: Read<unknown>}): ReactElement {
-    const {id, orderId, lines, undoneAt, customerPhone, orderNote} = dispatch;
+    const {id, orderId, lines, undoneAt, customerPhone, orderNote} = useToldApart()(dispatch);
     const {member, company, formats} = useWorkspace();
     const navigation = useAppNavigation();
     const warehouse = useWarehouses().nameOf(dispatch.warehouseId);
@@ -79,8 +80,8 @@ function Slip({dispatch, read}: {dispatch: Dispatch; read: Read<unknown>}): Reac
                     {!!orderNote && <Notice tone="info" text={orderNote} />}
                     <Facts
                         facts={[
-                            ...productFacts(lines.map(withBagWeight), formats),
-                            weightFact(lines, formats),
+                            ...productFacts(lines.map(withProductNote), formats),
+                            ...weightFacts(lines, formats),
                             {label: 'Vehicle', value: dispatch.vehicleNo, strong: true},
                             {label: 'Driver', value: dotted(dispatch.driverName, dispatch.driverPhone)},
                             {label: 'Sent by', value: dispatch.byName},

@@ -9,6 +9,7 @@ import {FormScreen} from '../../containers/FormScreen';
 import {Loaded} from '../../containers/Loaded';
 import {useBeforeWrite} from '../../hooks/useBeforeWrite';
 import {useOrder} from '../../hooks/useOpenOrders';
+import {useToldApart} from '../../hooks/useToldApart';
 import {useWorkspace} from '../../hooks/useWorkspace';
 import {useWriteForm} from '../../hooks/useWriteForm';
 import {type RouteProps, useAppNavigation} from '../../navigation/routes';
@@ -28,6 +29,7 @@ function Form(current: Props): ReactElement {
     const {order, dispatch} = useBeforeWrite(current, 'undoDispatch', current.dispatch.id);
     const {member, formats, reads} = useWorkspace();
     const navigation = useAppNavigation();
+    const tellApart = useToldApart();
     const [seenRevision, setSeenRevision] = useState(order.revision);
     const changed = order.revision > seenRevision;
     const undoable = canUndo(member, dispatch, new Date());
@@ -68,7 +70,7 @@ function Form(current: Props): ReactElement {
             </Block>
             <SectionHeader title="Back on hand, and reserved again" />
             <Block>
-                <Facts facts={productFacts(dispatch.lines, formats)} />
+                <Facts facts={productFacts(tellApart(dispatch).lines, formats)} />
             </Block>
             <SectionHeader title={order.number} />
             <Block>

@@ -23,6 +23,7 @@ import {Loaded} from '../../containers/Loaded';
 import {QuantityField} from '../../containers/QuantityField';
 import {useBeforeWrite} from '../../hooks/useBeforeWrite';
 import {useOrder} from '../../hooks/useOpenOrders';
+import {useToldApart} from '../../hooks/useToldApart';
 import {useWorkspace} from '../../hooks/useWorkspace';
 import {useWriteForm} from '../../hooks/useWriteForm';
 import type {RouteProps} from '../../navigation/routes';
@@ -77,7 +78,8 @@ function Line({line, typed, name}: {line: OrderLine; typed: LineValues; name: st
 }
 
 function Form({current}: {current: OrderDetail}): ReactElement {
-    const order = useBeforeWrite(current, 'returnGoods', current.id);
+    const tellApart = useToldApart();
+    const order = useBeforeWrite(tellApart(current), 'returnGoods', current.id);
     const {member, formats} = useWorkspace();
     const [seenRevision, setSeenRevision] = useState(order.revision);
     const changed = order.revision > seenRevision;
@@ -112,7 +114,7 @@ function Form({current}: {current: OrderDetail}): ReactElement {
     return (
         <FormScreen
             title={TITLE}
-            form={{...form, blocked: form.blocked || tooMuch}}
+            form={tooMuch && !form.blocked ? {...form, blocked: true, fault: 'More is entered than went out.'} : form}
             submitLabel="Review return"
             footer={
                 (changed || !allowed) && (
