@@ -23,7 +23,7 @@ export interface Search {
     correctedFrom?: string;
 }
 
-export function narrowed(history: History, condition: Condition): History {
+export function narrowed<List extends History>(history: List, condition: Condition): List {
     return {...history, conditions: [...history.conditions, condition]};
 }
 

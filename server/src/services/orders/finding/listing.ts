@@ -1,18 +1,18 @@
 import {isOpen, type ListedOrder, OPEN_STATUSES, type Order} from '@feed-erp/domain';
 import {sql} from 'kysely';
-import {anyHolds, anyOf, type Condition, rowByRow} from '../../../db/fragments';
+import {anyOf, type Condition} from '../../../db/fragments';
 import {toFigure} from '../../../db/values';
 import {findProduct} from '../../catalogue/products';
 import {warehouseIdsFor} from '../../catalogue/warehouses';
 import {todaysIds} from '../../core/calendar';
 import type {Call, Query} from '../../core/call';
-import {firstIds, firstMatching, type History, narrowed} from '../../core/finding';
+import {narrowed} from '../../core/finding';
 import {pageFrom, readIdCursor} from '../../core/paging';
 import {findCustomer} from '../../directory/records';
 import {searchCustomers} from '../../directory/search';
 import {ordersWithIds} from '../records/orders';
 import {ordersWhere} from './filter';
-import {searchOrders} from './search';
+import {inTurn, type OrderList, searchOrders} from './search';
 
 /** A scalar subquery, which neither planner turns into a scan of all the lines. */
 function reserves(productId: string): Condition {
@@ -31,17 +31,9 @@ async function withReservedQty({db}: Call, orders: Order[], productId: string): 
     return orders.map(order => ({...order, reservedQty: reserved.get(order.id)}));
 }
 
-/** An order is a member's if they booked it, or if its customer is theirs. */
-function ownedBy(memberId: string): Condition[] {
-    return [
-        sql`"salesMemberId" = ${memberId}`,
-        sql`"customerId" in (select id from customers where customers."salesMemberId" = ${memberId})`,
-    ];
-}
-
-async function filtered(call: Call, query: Parameters<Query<'listOrders'>>[1]): Promise<History> {
+async function filtered(call: Call, query: Parameters<Query<'listOrders'>>[1]): Promise<OrderList> {
     const {customerId, productId, status, today} = query;
-    const orders = ordersWhere({
+    const all = ordersWhere({
         warehouseIds: await warehouseIdsFor(call, query.warehouseId),
         customerId: customerId && (await findCustomer(call, customerId)).id,
         statuses: productId ? (status ?? OPEN_STATUSES).filter(isOpen) : status,
@@ -49,23 +41,18 @@ async function filtered(call: Call, query: Parameters<Query<'listOrders'>>[1]): 
         booked: today ? todaysIds(call) : undefined,
         direction: query.sort === 'oldest' ? 'asc' : 'desc',
     });
-    orders.short ||= Boolean(today);
+    const orders = {...all, short: all.short || Boolean(today), memberId: query.mine ? call.member.id : undefined};
     return productId ? narrowed(orders, reserves((await findProduct(call, productId)).id)) : orders;
 }
 
 export const listOrders: Query<'listOrders'> = async (call, query) => {
     const {productId, q, limit} = query;
-    const all = await filtered(call, query);
-    const mine = query.mine && ownedBy(call.member.id);
+    const list = await filtered(call, query);
     const page = [limit + 1, readIdCursor(query.cursor)] as const;
     const customers = q ? await searchCustomers(call, q) : undefined;
-    let ids: string[];
-    if (q && customers) {
-        const listed = mine ? narrowed(all, rowByRow(anyHolds(mine))) : all;
-        ids = await searchOrders(call, listed, {typed: q, customerIds: customers.ids}, ...page);
-    } else {
-        ids = await (mine ? firstMatching(call, all, mine, ...page) : firstIds(call, all, ...page));
-    }
+    const ids = await (q && customers
+        ? searchOrders(call, list, {typed: q, customerIds: customers.ids}, ...page)
+        : inTurn(call, list)(...page));
 
     const {items, nextCursor} = pageFrom(ids, limit, id => id);
     const orders = await ordersWithIds(call, items);
