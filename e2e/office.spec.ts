@@ -86,6 +86,7 @@ test("a new role and a deactivation reach the member's phone at once", async ({c
     await admin.select('Role', 'Warehouse Manager');
     await admin.select('Warehouse', 'North');
     await admin.tap('Save member');
+    await admin.tap('Later');
     await expect(member.page.getByRole('tab')).toHaveText([/Stock/, /Incoming/, /Dispatch/]);
     await expect(member.heading('North')).toBeVisible();
 

@@ -169,7 +169,7 @@ test('the Admin runs the team', async () => {
     await tap('Back', 'Sales Executive, Sales Executive', 'Change role or warehouse');
     await pick('Role', 'warehouse');
     await pick('Warehouse', company.warehouseId);
-    await tap('Save member', 'Issue password reset code');
+    await tap('Save member', 'Later', 'Issue password reset code');
     expect(title()).toBe('Member');
     see('Role: Warehouse Manager', 'Warehouse: Central', /^Pass this code on/);
 });
