@@ -137,6 +137,14 @@ test('a rise past the credit limit is confirmed for the figure shown, and marked
     assert.deepEqual([overLimit, timeline.map(entry => entry.type)], [true, ['booked', 'amended', 'amended']]);
 });
 
+test('the credit check goes by the total, which a smaller discount raises and a larger one holds', async () => {
+    const co = await testCompany(server);
+    const {feed, order} = await co.usualOrder({discount: 1000});
+    await co.admin.run('changeCustomer', {id: co.customerId, creditLimit: 9000});
+    assert.equal((await refused(co.amend(order, null, {discount: 900}), 'credit_limit')).total, '100.00');
+    assert.equal((await accepted(co.amend(order, [[feed, 41]], {discount: 1250}), 200)).overLimit, false);
+});
+
 test("the credit check takes off the customer's credit, and a confirmation may name a balance below 0", async () => {
     const co = await testCompany(server);
     const {id: customerId} = await co.addCustomer({creditLimit: 0});

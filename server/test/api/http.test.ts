@@ -1,12 +1,12 @@
 import assert from 'node:assert/strict';
-import {mkdirSync, mkdtempSync, rmSync, writeFileSync} from 'node:fs';
-import {tmpdir} from 'node:os';
+import {mkdirSync, writeFileSync} from 'node:fs';
 import {join} from 'node:path';
 import {test} from 'node:test';
 import {brotliCompressSync, gunzipSync} from 'node:zlib';
 import {ENDPOINTS} from '@feed-erp/domain';
 import {sql} from 'kysely';
 import {reportBackups} from '../../src/services/backups/status';
+import {scratch} from '../operations/support/command';
 import {accepted, refused} from '../support/client';
 import {newEmail, PASSWORD, testCompany} from '../support/company';
 import {DAY, testServer} from '../support/server';
@@ -126,8 +126,7 @@ test('a failure halfway leaves nothing behind, and no token, code or password re
 });
 
 test('the browser build is served under a strict policy, cached by kind and precompressed', async t => {
-    const folder = mkdtempSync(join(tmpdir(), 'feed-web-'));
-    t.after(() => rmSync(folder, {recursive: true}));
+    const folder = scratch();
     const webRoot = join(folder, 'web');
     mkdirSync(join(webRoot, 'assets'), {recursive: true});
     writeFileSync(join(folder, 'private.txt'), 'private');

@@ -115,6 +115,24 @@ test('a refused load saves nothing, and names the order or product at fault', as
     assert.equal((await accepted(beside(second, 20))).weightKg, null);
 });
 
+test('a load is all or nothing, wherever in it the order at fault comes', async () => {
+    const co = await testCompany(server);
+    const feed = await co.addProduct(100);
+    const orders = await together(4, () => accepted(co.book([[feed, 10]])));
+    const stops = orders.map((order): [OrderDetail, Line[]] => [order, [[feed, 10]]]);
+    const before = await dump(server.store);
+    for (const [place, order] of orders.entries()) {
+        const tooMuch = await refused(co.load(stops.with(place, [order, [[feed, 11]]])), 'insufficient_stock');
+        const stale = await refused(co.load(stops.with(place, [{...order, revision: 0}, [[feed, 10]]])), 'changed');
+        assert.deepEqual([tooMuch.orderId, stale.orderId], [order.id, order.id]);
+        assert.deepEqual(await dump(server.store), before);
+    }
+
+    await accepted(co.adjust(feed, -61));
+    assert.equal((await refused(co.load(stops), 'insufficient_stock')).available, '39.00');
+    await co.assertStock(feed, 39, 40);
+});
+
 test('two people who record the same part load send it once', async () => {
     const co = await testCompany(server);
     const {feed, order} = await co.usualOrder();

@@ -119,7 +119,7 @@ test('a member who has lost the role can still withdraw a write, but is not show
     await refused(pay(saved, {withdraw: true}), 'forbidden');
 });
 
-test("request ids are pruned after a year, apart from a member's newest 1,000", async t => {
+test("request ids are pruned after a year, apart from a member's newest 1,000 and those used up", async t => {
     const {store, clock, ...own} = await testServer({}, t);
     const {sales, manager} = await testCompany({store, clock, ...own});
     const now = clock.now().getTime();
@@ -140,8 +140,11 @@ test("request ids are pruned after a year, apart from a member's newest 1,000", 
     await write(sales, 1_300, 400);
     await write(sales, 1_100, 360);
     await write(manager, 1_200, 400);
+    const lost = {name: 'Hill Dairy', clientRequestId: randomUUID()};
+    await refused(sales.send('createCustomer', {...lost, withdraw: true}), 'withdrawn');
 
     await pruneRequestIds(store, clock.now());
+    await refused(sales.send('createCustomer', lost), 'wrong_state');
     const rows = await store.read(db => db.selectFrom('requests').selectAll().execute());
     const kept = ({member}, target: string) =>
         rows.filter(row => row.memberId === member.id && row.target === target).length;

@@ -1,6 +1,5 @@
 import assert from 'node:assert/strict';
-import {mkdtempSync, rmSync} from 'node:fs';
-import {tmpdir} from 'node:os';
+import {randomUUID} from 'node:crypto';
 import {join} from 'node:path';
 import {test, type TestContext} from 'node:test';
 import {sql} from 'kysely';
@@ -10,7 +9,8 @@ import {openSqlite} from '../../src/db/sqlite';
 import type {Notice, Store} from '../../src/db/store';
 import {TABLE_NAMES} from '../../src/db/tables';
 import {MIGRATIONS} from '../../src/migrations';
-import {accepted, refused} from '../support/client';
+import {scratch} from '../operations/support/command';
+import {accepted, refused, together} from '../support/client';
 import {testCompany} from '../support/company';
 import {validInputs} from '../support/scene';
 import {serverOn, testServer} from '../support/server';
@@ -31,12 +31,6 @@ async function sqliteServer(t: TestContext) {
     const server = await serverOn(store);
     t.after(server.close);
     return server;
-}
-
-function scratchFile(t: TestContext) {
-    const folder = mkdtempSync(join(tmpdir(), 'feed-store-'));
-    t.after(() => rmSync(folder, {recursive: true}));
-    return join(folder, 'test.db');
 }
 
 test('migrations run once and make exactly the listed tables; asking about them writes nothing', async t => {
@@ -116,8 +110,8 @@ test('copying the rows of a SQLite database in the listed order gives a working 
     assert.deepEqual((await target.app.inject(request)).json(), await co.admin.run('listOrders'));
 });
 
-test('SQLite syncs every commit, also when an existing file is opened again', async t => {
-    const file = scratchFile(t);
+test('SQLite syncs every commit, also when an existing file is opened again', async () => {
+    const file = join(scratch(), 'test.db');
     assert.throws(() => openSqlite(file, {mustExist: true}));
     for (let opening = 0; opening < 2; opening += 1) {
         const store = openSqlite(file);
@@ -145,6 +139,30 @@ test('a write that SQLite has no room for is refused whole, and succeeds once th
     await co.assertStock(feed, 1000, booked);
     await sql`pragma max_page_count = 100000`.execute(store.db);
     assert.equal(Number((await accepted(co.book([[feed, 1]]))).number.slice(-5)), booked + 1);
+});
+
+test('a load that fails on its last order saves none, and even as a last attempt can be sent again', async t => {
+    const server = await sqliteServer(t);
+    const {store} = server;
+    const co = await testCompany(server);
+    const feed = await co.addProduct(100);
+    const orders = await together(3, () => accepted(co.book([[feed, 10]])));
+    const request = {clientRequestId: randomUUID(), lastAttempt: true};
+    const send = () =>
+        co.load(
+            orders.map(order => [order, [[feed, 10]]]),
+            request,
+        );
+    const before = await dump(store);
+    await sql`
+        create trigger failing before insert on "timelineEntries" when new."orderId" = ${sql.lit(orders[2]!.id)}
+        begin select raise(abort, 'failed'); end`.execute(store.db);
+    await refused(send(), 'internal');
+    assert.deepEqual(await dump(store), before);
+
+    await sql`drop trigger failing`.execute(store.db);
+    await accepted(send());
+    await co.assertStock(feed, 70, 0);
 });
 
 test('a prepared query takes new values on every call, for any number of rows, on each database', async t => {
