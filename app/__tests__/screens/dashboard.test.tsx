@@ -41,3 +41,13 @@ test('dues that credit covers are no unpaid balance, and those who hold credit a
     await tap('Unpaid balance, ₹0 ₹900 in credit');
     see(/^Lake Dairy.* nothing owed, ₹4,000 outstanding, less ₹4,000 of credit$/, 'Hill Poultry, ₹900 in credit');
 });
+
+test("the day's weight says what it leaves out", async () => {
+    const lines = [
+        [starter, 40],
+        [await company.addProduct(50, {name: 'Bran'}), 6],
+    ];
+    await company.dispatch(await bookedOrder(...lines), lines);
+    await launchAs(company.admin);
+    see('Dispatched today, 2,000 kg + 6 bags not weighed');
+});

@@ -9,6 +9,7 @@ import {useRead} from '../../hooks/useRead';
 import {useWorkspace} from '../../hooks/useWorkspace';
 import {useAppNavigation} from '../../navigation/routes';
 import {type Tab, TABS} from '../../navigation/tabs';
+import {notWeighed} from '../../utils/goods';
 import {BackupNotice} from './BackupNotice';
 import {NextStep} from './NextStep';
 
@@ -42,6 +43,7 @@ export function DashboardScreen(): ReactElement {
                         <Row
                             title="Dispatched today"
                             figure={formats.measure(figures.dispatchedTodayKg, 'kg')}
+                            caption={notWeighed(figures.unweighedBagsToday, formats)}
                             onPress={() => navigation.navigate('Register')}
                         />
                         <Row
