@@ -134,7 +134,12 @@ export function DispatchQueueScreen(): ReactElement {
                 <Notice strip tone="info" text="These are the oldest orders. Newer ones appear as these go out." />
             )}
             <ItemList
-                read={{...read, data: shown, key: [warehouseId, town, text].join()}}
+                read={{
+                    ...read,
+                    data: shown,
+                    correctedFrom: found?.correctedFrom,
+                    key: [warehouseId, town, text].join(),
+                }}
                 empty={searching ? NO_MATCH : NOTHING}
                 keyOf={order => order.id}
                 groupOf={searching ? undefined : groupOf}
