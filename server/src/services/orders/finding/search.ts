@@ -7,7 +7,7 @@ import {findOrder} from '../records/orders';
 import {idsWithSerial, numberedIn} from './numbers';
 
 /** More customers than this are likely to have more orders than one member has. */
-const MANY_CUSTOMERS = 1_000;
+const MANY_CUSTOMERS = 500;
 
 export interface OrderList extends History {
     /** Only the orders that this member booked, or that are their customers'. */
@@ -32,10 +32,8 @@ export function inTurn(call: Call, orders: OrderList, test: Condition = sql`true
 }
 
 function byIndex(call: Call, orders: OrderList, matches: Condition[]): Finder {
-    const {memberId, conditions} = orders;
-    // Tested first, as the index by customer can answer it.
-    const owned = memberId ? [rowByRow(anyHolds(ownedBy(memberId)))] : [];
-    return (...page) => firstMatching(call, {...orders, conditions: [...owned, ...conditions]}, matches, ...page);
+    const listed = orders.memberId ? narrowed(orders, rowByRow(anyHolds(ownedBy(orders.memberId)))) : orders;
+    return (...page) => firstMatching(call, listed, matches, ...page);
 }
 
 function byCustomer(call: Call, orders: OrderList, customerIds: string[]): Finder {
