@@ -5,10 +5,10 @@ import {Button, type ButtonProps} from '../components/Button';
 import {Text} from '../components/Text';
 
 /** A button that writes to the server: offline it is disabled, and says why. */
-export function WriteButton({disabled, style, ...rest}: ButtonProps): ReactElement {
+export function WriteButton({disabled, ...rest}: ButtonProps): ReactElement {
     const offline = useOffline();
     return (
-        <View style={[styles.stack, style]}>
+        <View style={styles.stack}>
             {offline && (
                 <Text kind="label" color="attention" style={styles.reason}>
                     Connect to book, dispatch or confirm

@@ -28,8 +28,8 @@ export interface Colors {
     backdrop: string;
     /** The amber of the offline banner, with its text. */
     alert: {fill: string; text: string};
-    /** `text` reads at 4.5:1 on both `tint` and the surface. `accent` is for marks, never for text. */
-    tones: Record<Tone, {text: string; tint: string; accent: string}>;
+    /** `text` reads at 4.5:1 on both `tint` and the surface. */
+    tones: Record<Tone, {text: string; tint: string}>;
 }
 
 const ALERT = {fill: '#FFC107', text: '#343A40'};
@@ -52,11 +52,11 @@ export const LIGHT: Colors = {
     backdrop: 'rgba(0, 0, 0, 0.5)',
     alert: ALERT,
     tones: {
-        good: {text: '#1C6329', tint: '#D6EDDB', accent: '#5CB85C'},
-        attention: {text: '#664A00', tint: '#FFF0C2', accent: '#FFC107'},
-        wrong: {text: '#A12622', tint: '#F7D8DB', accent: '#D9534F'},
-        info: {text: '#0C5460', tint: '#D5EFF4', accent: '#17A2B8'},
-        plain: {text: '#43494F', tint: '#EEEEEE', accent: '#7A828A'},
+        good: {text: '#1C6329', tint: '#D6EDDB'},
+        attention: {text: '#664A00', tint: '#FFF0C2'},
+        wrong: {text: '#A12622', tint: '#F7D8DB'},
+        info: {text: '#0C5460', tint: '#D5EFF4'},
+        plain: {text: '#43494F', tint: '#EEEEEE'},
     },
 };
 
@@ -75,11 +75,11 @@ export const DARK: Colors = {
     backdrop: 'rgba(0, 0, 0, 0.7)',
     alert: ALERT,
     tones: {
-        good: {text: '#9BDCA6', tint: '#1B3622', accent: '#5CB85C'},
-        attention: {text: '#FFD865', tint: '#40330A', accent: '#FFC107'},
-        wrong: {text: '#FFABA8', tint: '#4A1E1E', accent: '#D9534F'},
-        info: {text: '#92DCE9', tint: '#11373E', accent: '#17A2B8'},
-        plain: {text: '#CDD2D8', tint: '#262A2F', accent: '#8B939C'},
+        good: {text: '#9BDCA6', tint: '#1B3622'},
+        attention: {text: '#FFD865', tint: '#40330A'},
+        wrong: {text: '#FFABA8', tint: '#4A1E1E'},
+        info: {text: '#92DCE9', tint: '#11373E'},
+        plain: {text: '#CDD2D8', tint: '#262A2F'},
     },
 };
 

@@ -1,4 +1,4 @@
-import {type Comparison, named, ofOrder, overOrders} from './comparison';
+import {type Comparison, named, ofOrder, overWarehouseOrders} from './comparison';
 
 const BILL = `case when o.status = 'cancelled' then 0 else o.total end`;
 const aboveZero = (figure: string): string => `case when ${figure} > 0 then ${figure} else 0 end`;
@@ -95,7 +95,7 @@ export const BALANCE_COMPARISONS: Comparison[] = [
     {
         figure: 'the unpaid balance',
         source: 'the orders',
-        query: overOrders('warehouses', 'warehouseId', 'unpaidBalance', BALANCE_DUE),
+        query: overWarehouseOrders('unpaidBalance', BALANCE_DUE),
     },
     {
         figure: 'the directory revision',

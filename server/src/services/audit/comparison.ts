@@ -15,7 +15,7 @@ export function ofOrder(kept: string, derived: string): string {
     return `select ${ORDER}, ${kept} as kept, coalesce((${derived}), 0) as derived from orders o`;
 }
 
-export function overOrders(table: string, key: string, kept: string, each: string): string {
+export function overWarehouseOrders(kept: string, each: string): string {
     return `select r.id, ${named('r.name')}, r."${kept}" as kept,
-        coalesce((select sum(${each}) from orders o where o."${key}" = r.id), 0) as derived from ${table} r`;
+        coalesce((select sum(${each}) from orders o where o."warehouseId" = r.id), 0) as derived from warehouses r`;
 }

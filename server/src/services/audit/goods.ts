@@ -1,4 +1,4 @@
-import {type Comparison, named, ofOrder, ORDER, overOrders} from './comparison';
+import {type Comparison, named, ofOrder, ORDER, overWarehouseOrders} from './comparison';
 
 const OPEN = `o.status in ('booked', 'partially_dispatched')`;
 
@@ -151,7 +151,7 @@ export const GOODS_COMPARISONS: Comparison[] = [
     {
         figure: 'the count of open orders',
         source: 'the orders',
-        query: overOrders('warehouses', 'warehouseId', 'openOrders', `case when ${OPEN} then 1 else 0 end`),
+        query: overWarehouseOrders('openOrders', `case when ${OPEN} then 1 else 0 end`),
         whole: true,
     },
     // Numbers are unique, so they have no gaps when their count and the highest of them both equal the counter.
