@@ -1,9 +1,9 @@
+import {MINUTE_MS} from '@feed-erp/domain';
 import {callEndpoint, NoReply} from '../src/services/api';
 import {httpTransport} from '../src/services/transport';
 import {createFake} from './support/fake';
 import {credentialsOf, host, SERVER_URL} from './support/world';
 
-const MINUTE = 60_000;
 const REQUEST_ID = '5d1c7c0e-8a52-4c5b-9d53-0b6f6f1f2a11';
 
 async function startFake(clock) {
@@ -74,7 +74,7 @@ describe.each([
     });
 
     test('renews an access token after its 15 minutes, and ends the sign-in on sign-out', async () => {
-        now += 16 * MINUTE;
+        now += 16 * MINUTE_MS;
         await expect(call('getProfile', {}, company.sales)).rejects.toMatchObject({status: 401});
         const renewed = await call('refresh', {refreshToken: company.sales.refreshToken});
         expect((await call('getProfile', {}, renewed)).member.id).toBe(company.sales.member.id);
@@ -149,7 +149,7 @@ describe.each([
     });
 
     test('closes the socket with 4401 for an expired token', async () => {
-        now += 16 * MINUTE;
+        now += 16 * MINUTE_MS;
         const socket = listen(running.link, company.sales.accessToken);
         await socket.first('closed');
         expect(socket.heard).toEqual([{type: 'closed', code: 4401}]);

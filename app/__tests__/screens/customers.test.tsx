@@ -2,6 +2,7 @@ import {fireEvent, screen} from '@testing-library/react-native';
 import {FlatList, Linking, NativeModules} from 'react-native';
 import {requestMultiple} from 'react-native-permissions';
 import {choose, field, fill, launchAs, meanwhile, see, seeNo, tap, wait} from '../support/phone';
+import {launchIntoLakeDairy} from '../support/steps';
 import {company, inNewWorld} from '../support/world';
 
 inNewWorld();
@@ -10,11 +11,6 @@ const SEARCH = 'Search name, town or phone';
 const customerNamed = async name => (await company.admin.all('listCustomers')).filter(found => found.name === name);
 const listed = () => screen.UNSAFE_getAllByType(FlatList).at(-1).props;
 const pick = (label, value) => meanwhile(() => fireEvent(field(label), 'valueChange', value));
-
-async function launchIntoLakeDairy(user) {
-    await launchAs(user);
-    await (user === company.admin ? tap('Customers', /^Lake Dairy/) : tap(/^Lake Dairy/));
-}
 
 test('a search lists every customer of a town, with their balances, and starts again for other text', async () => {
     for (let number = 1; number <= 40; number += 1) {

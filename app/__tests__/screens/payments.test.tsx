@@ -1,5 +1,6 @@
 import {openMemberStorage} from '../../src/services/memberStorage';
 import {choose, field, fill, launchAs, meanwhile, openTab, see, seeNo, tap, title, wait} from '../support/phone';
+import {launchIntoLakeDairy} from '../support/steps';
 import {bookedOrder, company, fake, inNewWorld, SERVER_URL, starter} from '../support/world';
 
 inNewWorld();
@@ -19,11 +20,6 @@ async function giveCredit() {
     const order = await bookedOrder([starter, 8]);
     await company.pay(order, 2_000);
     await company.cancel(order);
-}
-
-async function launchIntoLakeDairy(user = company.sales) {
-    await launchAs(user);
-    await (user === company.admin ? tap('Customers', /^Lake Dairy/) : tap(/^Lake Dairy/));
 }
 
 test('a lump sum is summed up by order, asks nothing of the server until Confirm, and then sends one request', async () => {

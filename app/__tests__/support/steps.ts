@@ -14,6 +14,11 @@ export async function writeDraft(quantities: object = {'Calf Starter': '40'}) {
     }
 }
 
+export async function launchIntoLakeDairy(user = company.sales) {
+    await launchAs(user);
+    await (user === company.admin ? tap('Customers', /^Lake Dairy/) : tap(/^Lake Dairy/));
+}
+
 export async function launchIntoDraft(quantities?: object) {
     await launchAs(company.sales);
     await writeDraft(quantities);

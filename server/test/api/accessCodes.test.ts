@@ -1,10 +1,11 @@
 import assert from 'node:assert/strict';
 import {randomUUID} from 'node:crypto';
 import {test} from 'node:test';
+import {MINUTE_MS} from '@feed-erp/domain';
 import {issueResetCodeByEmail} from '../../src/services/accounts/resetCodes';
 import {accepted, idsOf, newVisitor, outcomes, refused, together} from '../support/client';
 import {newEmail, PASSWORD, testCompany} from '../support/company';
-import {MINUTE, testServer} from '../support/server';
+import {testServer} from '../support/server';
 
 const server = await testServer();
 const {app, clock} = server;
@@ -44,8 +45,8 @@ test("a new invite replaces the company's earlier ones to that e-mail, even if t
     assert.deepEqual(await admin.all('listInvites'), [corrected]);
     assert.deepEqual(await other.admin.all('listInvites'), [elsewhere]);
 
-    clock.advance(-300 * MINUTE);
-    t.after(() => clock.advance(300 * MINUTE));
+    clock.advance(-300 * MINUTE_MS);
+    t.after(() => clock.advance(300 * MINUTE_MS));
     await refused(redeem(mistaken), 'not_found');
     assert.equal((await accepted(redeem(corrected), 200)).member.role, 'sales');
 });

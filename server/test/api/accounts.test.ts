@@ -1,10 +1,10 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
-import type {Problem} from '@feed-erp/domain';
+import {DAY_MS, MINUTE_MS, type Problem} from '@feed-erp/domain';
 import {issueResetCodeByEmail} from '../../src/services/accounts/resetCodes';
 import {accepted, clientOf, idsOf, invalidAt, namesOf, newVisitor, refused, userOf} from '../support/client';
 import {companyFields, newEmail, PASSWORD, testCompany} from '../support/company';
-import {DAY, MINUTE, testServer} from '../support/server';
+import {testServer} from '../support/server';
 
 const server = await testServer();
 const {app, guest, clock} = server;
@@ -58,12 +58,12 @@ test('an access token lasts 15 minutes and a refresh token 30 days, and neither 
     const {sales, manager} = await testCompany(server);
     await refused(clientOf(app, sales.refreshToken).send('getProfile'), 'unauthenticated');
     await refused(guest.send('refresh', {refreshToken: sales.accessToken}), 'unauthenticated');
-    clock.advance(15 * MINUTE - 1000);
+    clock.advance(15 * MINUTE_MS - 1000);
     await accepted(sales.send('getProfile'), 200);
     clock.advance(1000);
     await refused(sales.send('getProfile'), 'unauthenticated');
 
-    clock.advance(30 * DAY - 15 * MINUTE - 1000);
+    clock.advance(30 * DAY_MS - 15 * MINUTE_MS - 1000);
     const renewed = await guest.run('refresh', sales);
     clock.advance(1000);
     await refused(guest.send('refresh', manager), 'unauthenticated');
@@ -78,7 +78,7 @@ test("another server's token is refused", async t => {
 test('a refresh can be repeated until its successor is used', async () => {
     const {sales} = await testCompany(server);
     const lost = await guest.run('refresh', sales);
-    clock.advance(MINUTE);
+    clock.advance(MINUTE_MS);
     const repeated = await guest.run('refresh', sales);
     await accepted(guest.send('refresh', lost), 200);
     await accepted(guest.send('refresh', repeated), 200);
@@ -115,7 +115,7 @@ test('an invite lasts 7 days unless it is revoked', async () => {
     await admin.run('revokeInvite', {id: revoked.id});
     assert.deepEqual(idsOf(await admin.all('listInvites', {limit: 1})), idsOf([late, prompt]));
     await refused(redeem(revoked.code), 'not_found');
-    clock.advance(7 * DAY - 1);
+    clock.advance(7 * DAY_MS - 1);
     await accepted(redeem(prompt.code), 200);
     clock.advance(1);
     await refused(redeem(late.code), 'not_found');

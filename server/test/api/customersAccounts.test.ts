@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
-import {amountOwed} from '@feed-erp/domain';
+import {amountOwed, MINUTE_MS} from '@feed-erp/domain';
 import {sql} from 'kysely';
 import {newId} from '../../src/db/ids';
 import {checkBooks} from '../../src/services/audit';
@@ -8,7 +8,7 @@ import {type CustomerToSave, saveCustomers} from '../../src/services/customers/s
 import {companyOwed} from '../support/accounts';
 import {accepted, idsOf, invalidAt, namesOf, refused} from '../support/client';
 import {testCompany} from '../support/company';
-import {MINUTE, testServer} from '../support/server';
+import {testServer} from '../support/server';
 
 const server = await testServer();
 
@@ -96,10 +96,10 @@ test("all of a member's customers can be handed over, also after the member has 
 
 test('those who owe come largest first, net of credit, with their oldest due', async () => {
     const co = await companyOwed(server, 100);
-    server.clock.advance(MINUTE);
+    server.clock.advance(MINUTE_MS);
     const oldestUnpaid = await accepted(co.book([[co.feed, 300]]));
     await accepted(co.dispatch(oldestUnpaid, [[co.feed, 300]]));
-    server.clock.advance(MINUTE);
+    server.clock.advance(MINUTE_MS);
     await accepted(co.book([[co.feed, 200]]));
     await accepted(co.pay(co.orders[0]!, 100));
     await accepted(co.cancel(co.orders[0]!), 200);
@@ -120,7 +120,7 @@ test('those who owe come largest first, net of credit, with their oldest due', a
 
 test('the oldest due is the first that credit does not cover, to the last paisa', async () => {
     const co = await companyOwed(server, ...Array(11).fill(10));
-    server.clock.advance(MINUTE);
+    server.clock.advance(MINUTE_MS);
     const latest = await accepted(co.book([[co.feed, 50]]));
     const oldestWith = async (advance: number) => {
         await co.setOpening(-advance);

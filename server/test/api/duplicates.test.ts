@@ -1,10 +1,11 @@
 import assert from 'node:assert/strict';
 import {randomUUID} from 'node:crypto';
 import {describe, test} from 'node:test';
+import {DAY_MS} from '@feed-erp/domain';
 import {companyOwed} from '../support/accounts';
 import {accepted, askedAbout, CHECKED, idsOf, invalidAt, refused} from '../support/client';
 import {type Line, testCompany} from '../support/company';
-import {DAY, testServer} from '../support/server';
+import {testServer} from '../support/server';
 import {dump} from '../support/store';
 
 const server = await testServer();
@@ -161,7 +162,7 @@ describe('an order', () => {
     test('counts for 48 hours', async () => {
         const co = await testCompany(server);
         const {feed, order} = await co.usualOrder();
-        await co.wait(2 * DAY);
+        await co.wait(2 * DAY_MS);
         await askedAbout(co.book([[feed, 40]], CHECKED), order);
         await co.wait(1);
         await accepted(co.book([[feed, 40]], CHECKED));
@@ -206,7 +207,7 @@ for (const [kind, endpoint] of [
             assert.deepEqual(await askedAbout(co.enter(60_000, '4417'), cheque), [
                 {id: cheque.id, kind, title: '₹60,000', details: ['Cheque · CHQ 004417'], ...byAdministrator(co)},
             ]);
-            await co.wait(40 * DAY);
+            await co.wait(40 * DAY_MS);
             for (const reference of ['00 44-17', 'चेक ४४१७', '#４４１７']) {
                 await askedAbout(co.enter(5, reference, {method: 'cash'}), cheque);
             }
@@ -233,11 +234,11 @@ for (const [kind, endpoint] of [
         test("of the same amount counts for 12 hours if it is one's own, and 30 days if a colleague's", async () => {
             const co = await office();
             const [own, theirs] = [await accepted(co.enter(1)), await accepted(co.enter(2, '', {}, co.colleague))];
-            await co.wait(DAY / 2);
+            await co.wait(DAY_MS / 2);
             await askedAbout(co.enter(1), own);
             await co.wait(1);
             await accepted(co.enter(1));
-            await co.wait(29.5 * DAY - 1);
+            await co.wait(29.5 * DAY_MS - 1);
             await askedAbout(co.enter(2), theirs);
             await co.wait(1);
             await accepted(co.enter(2));
@@ -285,7 +286,7 @@ for (const way of ['expect', 'receive'] as const) {
             ]);
             await accepted(enter([[await co.addProduct(0), 200]], 'Salt Works', '88'));
             await accepted(enter([[feed, 200]], 'R. K. Mills', '88', {warehouseId: await co.addWarehouse()}));
-            await co.wait(30 * DAY);
+            await co.wait(30 * DAY_MS);
             await askedAbout(
                 enter(
                     [
@@ -306,7 +307,7 @@ for (const way of ['expect', 'receive'] as const) {
             const {enter, feed, bran, ...co} = await depot();
             const numbered = await accepted(co.receive([[feed, 200]], {reference: '1'}));
             const bare = await accepted(co.receive([[bran, 50]], {reference: 'none'}));
-            await co.wait(2 * DAY);
+            await co.wait(2 * DAY_MS);
             await askedAbout(enter([[feed, 200]], 'Other', 'none'), numbered);
             await askedAbout(enter([[bran, 50]], 'Other', '2'), bare);
             await accepted(enter([[feed, 200]], 'Feed Mill', '3'));
@@ -349,7 +350,7 @@ test('only an unplanned receipt is asked about any pending one with the same pro
             {reference: 'PO-2'},
         ),
     );
-    await co.wait(40 * DAY);
+    await co.wait(40 * DAY_MS);
     const truck = {...CHECKED, supplier: 'Other', reference: 'CH-3'};
     const [shown] = await askedAbout(co.receive([[feed, 190]], truck, co.manager), awaited);
     assert.deepEqual(shown?.details, ['200 bags Calf Starter', 'PO-1, expected']);
@@ -361,7 +362,7 @@ test('a confirmed receipt has the goods that came, and is as old as its entry', 
     const co = await testCompany(server);
     const feed = await co.addProduct(0);
     const {id, lines} = await accepted(co.expect([[feed, 200]], {reference: 'none'}));
-    await co.wait(2 * DAY);
+    await co.wait(2 * DAY_MS);
     await co.manager.run('confirmReceipt', {id, lines: [{receiptLineId: lines[0]!.id, receivedQty: 198}]});
     await askedAbout(co.receive([[feed, 198]], CHECKED), {id});
     await co.wait(1);

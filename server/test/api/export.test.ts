@@ -1,9 +1,10 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
+import {DAY_MS, MINUTE_MS} from '@feed-erp/domain';
 import {readXlsx} from 'hucre/xlsx';
 import {accepted, invalidAt, refused, userOf} from '../support/client';
 import {testCompany} from '../support/company';
-import {DAY, MINUTE, testServer} from '../support/server';
+import {testServer} from '../support/server';
 
 const server = await testServer();
 
@@ -29,7 +30,7 @@ test("a span's trade is exported in the company's zone, with the screens' totals
         await co.addProduct(30, {name: '+Mix', unit: 'kg', price: 80}),
     ];
     await accepted(co.book([[feed, 1]]));
-    server.clock.advance(2 * MINUTE);
+    server.clock.advance(2 * MINUTE_MS);
     const order = await accepted(
         co.book(
             [
@@ -93,7 +94,7 @@ test('what is due moves to the next column on its 31st, 61st and 91st day', asyn
     await co.usualOrder();
     const columns = [];
     for (const days of [30, 1, 29, 1, 29, 1]) {
-        await co.wait(days * DAY);
+        await co.wait(days * DAY_MS);
         const {Balances} = await sheetsOf(await co.admin.run('downloadExport', {from: '1900-01-01', to: '9999-12-31'}));
         columns.push(Balances('0–30 days', '31–60 days', '61–90 days', 'Over 90 days')[0].indexOf(10_000));
     }
@@ -124,7 +125,7 @@ test('a link works for two minutes, for workbooks alone, and takes no other toke
     await refused(guest.send('downloadExport', {...days, token: admin.accessToken}), 'unauthenticated');
     await refused(guest.send('listCustomers', {token}), 'unauthenticated');
     await refused(userOf(server.app, {...admin, accessToken: token}).send('getProfile'), 'unauthenticated');
-    server.clock.advance(2 * MINUTE + 1_000);
+    server.clock.advance(2 * MINUTE_MS + 1_000);
     await refused(guest.send('downloadExport', {...days, token}), 'unauthenticated');
     await invalidAt(admin.send('downloadExport', {...days, from: '2027-02-01'}), 'to');
     await invalidAt(admin.send('downloadExport', {...days, from: '2027-02-30'}), 'from');

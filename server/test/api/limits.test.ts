@@ -1,8 +1,9 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
+import {MINUTE_MS} from '@feed-erp/domain';
 import {accepted, type Answer, clientOf, invalidAt, outcomes, refused, together} from '../support/client';
 import {companyFields, type Line, newEmail, PASSWORD, testCompany} from '../support/company';
-import {MINUTE, testServer, type TestServer} from '../support/server';
+import {testServer, type TestServer} from '../support/server';
 
 const server = await testServer();
 const co = await testCompany(server);
@@ -95,7 +96,7 @@ test('a member has 600 requests a minute, and so has an address before sign-in',
         assert.deepEqual(outcomes(await together<Answer>(600, ask)), {[answer]: 600});
         assert.equal(await retryAfter(ask()), 60);
         await accepted(admin.send('getProfile'), 200);
-        t.mock.timers.tick(MINUTE);
+        t.mock.timers.tick(MINUTE_MS);
         assert.deepEqual(outcomes([await ask()]), {[answer]: 1});
     }
 });
@@ -106,7 +107,7 @@ test('an address can create 20 companies an hour, unless the request limit is li
     assert.deepEqual(outcomes(await together(22, () => create(limited, '192.0.2.1'))), {201: 20, rate_limited: 2});
     assert.equal(await retryAfter(create(limited, '192.0.2.1')), 3600);
     await accepted(create(limited, '192.0.2.2'));
-    limited.clock.advance(60 * MINUTE);
+    limited.clock.advance(60 * MINUTE_MS);
     await accepted(create(limited, '192.0.2.1'));
     assert.deepEqual(outcomes(await together(21, () => create(server, '192.0.2.1'))), {201: 21});
 });
@@ -121,12 +122,12 @@ test('10 wrong passwords lock one e-mail at one address for 15 minutes; right on
         unauthenticated: 10,
         rate_limited: 4,
     });
-    own.clock.advance(5 * MINUTE);
+    own.clock.advance(5 * MINUTE_MS);
     assert.equal(await retryAfter(signIn(PASSWORD)), 600);
     await refused(signIn(PASSWORD, sales.member, '2001:db8::2'), 'rate_limited');
     await accepted(signIn(PASSWORD, sales.member, '192.0.2.9'), 200);
     await accepted(signIn(PASSWORD, admin.member), 200);
-    own.clock.advance(10 * MINUTE);
+    own.clock.advance(10 * MINUTE_MS);
     await accepted(signIn(PASSWORD), 200);
 });
 

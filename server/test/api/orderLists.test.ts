@@ -1,10 +1,10 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
-import type {Order} from '@feed-erp/domain';
+import {DAY_MS, type Order} from '@feed-erp/domain';
 import {newId} from '../../src/db/ids';
 import {accepted, idsOf, refused, together} from '../support/client';
 import {type Line, testCompany} from '../support/company';
-import {DAY, testServer} from '../support/server';
+import {testServer} from '../support/server';
 
 const server = await testServer();
 // Yesterday's orders are booked by turning the clock back, which leaves today's tokens good.
@@ -20,9 +20,9 @@ const customers = [
 ];
 
 const orders: Order[] = [];
-server.clock.advance(-DAY);
+server.clock.advance(-DAY_MS);
 for (let index = 0; index < 60; index += 1) {
-    server.clock.advance(index === 30 ? DAY : 0);
+    server.clock.advance(index === 30 ? DAY_MS : 0);
     const customerId = customers[index === 0 ? 2 : index % 2]?.id;
     const warehouseId = index % 3 ? co.warehouseId : riverside;
     const order = await accepted(co.book([[feed, 2]], {customerId, warehouseId}, index % 4 ? co.admin : co.sales));

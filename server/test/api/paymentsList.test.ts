@@ -1,9 +1,10 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
+import {MINUTE_MS} from '@feed-erp/domain';
 import {runEndpoint} from '../../src/services/execute';
 import {companyOwed} from '../support/accounts';
 import {accepted, type Fields, idsOf} from '../support/client';
-import {MINUTE, testServer} from '../support/server';
+import {testServer} from '../support/server';
 
 const server = await testServer();
 
@@ -13,7 +14,7 @@ test("a page gives the whole of each of its days, in the company's zone, by meth
     await co.collect(100, {method: 'cash'});
     await co.collect(20, {method: 'upi'});
     await co.collect(3, {method: 'cash'}, co.admin);
-    server.clock.advance(10 * MINUTE);
+    server.clock.advance(10 * MINUTE_MS);
     await accepted(co.reverse(await co.collect(9999)), 200);
     await co.collect(500);
     await accepted(co.refund(40));

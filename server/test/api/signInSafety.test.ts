@@ -3,10 +3,11 @@ import {randomUUID} from 'node:crypto';
 import {test} from 'node:test';
 import {promisify} from 'node:util';
 import {gzip} from 'node:zlib';
+import {DAY_MS, MINUTE_MS} from '@feed-erp/domain';
 import {hashPassword, passwordMatches} from '../../src/services/accounts/passwords';
 import {accepted, clientOf, invalidAt, outcomes, refused, together, type User, userOf} from '../support/client';
 import {companyFields, newEmail, PASSWORD, testCompany} from '../support/company';
-import {DAY, MINUTE, testServer} from '../support/server';
+import {testServer} from '../support/server';
 
 const server = await testServer();
 const {app, guest} = server;
@@ -75,14 +76,14 @@ test('a clock that is set back lengthens no lock, and shortens no sign-in', asyn
     const {sales} = await testCompany(own);
     const guessTen = () => together(10, () => signIn(sales, 'not this one', own.guest));
     await guessTen();
-    own.clock.advance(-316 * MINUTE);
+    own.clock.advance(-316 * MINUTE_MS);
     await accepted(signIn(sales, PASSWORD, own.guest), 200);
     await guessTen();
     assert.match((await refused(signIn(sales, PASSWORD, own.guest), 'rate_limited')).detail, /in 15 minutes/);
 
-    own.clock.advance(-400 * DAY);
+    own.clock.advance(-400 * DAY_MS);
     const renewed = await own.guest.run('refresh', sales);
-    own.clock.advance(401 * DAY);
+    own.clock.advance(401 * DAY_MS);
     await accepted(own.guest.send('refresh', renewed), 200);
 });
 

@@ -1,9 +1,10 @@
 import assert from 'node:assert/strict';
 import {once} from 'node:events';
 import {test} from 'node:test';
+import {DAY_MS, MINUTE_MS} from '@feed-erp/domain';
 import {accepted, refused, userOf} from '../support/client';
 import {newEmail, PASSWORD, testCompany} from '../support/company';
-import {DAY, MINUTE, testServer} from '../support/server';
+import {testServer} from '../support/server';
 import {drain, listen, type Listener, openSocket} from '../support/socket';
 
 const server = await testServer();
@@ -154,11 +155,11 @@ test('a socket outlives its access token, but not its sign-in', async t => {
     const {admin, sales} = await testCompany(server);
     t.mock.timers.enable({apis: ['setInterval']});
     const [renewing, lapsing] = [await listen(admin), await listen(sales)];
-    clock.advance(29 * DAY);
+    clock.advance(29 * DAY_MS);
     const renewed = await guest.run('refresh', admin);
     await drain(userOf(app, renewed), renewing, lapsing);
 
-    clock.advance(DAY + MINUTE);
+    clock.advance(DAY_MS + MINUTE_MS);
     t.mock.timers.tick(15_000);
     assert.equal(await lapsing.closed, 4401);
     await renewing.takeUntil(message => message.type === 'team.changed');

@@ -1,11 +1,11 @@
 import assert from 'node:assert/strict';
 import {randomUUID} from 'node:crypto';
 import {test} from 'node:test';
-import {type ReplyMessage, requestFor, SOCKET} from '@feed-erp/domain';
+import {MINUTE_MS, type ReplyMessage, requestFor, SOCKET} from '@feed-erp/domain';
 import {unavailable} from '../../src/db/store';
 import {accepted, clientOf, outcomes, refused, together, type User} from '../support/client';
 import {testCompany} from '../support/company';
-import {MINUTE, testServer} from '../support/server';
+import {testServer} from '../support/server';
 import {listen, type Listener, openSocket} from '../support/socket';
 
 const server = await testServer();
@@ -38,7 +38,7 @@ test('a write on the socket is the same write as over HTTP, under the same check
         body: null,
     });
 
-    server.clock.advance(16 * MINUTE);
+    server.clock.advance(16 * MINUTE_MS);
     assert.equal((await ask(socket, sales, 'bookOrder', order)).status, 401);
 });
 
@@ -52,7 +52,7 @@ test('the socket refuses a wrong path, a long body before sign-in and a wrong cl
     const long = await ask(socket, sales, 'signIn', {email: 'x'.repeat(17_000)});
     assert.deepEqual([long.status, long.body.detail], [413, 'This request can be 16 KB at most.']);
 
-    own.clock.advance(-60 * MINUTE);
+    own.clock.advance(-60 * MINUTE_MS);
     assert.match((await ask(socket, sales, 'createCustomer', {})).body.detail, /^The server's clock says/);
 });
 
@@ -151,7 +151,7 @@ test("strangers who use up an address's requests stop no member there", async t 
     await refused(own.guest.send('getProfile'), 'rate_limited');
     await refused(own.guest.send('refresh', {refreshToken: 'forged'}), 'rate_limited');
 
-    own.clock.advance(16 * MINUTE);
+    own.clock.advance(16 * MINUTE_MS);
     await refused(sales.send('getProfile'), 'unauthenticated');
     const renewed = {...sales, ...(await own.guest.run('refresh', sales))};
     const socket = await listen(renewed);

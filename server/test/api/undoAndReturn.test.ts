@@ -1,10 +1,10 @@
 import assert from 'node:assert/strict';
 import {randomUUID} from 'node:crypto';
 import {test} from 'node:test';
-import {canReturn, canUndo} from '@feed-erp/domain';
+import {canReturn, canUndo, DAY_MS} from '@feed-erp/domain';
 import {accepted, invalidAt, refused} from '../support/client';
 import {type TestCompany, testCompany} from '../support/company';
-import {DAY, testServer} from '../support/server';
+import {testServer} from '../support/server';
 
 const server = await testServer();
 
@@ -62,7 +62,7 @@ test('undoing on a closed order reopens it for what had gone out', async () => {
 test('a manager may undo for 24 hours and take goods back for 7 days, and an Administrator at any time', async () => {
     const co = await testCompany(server);
     const [{member}, now] = [co.manager, server.clock.now()];
-    const [day, overADay] = [await dispatchedAgo(co, DAY), await dispatchedAgo(co, DAY + 1)];
+    const [day, overADay] = [await dispatchedAgo(co, DAY_MS), await dispatchedAgo(co, DAY_MS + 1)];
     assert.deepEqual(
         [day, overADay].map(({sent}) => canUndo(member, sent, now)),
         [true, false],
@@ -71,7 +71,7 @@ test('a manager may undo for 24 hours and take goods back for 7 days, and an Adm
     await refused(co.undo(overADay.sent), 'forbidden');
     await accepted(co.undo(overADay.sent, {}, co.admin), 200);
 
-    const [week, overAWeek] = [await dispatchedAgo(co, 7 * DAY), await dispatchedAgo(co, 7 * DAY + 1)];
+    const [week, overAWeek] = [await dispatchedAgo(co, 7 * DAY_MS), await dispatchedAgo(co, 7 * DAY_MS + 1)];
     assert.deepEqual(
         [week, overAWeek].map(({order}) => canReturn(member, order, now)),
         [true, false],

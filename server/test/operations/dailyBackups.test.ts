@@ -2,8 +2,8 @@ import assert from 'node:assert/strict';
 import {existsSync, readdirSync, rmSync, writeFileSync} from 'node:fs';
 import {join} from 'node:path';
 import {test} from 'node:test';
+import {DAY_MS} from '@feed-erp/domain';
 import {backupName, backupsIn, surplusAmong} from '../../src/operations/backups/backupFiles';
-import {DAY} from '../support/server';
 import {signIn} from './support/client';
 import {scratch, serve, until, withClockAhead} from './support/command';
 import {restored} from './support/folders';
@@ -26,7 +26,7 @@ test('a server backs itself up once it has a company, and at a start only if a d
     await first.stop();
 
     const backupsAfter = async (days: number) => {
-        const server = await serve(t, data, [], withClockAhead(days * DAY));
+        const server = await serve(t, data, [], withClockAhead(days * DAY_MS));
         await statusOnce(await signIn(server, shop.email), 'lastAt');
         await until(
             () => listing(join(data, 'backups')).filter(name => name[0] !== '.').length > days - 0.5,
@@ -52,7 +52,7 @@ test('in --backup-dir it removes its own surplus backups and no other file', asy
     const [own] = listing(directory);
     rmSync(join(directory, own));
     const daysAgo = (days: number, series = own.slice(-15, -7)) =>
-        backupName(series, new Date(Date.now() - days * DAY));
+        backupName(series, new Date(Date.now() - days * DAY_MS));
     const others = ['notes.txt', daysAgo(400, 'another'), daysAgo(-400)];
     for (const name of [...others, ...Array.from({length: 60}, (_, index) => daysAgo(index + 2))]) {
         writeFileSync(join(directory, name), '');
@@ -71,7 +71,7 @@ test('in --backup-dir it removes its own surplus backups and no other file', asy
 test('day after day, 7 daily and 4 weekly backups are kept', async () => {
     const directory = scratch();
     for (let day = 0; day < 70; day += 1) {
-        const now = new Date(Date.parse('2027-01-01T09:00:00Z') + day * DAY);
+        const now = new Date(Date.parse('2027-01-01T09:00:00Z') + day * DAY_MS);
         writeFileSync(join(directory, backupName('series', now)), '');
         surplusAmong(await backupsIn(directory, 'series', now)).forEach(({name}) => rmSync(join(directory, name)));
     }

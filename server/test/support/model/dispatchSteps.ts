@@ -1,5 +1,4 @@
-import type {Member} from '@feed-erp/domain';
-import {DAY} from '../server';
+import {DAY_MS, type Member} from '@feed-erp/domain';
 import {
     anythingOut,
     figure,
@@ -120,7 +119,7 @@ function undo(world: World) {
         refusals: unlessStale(stale, {
             // An order can move once its dispatch is undone, and is then out of this manager's reach.
             forbidden:
-                outOfReach(by, warehouseId, world.now() - dispatch.at > DAY) || outOfReach(by, order.warehouseId),
+                outOfReach(by, warehouseId, world.now() - dispatch.at > DAY_MS) || outOfReach(by, order.warehouseId),
             wrong_state: dispatch.undone || dispatch.returnedSince,
         }),
         apply() {
@@ -160,7 +159,7 @@ function takeBack(world: World) {
         by,
         input: {id, expectedRevision, reason, lines},
         refusals: unlessStale(stale, {
-            forbidden: outOfReach(by, warehouseId, world.now() - lastAt > 7 * DAY),
+            forbidden: outOfReach(by, warehouseId, world.now() - lastAt > 7 * DAY_MS),
             invalid_input: goods.every(each => each.quantity === 0) || goods.some(each => each.damaged > each.quantity),
             wrong_state: order.cancelled || goods.some(({line, quantity}) => quantity > line.sent),
         }),

@@ -1,6 +1,5 @@
 /** What a colleague may have entered already. Each list of matches is oldest first. */
-import type {Member} from '@feed-erp/domain';
-import {DAY} from '../server';
+import {DAY_MS, type Member} from '@feed-erp/domain';
 import type {Dice} from './dice';
 import type {Customer, Goods, Receipt} from './records';
 import type {World} from './world';
@@ -32,7 +31,7 @@ function compared(these: Goods[], those: Goods[]) {
 
 export const ordersLike = ({now}: World, {account}: Customer, lines: Goods[]) =>
     account.orders.filter(
-        order => !order.cancelled && now() - order.at <= 2 * DAY && compared(order.lines, lines).goods,
+        order => !order.cancelled && now() - order.at <= 2 * DAY_MS && compared(order.lines, lines).goods,
     );
 
 export const paymentsLike = (
@@ -42,7 +41,7 @@ export const paymentsLike = (
 ) =>
     account.payments.filter(other => {
         const tender = tenders.get(other.id)!;
-        const recent = now() - tender.at <= (tender.by === by.id ? DAY / 2 : 30 * DAY);
+        const recent = now() - tender.at <= (tender.by === by.id ? DAY_MS / 2 : 30 * DAY_MS);
         const alike =
             reference && tender.reference ? reference === tender.reference : recent && amount === other.amount;
         return alike && !other.reversed && 'refund' in other === refund;
@@ -54,8 +53,8 @@ export const receiptsLike = ({now, receipts}: World, receipt: Omit<Receipt, 'id'
         const alike =
             other.reference && receipt.reference
                 ? other.reference === receipt.reference &&
-                  (other.supplier === receipt.supplier || (age <= 30 * DAY && same.overlap))
-                : age <= 2 * DAY && same.goods;
+                  (other.supplier === receipt.supplier || (age <= 30 * DAY_MS && same.overlap))
+                : age <= 2 * DAY_MS && same.goods;
         const awaited = receipt.status === 'confirmed' && other.status === 'pending' && same.products;
         return other.warehouseId === receipt.warehouseId && other.status !== 'rejected' && (alike || awaited);
     });

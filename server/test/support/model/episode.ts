@@ -1,9 +1,9 @@
 import assert from 'node:assert/strict';
 import {randomUUID} from 'node:crypto';
-import {Problem} from '@feed-erp/domain';
+import {DAY_MS, MINUTE_MS, Problem} from '@feed-erp/domain';
 import {checkBooks} from '../../../src/services/audit';
 import {idsOf} from '../client';
-import {DAY, MINUTE, serverOn} from '../server';
+import {serverOn} from '../server';
 import {freshStore} from '../store';
 import {ACCOUNT_STEPS} from './accountSteps';
 import {compareEverything, compareTouched} from './comparison';
@@ -79,7 +79,7 @@ export async function playEpisode(seed: number, count: number, seen: Record<stri
         server.clock.set(START);
         const world = await newWorld(server, dice);
         for (let played = 1; played <= count;) {
-            server.clock.advance(dice.chance(3) ? dice.between(1, 3 * DAY) : dice.between(1, 30 * MINUTE));
+            server.clock.advance(dice.chance(3) ? dice.between(1, 3 * DAY_MS) : dice.between(1, 30 * MINUTE_MS));
             const kind = world.customers.length < 3 ? 'addCustomer' : dice.oneOf(DECK);
             const step = STEPS[kind]![1](world);
             if (!step) {
