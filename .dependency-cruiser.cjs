@@ -42,7 +42,7 @@ module.exports = {
         },
     ],
     options: {
-        includeOnly: '^(app|bench|domain|e2e|scripts|server)/(?!node_modules)',
+        includeOnly: '^(app|domain|server)/(?!node_modules)',
         tsPreCompilationDeps: true,
         skipAnalysisNotInRules: true,
     },

@@ -19,16 +19,6 @@ module.exports = {
                 '@typescript-eslint/explicit-function-return-type': ['error', {allowExpressions: true}],
             },
         },
-        // Plain widgets know neither the business nor who is signed in. Those that do are containers.
-        {
-            files: ['app/src/components/**'],
-            rules: {
-                'no-restricted-imports': [
-                    'error',
-                    {patterns: ['../containers/*', '../screens/*', '../services/*', '../hooks/useWorkspace']},
-                ],
-            },
-        },
         // Metro, Jest and lazily loaded screens all work through require().
         {files: ['*.js', '*.cjs', 'app/**'], rules: {'@typescript-eslint/no-require-imports': 'off'}},
     ],

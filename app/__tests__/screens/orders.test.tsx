@@ -2,7 +2,7 @@ import {Linking} from 'react-native';
 import {choose, fill, launchAs, meanwhile, openTab, restart, see, seeNo, tap, title, wait} from '../support/phone';
 import {launchIntoDraft, setAirplaneMode} from '../support/steps';
 import {bookedOrder, company, fake, inNewWorld, mash, starter} from '../support/world';
-import {orderTags} from '../../src/screens/orders/OrderList';
+import {orderTags} from '../../src/utils/labels';
 
 inNewWorld();
 

@@ -1,6 +1,6 @@
-import {useWorkspace} from './useWorkspace';
 import {type StackRoutes, useAppNavigation} from '../navigation/routes';
 import {TABS} from '../navigation/tabs';
+import {useWorkspace} from './useWorkspace';
 
 /** Closes the form and opens a screen in the tab under it, unless another form lies between. */
 export function useShowAfterForm(): <Name extends keyof StackRoutes>(screen: Name, params: StackRoutes[Name]) => void {

@@ -6,13 +6,13 @@ import {type ComponentType, memo, type ReactElement, type ReactNode} from 'react
 import {screenLayout} from '../containers/ScreenBoundary';
 import {useAll} from '../hooks/useRead';
 import {useWorkspace} from '../hooks/useWorkspace';
+import {TAB_HOME} from '../navigation/routes';
+import {type Tab, TABS} from '../navigation/tabs';
 import {OrderNewsProvider} from '../screens/queue/OrderNews';
 import {navigationTheme} from '../styles/libraryThemes';
 import {useColors} from '../styles/theme';
-import {TAB_HOME} from '../navigation/routes';
 import {GUEST_SCREENS, MODAL_SCREENS, STACK_SCREENS} from './screens';
 import {TabBar} from './TabBar';
-import {type Tab, TABS} from '../navigation/tabs';
 
 const Stack = createNativeStackNavigator();
 const BottomTabs = createBottomTabNavigator();

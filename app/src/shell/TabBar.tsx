@@ -8,10 +8,10 @@ import {Text} from '../components/Text';
 import {dismissDone} from '../containers/Toast';
 import {useRead} from '../hooks/useRead';
 import {useWorkspace} from '../hooks/useWorkspace';
+import type {Tab} from '../navigation/tabs';
 import {useUnseenCount} from '../screens/queue/OrderNews';
 import {listDrafts} from '../services/draft';
 import {themedStyles, useColors} from '../styles/theme';
-import type {Tab} from '../navigation/tabs';
 
 const LARGEST_BADGE = 99;
 /** Four labels share 320 points, and both platforms keep tab labels small under large text. */

@@ -1,5 +1,13 @@
-import {type Order, type PaymentStatus, type Standing, STANDING_NAMES, standingsOf} from '@feed-erp/domain';
-import type {TagProps} from '../components/Tag';
+import {
+    isPositive,
+    isReturned,
+    type Order,
+    type PaymentStatus,
+    type Standing,
+    STANDING_NAMES,
+    standingsOf,
+} from '@feed-erp/domain';
+import type {TagList, TagProps} from '../components/Tag';
 
 export const ORDER_TAGS: Record<Standing, TagProps> = {
     booked: {label: STANDING_NAMES.booked, tone: 'info'},
@@ -31,4 +39,19 @@ export function tagOf<Value extends string>(tags: Record<Value, TagProps>, value
 
 export function statusTags(order: Order): TagProps[] {
     return standingsOf(order).map(standing => tagOf(ORDER_TAGS, standing));
+}
+
+export function orderTags(order: Order): TagList {
+    const {status, paymentStatus, refundDue, closedShort, overLimit} = order;
+    const payment = tagOf(PAYMENT_TAGS, paymentStatus);
+    // Money is worth a colour once goods have gone out.
+    const quiet = status === 'booked' && paymentStatus !== 'paid';
+    const billed = status !== 'cancelled' && !isReturned(order);
+    return [
+        ...statusTags(order),
+        closedShort && {label: 'Closed short', tone: 'plain'},
+        billed && (quiet ? {...payment, tone: 'plain'} : payment),
+        isPositive(refundDue) && {label: 'Refund due', tone: 'attention'},
+        overLimit && OVER_LIMIT_TAG,
+    ];
 }

@@ -1,9 +1,9 @@
 import {resolve} from 'node:path';
-import {type DataSource, openLive, requireCurrent, using} from '../storage/database';
-import {dataFolder} from '../storage/dataFolder';
 import {attempt, Failure} from '../failure';
 import {issueResetCodeByEmail} from '../services/accounts/resetCodes';
 import {resetMark} from '../services/core/clock';
+import {type DataSource, openLive, requireCurrent, using} from '../storage/database';
+import {dataFolder} from '../storage/dataFolder';
 import type {Settings} from './options';
 import {restoreReport} from './restoreReport';
 import {exitTidilyOnSignal} from './signals';

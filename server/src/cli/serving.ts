@@ -1,11 +1,11 @@
 import {randomBytes} from 'node:crypto';
 import {tmpdir} from 'node:os';
 import {ROLE_NAMES, ROLES} from '@feed-erp/domain';
-import {dataFolder} from '../storage/dataFolder';
-import {withScratchFolder} from '../storage/durableFiles';
 import {attempt} from '../failure';
 import {openForServing} from '../operations/serving/servedDatabase';
 import {type ServerSettings, startServer} from '../operations/serving/server';
+import {dataFolder} from '../storage/dataFolder';
+import {withScratchFolder} from '../storage/durableFiles';
 import {bannerOf} from './banner';
 import {stopSignal} from './signals';
 

@@ -1,7 +1,7 @@
 import {accessSync, constants, mkdirSync} from 'node:fs';
 import {join, resolve} from 'node:path';
-import {PRIVATE_FOLDER} from './durableFiles';
 import {attempt} from '../failure';
+import {PRIVATE_FOLDER} from './durableFiles';
 
 /** Where each thing is, inside a data folder. Backups keep the same layout. */
 export const LAYOUT = {

@@ -5,9 +5,9 @@ import {type MigrationState, migrationState} from '../db/migrate';
 import type {PostgresOptions} from '../db/postgres';
 import {openSqlite, type SqliteOptions} from '../db/sqlite';
 import type {Db, Store} from '../db/store';
+import {attempt, Failure} from '../failure';
 import type {DataFolder} from './dataFolder';
 import {writeWhole} from './durableFiles';
-import {attempt, Failure} from '../failure';
 
 export interface Database {
     store: Store;

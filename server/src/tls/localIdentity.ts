@@ -3,10 +3,10 @@ import {existsSync, mkdirSync, readFileSync} from 'node:fs';
 import {isIP} from 'node:net';
 import {dirname} from 'node:path';
 import {DAY_MS} from '@feed-erp/domain';
-import type {DataFolder} from '../storage/dataFolder';
-import {PRIVATE_FOLDER, writeWhole} from '../storage/durableFiles';
 import {attempt, Failure} from '../failure';
 import {EARLIEST_TIME} from '../services/core/clock';
+import type {DataFolder} from '../storage/dataFolder';
+import {PRIVATE_FOLDER, writeWhole} from '../storage/durableFiles';
 import {type Identity, isValidAt} from './identity';
 import type {CertificateNames} from './names';
 

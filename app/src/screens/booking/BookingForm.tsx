@@ -7,10 +7,10 @@ import {Notice} from '../../components/Notice';
 import {WriteFrame} from '../../containers/FormScreen';
 import {useWorkspace} from '../../hooks/useWorkspace';
 import {isStarted} from '../../services/draft';
+import {countLine} from '../drafts/pricing';
 import {BookingCustomer} from './BookingCustomer';
 import {BookingLines} from './BookingLines';
 import {DeliveryFields} from './DeliveryFields';
-import {countLine} from '../drafts/pricing';
 import type {OrderForm} from './useOrderForm';
 
 interface Props {

@@ -21,9 +21,9 @@ import {QuantityBox} from '../../containers/QuantityBox';
 import {useWorkspace} from '../../hooks/useWorkspace';
 import type {DraftLine} from '../../services/draft';
 import {dotted} from '../../utils/formats';
+import {countLine} from '../drafts/pricing';
 import {faultOfLine} from './faults';
 import {OtherWarehouses} from './OtherWarehouses';
-import {countLine} from '../drafts/pricing';
 import type {OrderForm} from './useOrderForm';
 
 interface Props {

@@ -7,8 +7,8 @@ import {ProductPicker} from '../../containers/ProductPicker';
 import {useWorkspace} from '../../hooks/useWorkspace';
 import type {DraftLine} from '../../services/draft';
 import {dotted} from '../../utils/formats';
-import {BookingLine} from './BookingLine';
 import {lineFor, lineFrom} from '../drafts/pricing';
+import {BookingLine} from './BookingLine';
 import type {OrderForm} from './useOrderForm';
 
 const USUAL_SHOWN = 4;

@@ -3,13 +3,13 @@ import type {ReactElement} from 'react';
 import {useStore} from 'zustand';
 import {IconButton} from '../../components/Button';
 import {useAsk} from '../../components/Questions';
+import {useShowAfterForm} from '../../hooks/useShowAfterForm';
 import {useWorkspace} from '../../hooks/useWorkspace';
 import {type RouteProps, useAppNavigation} from '../../navigation/routes';
-import {useShowAfterForm} from '../../hooks/useShowAfterForm';
 import {blankDraft, findDraft, isStarted, moveDraft, removeDraft, saveDraft} from '../../services/draft';
-import {BookingForm} from './BookingForm';
 import {bookingSubject} from '../drafts/bookingSlot';
 import {draftTotals} from '../drafts/pricing';
+import {BookingForm} from './BookingForm';
 import {moveQuestion} from './questions';
 import {useOrderForm} from './useOrderForm';
 

@@ -1,7 +1,7 @@
 import {bookedLineOf, formatForTyping, isMovable, isPositive, type OrderDetail} from '@feed-erp/domain';
 import type {Formats} from '../../utils/formats';
-import {type Edits, type LineEdit, withLine} from './amendment';
 import {countLine, lineFrom} from '../drafts/pricing';
+import {type Edits, type LineEdit, withLine} from './amendment';
 
 /** An edit that a colleague's change has overtaken. Nothing is sent until the user has taken one of its ways out. */
 export interface Conflict {

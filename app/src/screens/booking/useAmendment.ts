@@ -16,12 +16,12 @@ import {useWarehouses} from '../../hooks/useWarehouses';
 import {useWorkspace} from '../../hooks/useWorkspace';
 import {useTrackedWrite} from '../../hooks/useWrite';
 import type {Draft} from '../../services/draft';
+import {countLine} from '../drafts/pricing';
 import {describeChanges} from '../orders/OrderChanges';
 import {overpaidWarning} from '../orders/overpaid';
 import {applyEdits, billTermsOf, editedTotals, type Edits, NO_EDITS, recordEdits} from './amendment';
 import {type Conflict, conflictsOf} from './conflicts';
 import {differences, lineDifferences} from './differences';
-import {countLine} from '../drafts/pricing';
 import {type OrderForm, useOrderForm} from './useOrderForm';
 
 interface Typed {

@@ -3,13 +3,13 @@ import {type ReactElement, type ReactNode, useState} from 'react';
 import {Button} from '../../components/Button';
 import {Notice} from '../../components/Notice';
 import {Loaded} from '../../containers/Loaded';
+import {OrderHeading} from '../../containers/OrderHeading';
 import {ReasonForm} from '../../containers/ReasonForm';
 import {useBeforeWrite} from '../../hooks/useBeforeWrite';
 import {useOrder} from '../../hooks/useOpenOrders';
 import {useWorkspace} from '../../hooks/useWorkspace';
 import {statusTags} from '../../utils/labels';
 import {OrderChanges} from './OrderChanges';
-import {OrderHeading} from './OrderHeading';
 import {overpaidWarning} from './overpaid';
 
 interface Props {

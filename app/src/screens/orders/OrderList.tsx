@@ -1,30 +1,14 @@
-import {isOpen, isPositive, isReturned, type Order} from '@feed-erp/domain';
+import {isOpen, isPositive, type Order} from '@feed-erp/domain';
 import type {ReactElement} from 'react';
 import {ItemList} from '../../containers/ItemList';
 import type {EmptyProps} from '../../components/Layout';
 import {Row, type RowProps} from '../../components/Row';
-import type {TagList} from '../../components/Tag';
 import type {Read} from '../../hooks/useRead';
 import {useWorkspace} from '../../hooks/useWorkspace';
 import {useAppNavigation} from '../../navigation/routes';
 import {dotted, type Formats} from '../../utils/formats';
-import {OVER_LIMIT_TAG, PAYMENT_TAGS, statusTags, tagOf} from '../../utils/labels';
+import {orderTags} from '../../utils/labels';
 import {describeGoods} from './describeGoods';
-
-export function orderTags(order: Order): TagList {
-    const {status, paymentStatus, refundDue, closedShort, overLimit} = order;
-    const payment = tagOf(PAYMENT_TAGS, paymentStatus);
-    // Money is worth a colour once goods have gone out.
-    const quiet = status === 'booked' && paymentStatus !== 'paid';
-    const billed = status !== 'cancelled' && !isReturned(order);
-    return [
-        ...statusTags(order),
-        closedShort && {label: 'Closed short', tone: 'plain'},
-        billed && (quiet ? {...payment, tone: 'plain'} : payment),
-        isPositive(refundDue) && {label: 'Refund due', tone: 'attention'},
-        overLimit && OVER_LIMIT_TAG,
-    ];
-}
 
 function figuresOf(order: Order, dues: boolean, {money}: Formats): Pick<RowProps, 'figure' | 'caption'> {
     const {total, balanceDue, paymentStatus} = order;

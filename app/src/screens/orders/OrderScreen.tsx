@@ -16,6 +16,7 @@ import {Button} from '../../components/Button';
 import {Block, Facts, SectionHeader, Spread} from '../../components/Layout';
 import {Row} from '../../components/Row';
 import {Loaded} from '../../containers/Loaded';
+import {OrderHeading} from '../../containers/OrderHeading';
 import {Screen} from '../../containers/Screen';
 import {useOrder} from '../../hooks/useOpenOrders';
 import type {Read} from '../../hooks/useRead';
@@ -26,7 +27,6 @@ import {dotted} from '../../utils/formats';
 import {CreditOffer} from '../payments/CreditOffer';
 import {PaymentRow} from '../payments/PaymentList';
 import {Corrections} from './Corrections';
-import {OrderHeading} from './OrderHeading';
 import {Timeline} from './Timeline';
 import {OtherDispatches, Whereabouts} from './Whereabouts';
 

@@ -2,9 +2,9 @@ import {formatAmountForTyping, newPayment, type OrderDetail} from '@feed-erp/dom
 import {type ReactElement, useEffect} from 'react';
 import {Block, Facts} from '../../components/Layout';
 import {FormScreen} from '../../containers/FormScreen';
+import {OrderHeading} from '../../containers/OrderHeading';
 import {useWorkspace} from '../../hooks/useWorkspace';
 import {useWriteForm} from '../../hooks/useWriteForm';
-import {OrderHeading} from '../orders/OrderHeading';
 import {CreditOffer} from './CreditOffer';
 import {atMost, moneyFacts} from './moneyChecks';
 import {BLANK_MONEY, MoneyFields, type MoneyValues} from './MoneyFields';

@@ -20,6 +20,7 @@ import {Block, SectionHeader} from '../../components/Layout';
 import {Notice} from '../../components/Notice';
 import {FormScreen} from '../../containers/FormScreen';
 import {Loaded} from '../../containers/Loaded';
+import {OrderHeading} from '../../containers/OrderHeading';
 import {QuantityField} from '../../containers/QuantityField';
 import {useBeforeWrite} from '../../hooks/useBeforeWrite';
 import {useOrder} from '../../hooks/useOpenOrders';
@@ -29,7 +30,6 @@ import {useWriteForm} from '../../hooks/useWriteForm';
 import type {RouteProps} from '../../navigation/routes';
 import {dotted} from '../../utils/formats';
 import {OrderChanges} from '../orders/OrderChanges';
-import {OrderHeading} from '../orders/OrderHeading';
 import {returnSummary} from './returnSummary';
 
 const TITLE = 'Return goods';

@@ -1,9 +1,9 @@
 import type {ReactElement} from 'react';
 import {TextField} from '../../components/Fields';
-import {FormScreen} from '../../containers/FormScreen';
 import {Block} from '../../components/Layout';
-import {useWriteForm} from '../../hooks/useWriteForm';
+import {FormScreen} from '../../containers/FormScreen';
 import {useShowAfterForm} from '../../hooks/useShowAfterForm';
+import {useWriteForm} from '../../hooks/useWriteForm';
 import {RoleFields} from './RoleFields';
 
 export function NewInviteScreen(): ReactElement {

@@ -4,8 +4,8 @@ import {join} from 'node:path';
 import {pipeline} from 'node:stream/promises';
 import * as tar from 'tar';
 import {z} from 'zod';
-import {LAYOUT} from '../../storage/dataFolder';
 import {Failure} from '../../failure';
+import {LAYOUT} from '../../storage/dataFolder';
 import {VERSION} from '../version';
 
 const FORMAT = 1;

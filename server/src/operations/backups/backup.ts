@@ -3,13 +3,13 @@ import {copyFileSync, existsSync, mkdirSync, readFileSync, statfsSync, statSync,
 import {dirname, join} from 'node:path';
 import {sql} from 'kysely';
 import type {Store} from '../../db/store';
-import {hasConstraints} from '../../tls/identity';
-import {looksLikeArchive, pack} from './archive';
-import {eraseCredentials} from './credentials';
+import {attempt, Failure} from '../../failure';
 import {type DataSource, hasCompany, openSqliteIn, refuseEmpty, usesPostgres, using} from '../../storage/database';
 import {type DataFolder, dataFolder} from '../../storage/dataFolder';
 import {putInPlace, withScratchFolder} from '../../storage/durableFiles';
-import {attempt, Failure} from '../../failure';
+import {hasConstraints} from '../../tls/identity';
+import {looksLikeArchive, pack} from './archive';
+import {eraseCredentials} from './credentials';
 
 /** The copy, its archive, and some room for the server if it shares the disk. */
 const ROOM_PER_BYTE = 1.5;

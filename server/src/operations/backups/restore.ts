@@ -1,11 +1,11 @@
 import {existsSync, mkdirSync, readFileSync, rmSync} from 'node:fs';
 import {dirname, join} from 'node:path';
-import {unpack} from './archive';
-import {eraseCredentials} from './credentials';
+import {attempt, Failure} from '../../failure';
 import {markAsUsingSqlite, openSqliteIn, refuseNewer, using} from '../../storage/database';
 import {type DataFolder, dataFolder} from '../../storage/dataFolder';
 import {PRIVATE_FOLDER, putInPlace, withScratchFolder} from '../../storage/durableFiles';
-import {attempt, Failure} from '../../failure';
+import {unpack} from './archive';
+import {eraseCredentials} from './credentials';
 import {type LastNumbers, lastNumbersIn} from './lastNumbers';
 
 export interface Restored {

@@ -2,6 +2,7 @@ import {sql} from 'kysely';
 import {migrate} from '../../db/migrate';
 import type {Db, Store} from '../../db/store';
 import {TABLE_NAMES} from '../../db/tables';
+import {attempt, Failure} from '../../failure';
 import {checkBooks} from '../../services/audit';
 import {
     type Database,
@@ -15,7 +16,6 @@ import {
     using,
 } from '../../storage/database';
 import type {DataFolder} from '../../storage/dataFolder';
-import {attempt, Failure} from '../../failure';
 
 /** PostgreSQL takes 65,535 values in a statement, and no table has more than 65 columns. */
 const ROWS_AT_ONCE = 1_000;

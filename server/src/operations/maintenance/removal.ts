@@ -4,11 +4,11 @@ import {sql} from 'kysely';
 import {refuseOrphans, withoutForeignKeys} from '../../db/migrate';
 import {rowsOfCompany} from '../../db/ownership';
 import type {Db, Store} from '../../db/store';
-import {writeBackup} from '../backups/backup';
-import {backupName} from '../backups/backupFiles';
+import {Failure} from '../../failure';
 import {type DataSource, holdExclusively, openLive, requireCurrent, using} from '../../storage/database';
 import {PRIVATE_FOLDER} from '../../storage/durableFiles';
-import {Failure} from '../../failure';
+import {writeBackup} from '../backups/backup';
+import {backupName} from '../backups/backupFiles';
 
 export interface Removal {
     /** Any member's. */

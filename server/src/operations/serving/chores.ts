@@ -4,8 +4,8 @@ import type {FastifyBaseLogger} from 'fastify';
 import type {Store} from '../../db/store';
 import {logFailure} from '../../http/errors';
 import {pruneRequestIds} from '../../services/core/requestIds';
-import {backUpDaily} from './dailyBackups';
 import type {DataFolder} from '../../storage/dataFolder';
+import {backUpDaily} from './dailyBackups';
 import {repeat} from './repeat';
 
 const FIRST_PRUNING_MS = 5 * MINUTE_MS;

@@ -4,12 +4,12 @@ import {constants, setPriority} from 'node:os';
 import {join} from 'node:path';
 import {DAY_MS, HOUR_MS, MINUTE_MS} from '@feed-erp/domain';
 import type {Store} from '../../db/store';
+import {reasonOf} from '../../failure';
 import {type BackupRecord, reportBackups} from '../../services/backups/status';
-import {backupName, backupsIn, surplusAmong} from '../backups/backupFiles';
 import {firstCompanyId} from '../../storage/database';
 import type {DataFolder} from '../../storage/dataFolder';
 import {PRIVATE_FOLDER, removeAbandonedScratch} from '../../storage/durableFiles';
-import {reasonOf} from '../../failure';
+import {backupName, backupsIn, surplusAmong} from '../backups/backupFiles';
 import {repeat} from './repeat';
 
 const WAIT_MS = {afterStart: 1_000, forCompany: 5_000, betweenLooks: MINUTE_MS, afterFailure: 15 * MINUTE_MS};

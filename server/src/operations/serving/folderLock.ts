@@ -1,7 +1,7 @@
 import Database from 'better-sqlite3';
 import {isLocked} from '../../db/sqlite';
-import type {DataFolder} from '../../storage/dataFolder';
 import {attempt, Failure} from '../../failure';
+import type {DataFolder} from '../../storage/dataFolder';
 
 /** For a server that is still stopping. */
 const WAIT_MS = 1_000;

@@ -1,6 +1,7 @@
 import {existsSync} from 'node:fs';
 import {migrate} from '../../db/migrate';
 import type {Store} from '../../db/store';
+import {attempt, Failure} from '../../failure';
 import {
     type Database,
     type DataSource,
@@ -16,7 +17,6 @@ import {
 } from '../../storage/database';
 import {type DataFolder, dataFolder} from '../../storage/dataFolder';
 import {putInPlace, withScratchFolder} from '../../storage/durableFiles';
-import {attempt, Failure} from '../../failure';
 import {upgrade} from './upgrade';
 
 /** The first release left no marker, but did leave a certificate. */

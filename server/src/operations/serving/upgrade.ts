@@ -2,10 +2,10 @@ import {mkdirSync} from 'node:fs';
 import {join} from 'node:path';
 import {sql} from 'kysely';
 import {migrate} from '../../db/migrate';
+import {attempt} from '../../failure';
 import {type Database, type DataSource, holdExclusively, openLive, using} from '../../storage/database';
 import type {DataFolder} from '../../storage/dataFolder';
 import {PRIVATE_FOLDER} from '../../storage/durableFiles';
-import {attempt} from '../../failure';
 
 /**
  * A migration may rewrite gigabytes in one transaction. A write-ahead log would take every page twice, and sorting in

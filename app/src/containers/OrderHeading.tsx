@@ -1,12 +1,12 @@
 import type {Order} from '@feed-erp/domain';
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {Heading} from '../../components/Layout';
-import {PhoneLink} from '../../components/PhoneLink';
-import {useWorkspace} from '../../hooks/useWorkspace';
-import {GUTTER} from '../../styles/theme';
-import {dotted} from '../../utils/formats';
-import {orderTags} from './OrderList';
+import {Heading} from '../components/Layout';
+import {PhoneLink} from '../components/PhoneLink';
+import {useWorkspace} from '../hooks/useWorkspace';
+import {GUTTER} from '../styles/theme';
+import {dotted} from '../utils/formats';
+import {orderTags} from '../utils/labels';
 
 export function OrderHeading({order}: {order: Order}): ReactElement {
     const {formats} = useWorkspace();
