@@ -38,8 +38,9 @@ class Slot {
     }
 }
 
+/** A name that is missing gets one too, and so fails when the query is run instead of binding a null. */
 function standInsFor<Values extends object>(values: Values, row: number): Given<Values> {
-    return Object.fromEntries(Object.keys(values).map(name => [name, sql.val(new Slot(row, name))])) as never;
+    return new Proxy({...values}, {get: (_values, name: string) => sql.val(new Slot(row, name))}) as never;
 }
 
 function preparedForRows<Values extends object, Row>(
