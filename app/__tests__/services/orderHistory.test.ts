@@ -40,6 +40,12 @@ test("a load's reply carries only its own history, and the order is whole after 
     expect(loads.map(load => load.orders)).toEqual([[whole], [whole]]);
 });
 
+test("so does an amendment's, and its note reaches the earlier dispatches", async () => {
+    const change = {id: order.id, expectedRevision: order.revision, note: 'By the back gate'};
+    expect(await writerWith(company.sales, [order])('amendOrder', change)).toEqual(await company.reload(order));
+    expect([steps(replies[0]), replies[0].dispatches]).toEqual([['amended'], []]);
+});
+
 test('a phone whose copy is of another revision asks for the whole order', async () => {
     await company.amend(order, [[starter, 45]]);
     const {orders} = await writerWith(company.admin, [order])('createLoad', loadOf(await company.reload(order)));

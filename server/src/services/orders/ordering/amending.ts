@@ -17,7 +17,7 @@ import {activeWarehouse, findWarehouse} from '../../catalogue/warehouses';
 import type {Call, Command} from '../../core/call';
 import {findCustomer} from '../../directory/records';
 import {withStock} from '../../stock/levels';
-import {findOrderDetail, withHistory} from '../records/detail';
+import {findOrderDetail, withHistory, withNewHistory} from '../records/detail';
 import {requireOwnOrder, requireRevision, wrongStatus} from '../writer/guards';
 import {changeOrder} from '../writer/orderWriter';
 import {findOrderWithLines, type OrderWithLines} from '../records/orders';
@@ -111,6 +111,6 @@ export const amendOrder: Command<'amendOrder'> = {
             {order, becomes, notes: [{type: 'amended', note: news}, ...creditNotes]},
             stock,
         );
-        return withHistory(call, amended);
+        return input.newHistoryOnly ? withNewHistory(amended) : withHistory(call, amended);
     },
 };
