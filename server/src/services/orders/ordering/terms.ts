@@ -7,6 +7,7 @@ import {
     exceedsCreditLimit,
     type Figure,
     formatMoney,
+    isPastDay,
     type OrderLine,
     Problem,
     type Totals,
@@ -25,8 +26,8 @@ import type {TimelineNote} from '../writer/orderWriter';
 type Booking = ValidInput<'bookOrder'>;
 export type WantedLine = WithStock<Booking['lines'][number]>;
 
-export function requireDayNotPast(call: Call, deliverOn: string | null | undefined): void {
-    if (deliverOn && deliverOn < dayOf(localTime(call))) {
+export function requireDayNotPast(call: Call, deliverOn: string | null, booked?: string | null): void {
+    if (deliverOn && isPastDay(deliverOn, dayOf(localTime(call)), booked)) {
         throw invalid({path: 'deliverOn', message: 'That day has passed'});
     }
 }
