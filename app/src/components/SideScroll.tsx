@@ -16,7 +16,7 @@ export function SideScroll({label, lineStyle, children}: Props): ReactElement {
     const [length, setLength] = useState(0);
     const [offset, setOffset] = useState(0);
     const inSight = room - TARGET;
-    const atEnd = offset + inSight >= length - GUTTER;
+    const atEnd = length - offset - inSight < 2 * GUTTER;
     return (
         <View style={styles.across} onLayout={({nativeEvent}) => setRoom(nativeEvent.layout.width)}>
             <ScrollView

@@ -1,6 +1,6 @@
-import type {Duplicate, Input} from '@feed-erp/domain';
+import type {Duplicate} from '@feed-erp/domain';
 import {useAsk} from '../components/Questions';
-import {removeDraft} from '../services/draft';
+import {removeBookedDraft} from '../services/draft';
 import type {RefusedWrite} from '../services/pendingWrites';
 import {useWorkspace} from './useWorkspace';
 
@@ -35,7 +35,7 @@ export function useDuplicateQuestion(): (write: RefusedWrite) => Promise<boolean
         });
         if (same) {
             if (write.name === 'bookOrder') {
-                await removeDraft(draft, (write.input as Input<'bookOrder'>).customerId);
+                await removeBookedDraft(draft, write);
             }
             await writes.forget(write.slot);
             toast.setState({message: `Nothing was added, as that ${noun} is already recorded.`, done: false});

@@ -8,7 +8,7 @@ import type {SignedIn} from './account';
 import {type Call, NoReply} from './api';
 import {type Connection, openConnection} from './connection';
 import {type Directory, DIRECTORY_KEY, eraseDirectory, openDirectory} from './directory';
-import {type DraftStore, openDraft, removeDraft} from './draft';
+import {type DraftStore, openDraft, removeBookedDraft} from './draft';
 import {type OpenOrders, restoreOpenOrders} from './openOrders';
 import {sparingHistory} from './orderHistory';
 import {openPendingWrites, type PendingWrites} from './pendingWrites';
@@ -77,7 +77,7 @@ export async function openWorkspace({session, storage}: Omit<SignedIn, 'profile'
         const {name, input, label} = outcome;
         if (outcome.status === 'saved') {
             if (name === 'bookOrder') {
-                await removeDraft(draft, (input as Input<'bookOrder'>).customerId);
+                await removeBookedDraft(draft, outcome);
             }
             showSaved(cache.client, name, input, outcome.reply);
             if (name === 'createCustomer' || name === 'changeCustomer' || name === 'deleteCustomer') {
@@ -151,6 +151,7 @@ export async function openWorkspace({session, storage}: Omit<SignedIn, 'profile'
         close() {
             stopWatchingNetwork();
             foreground.remove();
+            draft.close();
             writes.close();
             connection.close();
             refresher.close();
