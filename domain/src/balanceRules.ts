@@ -2,7 +2,7 @@ import {add, atLeastZero, exceeds, type Figure, isPositive, least, subtract, sum
 import type {CustomerBalance, Due} from './entities/payments';
 import {fold} from './text';
 
-export interface Allocation<Item> {
+interface Allocation<Item> {
     item: Item;
     amount: Figure;
 }

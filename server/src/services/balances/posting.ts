@@ -7,7 +7,7 @@ import {toHundredths} from '../../db/values';
 import {authorship, type WriteCall} from '../core/call';
 
 /** How much each of a customer's two balances rises. */
-export interface BalanceChange {
+interface BalanceChange {
     outstanding: Hundredths;
     credit: Hundredths;
 }
