@@ -1,7 +1,7 @@
 import type {Member, Role} from './entities/accounts';
 
 /** Which of the company's records a role reaches: all, the member's own, or those of the member's warehouse. */
-export type Reach = 'all' | 'own' | 'warehouse';
+type Reach = 'all' | 'own' | 'warehouse';
 
 const EVERYONE = {admin: 'all', sales: 'all', warehouse: 'all'} as const;
 const ADMIN = {admin: 'all'} as const;

@@ -12,9 +12,9 @@ export {
 } from './searchText';
 
 /** Whether a `searchKey` is found by one search. */
-export type Matcher = (key: string) => boolean;
+type Matcher = (key: string) => boolean;
 
-export interface Searchable<Item> {
+interface Searchable<Item> {
     key: string;
     /** An order's or a dispatch's. */
     number?: string;

@@ -1,7 +1,7 @@
 import type {Figure} from './decimal';
 import {plainText} from './text';
 
-export type TypedNumber = {value: Figure; fault?: undefined} | {value?: undefined; fault: string};
+type TypedNumber = {value: Figure; fault?: undefined} | {value?: undefined; fault: string};
 
 const PLAIN = /^(\d+)(?:\.(\d{1,2}))?$/;
 const CURRENCY_BEFORE = /^(?:\p{Sc}|rs\.?|inr|रु\.?|रू\.?)\s*/iu;

@@ -1,7 +1,7 @@
 import {gunzipSync} from 'node:zlib';
 import type {Phone} from './phone';
 
-export type Loss = 'request' | 'reply';
+type Loss = 'request' | 'reply';
 
 /**
  * Puts the phone's socket behind a link that can lose a write, and restarts the app to do so. The function that it

@@ -3,7 +3,7 @@ import type {Locator} from '@playwright/test';
 import type {Phone} from './phone';
 
 /** Called on each screen of the tour. */
-export type Look = (screen: string) => Promise<void>;
+type Look = (screen: string) => Promise<void>;
 
 /** A part of a role's tour. Each starts where the one before it ended. */
 type Leg = (phone: Phone, look: Look) => Promise<void>;

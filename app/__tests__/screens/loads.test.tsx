@@ -1,3 +1,4 @@
+import {HOUR_MS} from '@feed-erp/domain';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import {screen} from '@testing-library/react-native';
 import {
@@ -22,7 +23,6 @@ import {bookedOrder, company, fake, inNewWorld, mash, SERVER_URL, starter} from 
 
 inNewWorld();
 
-const HOUR_MS = 3_600_000;
 const VEHICLE = {'Vehicle number': 'KA 01 AB 1234', 'Driver name': 'Night Driver'};
 
 async function orderOf(name, locality, lines, terms = {}) {

@@ -1,11 +1,10 @@
+import {HOUR_MS} from '@feed-erp/domain';
 import {fireEvent, screen} from '@testing-library/react-native';
 import {button, field, fill, launchAs, meanwhile, openTab, see, seeNo, tap, title} from '../support/phone';
 import {setAirplaneMode} from '../support/steps';
 import {bookedOrder, company, fake, inNewWorld, mash, starter} from '../support/world';
 
 inNewWorld();
-
-const HOUR_MS = 3_600_000;
 
 const later = (hours: number) => jest.setSystemTime(Date.now() + hours * HOUR_MS);
 

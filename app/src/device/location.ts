@@ -3,8 +3,6 @@ import Geolocation from 'react-native-geolocation-service';
 import {PERMISSIONS, requestMultiple, RESULTS, type Permission} from 'react-native-permissions';
 import {fixOptions, withinDeadline, type Capture} from './capture';
 
-export type {Capture};
-
 /** Android ignores a request for the precise location unless the approximate one is asked for with it. */
 function locationPermissions(): Permission[] {
     return Platform.OS === 'android'

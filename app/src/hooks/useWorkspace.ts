@@ -4,7 +4,7 @@ import {useStore} from 'zustand';
 import type {Workspace} from '../services/workspace';
 import type {Formats} from '../utils/formats';
 
-export interface MemberWorkspace extends Workspace, Profile {
+interface MemberWorkspace extends Workspace, Profile {
     formats: Formats & {today: string};
 }
 

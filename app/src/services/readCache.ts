@@ -11,7 +11,7 @@ import type {StorageArea} from './memberStorage';
 /** Reads of one kind (one endpoint, with the same filters named) that are kept, so that browsing never evicts a tab. */
 const READS_PER_KIND = 15;
 /** Android cannot read back a row of more than about 2 MB, and a character can take three bytes. */
-export const SAVED_CHARACTERS = 600_000;
+const SAVED_CHARACTERS = 600_000;
 /** The library would save at once when a read begins, which holds up the screen that is opening. */
 const SAVE_AFTER_MS = 1_000;
 
@@ -54,7 +54,7 @@ function serialize(saved: PersistedClient): string {
     return JSON.stringify({...saved, clientState: {queries, mutations: []}});
 }
 
-export interface ReadCache {
+interface ReadCache {
     client: QueryClient;
     close(): void;
 }

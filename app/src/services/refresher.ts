@@ -10,7 +10,7 @@ function outdatersOf({queryKey: [name]}: Query): readonly ChangeType[] {
     return ENDPOINTS[name as ReadName].outdatedBy;
 }
 
-export interface Refresher {
+interface Refresher {
     after(event: ChangeEvent): void;
     everything(): void;
     close(): void;

@@ -18,7 +18,7 @@ export const ORDER_TAGS: Record<Standing, TagProps> = {
     returned: {label: STANDING_NAMES.returned, tone: 'plain'},
 };
 
-export const PAYMENT_TAGS: Record<PaymentStatus, TagProps> = {
+const PAYMENT_TAGS: Record<PaymentStatus, TagProps> = {
     unpaid: {label: 'Unpaid', tone: 'attention'},
     partial: {label: 'Partial payment', tone: 'attention'},
     paid: {label: 'Paid', tone: 'good'},

@@ -54,4 +54,3 @@ export const openResetCode = z.object({
     expiresAt: instant,
     issuedByName: z.string().nullable().describe('Null when it was printed by whoever runs the server'),
 });
-export type OpenResetCode = z.infer<typeof openResetCode>;

@@ -61,7 +61,6 @@ export const paymentPage = pageOf(payment).extend({
     ...searched,
     days: z.array(paymentDay).describe('The whole of each day that is on this page. Empty for a search'),
 });
-export type PaymentPage = z.infer<typeof paymentPage>;
 
 export const due = z.object({
     ...debt,

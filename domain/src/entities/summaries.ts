@@ -15,7 +15,6 @@ export const dashboard = z.object({
     lowStock: z.array(stockRow).describe('The first few'),
     lowStockCount: z.number(),
 });
-export type Dashboard = z.infer<typeof dashboard>;
 
 export const workload = z.object({awaitingDispatch: z.number(), pendingReceipts: z.number()});
 export type Workload = z.infer<typeof workload>;

@@ -9,7 +9,7 @@ import {stockQuery} from './queries';
 /** A row of the register is a whole slip, and an open register is fetched again after each colleague's change. */
 const REGISTER_PAGE_SIZE = 30;
 
-export const vehicleForm = z.object({
+const vehicleForm = z.object({
     vehicleNo: text,
     driverName: text,
     driverPhone: blankable(

@@ -10,7 +10,7 @@ export function isDatedWrite(endpoint: Endpoint): boolean {
     return endpoint.method !== 'GET' && (endpoint.action !== 'public' || endpoint === ENDPOINTS.createCompany);
 }
 
-export type ClockCheck = <Result>(write: () => Promise<Result>) => Promise<Result>;
+type ClockCheck = <Result>(write: () => Promise<Result>) => Promise<Result>;
 
 /** Numbers, ids and dates all come from the clock and are for good, so writes are refused while it is behind. */
 export async function openClockCheck({store, now}: Runtime, log: FastifyBaseLogger): Promise<ClockCheck> {

@@ -155,7 +155,7 @@ export async function execute(runtime: Runtime, name: EndpointName, invocation: 
     return {reply, repeated: false};
 }
 
-export interface RunOptions {
+interface RunOptions {
     /** Who acts. Endpoints that come before sign-in need nobody. */
     actor?: Pick<Member, 'id' | 'companyId'>;
     now?: () => Date;

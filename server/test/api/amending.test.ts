@@ -1,9 +1,10 @@
 import assert from 'node:assert/strict';
 import {randomUUID} from 'node:crypto';
 import {test} from 'node:test';
+import {DAY_MS} from '@feed-erp/domain';
 import {accepted, idsOf, invalidAt, outcomes, refused, together} from '../support/client';
 import {testCompany} from '../support/company';
-import {DAY, testServer} from '../support/server';
+import {testServer} from '../support/server';
 
 // It is 11:30 on 10 March 2027 in the company's zone.
 const server = await testServer();
@@ -64,9 +65,9 @@ test("a delivery day is not in the past in the company's zone, unless it is left
         await invalidAt(co.book([[feed, 1]], {deliverOn}), 'deliverOn');
         await invalidAt(co.amend(order, null, {deliverOn}), 'deliverOn');
     }
-    server.clock.advance(-3 * DAY);
+    server.clock.advance(-3 * DAY_MS);
     const late = await accepted(co.book([[feed, 1]], {deliverOn: '2027-03-07', note: 'Ring first'}));
-    server.clock.advance(3 * DAY);
+    server.clock.advance(3 * DAY_MS);
     await accepted(co.amend(late, [[feed, 2]], {deliverOn: '2027-03-07'}), 200);
     const cleared = await accepted(co.amend(late, null, {deliverOn: null, note: ''}), 200);
     assert.deepEqual([cleared.deliverOn, cleared.note, cleared.total], [null, null, '500.00']);

@@ -3,13 +3,13 @@ import {mkdirSync, writeFileSync} from 'node:fs';
 import {join} from 'node:path';
 import {test} from 'node:test';
 import {brotliCompressSync, gunzipSync} from 'node:zlib';
-import {ENDPOINTS} from '@feed-erp/domain';
+import {DAY_MS, ENDPOINTS} from '@feed-erp/domain';
 import {sql} from 'kysely';
 import {reportBackups} from '../../src/services/backups/status';
 import {scratch} from '../operations/support/command';
 import {accepted, refused} from '../support/client';
 import {newEmail, PASSWORD, testCompany} from '../support/company';
-import {DAY, testServer} from '../support/server';
+import {testServer} from '../support/server';
 import {listen} from '../support/socket';
 import {dump} from '../support/store';
 
@@ -75,7 +75,7 @@ test('backups are overdue after two days, and none are made unless something rep
         [1.9, false],
         [2.1, true],
     ] as const) {
-        const lastAt = new Date(own.clock.now().getTime() - days * DAY);
+        const lastAt = new Date(own.clock.now().getTime() - days * DAY_MS);
         reportBackups(own.store, {lastAt, failed: false});
         assert.deepEqual(await admin.run('getBackupStatus'), {
             ...quiet,

@@ -6,12 +6,9 @@ import {checkBooks} from '../../src/services/audit';
 import {clientOf} from './client';
 import {freshStore} from './store';
 
-export const MINUTE = 60_000;
-export const DAY = 24 * 60 * MINUTE;
-
 /** Stands still until a test moves it. */
-export function stoppedClock(start = '2027-03-10T06:00:00.000Z') {
-    let time = Date.parse(start);
+export function stoppedClock() {
+    let time = Date.parse('2027-03-10T06:00:00.000Z');
     return {
         now: () => new Date(time),
         advance: (milliseconds: number) => (time += milliseconds),

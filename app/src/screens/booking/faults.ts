@@ -15,7 +15,7 @@ import {countLine, lineFor} from '../drafts/pricing';
 import type {Offer} from './useOffer';
 
 /** Why a line cannot be sent as it is, whatever the stock. */
-export interface LineFault {
+interface LineFault {
     message: string;
     /** The line as one tap would put it right. */
     fix?: {label: string; line: DraftLine};

@@ -45,7 +45,7 @@ export const CHANGED_ELSEWHERE: Question = {
 };
 
 /** The figures of the credit warning that the user agreed to, if there was one. */
-export interface CreditConfirmation {
+interface CreditConfirmation {
     expectedOutstanding?: Figure;
     expectedCreditLimit?: Figure;
 }

@@ -13,7 +13,7 @@ import {
 } from '@feed-erp/domain';
 import type {Draft, DraftLine} from '../../services/draft';
 
-export type CountedLine = Omit<DraftLine, 'quantity'> & Goods;
+type CountedLine = Omit<DraftLine, 'quantity'> & Goods;
 
 /** A line for the product as the catalogue has it now. */
 export function lineFor({id, name, unit, bagWeightKg, price}: Product, quantity = ''): DraftLine {

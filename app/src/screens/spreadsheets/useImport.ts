@@ -10,13 +10,13 @@ import {messageOf} from '../../services/api';
 const ENDPOINTS = {customers: 'importCustomers', products: 'importProducts'} as const;
 
 /** A file that the server has read, and what saving it would do. */
-export interface CheckedFile {
+interface CheckedFile {
     name: string;
     result: ImportResult;
     input: {file: string; warehouseId?: string; clientRequestId: string};
 }
 
-export interface Import {
+interface Import {
     checked?: CheckedFile;
     busy: boolean;
     failure?: string;

@@ -10,7 +10,7 @@ import {GUTTER, RADIUS, themedStyles, type Tone} from '../../styles/theme';
 import {dotted} from '../../utils/formats';
 import {describeProduct, stockTags} from './StockRowView';
 
-export function StockHeading({row}: {row: StockRow}): ReactElement {
+function StockHeading({row}: {row: StockRow}): ReactElement {
     const {formats} = useWorkspace();
     const warehouse = useWarehouses().nameOf(row.warehouseId);
     const place = dotted(warehouse, `reorder below ${formats.quantity(row.reorderLevel)}`);

@@ -12,14 +12,14 @@ const FORMAT = 1;
 const MANIFEST = 'feed-erp-backup.json';
 
 /** What a backup holds beside its manifest. The authority may be absent. */
-export const ARCHIVED = [LAYOUT.authorityKey, LAYOUT.authority, LAYOUT.database] as const;
+const ARCHIVED = [LAYOUT.authorityKey, LAYOUT.authority, LAYOUT.database] as const;
 
 const anyManifest = z.looseObject({format: z.number()});
 const manifest = z.object({createdAt: z.iso.datetime(), sha256: z.partialRecord(z.enum(ARCHIVED), z.string())});
 
 const READ_BYTES = 1024 * 1024;
 
-export interface Contents {
+interface Contents {
     createdAt: Date;
     names: string[];
 }

@@ -6,7 +6,7 @@ const STAMP = "yyyy-MM-dd'T'HHmmss'Z'";
 const NAME = /^feed-erp-(.{18})-(\w+)\.tar\.gz$/;
 const TIMING = {zone: 'utc', locale: 'en-US'};
 
-export interface BackupFile {
+interface BackupFile {
     name: string;
     madeAt: DateTime;
 }

@@ -10,7 +10,7 @@ import {PRIVATE_FOLDER} from '../../storage/durableFiles';
 import {writeBackup} from '../backups/backup';
 import {backupName} from '../backups/backupFiles';
 
-export interface Removal {
+interface Removal {
     /** Any member's. */
     email: string;
     /** The company's name, as the operator typed it to confirm. */

@@ -26,7 +26,7 @@ export class RateLimited extends Problem {
 }
 
 /** Counts in the database, so that the limit holds across servers and restarts. */
-export interface StrikeCounter {
+interface StrikeCounter {
     /** The lock to hold between `requireRoom` and `add`. */
     key: string;
     requireRoom(db: Db): Promise<void>;

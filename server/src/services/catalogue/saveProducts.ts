@@ -12,7 +12,7 @@ import {selectProducts} from './productRecords';
 /** A whole product. An id that is stored replaces that product, and any other adds one. */
 export type ProductToSave = ValidInput<'createProduct'> & {id: string};
 
-export interface ProductFault {
+interface ProductFault {
     /** The place in the batch. */
     index: number;
     field: 'sku' | 'unit';

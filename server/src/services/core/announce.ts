@@ -11,7 +11,7 @@ export const AUDIENCES: Record<ChangeType, Action> = {
     'team.changed': 'warehouse.read',
 };
 
-export interface Announcer {
+interface Announcer {
     company: {id: string};
     publish: Publish;
 }

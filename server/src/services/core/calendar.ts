@@ -41,7 +41,7 @@ export function dayOf(local: DateTime): string {
     return local.toFormat('yyyy-MM-dd');
 }
 
-export interface Day<Item> {
+interface Day<Item> {
     day: string;
     range: IdRange;
     items: Item[];

@@ -6,7 +6,7 @@ import type {Call} from '../../core/call';
 import {measureOrders} from './filter';
 import {goodsSentWithin, registerOf} from './register';
 
-export interface TodaysTrade {
+interface TodaysTrade {
     ordersToday: number;
     bookedToday: Figure;
     dispatchedTodayKg: Figure;

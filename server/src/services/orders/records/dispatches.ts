@@ -10,8 +10,8 @@ import {type Call, type Query, requireInCompany} from '../../core/call';
 import {firstWithin, groupBy} from '../../core/lists';
 import {findOrder, ordersWithIds} from './orders';
 
-export type DispatchRow = Tables['dispatches'] & {byName: string; undoneByName: string | null};
-export type CountedRow = DispatchRow & {lineCount: bigint};
+type DispatchRow = Tables['dispatches'] & {byName: string; undoneByName: string | null};
+type CountedRow = DispatchRow & {lineCount: bigint};
 
 /** How many lines a page of the register, or an order's dispatches, may run to. */
 const LINE_ROOM = 1_000;
@@ -90,7 +90,7 @@ const selectLines = prepared((db, {ids}: Given<{ids: string}>) =>
         .orderBy('sent.id'),
 );
 
-export function newestFirst(a: {id: string}, b: {id: string}): number {
+function newestFirst(a: {id: string}, b: {id: string}): number {
     return a.id < b.id ? 1 : -1;
 }
 

@@ -13,7 +13,7 @@ export interface Column<Field> {
     group?: Field;
 }
 
-export interface Header<Field> {
+interface Header<Field> {
     columns: Column<Field>[];
     /** How many of the sheet's rows it and the titles above it take. */
     height: number;
