@@ -70,6 +70,13 @@ describe('two products of one name are told apart', () => {
         see(`${FINE}: 5 bags`, `${COARSE}: 2 bags`);
     });
 
+    test('when the remainder of an order is closed', async () => {
+        await company.dispatch(await bookedOrder(...both()), [[fine, 1]]);
+        await launchAs(company.admin);
+        await tap(/^Orders/, /^Lake Dairy/, 'Close remainder');
+        see(`${FINE}: 4 bags released`, `${COARSE}: 2 bags released`);
+    });
+
     test("by their bags, in an order's timeline", async () => {
         const small = await company.addProduct(9, {name: 'Calf Starter', bagWeightKg: 10});
         const order = await bookedOrder([starter, 5], [small, 2]);

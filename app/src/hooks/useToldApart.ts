@@ -19,8 +19,10 @@ export function useToldApart(): TellApart {
     const catalogue = useAll('listProducts', {}).data;
     return useMemo((): TellApart => {
         const skus = skusOfNamesakes(catalogue ?? []);
-        const named = (line: Named): Named =>
-            skus.has(line.productId) ? withProductNote({...line, sku: skus.get(line.productId)}) : line;
+        const named = (line: Named): Named => {
+            const sku = skus.get(line.productId);
+            return sku ? {...line, productName: withProductNote({...line, sku}).productName} : line;
+        };
         return record => ({...record, lines: toldApart(record.lines.map(named))});
     }, [catalogue]);
 }

@@ -1,4 +1,4 @@
-import {bookedLineOf, isPositive, type OrderDetail, type Totals} from '@feed-erp/domain';
+import {bookedLineOf, isPositive, type OrderDetail, toldApart, type Totals} from '@feed-erp/domain';
 import type {Fact} from '../../components/Layout';
 import type {Draft} from '../../services/draft';
 import type {Formats} from '../../utils/formats';
@@ -6,16 +6,18 @@ import {countLine} from '../drafts/pricing';
 
 /** A fact for each line whose quantity differs from the order's. */
 export function lineDifferences(order: OrderDetail, {lines}: Draft, {measure, quantity}: Formats): Fact[] {
-    const changed = lines.map(countLine).flatMap(line => {
+    const kept = lines.map(countLine).map(line => {
         const before = bookedLineOf(order, line.productId)?.quantity;
         const after = measure(line.quantity, line.unit);
         const value = before && isPositive(before) ? `${quantity(before)} to ${after}` : `${after} added`;
-        return before === line.quantity ? [] : {label: line.productName, value};
+        return {...line, value: before !== line.quantity && value};
     });
     const removed = order.lines
         .filter(booked => isPositive(booked.quantity) && !lines.some(line => line.productId === booked.productId))
-        .map(booked => ({label: booked.productName, value: `${measure(booked.quantity, booked.unit)} removed`}));
-    return [...changed, ...removed];
+        .map(booked => ({...booked, value: `${measure(booked.quantity, booked.unit)} removed`}));
+    return toldApart([...kept, ...removed]).flatMap(({productName, value}) =>
+        value ? {label: productName, value} : [],
+    );
 }
 
 /** All that the draft would change on the order, as before and after. */

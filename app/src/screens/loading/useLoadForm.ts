@@ -51,6 +51,7 @@ export function useLoadForm(props: LoadProps): LoadForm {
     const ask = useAsk();
     const tellApart = useToldApart();
     const {chosen} = props;
+    // The same for the same orders, whatever their turn is on another day.
     const subject = [...props.orderIds].sort().join();
     const stock = useOnHand();
     const {queue, onHand} = useBeforeWrite({queue: props.queue, onHand: stock.onHand}, 'createLoad', subject);

@@ -2,6 +2,7 @@ import {closedTotals, type Figure, isClosable, isPositive, type OrderDetail, rem
 import type {ReactElement} from 'react';
 import {Facts} from '../../components/Layout';
 import {Text} from '../../components/Text';
+import {useToldApart} from '../../hooks/useToldApart';
 import {useWorkspace} from '../../hooks/useWorkspace';
 import type {RouteProps} from '../../navigation/routes';
 import {EndOrderForm} from './EndOrderForm';
@@ -12,6 +13,7 @@ function closedTotal(order: OrderDetail): Figure {
 
 export function CloseOrderScreen({route: {params}}: RouteProps<'CloseOrder'>): ReactElement {
     const {money, measure} = useWorkspace().formats;
+    const tellApart = useToldApart();
     return (
         <EndOrderForm
             id={params.id}
@@ -25,7 +27,7 @@ export function CloseOrderScreen({route: {params}}: RouteProps<'CloseOrder'>): R
                     <Text>What has not gone out becomes available again and is not billed. This cannot be undone.</Text>
                     <Facts
                         facts={[
-                            ...order.lines.map(
+                            ...tellApart(order).lines.map(
                                 line =>
                                     isPositive(remainingOf(line)) && {
                                         label: line.productName,

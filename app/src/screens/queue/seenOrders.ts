@@ -3,7 +3,7 @@ import {createStore, type StoreApi} from 'zustand';
 import type {StorageArea} from '../../services/memberStorage';
 
 /** By order, a revision. */
-export type Revisions = Partial<Record<string, number>>;
+type Revisions = Partial<Record<string, number>>;
 export type News = 'New' | 'Changed';
 
 /** The revision of each open order that the member has seen. It is missing until the first copy of the queue. */
