@@ -7,6 +7,7 @@ import {runDdl} from './ddl';
 const ROWS_AT_ONCE = 1_000;
 
 const COLUMNS = `
+alter table orders add column goodsChecksum bigint;
 alter table payments add column referenceDigits text not null default '';
 alter table receipts add column referenceDigits text not null default '';
 alter table receipts add column supplierKey text not null default '';

@@ -1,11 +1,12 @@
 import type {Migration} from '../db/migrate';
 import {runDdl} from './ddl';
 
-// A company's orders are its warehouses'. The last column lets a search of a member's own stay in the index.
+// A company's orders are its warehouses'. The last two columns let a search of a member's own, and the look for
+// duplicates, stay in the index.
 const ORDERS = `
 drop index ordersByCompany;
 drop index ordersByCustomer;
-create index ordersByCustomer on orders (customerId, status, owing, id, warehouseId, salesMemberId);
+create index ordersByCustomer on orders (customerId, status, owing, id, warehouseId, salesMemberId, goodsChecksum);
 `;
 
 // A customer's dispatches are found through their orders, and a vehicle or a driver along the register's own index.

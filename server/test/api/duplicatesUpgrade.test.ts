@@ -1,9 +1,10 @@
+import {randomUUID} from 'node:crypto';
 import {test} from 'node:test';
 import {accepted, askedAbout, CHECKED} from '../support/client';
 import {releasedStore, upgraded} from '../support/releases';
 
 for (const release of ['0.1.0', '0.2.0']) {
-    test(`the payments, receipts and customers of ${release} are found as duplicates`, async t => {
+    test(`the orders, payments, receipts and customers of ${release} are found as duplicates`, async t => {
         const store = await releasedStore(release);
         const {db} = store;
         const rewriteOne = async (table, fields) => {
@@ -27,7 +28,7 @@ for (const release of ['0.1.0', '0.2.0']) {
         }));
         await db.insertInto('customers').values(copies).execute();
 
-        const {admin, close} = await upgraded(store);
+        const {admin, clock, close} = await upgraded(store);
         t.after(close);
         const enter = (name, fields) => admin.send(name, {...fields, ...CHECKED});
         const lines = [{productId: (await admin.all('listProducts'))[0]!.id, expectedQty: 1}];
@@ -41,5 +42,9 @@ for (const release of ['0.1.0', '0.2.0']) {
         await askedAbout(enter('createCustomer', {name: 'Lake Dairy', locality: 'Lakeside'}), customer);
         await askedAbout(enter('createCustomer', {name: 'Dealer 999', locality: 'Lakeside'}), copies.at(-1));
         await accepted(enter('createCustomer', {name: 'Another'}));
+
+        const order = await admin.run('getOrder', {id: (await admin.all('listOrders', {status: 'booked'}))[0]!.id});
+        clock.set(order.createdAt);
+        await askedAbout(enter('bookOrder', {...order, clientRequestId: randomUUID()}), order);
     });
 }

@@ -20,6 +20,8 @@ export interface OrderTables {
         orderedKg: Hundredths;
         remainingBags: Hundredths;
         remainingKg: Hundredths;
+        /** Null until its goods change, on an order from 0.2.0 or earlier. */
+        goodsChecksum: bigint | null;
         clientRequestId: string;
         createdAt: Instant;
         cancelReason: string | null;

@@ -1,5 +1,6 @@
 import {formatMoney, ORDER_STATUSES, type ValidInput} from '@feed-erp/domain';
 import {sql} from 'kysely';
+import {goodsChecksumOf} from '../../../db/matchKeys';
 import {type Given, prepared} from '../../../db/prepared';
 import type {Call} from '../../core/call';
 import {
@@ -15,10 +16,12 @@ import {findOrderWithLines} from '../records/orders';
 
 const RECENT_DAYS = 2;
 const NOT_CANCELLED = ORDER_STATUSES.filter(status => status !== 'cancelled').map(status => sql.lit(status));
-const LINES = sql`"orderLines" where "orderId" = orders.id and removed = 0 and quantity > 0`;
+const LINES = sql`"orderLines" where "orderId" = orders.id and quantity > 0`;
+
+type Sought = Given<{customerId: string; since: string; checksum: bigint; goods: string; count: number}>;
 
 // Naming every status and both values of `owing` makes the recent orders six short ranges of the customer's index.
-const selectAlike = prepared((db, given: Given<{customerId: string; since: string; goods: string; count: number}>) =>
+const selectAlike = prepared((db, given: Sought) =>
     db
         .selectFrom('orders')
         .select('id')
@@ -26,6 +29,8 @@ const selectAlike = prepared((db, given: Given<{customerId: string; since: strin
         .where('status', 'in', NOT_CANCELLED)
         .where(sql<boolean>`owing in (0, 1)`)
         .where('id', '>', given.since)
+        // The index holds the checksum, so that a busy customer's lines need not all be read.
+        .where(sql<boolean>`("goodsChecksum" = ${given.checksum} or "goodsChecksum" is null)`)
         .where(isExactly(LINES, sql`"productId" || ' ' || quantity`, given.goods, given.count))
         .$call(newestFirst),
 );
@@ -48,6 +53,7 @@ export function refuseDuplicateOrders(
             selectAlike(call.db, {
                 customerId,
                 since: idsSince(call, RECENT_DAYS),
+                checksum: goodsChecksumOf(lines),
                 goods: goodsSet(lines),
                 count: lines.length,
             }),

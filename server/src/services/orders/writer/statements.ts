@@ -1,4 +1,5 @@
 import {isPositive, type Order, type OrderLine} from '@feed-erp/domain';
+import {goodsChecksumOf} from '../../../db/matchKeys';
 import {type ById, type Given, prepared, preparedInsert} from '../../../db/prepared';
 import type {Db} from '../../../db/store';
 import type {Hundredths, Tables} from '../../../db/tables';
@@ -20,7 +21,8 @@ type FixedColumns =
     'id' | 'companyId' | 'year' | 'serial' | 'customerId' | 'salesMemberId' | 'clientRequestId' | 'createdAt';
 type ChangeableColumns = Omit<Tables['orders'], FixedColumns>;
 
-export function changeableColumns(order: Order): ChangeableColumns {
+/** Money changes an order without reading its lines, which leaves their checksum as it is. */
+export function changeableColumns(order: Order & {lines?: OrderLine[]}): ChangeableColumns {
     return {
         warehouseId: order.warehouseId,
         status: order.status,
@@ -39,6 +41,7 @@ export function changeableColumns(order: Order): ChangeableColumns {
         orderedKg: toHundredths(order.orderedKg),
         remainingBags: toHundredths(order.remainingBags),
         remainingKg: toHundredths(order.remainingKg),
+        goodsChecksum: order.lines ? goodsChecksumOf(order.lines) : null,
     };
 }
 
