@@ -1,4 +1,4 @@
-import {type RawBuilder, sql} from 'kysely';
+import {sql} from 'kysely';
 import {allHold, anyHolds, type Condition, type Direction, rowByRow, rowLimit, unindexed} from '../../db/fragments';
 import type {Call} from './call';
 
@@ -8,7 +8,6 @@ export const NEAREST_ROWS = 5_000;
 /** Records in the order of their ids, which is that of time. */
 export interface History {
     table: 'orders' | 'dispatches' | 'payments';
-    join?: RawBuilder<unknown>;
     /** Keeps it to one company's records, by an index. */
     owner: Condition;
     conditions: Condition[];
@@ -17,9 +16,12 @@ export interface History {
     short?: boolean;
 }
 
+/** A condition with an index of its own. One on another table is written one way to look up, and another to test a row. */
+export type Match = Condition | {lookUp: Condition; test: Condition};
+
 /** What typed text may mean, such as a customer or a number. A record that meets any of `matches` is found. */
 export interface Search {
-    matches: Condition[];
+    matches: Match[];
     correctedFrom?: string;
 }
 
@@ -27,17 +29,20 @@ export function narrowed<List extends History>(history: List, condition: Conditi
     return {...history, conditions: [...history.conditions, condition]};
 }
 
-function follows({table, direction}: History, id: string | undefined): Condition {
-    return id ? sql`${sql.ref(`${table}.id`)} ${sql.raw(direction === 'asc' ? '>' : '<')} ${id}` : sql`true`;
+export function meetsAny(matches: Match[]): Condition {
+    return rowByRow(anyHolds(matches.map(match => ('test' in match ? match.test : match))));
+}
+
+function follows({direction}: History, id: string | undefined): Condition {
+    return id ? sql`id ${sql.raw(direction === 'asc' ? '>' : '<')} ${id}` : sql`true`;
 }
 
 async function readIds({db, store}: Call, history: History, limit: number): Promise<string[]> {
-    const {table, join = sql``, owner, conditions, direction, short} = history;
-    const id = `${table}.id`;
+    const {table, owner, conditions, direction, short} = history;
     // Shown that the order is the key's, SQLite leaves each range of an index early, but PostgreSQL might walk the table.
-    const order = short && store.engine === 'postgres' ? unindexed(id) : sql.ref(id);
+    const order = short && store.engine === 'postgres' ? unindexed('id') : sql.ref('id');
     const {rows} = await sql<{id: string}>`
-        select ${sql.ref(id)} from ${sql.table(table)} ${join} where ${allHold([owner, ...conditions])}
+        select id from ${sql.table(table)} where ${allHold([owner, ...conditions])}
         order by ${order} ${sql.raw(direction)} limit ${rowLimit(limit)}`.execute(db);
     return rows.map(row => row.id);
 }
@@ -53,7 +58,7 @@ export function firstIds(call: Call, history: History, limit: number, afterId?: 
 export async function firstMatching(
     call: Call,
     history: History,
-    matches: Condition[],
+    matches: Match[],
     limit: number,
     afterId?: string,
 ): Promise<string[]> {
@@ -62,7 +67,7 @@ export async function firstMatching(
     }
     const {table, direction, owner, short} = history;
     const rest = narrowed(history, follows(history, afterId));
-    const matching = narrowed(rest, rowByRow(anyHolds(matches)));
+    const matching = narrowed(rest, meetsAny(matches));
     const ahead = call.db.selectFrom(table).select('id').where(follows(history, afterId)).orderBy('id', direction);
     const edge = !short && (await ahead.limit(rowLimit(1)).offset(rowLimit(NEAREST_ROWS)).executeTakeFirst());
     if (!edge) {
@@ -74,7 +79,8 @@ export async function firstMatching(
         return found;
     }
     for (const match of matches) {
-        found.push(...(await readIds(call, {...narrowed(rest, match), owner: rowByRow(owner), short: true}, limit)));
+        const indexed = narrowed(rest, 'lookUp' in match ? match.lookUp : match);
+        found.push(...(await readIds(call, {...indexed, owner: rowByRow(owner), short: true}, limit)));
     }
     const sorted = [...new Set(found)].sort();
     return (direction === 'asc' ? sorted : sorted.reverse()).slice(0, limit);

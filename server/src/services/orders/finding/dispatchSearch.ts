@@ -2,7 +2,7 @@ import {matcherAsTyped, PHONE_MIN_DIGITS, readNumberSearch, searchKey, vehicleKe
 import {sql} from 'kysely';
 import {among, anyHolds, type Condition, oneOf} from '../../../db/fragments';
 import type {Call} from '../../core/call';
-import type {Search} from '../../core/finding';
+import type {Match, Search} from '../../core/finding';
 import {searchCustomers} from '../../directory/search';
 import {idsWithSerial, numberedIn} from './numbers';
 
@@ -40,7 +40,13 @@ async function asNumber(call: Call, typed: string): Promise<Condition[]> {
     ];
 }
 
-/** Its conditions are on a dispatch and its order. */
+function toCustomers(customerIds: string[]): Match[] {
+    return among('customerId', customerIds).map(theirs => ({
+        lookUp: sql`"orderId" in (select id from orders where ${theirs})`,
+        test: sql`(select ${theirs} from orders where orders.id = dispatches."orderId")`,
+    }));
+}
+
 export async function searchDispatches(call: Call, warehouseIds: string[], typed: string): Promise<Search> {
     const asTyped = [...(await asVehicleOrDriver(call, warehouseIds, typed)), ...(await asNumber(call, typed))];
     const customers = mayBePerson(typed) && (await searchCustomers(call, typed));
@@ -48,7 +54,7 @@ export async function searchDispatches(call: Call, warehouseIds: string[], typed
         return {matches: asTyped};
     }
     return {
-        matches: [...asTyped, ...among('orders.customerId', customers.ids)],
+        matches: [...asTyped, ...toCustomers(customers.ids)],
         correctedFrom: customers.correctedFrom,
     };
 }

@@ -28,7 +28,7 @@ export function ordersWhere(filter: OrderFilter): History {
             ...(booked ? [madeWithin('orders', booked)] : []),
         ],
         direction,
-        short: statuses.every(isOpen) || Boolean(customerId && unpaid),
+        short: statuses.every(isOpen) || Boolean(unpaid && (customerId || direction === 'asc')),
     };
 }
 

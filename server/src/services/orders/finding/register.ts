@@ -1,17 +1,15 @@
 import {type DayTotal, type Goods, standingDispatches, totalWeight, weigh} from '@feed-erp/domain';
 import {sql} from 'kysely';
-import {allHold, anyHolds, oneOf, rowByRow} from '../../../db/fragments';
+import {allHold, oneOf} from '../../../db/fragments';
 import type {Tables} from '../../../db/tables';
 import {toFigure, toFigureOrNull} from '../../../db/values';
 import {warehouseIdsFor} from '../../catalogue/warehouses';
 import {byDay, type IdRange, madeWithin} from '../../core/calendar';
 import type {Call, Query} from '../../core/call';
-import {firstIds, firstMatching, type History, narrowed} from '../../core/finding';
+import {firstIds, firstMatching, type History, meetsAny, narrowed} from '../../core/finding';
 import {readIdCursor} from '../../core/paging';
 import {dispatchRows, fitting, toDispatches} from '../records/dispatches';
 import {searchDispatches} from './dispatchSearch';
-
-const WITH_ORDERS = sql`join orders on orders.id = dispatches."orderId"`;
 
 export function registerOf(warehouseIds: string[]): History {
     const owner = sql<boolean>`dispatches."warehouseId" in ${oneOf(warehouseIds)}`;
@@ -20,9 +18,9 @@ export function registerOf(warehouseIds: string[]): History {
 
 /** All that left within `range` and was not undone. */
 export async function goodsSentWithin({db}: Call, register: History, range: IdRange): Promise<Goods[]> {
-    const {join = sql``, owner, conditions} = register;
+    const {owner, conditions} = register;
     const {rows} = await sql<Pick<Tables['orderLines'], keyof Goods>>`
-        select sent.quantity, line.unit, line."bagWeightKg" from dispatches ${join}
+        select sent.quantity, line.unit, line."bagWeightKg" from dispatches
         join "dispatchLines" sent on sent."dispatchId" = dispatches.id
         join "orderLines" line on line."orderId" = sent."orderId" and line.id = sent."orderLineId"
         where ${allHold([owner, madeWithin('dispatches', range), ...conditions])} and "undoneAt" is null`.execute(db);
@@ -37,14 +35,14 @@ export const listDispatches: Query<'listDispatches'> = async (call, {warehouseId
     const warehouseIds = await warehouseIdsFor(call, warehouseId);
     const before = readIdCursor(cursor);
     const search = q ? await searchDispatches(call, warehouseIds, q) : undefined;
-    const register = {...registerOf(warehouseIds), join: search && WITH_ORDERS};
+    const register = registerOf(warehouseIds);
     const ids = await (search
         ? firstMatching(call, register, search.matches, limit + 1, before)
         : firstIds(call, register, limit + 1, before));
     const items = await toDispatches(call, fitting(await dispatchRows(call, ids.slice(0, limit))));
     const nextCursor = ids.length > items.length ? (items.at(-1)?.id ?? null) : null;
 
-    const found = search ? narrowed(register, rowByRow(anyHolds(search.matches))) : register;
+    const found = search ? narrowed(register, meetsAny(search.matches)) : register;
     const days: DayTotal[] = [];
     for (const {day, range, items: dispatches} of byDay(call, items)) {
         // Only the first and last days can run on to another page.

@@ -1,8 +1,8 @@
 import {matchNumber, type NumberSearch, readNumberSearch} from '@feed-erp/domain';
 import {sql} from 'kysely';
-import {among, anyHolds, type Condition, rowByRow} from '../../../db/fragments';
+import {among, type Condition} from '../../../db/fragments';
 import type {Call} from '../../core/call';
-import {firstIds, firstMatching, type History, narrowed} from '../../core/finding';
+import {firstIds, firstMatching, type History, meetsAny, narrowed} from '../../core/finding';
 import {findOrder} from '../records/orders';
 import {idsWithSerial, numberedIn} from './numbers';
 
@@ -32,14 +32,14 @@ export function inTurn(call: Call, orders: OrderList, test: Condition = sql`true
 }
 
 function byIndex(call: Call, orders: OrderList, matches: Condition[]): Finder {
-    const listed = orders.memberId ? narrowed(orders, rowByRow(anyHolds(ownedBy(orders.memberId)))) : orders;
+    const listed = orders.memberId ? narrowed(orders, meetsAny(ownedBy(orders.memberId))) : orders;
     return (...page) => firstMatching(call, listed, matches, ...page);
 }
 
 function byCustomer(call: Call, orders: OrderList, customerIds: string[]): Finder {
     const matches = among('customerId', customerIds);
     return orders.memberId && customerIds.length > MANY_CUSTOMERS
-        ? inTurn(call, orders, rowByRow(anyHolds(matches)))
+        ? inTurn(call, orders, meetsAny(matches))
         : byIndex(call, orders, matches);
 }
 
