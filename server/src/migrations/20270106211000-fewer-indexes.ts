@@ -9,10 +9,9 @@ drop index ordersByCustomer;
 create index ordersByCustomer on orders (customerId, status, owing, id, warehouseId, salesMemberId, goodsChecksum);
 `;
 
-// A customer's dispatches are found through their orders, and a vehicle or a driver along the register's own index.
+// A customer's dispatches are found through their orders.
 const DISPATCHES = `
 drop index dispatchesByCustomer;
-drop index dispatchesByVehicle;
 drop index dispatchesByWarehouse;
 alter table dispatches drop column customerId;
 create index dispatchesByWarehouse on dispatches (warehouseId, id, vehicleKey, driverName);
@@ -36,5 +35,9 @@ export const dropIndexes: Migration = async (db, engine, progress) => {
     progress('Indexing orders');
     await runDdl(db, engine, ORDERS);
     progress('Indexing vehicles and drivers');
+    // SQLite, where each index is a page in every commit, is quick enough along the register's own. PostgreSQL is not.
+    if (engine === 'sqlite') {
+        await runDdl(db, engine, 'drop index dispatchesByVehicle');
+    }
     await runDdl(db, engine, DISPATCHES);
 };

@@ -16,17 +16,21 @@ function mayBePerson(typed: string): boolean {
 }
 
 async function asVehicleOrDriver({db}: Call, warehouseIds: string[], typed: string): Promise<Condition[]> {
-    const known = db.selectFrom('vehicles').distinct().where('warehouseId', 'in', oneOf(warehouseIds));
-    const [part, isTyped] = [vehicleKey(typed), matcherAsTyped(typed)];
-    const vehicles = await known
-        .select('key')
-        .where(sql<boolean>`replace(key, ${part}, '') <> key`)
+    const known = await db
+        .selectFrom('vehicles')
+        .select(['key', 'driverName'])
+        .distinct()
+        .where('warehouseId', 'in', oneOf(warehouseIds))
         .execute();
-    const drivers = mayBePerson(typed) ? await known.select('driverName').execute() : [];
-    const keys = vehicles.map(({key}) => key).filter(key => !FEW_DIGITS.test(part) || key.endsWith(part));
-    const names = drivers.map(({driverName}) => driverName).filter(name => isTyped(searchKey(name)));
-    const either = [...among('vehicleKey', keys), ...among('driverName', names)];
-    return either.length > 0 ? [sql`dispatches."warehouseId" in ${oneOf(warehouseIds)} and ${anyHolds(either)}`] : [];
+    const [part, isTyped] = [vehicleKey(typed), matcherAsTyped(typed)];
+    const vehicles = known.filter(({key}) => part && (FEW_DIGITS.test(part) ? key.endsWith(part) : key.includes(part)));
+    const drivers = mayBePerson(typed) ? known.filter(({driverName}) => isTyped(searchKey(driverName))) : [];
+    const keysOf = (rows: typeof known): string[] => [...new Set(rows.map(({key}) => key))];
+    const names = drivers.map(({driverName}) => driverName);
+    const either = [...among('vehicleKey', keysOf(vehicles)), ...among('driverName', names)];
+    const indexed = sql`dispatches."warehouseId" in ${oneOf(warehouseIds)}
+        and "vehicleKey" in ${oneOf(keysOf([...vehicles, ...drivers]))}`;
+    return either.length > 0 ? [sql`${indexed} and ${anyHolds(either)}`] : [];
 }
 
 async function asNumber(call: Call, typed: string): Promise<Condition[]> {
