@@ -70,6 +70,14 @@ export class Hub {
         }
     }
 
+    /** Sends at once, behind the events that were being kept, so that a writer never waits for others' writes. */
+    reply({socket, link}: Listener, message: string | Buffer): void {
+        send(socket, message);
+        if (link && this.corked.delete(link)) {
+            link.uncork();
+        }
+    }
+
     drop(socket: WebSocket, error: unknown): void {
         const status = error instanceof Problem ? error.status : 500;
         if (status >= 500) {

@@ -79,7 +79,7 @@ export function routeSocket(app: FastifyInstance, runtime: Runtime, gateway: Gat
         }
         const listener = hub.join(socket, request.socket, caller);
         keepAlive(socket, () => hub.checkClock(listener));
-        const answer = answerRequests(gateway, socket, request);
+        const answer = answerRequests(gateway, request, hub, listener);
         socket.on('message', next => answer(parsed(next)).catch(error => hub.drop(socket, error)));
     }
 

@@ -2,13 +2,12 @@ import {gzipSync} from 'node:zlib';
 import {type Endpoint, type EndpointName, ENDPOINTS, LIMITS, type ReplyMessage} from '@feed-erp/domain';
 import type {FastifyRequest} from 'fastify';
 import createRouter from 'find-my-way';
-import type {WebSocket} from 'ws';
 import {z} from 'zod';
 import {addressOf, bodyLimitOf} from '../http/admission';
 import {COMPRESSION} from '../http/compression';
 import {noSuchRoute, reportError, tooLarge} from '../http/errors';
 import type {Answer, Gateway} from '../http/gateway';
-import {send} from '../http/hub';
+import type {Hub, Listener} from '../http/hub';
 
 const POLICY_VIOLATION = 1008;
 /** A phone has one or two writes under way. */
@@ -63,8 +62,9 @@ async function answer(
  */
 export function answerRequests(
     gateway: Gateway,
-    socket: WebSocket,
     opening: FastifyRequest,
+    hub: Hub,
+    listener: Listener,
 ): (message: unknown) => Promise<void> {
     let unanswered = 0;
     return async message => {
@@ -73,7 +73,7 @@ export function answerRequests(
             return;
         }
         if (unanswered >= MOST_UNANSWERED) {
-            return socket.close(POLICY_VIOLATION);
+            return listener.socket.close(POLICY_VIOLATION);
         }
         const {id, gzip} = request;
         unanswered += 1;
@@ -81,6 +81,7 @@ export function answerRequests(
         unanswered -= 1;
         const reply: ReplyMessage = {type: 'reply', id, status, body};
         const text = JSON.stringify(reply);
-        send(socket, gzip && text.length > COMPRESSION.threshold ? gzipSync(text, COMPRESSION.zlibOptions) : text);
+        const packed = gzip && text.length > COMPRESSION.threshold;
+        hub.reply(listener, packed ? gzipSync(text, COMPRESSION.zlibOptions) : text);
     };
 }
