@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react';
+import {memo, type ReactElement} from 'react';
 import {View} from 'react-native';
 import {GUTTER, themedStyles, useColors} from '../styles/theme';
 import {Glyph} from './Glyph';
@@ -22,30 +22,38 @@ interface Props<Value extends string> {
     onChange(value: NoInfer<Value>): void;
 }
 
+type ChipProps<Value extends string> = Choice<Value> & Pick<Props<Value>, 'wrap' | 'onChange'> & {chosen: boolean};
+
+function Chip<Value extends string>({value, label, chosen, wrap, onChange}: ChipProps<Value>): ReactElement {
+    const styles = useStyles();
+    const {primary} = useColors();
+    return (
+        <Tappable
+            role="radio"
+            aria-checked={chosen}
+            label={label}
+            style={[styles.target, wrap && styles.within]}
+            onPress={() => onChange(value)}>
+            <View style={[styles.chip, chosen && styles.chosen]}>
+                {chosen && <Glyph name="check" size={18} color={primary} />}
+                <Text kind="label" color={chosen ? 'primary' : undefined} style={styles.label}>
+                    {label}
+                </Text>
+            </View>
+        </Tappable>
+    );
+}
+
+// The queue can have a hundred towns, of which a load changes a few.
+const KeptChip = memo(Chip) as typeof Chip;
+
 /** One of a few, each a single tap away. */
 export function Choices<Value extends string>(props: Props<Value>): ReactElement {
     const {label, choices, value, flush, wrap, onChange} = props;
     const styles = useStyles();
-    const {primary} = useColors();
-    const chips = choices.map(choice => {
-        const chosen = choice.value === value;
-        return (
-            <Tappable
-                key={choice.value}
-                role="radio"
-                aria-checked={chosen}
-                label={choice.label}
-                style={[styles.target, wrap && styles.within]}
-                onPress={() => onChange(choice.value)}>
-                <View style={[styles.chip, chosen && styles.chosen]}>
-                    {chosen && <Glyph name="check" size={18} color={primary} />}
-                    <Text kind="label" color={chosen ? 'primary' : undefined} style={styles.label}>
-                        {choice.label}
-                    </Text>
-                </View>
-            </Tappable>
-        );
-    });
+    const chips = choices.map(choice => (
+        <KeptChip key={choice.value} {...choice} chosen={choice.value === value} wrap={wrap} onChange={onChange} />
+    ));
     return (
         <View role="radiogroup" aria-label={label} style={[flush && styles.flush, wrap && [styles.line, styles.wrap]]}>
             {wrap ? (

@@ -1,11 +1,12 @@
 import {exceeds, isPositive, productNote, subtract} from '@feed-erp/domain';
-import type {ReactElement} from 'react';
+import {memo, type ReactElement} from 'react';
 import {Button} from '../../components/Button';
 import {Notice} from '../../components/Notice';
 import {QuantityField} from '../../containers/QuantityField';
 import {Text} from '../../components/Text';
 import {useWorkspace} from '../../hooks/useWorkspace';
 import {dotted} from '../../utils/formats';
+import {sameProps} from '../../utils/sameProps';
 import type {PlannedLine} from './load';
 
 interface Props {
@@ -14,7 +15,7 @@ interface Props {
     orderNumber?: string;
 }
 
-export function DispatchLine({planned, orderNumber}: Props): ReactElement {
+export const DispatchLine = memo(({planned, orderNumber}: Props): ReactElement => {
     const {quantity, measure} = useWorkspace().formats;
     const {line, field, remaining, onHand, canGo} = planned;
     const {productName, unit} = line;
@@ -55,4 +56,4 @@ export function DispatchLine({planned, orderNumber}: Props): ReactElement {
             }}
         </QuantityField>
     );
-}
+}, sameProps);

@@ -8,6 +8,7 @@ import {SearchBox} from '../../components/SearchBox';
 import {ItemList} from '../../containers/ItemList';
 import {Screen} from '../../containers/Screen';
 import {WarehouseChoices} from '../../containers/WarehouseChoices';
+import {useLatest} from '../../hooks/useLatest';
 import {useOpenOrders} from '../../hooks/useOpenOrders';
 import {useToldApart} from '../../hooks/useToldApart';
 import {useWorkspace} from '../../hooks/useWorkspace';
@@ -92,6 +93,7 @@ export function DispatchQueueScreen(): ReactElement {
     const shown = town ? found?.filter(order => townOf(order) === town) : found;
 
     const {ticked, tick, clear} = useTicks(queue);
+    const ticking = useLatest(ticked.length > 0);
     const loadFrom = ticked[0]?.warehouseId;
     // Read ahead, so that the sheet opens with them.
     useVehicles(loadFrom ?? shown?.[0]?.warehouseId);
@@ -154,7 +156,7 @@ export function DispatchQueueScreen(): ReactElement {
                             now={now}
                             ticked={ticked.includes(order)}
                             tickable={fits && !pending.has(id)}
-                            ticking={ticked.length > 0}
+                            ticking={ticking}
                             unconfirmed={pending.get(id)?.status === 'unconfirmed'}
                             onTick={tick}
                         />

@@ -1,11 +1,12 @@
 import {type OrderDetail, weigh} from '@feed-erp/domain';
-import {memo, type ReactElement} from 'react';
+import {memo, type ReactElement, type RefObject} from 'react';
 import {IconButton} from '../../components/Button';
 import {Row} from '../../components/Row';
 import {useWorkspace} from '../../hooks/useWorkspace';
 import {useAppNavigation} from '../../navigation/routes';
 import {dotted} from '../../utils/formats';
 import {cargoFigures, listGoods} from '../../utils/goods';
+import {sameProps} from '../../utils/sameProps';
 import {describeChanges} from '../orders/OrderChanges';
 import {useChangedSince, useMarkSeen, useNewsOf} from './OrderNews';
 import type {QueuedOrder} from './queue';
@@ -17,8 +18,8 @@ interface Props {
     ticked: boolean;
     /** It can join the orders that are ticked. */
     tickable: boolean;
-    /** While a load is being put together, the whole row is its checkbox. */
-    ticking: boolean;
+    /** While a load is being put together, the whole row is its checkbox. It looks the same, so this redraws none. */
+    ticking: RefObject<boolean>;
     /** A dispatch of it has had no reply. */
     unconfirmed: boolean;
     onTick(order: OrderDetail, ticked: boolean): void;
@@ -34,7 +35,7 @@ export const QueueRow = memo(({order, now, ticked, tickable, ticking, unconfirme
     const disabled = !ticked && !tickable;
 
     function open(): void {
-        if (ticking && !disabled) {
+        if (ticking.current && !disabled) {
             onTick(order, !ticked);
         } else {
             navigation.navigate('DispatchSheet', {orderId: id, warehouseId});
@@ -64,4 +65,4 @@ export const QueueRow = memo(({order, now, ticked, tickable, ticking, unconfirme
             onPress={open}
         />
     );
-});
+}, sameProps);
