@@ -13,7 +13,7 @@ const TRY_AGAIN_LATER = 1013;
 /** The reply to a full load, or thousands of events. A client this far behind does better to reconnect and refetch. */
 const MOST_UNSENT_BYTES = 512 * 1024;
 
-interface Listener {
+export interface Listener {
     readonly socket: WebSocket;
     /** The connection under the socket. An injected socket has none. */
     readonly link: Writable | undefined;
