@@ -1,13 +1,11 @@
 import type {ReactElement, ReactNode} from 'react';
 import {PixelRatio, View} from 'react-native';
-import {List} from 'react-native-paper';
 import {GUTTER, hairline, themedStyles, type Tone} from '../styles/theme';
 import {Checkbox, type CheckboxProps} from './Checkbox';
 import {Glyph} from './Glyph';
 import {shownTags, type TagList, Tags} from './Tag';
-import {RIPPLE} from './Tappable';
+import {Tappable} from './Tappable';
 import {Text} from './Text';
-import {useSingleTap} from './useSingleTap';
 
 export interface RowProps {
     icon?: string;
@@ -39,10 +37,9 @@ export function Row(props: RowProps): ReactElement {
     const label = [title, subtitle, figureWords, detail, ...shownTags(tags).map(tag => tag.label)]
         .filter(Boolean)
         .join(', ');
-    const press = useSingleTap(title, onPress);
     const glyph = !!icon && <Glyph name={icon} />;
     const body = (
-        <>
+        <View style={styles.body}>
             <View style={styles.columns}>
                 <View style={[styles.words, checkbox && styles.narrowWords]}>
                     <Text>{title}</Text>
@@ -78,28 +75,20 @@ export function Row(props: RowProps): ReactElement {
                 </Text>
             )}
             <Tags tags={tags} />
-        </>
+        </View>
     );
     const shared = !!(action || checkbox);
     const place = shared ? [styles.besideControl, checkbox && styles.afterCheckbox] : styles.divided;
-    // Paper's item would tell a screen reader that a row with nothing to tap is a disabled control.
     const main = onPress ? (
-        <List.Item
-            {...RIPPLE}
-            role="button"
-            aria-label={label}
-            onPress={press}
-            left={() => glyph}
-            title={() => body}
-            right={() => !action && <Glyph name={cue ?? 'chevron-right'} />}
-            style={[styles.main, styles.tight, place]}
-            containerStyle={styles.across}
-            contentStyle={styles.body}
-        />
-    ) : (
-        <View accessible role="group" aria-label={label} style={[styles.main, styles.across, place]}>
+        <Tappable label={label} name={title} onPress={onPress} style={[styles.main, styles.tight, place]}>
             {glyph}
-            <View style={styles.body}>{body}</View>
+            {body}
+            {!action && <Glyph name={cue ?? 'chevron-right'} />}
+        </Tappable>
+    ) : (
+        <View accessible role="group" aria-label={label} style={[styles.main, place]}>
+            {glyph}
+            {body}
         </View>
     );
     return shared ? (
@@ -119,10 +108,17 @@ const useStyles = themedStyles(colors => ({
     withAction: {paddingRight: 4},
     besideControl: {flex: 1},
     afterCheckbox: {paddingLeft: 0},
-    main: {justifyContent: 'center', minHeight: 56, paddingLeft: GUTTER, paddingRight: GUTTER, paddingVertical: 10},
-    across: {flexDirection: 'row', alignItems: 'center', gap: 10, marginVertical: 0},
+    main: {
+        flexDirection: 'row',
+        alignItems: 'center',
+        gap: 10,
+        minHeight: 56,
+        paddingLeft: GUTTER,
+        paddingRight: GUTTER,
+        paddingVertical: 10,
+    },
     tight: {paddingRight: 8},
-    body: {flex: 1, gap: 2, paddingLeft: 0},
+    body: {flex: 1, gap: 2},
     columns: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 8},
     // With less room than this for the words, the figure drops under them.
     words: {flexGrow: 1, flexShrink: 1, flexBasis: 130 * PixelRatio.getFontScale(), gap: 2},

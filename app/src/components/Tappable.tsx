@@ -6,6 +6,8 @@ import {useSingleTap} from './useSingleTap';
 
 interface Props extends Pick<PressableProps, 'role' | 'aria-busy' | 'aria-checked' | 'aria-selected'> {
     label: string;
+    /** What tells it from another control in its place, where its label can change between two taps. */
+    name?: string;
     disabled?: boolean;
     style?: StyleProp<ViewStyle>;
     onPress(): void;
@@ -13,10 +15,10 @@ interface Props extends Pick<PressableProps, 'role' | 'aria-busy' | 'aria-checke
 }
 
 /** Android draws a ripple behind the control's children unless told otherwise, where a chip's fill would hide it. */
-export const RIPPLE = {rippleColor: PRESSED, background: {color: PRESSED, foreground: true}};
+const RIPPLE = {rippleColor: PRESSED, background: {color: PRESSED, foreground: true}};
 
 /** What every control is built on: it has a spoken label and a thumb-sized target, and shows that it is pressed. */
-export function Tappable({label, style, onPress, children, ...rest}: Props): ReactElement {
+export function Tappable({label, name = label, style, onPress, children, ...rest}: Props): ReactElement {
     return (
         <TouchableRipple
             {...RIPPLE}
@@ -24,7 +26,7 @@ export function Tappable({label, style, onPress, children, ...rest}: Props): Rea
             role="button"
             aria-label={label}
             style={[styles.target, style]}
-            onPress={useSingleTap(label, onPress)}
+            onPress={useSingleTap(name, onPress)}
             {...rest}>
             <>{children}</>
         </TouchableRipple>

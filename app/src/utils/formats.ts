@@ -1,13 +1,14 @@
 import {
     type Company,
     currencySymbol,
+    DAY_MS,
     type Figure,
     formatMeasure,
     formatMoney,
     formatQuantity,
     type Unit,
 } from '@feed-erp/domain';
-import {DateTime, FixedOffsetZone, type Zone} from 'luxon';
+import {DateTime, FixedOffsetZone, IANAZone, type Zone} from 'luxon';
 
 const LOCALE = 'en-US';
 
@@ -34,7 +35,7 @@ export interface Formats {
 interface Day {
     from: number;
     until: number;
-    /** A fixed offset, unless the clocks change on this day. */
+    /** A fixed offset, unless the clocks change within a day of it. */
     zone: Zone;
     date: string;
     key: string;
@@ -42,13 +43,15 @@ interface Day {
 
 const REMEMBERED_DAYS = 100;
 
-function dayAround(ms: number, zone: string): Day {
+function dayAround(ms: number, timeZone: string): Day {
+    const named = IANAZone.create(timeZone);
+    const offset = named.offset(ms - DAY_MS);
+    const zone = offset === named.offset(ms + DAY_MS) ? FixedOffsetZone.instance(offset) : named;
     const date = DateTime.fromMillis(ms, {zone, locale: LOCALE});
-    const [from, until] = [date.startOf('day'), date.endOf('day')];
     return {
-        from: from.toMillis(),
-        until: until.toMillis(),
-        zone: from.offset === until.offset ? FixedOffsetZone.instance(from.offset) : date.zone,
+        from: date.startOf('day').toMillis(),
+        until: date.endOf('day').toMillis(),
+        zone,
         date: date.toFormat('ccc d LLL yyyy'),
         key: date.toFormat('yyyy-MM-dd'),
     };

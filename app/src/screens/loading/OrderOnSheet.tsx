@@ -4,6 +4,7 @@ import {IconButton} from '../../components/Button';
 import {Block, Heading, SectionHeader} from '../../components/Layout';
 import {Notice} from '../../components/Notice';
 import {Row} from '../../components/Row';
+import {useScreenful} from '../../hooks/useScreenful';
 import {useWorkspace} from '../../hooks/useWorkspace';
 import {dotted} from '../../utils/formats';
 import {describeChanges} from '../orders/OrderChanges';
@@ -55,7 +56,7 @@ export function OrderOnSheet({planned: {order, lines}, place, changed, onLeaveOf
                 </Block>
             )}
             {!place && <SectionHeader title="Going now" />}
-            {lines.map(line => (
+            {useScreenful(lines).map(line => (
                 <DispatchLine key={line.field + line.line.id} planned={line} orderNumber={place && number} />
             ))}
             {empty && !!place && (

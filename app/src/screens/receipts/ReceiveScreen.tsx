@@ -8,6 +8,7 @@ import {Notice} from '../../components/Notice';
 import {QuantityField} from '../../containers/QuantityField';
 import {Text} from '../../components/Text';
 import {useRead} from '../../hooks/useRead';
+import {useScreenful} from '../../hooks/useScreenful';
 import {useWorkspace} from '../../hooks/useWorkspace';
 import {useWriteForm} from '../../hooks/useWriteForm';
 import {type RouteProps, useAppNavigation} from '../../navigation/routes';
@@ -98,7 +99,7 @@ function Form({receipt}: {receipt: Receipt}): ReactElement {
             }>
             <ReceiptHeading receipt={receipt} />
             <SectionHeader title={overtaken ? 'Products' : 'How much came?'} />
-            {lines.map((line, index) =>
+            {useScreenful(lines).map((line, index) =>
                 overtaken ? (
                     <ReceiptLineRow key={line.id} line={line} />
                 ) : (
