@@ -10,13 +10,15 @@ interface Props {
     tone: Tone;
     title?: string;
     text?: string;
+    /** Cuts the text short. */
+    lines?: number;
     /** Runs from edge to edge, rather than as a rounded box. */
     strip?: boolean;
     /** Buttons. */
     children?: ReactNode;
 }
 
-export function Notice({tone, title, text, strip, children}: Props): ReactElement {
+export function Notice({tone, title, text, lines, strip, children}: Props): ReactElement {
     const shades = useColors().tones[tone];
     const mark = useFaultMark(tone === 'wrong');
     return (
@@ -33,7 +35,7 @@ export function Notice({tone, title, text, strip, children}: Props): ReactElemen
                         </Text>
                     )}
                     {!!text && (
-                        <Text kind="label" color={tone}>
+                        <Text kind="label" color={tone} numberOfLines={lines}>
                             {text}
                         </Text>
                     )}

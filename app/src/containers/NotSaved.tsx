@@ -8,6 +8,9 @@ import {useWorkspace} from '../hooks/useWorkspace';
 import {isUnseenRefusal} from '../services/pendingWrites';
 import type {FormRoute} from '../services/storedWrites';
 
+/** A reason can name every line of an order. Its form shows the whole. */
+const REASON_LINES = 3;
+
 /** A refusal that its form has not shown. It is on every screen and form, one at a time, until opened or dismissed. */
 export function NotSaved(): ReactElement | null {
     const {writes} = useWorkspace();
@@ -31,7 +34,7 @@ export function NotSaved(): ReactElement | null {
     }
 
     return (
-        <Notice strip tone="wrong" title={`Not saved: ${label}`} text={problem.message}>
+        <Notice strip tone="wrong" title={`Not saved: ${label}`} text={problem.message} lines={form && REASON_LINES}>
             <Button label="Dismiss" look="bare" onPress={() => writes.forget(slot)} />
             {(form || problem.code === 'possible_duplicate') && (
                 <Button label="Open" onPress={() => (form ? goTo(form) : askIfSame(write))} />

@@ -12,6 +12,8 @@ const NOUNS: Record<Duplicate['kind'], string> = {
     customer: 'customer',
 };
 
+const IF_EXPECTED = 'A delivery that is still expected adds its stock when you confirm it. ';
+
 /**
  * Shows the records that a write was refused for looking like, and resolves to whether the member said that it is the
  * same one. If it is another it is sent again, naming them. With no answer it stays refused.
@@ -24,7 +26,7 @@ export function useDuplicateQuestion(): (write: RefusedWrite) => Promise<boolean
         const noun = NOUNS[duplicates[0]?.kind ?? 'order'];
         const same = await ask({
             title: `Is this ${noun} already recorded?`,
-            text: `The ${write.label} has not been saved. It looks like:`,
+            text: `Not saved yet: ${write.label}. ${write.name === 'receiveUnplanned' ? IF_EXPECTED : ''}Yours looks like:`,
             records: duplicates.map(({title, details, byMemberId, byName, at}) => [
                 title,
                 ...details,
