@@ -112,7 +112,7 @@ test('wet bags are written off, dispatch stops at on-hand, and the remainder is 
     await manager.open('Dispatch');
     await manager.tap(manager.row('Hill Dairy'));
     await manager.fill({[QUANTITY]: '95'});
-    await expect(manager.button('Review dispatch')).toBeDisabled();
+    await expect(manager.text('More is entered than can go.')).toBeVisible();
     await manager.tap('Take 85 of Dairy Pellet');
     await dispatchBags(manager);
 

@@ -124,6 +124,28 @@ test.each([
     expect(await allOrders()).toHaveLength(1);
 });
 
+test("a booked order's id stays stored for as long as its draft does", async () => {
+    const reply = fake.holdReply('bookOrder');
+    const booking = book('40');
+    await elapse(100);
+    failStorageOnce('setItem', /draft$/);
+    reply();
+    await booking;
+    await reopen();
+    expect([pending()?.status, draftedQuantities()]).toEqual(['unconfirmed', ['40']]);
+});
+
+test('a refusal that nobody has seen outlasts its screen and a restart, with its facts', async () => {
+    const closeScreen = workspace.writes.watch(SLOT);
+    await book('96');
+    closeScreen();
+    await reopen();
+    expect(pending()).toMatchObject({
+        status: 'refused',
+        problem: {code: 'insufficient_stock', facts: {available: '95.00'}},
+    });
+});
+
 describe('an order that was refused when sent again, while its first copy is still on its way', () => {
     let letLateCopyIn;
     beforeEach(async () => {
