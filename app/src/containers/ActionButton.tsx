@@ -1,8 +1,10 @@
 import type {Input, Reply, WriteName} from '@feed-erp/domain';
-import type {ReactElement} from 'react';
-import {useWorkspace} from '../hooks/useWorkspace';
+import {BottomTabBarHeightContext} from '@react-navigation/bottom-tabs';
+import {type ReactElement, useContext} from 'react';
+import {StyleSheet, View} from 'react-native';
 import {useWrite} from '../hooks/useWrite';
 import {type Question, useAsk} from '../components/Questions';
+import {Unconfirmed} from './Unconfirmed';
 import {WriteButton} from './WriteButton';
 
 interface Props<Name extends WriteName> {
@@ -22,10 +24,9 @@ interface Props<Name extends WriteName> {
 /** A write that needs no form: delete, archive, deactivate. */
 export function ActionButton<Name extends WriteName>(props: Props<Name>): ReactElement {
     const {label, endpoint, input, describes, warning, confirm, disabled, onSaved} = props;
-    const {writes} = useWorkspace();
     const ask = useAsk();
     const {pending, send} = useWrite(endpoint, `${input.id} ${describes}`, {formless: true, onSaved});
-    const unconfirmed = pending?.status === 'unconfirmed' && !pending.asking;
+    const inForm = useContext(BottomTabBarHeightContext) === undefined;
 
     async function act(): Promise<void> {
         const question = warning ?? confirm;
@@ -34,14 +35,24 @@ export function ActionButton<Name extends WriteName>(props: Props<Name>): ReactE
         }
     }
 
+    // Any other screen has the strip for this.
+    if (pending?.status === 'unconfirmed' && inForm) {
+        return (
+            <View style={styles.wide}>
+                <Unconfirmed write={pending} />
+            </View>
+        );
+    }
     return (
         <WriteButton
-            label={unconfirmed ? `Not confirmed: ${describes}. Send again` : label}
+            label={label}
             look="outlined"
             danger={!!warning}
-            disabled={disabled && !pending}
-            busy={!!pending && !unconfirmed}
-            onPress={pending ? () => writes.resend(pending.slot) : act}
+            disabled={disabled || !!pending}
+            busy={pending?.status === 'sending'}
+            onPress={act}
         />
     );
 }
+
+const styles = StyleSheet.create({wide: {width: '100%'}});
