@@ -74,7 +74,12 @@ test("a tap on the form's button scrolls to a fault that is out of sight", async
     await expect(manager.text('Required').first()).toBeInViewport({ratio: 1});
     await expectToFit(manager, 'no vehicle');
 
-    await manager.fill({[QUANTITY]: '41', 'Vehicle number': 'MH 15', 'Driver name': 'Route Driver', 'Driver phone': ''});
+    await manager.fill({
+        [QUANTITY]: '41',
+        'Vehicle number': 'MH 15',
+        'Driver name': 'Route Driver',
+        'Driver phone': '',
+    });
     await expect(manager.text('40 can go')).not.toBeInViewport();
     await manager.tap('Review dispatch');
     await expect(manager.text('40 can go')).toBeInViewport({ratio: 1});
