@@ -43,6 +43,7 @@ function Line({line, onChange}: {line: OrderLine; onChange?(): void}): ReactElem
     const {measure, money, quantity} = useWorkspace().formats;
     const weight = line.unit === 'bag' ? weightOf(line) : null;
     const complete = isPositive(line.quantity) && !isPositive(remainingOf(line));
+    const allBack = !isPositive(line.quantity) && isPositive(line.returnedQty);
     return (
         <Row
             title={line.productName}
@@ -52,9 +53,11 @@ function Line({line, onChange}: {line: OrderLine; onChange?(): void}): ReactElem
                 weight && isPositive(weight) && `${measure(weight, 'kg')} in all`,
                 isPositive(line.returnedQty) && `${measure(line.returnedQty, line.unit)} returned`,
             )}
-            figure={`${quantity(line.dispatchedQty)} of ${quantity(line.quantity)}`}
+            figure={
+                allBack ? quantity(line.returnedQty) : `${quantity(line.dispatchedQty)} of ${quantity(line.quantity)}`
+            }
             figureTone={complete ? 'good' : undefined}
-            caption="dispatched"
+            caption={allBack ? 'returned' : 'dispatched'}
             cue="pencil-outline"
             onPress={onChange}
         />
