@@ -51,6 +51,8 @@ test("an edit made while another tab's booking is unconfirmed stays as a draft",
     await first.tap('Book order');
     await expect(first.button('Send again')).toBeEnabled();
     await second.fill({[QUANTITY]: '12'});
+    await expect(second.fact('Total: ₹3,000')).toBeVisible();
+    await expect(first.field(QUANTITY)).toHaveValue('10');
     await first.tap('Send again');
     await expect(first.fact('Balance due: ₹2,500')).toBeVisible();
     await first.open('Orders');

@@ -1,6 +1,8 @@
 import {isOpen, type OrderDetail} from '@feed-erp/domain';
 import type {ReactElement} from 'react';
+import {StyleSheet, View} from 'react-native';
 import {Button} from '../../components/Button';
+import {Spread} from '../../components/Layout';
 import {Notice} from '../../components/Notice';
 import {Loaded} from '../../containers/Loaded';
 import {useBeforeWrite} from '../../hooks/useBeforeWrite';
@@ -14,7 +16,7 @@ const TITLE = 'Change order';
 
 function Form({current, productId}: {current: OrderDetail; productId?: string}): ReactElement {
     const order = useBeforeWrite(current, 'amendOrder', current.id);
-    const {form, seenRevision, conflicts, setEdits} = useAmendment(order);
+    const {form, seenRevision, conflicts, settle} = useAmendment(order);
     const open = isOpen(order.status);
     const [first, second] = form.draft.lines;
     const kept = conflicts.length > 0 ? undefined : 'What you typed is kept below.';
@@ -29,17 +31,19 @@ function Form({current, productId}: {current: OrderDetail; productId?: string}):
             {open &&
                 conflicts.map(({message, waysOut}) => (
                     <Notice key={message} strip tone="wrong" text={message}>
-                        {waysOut.map(({edits, ...words}) => (
-                            <Button
-                                key={words.label}
-                                {...words}
-                                look="outlined"
-                                onPress={() => {
-                                    form.reset();
-                                    setEdits(edits);
-                                }}
-                            />
-                        ))}
+                        <View style={styles.waysOut}>
+                            <Spread>
+                                {waysOut.map(({edits, ...words}) => (
+                                    <Button
+                                        key={words.label}
+                                        {...words}
+                                        look="outlined"
+                                        grow
+                                        onPress={() => settle(edits)}
+                                    />
+                                ))}
+                            </Spread>
+                        </View>
                     </Notice>
                 ))}
         </>
@@ -63,3 +67,5 @@ export function ChangeOrderScreen({route: {params}}: RouteProps<'ChangeOrder'>):
         </Loaded>
     );
 }
+
+const styles = StyleSheet.create({waysOut: {width: '100%'}});

@@ -5,8 +5,10 @@ import {IconButton} from '../../components/Button';
 import {useAsk} from '../../components/Questions';
 import {useShowAfterForm} from '../../hooks/useShowAfterForm';
 import {useWorkspace} from '../../hooks/useWorkspace';
+import {useTrackedWrite} from '../../hooks/useWrite';
 import {type RouteProps, useAppNavigation} from '../../navigation/routes';
-import {blankDraft, findDraft, isStarted, moveDraft, removeDraft, saveDraft} from '../../services/draft';
+import {blankDraft, type Draft, findDraft, isStarted, moveDraft, removeDraft, saveDraft} from '../../services/draft';
+import {isPending} from '../../services/pendingWrites';
 import {bookingSubject} from '../drafts/bookingSlot';
 import {draftTotals} from '../drafts/pricing';
 import {BookingForm} from './BookingForm';
@@ -20,11 +22,15 @@ export function NewOrderScreen({route: {params}}: RouteProps<'NewOrder'>): React
     const show = useShowAfterForm();
     const navigation = useAppNavigation();
     const customer = params?.customer ?? null;
-    const draft = useStore(store, state => findDraft(state, customer?.id)) ?? blankDraft(customer);
+    const subject = useStore(writes.state, pending => bookingSubject(pending, customer?.id));
+    const stored = useStore(store, state => findDraft(state, customer?.id));
+    const booking = useTrackedWrite('bookOrder', subject);
+    // A held form shows what was sent, whatever another tab has typed since.
+    const draft = (isPending(booking) && (booking.typed as Draft | undefined)) || stored || blankDraft(customer);
 
     const form = useOrderForm({
         endpoint: 'bookOrder',
-        subject: useStore(writes.state, pending => bookingSubject(pending, customer?.id)),
+        subject,
         draft,
         totalsOf: draftTotals,
         requestFor: (input, sent) => ({

@@ -118,7 +118,7 @@ export function moveQuestion(draft: Draft, to: {name: string}, {measure, money, 
     const discount = countDiscount(draft);
     return {
         title: `Move this order to ${to.name}?`,
-        text: `It was written for ${customer?.name}. If you start another, it stays theirs, under Drafts in Orders.`,
+        text: `It was written for ${customer?.name}. Start another order to keep this one as their draft.`,
         facts: [
             ...toldApart(lines)
                 .map(countLine)

@@ -34,7 +34,8 @@ interface Amendment {
     form: OrderForm;
     seenRevision: number;
     conflicts: Conflict[];
-    setEdits(edits: Edits): void;
+    /** Takes one of a conflict's ways out. */
+    settle(edits: Edits): void;
 }
 
 /** The booking form over an order. What is sent names the revision that its summary was worked out from. */
@@ -110,5 +111,13 @@ export function useAmendment(order: OrderDetail): Amendment {
         onSaved: () => leave(navigation.goBack),
     });
     const leave = useLeaveGuard(differencesOf(draft).length + conflicts.length > 0 && !form.write.pending);
-    return {form, seenRevision, conflicts, setEdits};
+    return {
+        form,
+        seenRevision,
+        conflicts,
+        settle(settled) {
+            form.reset();
+            setEdits(settled);
+        },
+    };
 }
