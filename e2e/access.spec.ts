@@ -2,8 +2,8 @@ import AxeBuilder from '@axe-core/playwright';
 import {start} from '../server/test/operations/support/command';
 import {passwordOf} from '../server/test/operations/support/demo';
 import {expect, test} from './support/fixtures';
-import {enlargeText, layoutFaults, restoreText} from './support/layout';
-import {untilStill, tour} from './support/tour';
+import {enlargeText, layoutFaults, NARROW, restoreText, untilStill} from './support/layout';
+import {tour} from './support/tour';
 
 const SETTINGS = [
     {name: 'in light', colorScheme: 'light', scale: 1},
@@ -16,7 +16,7 @@ for (const {name, colorScheme, scale} of SETTINGS) {
         test.slow();
         const demo = await start(scope, ['demo', '--rate-limit', '0']);
         for (const role of ['sales', 'warehouse', 'admin'] as const) {
-            const phone = await openApp(demo.url, {viewport: {width: 320, height: 640}, colorScheme});
+            const phone = await openApp(demo.url, {...NARROW, colorScheme});
             await tour(phone, role, passwordOf(demo), async screen => {
                 await untilStill(phone);
                 await enlargeText(phone.page, scale);

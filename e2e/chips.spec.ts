@@ -1,10 +1,11 @@
 import {expect, test} from './support/fixtures';
+import {NARROW} from './support/layout';
 
 test('an arrow leads to the filters that run off the edge, and a row that fits has none', async ({
     company,
     phoneOf,
 }) => {
-    const sales = await phoneOf(company.sales, {viewport: {width: 320, height: 640}});
+    const sales = await phoneOf(company.sales, NARROW);
     const chip = name => sales.page.getByRole('radio', {name, exact: true});
     await sales.open('Orders');
     await expect(chip('Booked')).not.toBeInViewport();

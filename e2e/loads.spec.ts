@@ -1,7 +1,7 @@
 import {expect, test} from './support/fixtures';
+import {expectToFit, NARROW} from './support/layout';
 import {unreliableLink} from './support/link';
-import {dispatchBags, QUANTITY} from './support/steps';
-import {expectToFit, NARROW, tapsFor} from './support/warehouse';
+import {dispatchBags, QUANTITY, tapsFor} from './support/steps';
 
 const TRUCK = /^MH 15 XX 0101/;
 

@@ -1,7 +1,7 @@
 import {expect, test} from './support/fixtures';
+import {expectToFit, NARROW} from './support/layout';
 import {restartOnline, unreliableLink} from './support/link';
 import {dispatchBags, draftOrder, openFirstOrder, QUANTITY} from './support/steps';
-import {expectToFit, NARROW} from './support/warehouse';
 
 test.beforeEach(({company}) => company.stock(95));
 

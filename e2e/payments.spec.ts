@@ -1,5 +1,5 @@
 import {expect, test} from './support/fixtures';
-import {enlargeText, layoutFaults} from './support/layout';
+import {enlargeText, expectToFit, NARROW} from './support/layout';
 
 test('a lump sum over five orders takes five taps, and every screen agrees when it bounces', async ({
     company,
@@ -64,12 +64,12 @@ test("the account's screens fit 320 wide in large text", async ({company, phoneO
     const order = await company.book(80);
     await company.admin.post('/payments', {orderId: order.id, amount: 1_250.5, method: 'bank'});
 
-    const admin = await phoneOf(company.admin, {viewport: {width: 320, height: 640}, colorScheme: 'dark'});
+    const admin = await phoneOf(company.admin, {...NARROW, colorScheme: 'dark'});
     async function check(title: string): Promise<void> {
         await expect(admin.heading(title)).toBeVisible();
         await expect(admin.page.getByRole('progressbar')).toHaveCount(0);
         await enlargeText(admin.page, 1.6);
-        expect.soft(await layoutFaults(admin.page), title).toEqual([]);
+        await expectToFit(admin, title);
     }
 
     await check('Dashboard');

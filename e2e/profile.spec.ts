@@ -1,13 +1,13 @@
 import {newEmail, PASSWORD} from './support/company';
 import {expect, test} from './support/fixtures';
-import {layoutFaults} from './support/layout';
+import {expectToFit} from './support/layout';
 import type {Phone} from './support/phone';
 
 const SMALL = {viewport: {width: 320, height: 568}};
 
 async function expectNeat(phone: Phone, heading: string) {
     await expect(phone.heading(heading)).toBeVisible();
-    await expect.poll(() => layoutFaults(phone.page)).toEqual([]);
+    await expectToFit(phone);
 }
 
 test('a company is created from a device whose zone is an offset', async ({server, openApp}) => {

@@ -4,8 +4,9 @@ import {type Browser, chromium} from '@playwright/test';
 import {inScope, start} from '../server/test/operations/support/command';
 import {passwordOf} from '../server/test/operations/support/demo';
 import {LAUNCH, PHONE} from './support/browser';
+import {untilStill} from './support/layout';
 import {Phone} from './support/phone';
-import {untilStill, tour} from './support/tour';
+import {tour} from './support/tour';
 
 /** Each picture is a row of screens from the tour, with their captions. */
 const PICTURES: Record<string, Record<string, string>> = {

@@ -1,5 +1,5 @@
 import {expect, test} from './support/fixtures';
-import {enlargeText, layoutFaults} from './support/layout';
+import {enlargeText, expectToFit, NARROW} from './support/layout';
 import {restartOnline, unreliableLink} from './support/link';
 import {addDairyPellet, draftOrder, OFFLINE, openFirstOrder, QUANTITY, savedOnDevice} from './support/steps';
 
@@ -209,11 +209,11 @@ test('nothing is clipped at 320 wide with large text', async ({company, phoneOf}
     await stockDepot(company, 200);
     const order = await company.book(40);
     await company.sales.post('/payments', {orderId: order.id, amount: 9000, method: 'cash'});
-    const sales = await phoneOf(company.sales, {viewport: {width: 320, height: 640}});
+    const sales = await phoneOf(company.sales, NARROW);
     async function inspect(screen: string, shown) {
         await expect(shown).toBeVisible();
         await enlargeText(sales.page, 1.6);
-        await expect.poll(() => layoutFaults(sales.page), screen).toEqual([]);
+        await expectToFit(sales, screen);
     }
 
     await draftOrder(sales, '120');

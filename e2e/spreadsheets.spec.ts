@@ -3,7 +3,7 @@ import {readXlsx} from 'hucre/xlsx';
 import {scratch, serve} from '../server/test/operations/support/command';
 import {newEmail} from './support/company';
 import {expect, test} from './support/fixtures';
-import {layoutFaults} from './support/layout';
+import {expectToFit, NARROW} from './support/layout';
 import type {Phone} from './support/phone';
 import {addDairyPellet, createCompany, dispatchBags, pay} from './support/steps';
 
@@ -28,9 +28,9 @@ test('from an empty server, through an import, to a paid order that is found in 
     openApp,
 }) => {
     const server = await serve(scope, scratch());
-    const admin = await openApp(server.url, {viewport: {width: 320, height: 640}});
+    const admin = await openApp(server.url, NARROW);
     const look = async (name: string) => {
-        expect(await layoutFaults(admin.page)).toEqual([]);
+        await expectToFit(admin);
         await admin.page.screenshot({path: test.info().outputPath(`${name}.png`)});
     };
     await createCompany(admin, newEmail());

@@ -1,7 +1,7 @@
 import {expect, test} from './support/fixtures';
+import {expectToFit, NARROW} from './support/layout';
 import type {Phone} from './support/phone';
 import {addDairyPellet, QUANTITY} from './support/steps';
-import {expectToFit, NARROW} from './support/warehouse';
 
 /** Changes each item of a list on its way to the phone. */
 async function rewriteList({page}: Phone, path: RegExp, change: object): Promise<void> {

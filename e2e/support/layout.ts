@@ -1,6 +1,8 @@
-import type {Page} from '@playwright/test';
+import {expect, type Page} from '@playwright/test';
+import type {Phone} from './phone';
 
 const TARGET = 48;
+export const NARROW = {viewport: {width: 320, height: 640}};
 
 /** Enlarges text as a phone's setting does, except where the app holds it back: icons, tabs and huge figures. */
 export function enlargeText(page: Page, scale: number): Promise<void> {
@@ -54,4 +56,22 @@ export function layoutFaults(page: Page): Promise<string[]> {
         }
         return faults;
     }, TARGET);
+}
+
+/** Waits until nothing in sight is loading, and the fonts are in. */
+export async function untilStill({page}: Phone): Promise<void> {
+    await page.getByRole('heading').first().waitFor();
+    // A list with more pages ends in a spinner, out of sight until it is scrolled to.
+    await page.waitForFunction(() =>
+        [...document.querySelectorAll('[role="progressbar"]:not([aria-hidden="true"] *)')].every(
+            spinner => !spinner.checkVisibility() || spinner.getBoundingClientRect().top >= innerHeight,
+        ),
+    );
+    await page.evaluate(() => document.fonts.ready);
+}
+
+/** Nothing on the screen is clipped or too small for a thumb. */
+export async function expectToFit(phone: Phone, screen?: string): Promise<void> {
+    await untilStill(phone);
+    await expect.poll(() => layoutFaults(phone.page), screen).toEqual([]);
 }

@@ -91,3 +91,10 @@ export async function addCustomer(phone: Phone, name: string): Promise<void> {
     await phone.tap('Add customer');
     await phone.fill({Name: name, Phone: '00000 54321', 'Village or town': 'Hilltown'});
 }
+
+/** The number of taps that `steps` take. */
+export async function tapsFor(phone: Phone, steps: () => Promise<void>): Promise<number> {
+    const before = phone.taps;
+    await steps();
+    return phone.taps - before;
+}

@@ -229,15 +229,3 @@ export async function tour(phone: Phone, role: Role, password: string, look: Loo
         await leg(phone, look);
     }
 }
-
-/** Waits until nothing in sight is loading, and the fonts are in. */
-export async function untilStill({page}: Phone): Promise<void> {
-    await page.getByRole('heading').first().waitFor();
-    // A list with more pages ends in a spinner, out of sight until it is scrolled to.
-    await page.waitForFunction(() =>
-        [...document.querySelectorAll('[role="progressbar"]:not([aria-hidden="true"] *)')].every(
-            spinner => !spinner.checkVisibility() || spinner.getBoundingClientRect().top >= innerHeight,
-        ),
-    );
-    await page.evaluate(() => document.fonts.ready);
-}
