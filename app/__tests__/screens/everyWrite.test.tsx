@@ -2,7 +2,7 @@ import {ENDPOINTS} from '@feed-erp/domain';
 import {screen} from '@testing-library/react-native';
 import {TAB_HOME} from '../../src/navigation/routes';
 import {EVERY_WRITE} from '../support/everyWrite';
-import {field, fill, launchAs, meanwhile, restart, see, seeNo, tap} from '../support/phone';
+import {field, fill, launchAs, meanwhile, restart, see, seeNo, tap, wait} from '../support/phone';
 import {setAirplaneMode} from '../support/steps';
 import {company, fake, inNewWorld, storedText} from '../support/world';
 
@@ -71,6 +71,8 @@ describe.each(Object.entries(EVERY_WRITE).filter(([, row]) => row.send))('%s', (
     let route, typed;
 
     async function enter() {
+        // The last "Done" goes by itself.
+        await (route && wait(5_500));
         route = await meanwhile(row.screen);
         await goTo(...route);
         await row.prepare?.();
