@@ -16,7 +16,7 @@ export interface Amender {
 }
 
 /** What an amendment may say of a line. */
-export interface LineTerms {
+interface LineTerms {
     quantity: Figure;
 }
 
