@@ -13,7 +13,7 @@ const LAYERS = {
     'app/src': 'App shell screens containers hooks services utils components navigation device styles',
     'app/src/screens': 'loading queue booking customers orders payments drafts',
     'domain/src': 'endpoints requests entities',
-    'server/src': 'cli demo operations tls storage app routes http services migrations|db',
+    'server/src': 'cli demo operations tls storage app routes http services migrations db',
     'server/src/services': 'spreadsheets customers payments orders balances directory stock accounts catalogue core',
 };
 
@@ -26,20 +26,8 @@ module.exports = {
             from: {path: '^(app|domain|server)/src/'},
             to: {pathNot: '^($1/(src/|assets/|package.json)|domain/src/)'},
         },
-        {
-            name: 'no-circle-of-files',
-            severity: 'error',
-            from: {},
-            to: {circular: true, viaOnly: {pathNot: 'migrations/index'}},
-        },
-        {
-            name: 'no-circle-of-folders',
-            severity: 'error',
-            scope: 'folder',
-            // These two are one layer: db/ runs the migrations, and a released one cannot be edited or moved.
-            from: {pathNot: '^server/src/(db|migrations)$'},
-            to: {circular: true},
-        },
+        {name: 'no-circle-of-files', severity: 'error', from: {}, to: {circular: true}},
+        {name: 'no-circle-of-folders', severity: 'error', scope: 'folder', from: {}, to: {circular: true}},
     ],
     options: {
         includeOnly: '^(app|domain|server)/(?!node_modules)',

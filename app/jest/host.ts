@@ -3,6 +3,7 @@ import {Agent, fetch, type RequestInit, WebSocket} from 'undici';
 import {migrate} from '../../server/src/db/migrate';
 import {openSqlite} from '../../server/src/db/sqlite';
 import {type AppOptions, buildApp} from '../../server/src/app';
+import {MIGRATIONS} from '../../server/src/migrations';
 import {checkBooks} from '../../server/src/services/audit';
 import {issueAuthority, issueServer} from '../../server/src/tls/issue';
 import {clientOf} from '../../server/test/support/client';
@@ -12,7 +13,7 @@ export {PASSWORD, testCompany} from '../../server/test/support/company';
 /** The real server on a database in memory, telling the time by the test's clock. */
 export async function startServer(clock: () => number, https?: AppOptions['https']) {
     const store = openSqlite(':memory:');
-    await migrate(store);
+    await migrate(store, MIGRATIONS);
     const app = buildApp({store, https, signup: 'open', rateLimit: 0, now: () => new Date(clock())});
     await app.ready();
     return {

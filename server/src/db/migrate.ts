@@ -5,7 +5,6 @@ import {
     Migrator,
     sql,
 } from 'kysely';
-import {MIGRATIONS} from '../migrations';
 import type {Db, Engine, Store} from './store';
 
 /** Tells the operator which step of a long upgrade has begun. */
@@ -30,7 +29,7 @@ async function recordedNames(db: Db): Promise<string[]> {
 }
 
 /** Writes nothing. */
-export async function migrationState(store: Store, migrations: Migrations = MIGRATIONS): Promise<MigrationState> {
+export async function migrationState(store: Store, migrations: Migrations): Promise<MigrationState> {
     const recorded = await store.read(recordedNames);
     return {
         applied: recorded.filter(name => name in migrations),
@@ -69,7 +68,7 @@ export async function withoutForeignKeys<Result>(db: Db, work: () => Promise<Res
 /** Applies every pending migration in one transaction. Of two servers that start together, one waits for the other. */
 export async function migrate(
     store: Store,
-    migrations: Migrations = MIGRATIONS,
+    migrations: Migrations,
     progress: Progress = () => undefined,
 ): Promise<void> {
     const {pending, unknown} = await migrationState(store, migrations);

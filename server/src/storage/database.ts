@@ -6,6 +6,7 @@ import type {PostgresOptions} from '../db/postgres';
 import {openSqlite, type SqliteOptions} from '../db/sqlite';
 import type {Db, Store} from '../db/store';
 import {attempt, Failure} from '../failure';
+import {MIGRATIONS} from '../migrations';
 import type {DataFolder} from './dataFolder';
 import {writeWhole} from './durableFiles';
 
@@ -25,7 +26,7 @@ function open(name: string, connect: () => Store | Promise<Store>): Promise<Data
     return attempt(`Cannot open ${name}`, async () => {
         const store = await connect();
         try {
-            return {store, name, schema: await migrationState(store)};
+            return {store, name, schema: await migrationState(store, MIGRATIONS)};
         } catch (error) {
             await store.close();
             throw error;

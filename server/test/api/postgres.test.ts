@@ -4,6 +4,7 @@ import {test, type TestContext} from 'node:test';
 import {sql} from 'kysely';
 import {migrate} from '../../src/db/migrate';
 import {openPostgres} from '../../src/db/postgres';
+import {MIGRATIONS} from '../../src/migrations';
 import {checkBooks} from '../../src/services/audit';
 import {accepted, namesOf, outcomes, refused, together, userOf} from '../support/client';
 import {PASSWORD, testCompany} from '../support/company';
@@ -16,7 +17,7 @@ async function twoServers(t: TestContext) {
     const database = await throwAwayDatabase();
     const [first, second] = await together(2, async () => {
         const store = await openPostgres(database.url);
-        await migrate(store);
+        await migrate(store, MIGRATIONS);
         return serverOn(store);
     });
     assert.ok(first && second);

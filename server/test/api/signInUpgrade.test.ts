@@ -58,7 +58,7 @@ test("the first release's codes last only if an active Administrator is known to
         await addCode('OFNOBODY', 'c'),
     ];
 
-    await migrate(store);
+    await migrate(store, MIGRATIONS);
     const {app, guest, close} = await serverOn(store);
     t.after(close);
     const working = [];

@@ -27,7 +27,7 @@ async function closedAfter(t: TestContext, opening: Store | Promise<Store>) {
 
 async function sqliteServer(t: TestContext) {
     const store = openSqlite(':memory:');
-    await migrate(store);
+    await migrate(store, MIGRATIONS);
     const server = await serverOn(store);
     t.after(server.close);
     return server;
@@ -35,10 +35,10 @@ async function sqliteServer(t: TestContext) {
 
 test('migrations run once and make exactly the listed tables; asking about them writes nothing', async t => {
     const store = await closedAfter(t, emptyStore());
-    assert.deepEqual(await migrationState(store), {applied: [], pending: NAMES, unknown: []});
+    assert.deepEqual(await migrationState(store, MIGRATIONS), {applied: [], pending: NAMES, unknown: []});
     assert.deepEqual(await store.db.introspection.getTables({withInternalKyselyTables: true}), []);
-    await Promise.all([migrate(store), migrate(store), migrate(store)]);
-    assert.deepEqual(await migrationState(store), {applied: NAMES, pending: [], unknown: []});
+    await Promise.all([migrate(store, MIGRATIONS), migrate(store, MIGRATIONS), migrate(store, MIGRATIONS)]);
+    assert.deepEqual(await migrationState(store, MIGRATIONS), {applied: NAMES, pending: [], unknown: []});
     assert.deepEqual(await tablesOf(store), [...TABLE_NAMES].sort());
 });
 
@@ -46,7 +46,7 @@ test('when one migration fails, none is applied', async t => {
     const store = await closedAfter(t, emptyStore());
     const failing: Migrations = {...MIGRATIONS, '29990101000000-fails': () => Promise.reject(new Error('halfway'))};
     await assert.rejects(migrate(store, failing), /halfway/);
-    assert.deepEqual([await tablesOf(store), (await migrationState(store)).applied], [[], []]);
+    assert.deepEqual([await tablesOf(store), (await migrationState(store, MIGRATIONS)).applied], [[], []]);
 });
 
 test('a migration can rebuild a SQLite table that others refer to, but cannot leave them orphaned', async t => {
@@ -75,8 +75,8 @@ test('a migration can rebuild a SQLite table that others refer to, but cannot le
 test('a database from a newer release is refused', async t => {
     const store = await closedAfter(t, emptyStore());
     await migrate(store, {...MIGRATIONS, '29990101000000-future': async () => {}});
-    assert.deepEqual((await migrationState(store)).unknown, ['29990101000000-future']);
-    await assert.rejects(migrate(store), /newer release.*29990101000000-future/);
+    assert.deepEqual((await migrationState(store, MIGRATIONS)).unknown, ['29990101000000-future']);
+    await assert.rejects(migrate(store, MIGRATIONS), /newer release.*29990101000000-future/);
 });
 
 test('notices go out after a commit, and never after a rollback', async t => {
@@ -115,7 +115,7 @@ test('SQLite syncs every commit, also when an existing file is opened again', as
     assert.throws(() => openSqlite(file, {mustExist: true}));
     for (let opening = 0; opening < 2; opening += 1) {
         const store = openSqlite(file);
-        await migrate(store);
+        await migrate(store, MIGRATIONS);
         const {rows} = await sql`select * from pragma_journal_mode, pragma_synchronous, pragma_foreign_keys`.execute(
             store.db,
         );
@@ -171,7 +171,7 @@ test('a prepared query takes new values on every call, for any number of rows, o
         db.selectFrom('secrets').select('value').where('name', '=', name).where('value', '<>', 'hidden'),
     );
     const memory = await closedAfter(t, openSqlite(':memory:'));
-    await migrate(memory);
+    await migrate(memory, MIGRATIONS);
 
     for (const {db} of [memory, await closedAfter(t, freshStore())]) {
         assert.equal(await insert(db, [{name: 'a', value: 'first'}]), 1);

@@ -4,6 +4,7 @@ import {migrate} from '../../src/db/migrate';
 import {openPostgres} from '../../src/db/postgres';
 import {openSqlite} from '../../src/db/sqlite';
 import {seedDemo} from '../../src/demo/seed';
+import {MIGRATIONS} from '../../src/migrations';
 import {dataFolder} from '../../src/storage/dataFolder';
 import {companyFields, PASSWORD, testCompany} from '../support/company';
 import {serverOn} from '../support/server';
@@ -18,7 +19,7 @@ test("remove-company deletes every row of one company, and none of another's", a
     const [folder, engine] = [dataFolder(scratch()), await engineUnderTest()];
     const open = () => (POSTGRES_URL ? openPostgres(engine[1]) : openSqlite(folder.database));
     const store = await open();
-    await migrate(store);
+    await migrate(store, MIGRATIONS);
     const server = await serverOn(store);
     await (await testCompany(server)).usualOrder();
     const ofTheOther = await dump(store);

@@ -23,7 +23,7 @@ async function olderData() {
 
 async function stateOf(data: string) {
     const store = openSqlite(dataFolder(data).database, {readOnly: true});
-    const {applied} = await migrationState(store);
+    const {applied} = await migrationState(store, MIGRATIONS);
     const companies = await store.db.selectFrom('companies').select('name').execute();
     await store.close();
     return {applied, companies};
@@ -56,7 +56,7 @@ test('a migration that fails part of the way changes nothing', async t => {
 test('nothing is upgraded under a server that still has the file open', async () => {
     const {root, database} = await olderData();
     const olderServer = openSqlite(database);
-    await migrationState(olderServer);
+    await migrationState(olderServer, MIGRATIONS);
     await fails(['serve', '--data', root], ['Stop the server']);
     await olderServer.close();
     assert.deepEqual(await stateOf(root), AS_IT_WAS);

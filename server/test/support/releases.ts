@@ -34,7 +34,7 @@ export async function releasedStore(release: string) {
 
 /** Upgrades and serves it, with its Administrator signed in. */
 export async function upgraded(store: Store) {
-    await migrate(store);
+    await migrate(store, MIGRATIONS);
     const server = await serverOn(store);
     const signIn = await server.guest.run('signIn', {email: 'admin@example.test', password: FIXTURE_PASSWORD});
     return {...server, admin: userOf(server.app, signIn)};

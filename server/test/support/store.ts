@@ -5,6 +5,7 @@ import {openPostgres} from '../../src/db/postgres';
 import {openSqlite} from '../../src/db/sqlite';
 import type {Store} from '../../src/db/store';
 import {TABLE_NAMES} from '../../src/db/tables';
+import {MIGRATIONS} from '../../src/migrations';
 
 export const POSTGRES_URL = process.env.FEED_TEST_DATABASE_URL;
 
@@ -49,7 +50,7 @@ export async function emptyStore(): Promise<Store> {
 /** The same, migrated. */
 export async function freshStore(): Promise<Store> {
     const store = await emptyStore();
-    await migrate(store);
+    await migrate(store, MIGRATIONS);
     return store;
 }
 

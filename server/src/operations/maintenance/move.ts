@@ -3,6 +3,7 @@ import {migrate} from '../../db/migrate';
 import type {Db, Store} from '../../db/store';
 import {TABLE_NAMES} from '../../db/tables';
 import {attempt, Failure} from '../../failure';
+import {MIGRATIONS} from '../../migrations';
 import {checkBooks} from '../../services/audit';
 import {
     type Database,
@@ -46,7 +47,7 @@ async function copyTable(table: TableName, from: Db, to: Db): Promise<number> {
 async function copyAll(from: Db, target: Database): Promise<number> {
     refuseNewer(target);
     const tables = sql.join(TABLE_NAMES.map(table => sql.table(table)));
-    await migrate(target.store);
+    await migrate(target.store, MIGRATIONS);
     return target.store.write('move', async to => {
         await sql`lock table ${tables} in exclusive mode`.execute(to);
         if (await firstCompanyId(to)) {

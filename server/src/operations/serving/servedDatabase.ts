@@ -2,6 +2,7 @@ import {existsSync} from 'node:fs';
 import {migrate} from '../../db/migrate';
 import type {Store} from '../../db/store';
 import {attempt, Failure} from '../../failure';
+import {MIGRATIONS} from '../../migrations';
 import {
     type Database,
     type DataSource,
@@ -32,7 +33,7 @@ function createSqlite(folder: DataFolder): Promise<void> {
     return attempt(`Cannot create ${folder.database}`, () =>
         withScratchFolder(folder.root, async scratch => {
             const draft = dataFolder(scratch);
-            await using(openSqliteIn(draft), ({store}) => migrate(store));
+            await using(openSqliteIn(draft), ({store}) => migrate(store, MIGRATIONS));
             putInPlace(draft.database, folder.database);
         }),
     );

@@ -3,6 +3,7 @@ import {join} from 'node:path';
 import {sql} from 'kysely';
 import {migrate} from '../../db/migrate';
 import {attempt} from '../../failure';
+import {MIGRATIONS} from '../../migrations';
 import {type Database, type DataSource, holdExclusively, openLive, using} from '../../storage/database';
 import type {DataFolder} from '../../storage/dataFolder';
 import {PRIVATE_FOLDER} from '../../storage/durableFiles';
@@ -33,7 +34,7 @@ async function applyMigrations(database: Database): Promise<void> {
     const started = performance.now();
     const report = (step: string): void =>
         console.log(`  ${Math.round((performance.now() - started) / 1000)} s  ${step}`);
-    await migrate(store, undefined, schema.applied.length > 0 ? report : undefined);
+    await migrate(store, MIGRATIONS, schema.applied.length > 0 ? report : undefined);
 }
 
 /** Brings the live database, which this process must not have open, to this release's schema. */
