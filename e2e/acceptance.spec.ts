@@ -173,7 +173,7 @@ test('acceptance check 10: offline, Orders stays up and New order cannot be sent
     const sales = await phoneOf(company.sales);
     await sales.open('Orders');
     await expect(sales.row('Hill Dairy')).toHaveCount(1);
-    await expect.poll(() => savedOnDevice(sales)).toMatch(/^(?=.*listProducts)(?=.*directorySince)/);
+    await expect.poll(() => savedOnDevice(sales)).toMatch(/^(?=.*listProducts)(?=.*directoryPosition)/);
     await sales.page.context().setOffline(true);
     await expect(sales.text(OFFLINE)).toBeVisible();
     await expect(sales.text(/^Stale: as of /)).toBeVisible();
