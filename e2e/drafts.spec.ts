@@ -2,7 +2,7 @@ import {PASSWORD} from './support/company';
 import {expect, test} from './support/fixtures';
 import {unreliableLink} from './support/link';
 import {Phone} from './support/phone';
-import {draftOrder, QUANTITY} from './support/steps';
+import {draftOrder, EXTRAS, QUANTITY} from './support/steps';
 
 const NOTE = 'Note for the warehouse';
 
@@ -25,7 +25,9 @@ test('a draft edited in two tabs keeps both edits, also one made while a questio
     const first = await phoneOf(company.sales);
     await draftOrder(first, '10');
     const second = await openInSecondTab(first, company.sales);
+    await second.tap(EXTRAS);
     await second.fill({[NOTE]: 'Back gate'});
+    await first.tap(EXTRAS);
     await expect(first.field(NOTE)).toHaveValue('Back gate');
     await first.fill({'Discount (₹)': '100'});
     await expect(second.fact('Total: ₹2,400')).toBeVisible();

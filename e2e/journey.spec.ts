@@ -7,6 +7,7 @@ import {
     addDairyPellet,
     createCompany,
     dispatchBags,
+    EXTRAS,
     invite,
     pay,
     stockRow,
@@ -50,6 +51,7 @@ test('from an empty server to a paid, dispatched order, through the screens alon
     await sales.tap('Save customer');
     await sales.tap('New order');
     await addDairyPellet(sales, '40');
+    await sales.tap(EXTRAS);
     await sales.fill({'Discount (₹)': '500'});
     await expect(sales.fact('Weight: 2,000 kg')).toBeVisible();
     await expect(sales.fact('Total: ₹49,500')).toBeVisible();

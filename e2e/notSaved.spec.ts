@@ -1,7 +1,7 @@
 import {expect, test} from './support/fixtures';
 import {expectToFit, NARROW} from './support/layout';
 import {restartOnline, unreliableLink} from './support/link';
-import {dispatchBags, draftOrder, openFirstOrder, QUANTITY} from './support/steps';
+import {dispatchBags, draftOrder, EXTRAS, openFirstOrder, QUANTITY} from './support/steps';
 
 test.beforeEach(({company}) => company.stock(95));
 
@@ -92,7 +92,8 @@ test("a tap on the form's button scrolls to a fault that is out of sight", async
 
     const sales = await phoneOf(company.sales, SHORT);
     await draftOrder(sales, 'many');
-    await sales.fill({'Discount (₹)': '5'});
+    await sales.tap(EXTRAS);
+    await sales.fill({'Note for the warehouse': 'Back gate'});
     await expect(sales.field(QUANTITY)).not.toBeInViewport();
     await sales.tap('Book order');
     await expect(sales.field(QUANTITY)).toBeInViewport({ratio: 1});

@@ -3,6 +3,7 @@ import {PASSWORD} from './company';
 import type {Phone} from './phone';
 
 export const QUANTITY = 'Quantity of Dairy Pellet';
+export const EXTRAS = /^Discount, freight, day, note/;
 export const OFFLINE = 'Offline – changes paused';
 
 export function stockRow(phone: Phone, onHand: number, reserved: number, available: number): Locator {

@@ -12,7 +12,7 @@ import {
     wait,
     waitOutTheDeadline,
 } from '../support/phone';
-import {launchIntoDraft} from '../support/steps';
+import {EXTRAS, launchIntoDraft} from '../support/steps';
 import {allOrders, bookedOrder, company, fake, inNewWorld, mash, starter} from '../support/world';
 
 inNewWorld();
@@ -53,14 +53,18 @@ test('a limit that is lowered while its warning is up brings a fresh warning', a
     see('Over limit');
 });
 
-test('a price that falls below the discount is asked about, and the discount is then marked', async () => {
+test('a price that falls below the discount is asked about, and the folded discount then opens, marked', async () => {
     await launchIntoDraft({'Calf Starter': '2'});
+    await tap(EXTRAS);
     await fill({'Discount (₹)': '400'});
+    await tap(EXTRAS);
+    seeNo('Discount (₹)');
+    see('₹400 off');
     await edit(starter, {price: 150});
     await tap('Book order');
     see('The price has changed', 'Calf Starter: ₹250 to ₹150', 'New subtotal: ₹300', 'Discount: ₹400');
     await tap('Use the new price');
-    see('Subtotal: ₹300', 'The discount is above the subtotal');
+    see('Subtotal: ₹300', 'Total: Discount too high', 'The discount is above the subtotal');
     expect(fake.sent('bookOrder')).toHaveLength(1);
     await fill({'Discount (₹)': '40'});
     await tap('Book order');
@@ -70,6 +74,7 @@ test('a price that falls below the discount is asked about, and the discount is 
 test('a discount goes with the last line', async () => {
     await company.addCustomer({name: 'Hill Poultry'});
     await launchIntoDraft();
+    await tap(EXTRAS);
     await fill({'Discount (₹)': '500'});
     await tap('Remove Calf Starter', /^Lake Dairy/, /^Hill Poultry/);
     see('Total: ₹0');
@@ -100,6 +105,7 @@ test('the booked order shows from the reply alone', async () => {
 describe('the note and the day', () => {
     test('are booked, and shown on the order and its row', async () => {
         await launchIntoDraft();
+        await tap(EXTRAS);
         await choose('Fri 12 Mar');
         await fill({'Note for the warehouse': ' Back gate '});
         await tap('Book order');
@@ -111,6 +117,7 @@ describe('the note and the day', () => {
 
     test("a draft's day that has passed is marked, and nothing is sent", async () => {
         await launchIntoDraft();
+        await tap(EXTRAS);
         await choose('Today');
         jest.setSystemTime(Date.now() + 24 * 3_600_000);
         await wait(61_000);

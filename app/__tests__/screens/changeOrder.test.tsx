@@ -13,6 +13,7 @@ import {
     title,
     waitOutTheDeadline,
 } from '../support/phone';
+import {EXTRAS} from '../support/steps';
 import {bookedOrder, company, fake, inNewWorld, mash, starter} from '../support/world';
 
 inNewWorld();
@@ -73,6 +74,7 @@ describe('Change order', () => {
         );
         await openForm();
         await tap('Remove Layer Mash', 'Add product', /^Bran/);
+        await tap(EXTRAS);
         await fill({'Quantity of Bran': '3', 'Discount (₹)': '', 'Note for the warehouse': 'Back gate'});
         await choose('Depot');
         await choose('Tomorrow');
@@ -124,6 +126,7 @@ describe('Change order', () => {
         await fill({[STARTER]: '20'});
         see('Calf Starter cannot go below the 25 bags already dispatched.');
         await fill({[STARTER]: '32'});
+        await tap(EXTRAS);
         expect(field('Discount (₹)')).toHaveDisplayValue('500');
         await fill({'Discount (₹)': '600'});
         await tap('Review change');
@@ -177,6 +180,7 @@ describe('Change order', () => {
         await tap('Confirm change');
         expect(await quantities()).toEqual([40, 8]);
         see('This order has changed', /^Changed by Administrator.*Layer Mash/s);
+        await tap(EXTRAS);
         expect([STARTER, MASH, 'Note for the warehouse'].map(label => field(label).props.value)).toEqual([
             '50',
             '8',

@@ -1,16 +1,18 @@
 import {field, fill, meanwhile, openTab, restart, see, seeNo, tabs, tap, waitOutTheDeadline} from '../support/phone';
-import {launchIntoDraft, reopenDraft, setAirplaneMode} from '../support/steps';
+import {EXTRAS, launchIntoDraft, reopenDraft, setAirplaneMode} from '../support/steps';
 import {allOrders, company, failStorageOnce, fake, inNewWorld} from '../support/world';
 
 inNewWorld();
 
 test('survives a restart exactly as typed, and is gone once booked', async () => {
     await launchIntoDraft({'Calf Starter': '१२', 'Layer Mash': '2,5'});
+    await tap(EXTRAS);
     await fill({'Discount (₹)': '₹ 100'});
     await restart();
     await reopenDraft();
     see(/^Lake Dairy/, 'Total: ₹3,900');
     expect(field('Quantity of Calf Starter')).toHaveDisplayValue('१२');
+    await tap(EXTRAS);
     expect(field('Discount (₹)')).toHaveDisplayValue('₹ 100');
 
     await tap('Book order');
@@ -36,6 +38,7 @@ describe('for each customer', () => {
         await setAirplaneMode(true);
         await openTab('Orders');
         await tap('New order', /^Choose customer/, /^Hill Poultry/, 'Add product', /^Layer Mash/);
+        await tap(EXTRAS);
         await fill({'Quantity of Layer Mash': '5', 'Note for the warehouse': 'Back gate'});
         await restart();
         await setAirplaneMode(false);
@@ -63,6 +66,7 @@ describe('for each customer', () => {
     });
 
     test('a draft written for the wrong customer moves to the right one, once that is agreed', async () => {
+        await tap(EXTRAS);
         await fill({'Discount (₹)': '500', 'Note for the warehouse': 'Back gate'});
         await tap(/^Lake Dairy/, /^Hill Poultry/);
         see('Move this order to Hill Poultry?', 'Calf Starter: 40 bags', 'Discount: ₹500', 'Note: Back gate');

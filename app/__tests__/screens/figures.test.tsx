@@ -1,5 +1,5 @@
 import {field, fill, launchAs, openTab, see, seeNo, tap, title} from '../support/phone';
-import {launchIntoDraft} from '../support/steps';
+import {EXTRAS, launchIntoDraft} from '../support/steps';
 import {bookedOrder, company, inNewWorld, starter} from '../support/world';
 
 inNewWorld();
@@ -25,6 +25,7 @@ test('a prefilled amount has both of its places', async () => {
 test('a quantity or an amount that is more than digits and a point shows how it was read', async () => {
     await launchIntoDraft();
     seeNo(/^Read as/);
+    await tap(EXTRAS);
     await fill({'Quantity of Calf Starter': '४०', 'Discount (₹)': '15,00'});
     see('Read as 40', 'Read as 15');
     await fill({'Discount (₹)': '1,500'});

@@ -35,7 +35,7 @@ export const EVERY_WRITE = {
     bookOrder: {
         screen: async () => ['NewOrder', {customer: await customer()}],
         prepare: addStarter,
-        type: () => ({[QUANTITY]: '3', 'Discount (₹)': '10'}),
+        type: () => ({[QUANTITY]: '3'}),
         send: ['Book order'],
     },
     amendOrder: {

@@ -2,6 +2,7 @@ import NetInfo from '@react-native-community/netinfo';
 import {fill, launchAs, meanwhile, openTab, tap} from './phone';
 import {bookedOrder, company, fake, starter} from './world';
 
+export const EXTRAS = /^Discount, freight, day, note/;
 export const OFFLINE = 'Offline – changes paused';
 export const CONNECT_FIRST = 'Connect to book, dispatch or confirm';
 

@@ -1,16 +1,15 @@
 import {type DirectoryEntry, isPositive, totalWeight} from '@feed-erp/domain';
 import type {ReactElement, ReactNode} from 'react';
 import {Choices} from '../../components/Choices';
-import {TextBox} from '../../components/Fields';
 import {Block, Facts} from '../../components/Layout';
 import {Notice} from '../../components/Notice';
 import {WriteFrame} from '../../containers/FormScreen';
 import {useWorkspace} from '../../hooks/useWorkspace';
 import {isStarted} from '../../services/draft';
-import {countLine} from '../drafts/pricing';
+import {countLine, describeTotal} from '../drafts/pricing';
 import {BookingCustomer} from './BookingCustomer';
 import {BookingLines} from './BookingLines';
-import {DeliveryFields} from './DeliveryFields';
+import {OrderExtras} from './OrderExtras';
 import type {OrderForm} from './useOrderForm';
 
 interface Props {
@@ -47,7 +46,7 @@ function Warehouses({form: {offer, mayMove, change}}: {form: OrderForm}): ReactE
 export function BookingForm(props: Props): ReactElement {
     const {form, title, submitLabel, disabled, actions, notice, focusedId, onChooseCustomer} = props;
     const {draft, offer, totals, errorAt} = form;
-    const {money, measure, symbol} = useWorkspace().formats;
+    const {formats} = useWorkspace();
     const weight = totalWeight(draft.lines.map(countLine));
     return (
         <WriteFrame
@@ -56,7 +55,7 @@ export function BookingForm(props: Props): ReactElement {
             actions={actions}
             write={form.write}
             failure={form.failure}
-            footer={<Facts facts={[{label: 'Total', value: money(totals.total), strong: true}]} />}
+            footer={<Facts facts={[{label: 'Total', value: describeTotal(totals, formats), strong: true}]} />}
             button={{label: submitLabel, disabled, onPress: form.submit}}>
             {notice}
             <BookingCustomer customer={draft.customer} detail={offer.customer} onChoose={onChooseCustomer} />
@@ -64,25 +63,17 @@ export function BookingForm(props: Props): ReactElement {
             <Warehouses form={form} />
             <Fault text={offer.warehouseDeactivated ? errorAt('warehouseId') : undefined} />
             <BookingLines form={form} focusedId={focusedId} />
-            {isStarted(draft) && (
-                <Block flush>
-                    <DeliveryFields form={form} />
-                </Block>
-            )}
+            {isStarted(draft) && <OrderExtras form={form} />}
             {draft.lines.length > 0 && (
-                <Block flush>
-                    <TextBox
-                        label={`Discount (${symbol})`}
-                        keypad="number"
-                        value={draft.discount}
-                        error={errorAt('discount')}
-                        onChange={discount => form.change({discount})}
-                    />
+                <Block>
                     <Facts
                         facts={[
-                            weight !== null && isPositive(weight) && {label: 'Weight', value: measure(weight, 'kg')},
-                            {label: 'Subtotal', value: money(totals.subtotal)},
-                            {label: 'Less discount', value: money(totals.discount)},
+                            weight !== null &&
+                                isPositive(weight) && {label: 'Weight', value: formats.measure(weight, 'kg')},
+                            totals.subtotal !== totals.total && {
+                                label: 'Subtotal',
+                                value: formats.money(totals.subtotal),
+                            },
                         ]}
                     />
                 </Block>

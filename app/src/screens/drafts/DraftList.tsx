@@ -6,7 +6,7 @@ import {useWorkspace} from '../../hooks/useWorkspace';
 import {useAppNavigation} from '../../navigation/routes';
 import {listDrafts} from '../../services/draft';
 import {isAwaitingReply} from './bookingSlot';
-import {draftTotals} from './pricing';
+import {describeTotal, draftTotals} from './pricing';
 
 /** The orders that exist only on this device. Each is opened, and then booked by a tap. */
 export function DraftList(): ReactElement {
@@ -22,7 +22,7 @@ export function DraftList(): ReactElement {
                     key={draft.customer?.id ?? ''}
                     title={draft.customer ? `Draft for ${draft.customer.name}` : 'Draft with no customer yet'}
                     subtitle={draft.lines.map(line => line.productName).join(', ') || 'No products yet'}
-                    figure={formats.money(draftTotals(draft).total)}
+                    figure={describeTotal(draftTotals(draft), formats)}
                     tags={[
                         {
                             label: isAwaitingReply(pending, draft.customer?.id) ? 'Not confirmed' : 'Not booked',

@@ -1,5 +1,6 @@
 import {
     amountOrZero,
+    exceeds,
     type Figure,
     formatForTyping,
     type Goods,
@@ -12,6 +13,7 @@ import {
     ZERO,
 } from '@feed-erp/domain';
 import type {Draft, DraftLine} from '../../services/draft';
+import type {Formats} from '../../utils/formats';
 
 type CountedLine = Omit<DraftLine, 'quantity'> & Goods;
 
@@ -36,6 +38,11 @@ export function countDiscount({discount}: Pick<Draft, 'discount'>): Figure {
 
 export function draftTotals(draft: Draft): Totals {
     return orderTotals(draft.lines.map(countLine), countDiscount(draft));
+}
+
+/** A discount above the subtotal leaves no total to show. */
+export function describeTotal({subtotal, discount, total}: Totals, {money}: Formats): string {
+    return exceeds(discount, subtotal) ? 'Discount too high' : money(total);
 }
 
 /** The draft at the prices that a `price_changed` refusal gave. */
