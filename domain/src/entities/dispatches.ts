@@ -27,6 +27,7 @@ export type DispatchLine = z.infer<typeof dispatchLine>;
 export const dispatch = vehicle.extend({
     id,
     number: z.string(),
+    collected: z.boolean().describe('By the customer. vehicleNo is empty, and so is driverName unless one was named'),
     loadId: id.describe('The same for dispatches that left together'),
     warehouseId: id,
     orderId: id,

@@ -1,6 +1,7 @@
 import {z} from 'zod';
 import {productLabel} from './catalogue';
 import {figure, id, instant} from './common';
+import {calendarDay} from './dispatches';
 
 const catalogued = {...productLabel, sku: z.string(), bagWeightKg: figure.nullable()};
 
@@ -11,11 +12,16 @@ export const stockRow = z.object({
     onHand: figure,
     reserved: figure,
     available: figure,
+    incoming: figure.describe('What pending receipts expect. It cannot be booked'),
+    incomingOn: calendarDay.nullable().describe('The earliest of their days'),
     reorderLevel: figure,
     low: z.boolean(),
     archived: z.boolean(),
 });
 export type StockRow = z.infer<typeof stockRow>;
+
+export const RECEIPT_STATUSES = ['pending', 'confirmed', 'rejected'] as const;
+export type ReceiptStatus = (typeof RECEIPT_STATUSES)[number];
 
 export const stockMovement = z.object({
     id,
@@ -23,18 +29,19 @@ export const stockMovement = z.object({
     productId: id,
     type: z.enum(['receipt', 'dispatch', 'adjustment']),
     quantity: figure,
-    refId: id.describe('The receipt, the dispatch, or for an adjustment the movement itself'),
+    refId: id.describe("The receipt, the dispatch, or for an adjustment the transfer's receipt or the movement itself"),
     byMemberId: id,
     at: instant,
     byName: z.string(),
     note: z.string().describe("The customer's name, the supplier's name or the adjustment's reason"),
     reference: z.string().nullable().describe("The order's number or the receipt's reference"),
     orderId: id.nullable(),
+    transfer: z
+        .object({status: z.enum(RECEIPT_STATUSES), receivedQty: figure.nullable()})
+        .nullable()
+        .describe('What has become of goods that were sent to another warehouse'),
 });
 export type StockMovement = z.infer<typeof stockMovement>;
-
-export const RECEIPT_STATUSES = ['pending', 'confirmed', 'rejected'] as const;
-export type ReceiptStatus = (typeof RECEIPT_STATUSES)[number];
 
 export const receiptLine = z.object({
     id,
@@ -48,8 +55,10 @@ export type ReceiptLine = z.infer<typeof receiptLine>;
 export const receipt = z.object({
     id,
     warehouseId: id,
+    fromWarehouseId: id.nullable().describe('Where a transfer left from. Its name then is the supplier'),
     supplier: z.string(),
     reference: z.string(),
+    expectedOn: calendarDay.nullable(),
     status: z.enum(RECEIPT_STATUSES),
     rejectReason: z.string().nullable(),
     createdBy: id,

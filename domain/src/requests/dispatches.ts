@@ -2,7 +2,18 @@ import {z} from 'zod';
 import {isPositive} from '../decimal';
 import {LIMITS} from '../limits';
 import {digitsOf, PHONE_MIN_DIGITS} from '../text';
-import {blankable, linesOf, merging, quantityOrZero, recordId, text, write} from './fields';
+import {
+    blankable,
+    fieldRule,
+    flag,
+    linesOf,
+    merging,
+    quantityOrZero,
+    recordId,
+    text,
+    textOrEmpty,
+    write,
+} from './fields';
 import {newHistoryOnly, revision} from './orders';
 import {stockQuery} from './queries';
 
@@ -10,12 +21,21 @@ import {stockQuery} from './queries';
 const REGISTER_PAGE_SIZE = 30;
 
 const vehicleForm = z.object({
-    vehicleNo: text,
-    driverName: text,
+    collected: flag.optional().describe('The customer takes the goods away, so there is no vehicle'),
+    vehicleNo: textOrEmpty.describe('Required, unless the goods are collected'),
+    driverName: textOrEmpty.describe('Required, unless the goods are collected'),
     driverPhone: blankable(
         text.refine(phone => digitsOf(phone).length >= PHONE_MIN_DIGITS, 'Enter the full phone number'),
     ),
 });
+
+type VehicleForm = z.output<typeof vehicleForm>;
+
+const VEHICLE_RULES = [
+    fieldRule<VehicleForm>('vehicleNo', form => form.collected || form.vehicleNo),
+    fieldRule<VehicleForm>('vehicleNo', form => !(form.collected && form.vehicleNo), 'Collected goods have no vehicle'),
+    fieldRule<VehicleForm>('driverName', form => form.collected || form.driverName),
+];
 
 const orderInLoad = z.object({
     orderId: recordId,
@@ -26,20 +46,22 @@ const orderInLoad = z.object({
         .refine(lines => lines.length > 0, 'Enter a quantity for at least one product'),
 });
 
-export const newDispatch = write.extend({...orderInLoad.shape, ...vehicleForm.shape});
+export const newDispatch = write.extend({...orderInLoad.shape, ...vehicleForm.shape}).check(...VEHICLE_RULES);
 
-export const newLoad = write.extend({
-    ...vehicleForm.shape,
-    newHistoryOnly,
-    orders: z
-        .array(orderInLoad, 'Must be a list')
-        .min(1, 'Choose at least one order')
-        .max(LIMITS.ordersInLoad, `A load takes ${LIMITS.ordersInLoad} orders at most`)
-        .refine(
-            orders => new Set(orders.map(order => order.orderId)).size === orders.length,
-            'An order can be in a load only once',
-        ),
-});
+export const newLoad = write
+    .extend({
+        ...vehicleForm.shape,
+        newHistoryOnly,
+        orders: z
+            .array(orderInLoad, 'Must be a list')
+            .min(1, 'Choose at least one order')
+            .max(LIMITS.ordersInLoad, `A load takes ${LIMITS.ordersInLoad} orders at most`)
+            .refine(
+                orders => new Set(orders.map(order => order.orderId)).size === orders.length,
+                'An order can be in a load only once',
+            ),
+    })
+    .check(...VEHICLE_RULES);
 
 export const dispatchQuery = stockQuery.extend({
     limit: stockQuery.shape.limit.unwrap().default(REGISTER_PAGE_SIZE),

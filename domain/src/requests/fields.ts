@@ -44,6 +44,24 @@ export function blankable<Output, Input>(
     return z.preprocess((value: Input | Blank) => (isBlank(value) ? null : value), field.nullable()).optional();
 }
 
+/** Text that other fields may make needless. Left out, it is empty. */
+export const textOrEmpty = blankable(text).transform(value => value ?? '');
+
+/** A check of one field against others. It runs whatever else is wrong, so that a form shows all its faults at once. */
+export function fieldRule<Values>(
+    field: keyof Values & string,
+    holds: (values: Values) => unknown,
+    error = REQUIRED,
+): z.core.$ZodCheck<Values> {
+    return z.refine<Values>(holds, {
+        path: [field],
+        error,
+        when: ({issues}) => issues.every(({path}) => path?.length && path[0] !== field),
+    });
+}
+
+export const day = anyString.trim().pipe(z.iso.date('Must be a day, such as 2027-01-08'));
+
 export const recordId = z.guid(missingOr('Not a valid id')).toLowerCase();
 
 export const flag = z.boolean(missingOr('Must be true or false'));

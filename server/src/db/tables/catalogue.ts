@@ -12,7 +12,13 @@ export interface CatalogueTables {
         archived: Flag;
     };
     /** A product has a row from its first use at a warehouse. */
-    stockLevels: Stocked & {id: string; onHand: Hundredths; reserved: Hundredths};
+    stockLevels: Stocked & {
+        id: string;
+        onHand: Hundredths;
+        reserved: Hundredths;
+        incoming: Hundredths;
+        incomingOn: string | null;
+    };
 }
 
 export const CATALOGUE_TABLES = ['products', 'stockLevels'] as const;

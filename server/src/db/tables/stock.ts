@@ -4,8 +4,10 @@ import type {Authored, CompanyRecord, Hundredths, Instant, Stocked} from './colu
 export interface StockTables {
     receipts: CompanyRecord & {
         warehouseId: string;
+        fromWarehouseId: string | null;
         supplier: string;
         reference: string;
+        expectedOn: string | null;
         supplierKey: string;
         referenceDigits: string;
         status: ReceiptStatus;

@@ -35,11 +35,12 @@ export async function findWarehouse(call: Call, id: string): Promise<WarehouseRo
     return warehouse;
 }
 
-export async function activeWarehouse(call: Call, id: string): Promise<void> {
-    const {name, active} = await findWarehouse(call, id);
-    if (!active) {
-        throw new Problem('wrong_state', `The warehouse ${name} has been deactivated.`);
+export async function activeWarehouse(call: Call, id: string): Promise<WarehouseRow> {
+    const warehouse = await findWarehouse(call, id);
+    if (!warehouse.active) {
+        throw new Problem('wrong_state', `The warehouse ${warehouse.name} has been deactivated.`);
     }
+    return warehouse;
 }
 
 /** With no warehouse asked for, a manager gets their own and every other role gets all. */
@@ -74,6 +75,10 @@ async function whatKeepsOpen({db}: Call, {id, companyId, openOrders}: WarehouseR
             .selectFrom('receipts')
             .select('id')
             .where(where => where.and({warehouseId: id, status: 'pending'})),
+        'has a transfer on its way to another warehouse': db
+            .selectFrom('receipts')
+            .select('id')
+            .where(where => where.and({companyId, status: 'pending', fromWarehouseId: id})),
         'has an active manager': db
             .selectFrom('members')
             .select('id')

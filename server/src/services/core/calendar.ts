@@ -1,10 +1,11 @@
-import {DAY_MS} from '@feed-erp/domain';
+import {DAY_MS, isPastDay} from '@feed-erp/domain';
 import {sql} from 'kysely';
 import {DateTime} from 'luxon';
 import {LruMap} from 'toad-cache';
 import type {Condition} from '../../db/fragments';
 import {idBoundary} from '../../db/ids';
 import type {Call} from './call';
+import {invalid} from './validation';
 
 export function localTime({now, company}: Pick<Call, 'now' | 'company'>): DateTime {
     return DateTime.fromJSDate(now, {zone: company.timeZone});
@@ -39,6 +40,13 @@ export function todaysIds(call: Call): IdRange {
 /** `2027-01-08`. */
 export function dayOf(local: DateTime): string {
     return local.toFormat('yyyy-MM-dd');
+}
+
+/** The day that a record already has, `kept`, may stay. */
+export function requireDayNotPast(call: Call, path: string, day?: string | null, kept?: string | null): void {
+    if (day && isPastDay(day, dayOf(localTime(call)), kept)) {
+        throw invalid({path, message: 'That day has passed'});
+    }
 }
 
 interface Day<Item> {

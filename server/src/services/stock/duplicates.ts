@@ -59,7 +59,8 @@ async function findAlike(call: Call, receipt: NewReceipt): Promise<{id: string}[
 async function describeReceipt(call: Call, id: string): Promise<Match> {
     const {supplier, reference, status, lines, createdBy, createdAt} = await findReceipt(call, id);
     const goods = lines.map(line => ({...line, quantity: line.receivedQty ?? line.expectedQty}));
-    const details = [...listGoods(call, goods), `${reference}, ${status === 'pending' ? 'expected' : 'received'}`];
+    const state = status === 'pending' ? 'expected' : 'received';
+    const details = [...listGoods(call, goods), `${reference || 'Transfer'}, ${state}`];
     return {id, kind: 'receipt', title: supplier, details, byMemberId: createdBy, at: createdAt};
 }
 

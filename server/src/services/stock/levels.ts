@@ -1,10 +1,19 @@
 import assert from 'node:assert';
-import {describeAvailable, type Figure, Problem, type ProblemFacts, type Shortage, ZERO} from '@feed-erp/domain';
+import {
+    availability,
+    describeAvailable,
+    exceeds,
+    type Figure,
+    Problem,
+    type ProblemFacts,
+    type Shortage,
+    ZERO,
+} from '@feed-erp/domain';
 import {idSet, wanted} from '../../db/fragments';
 import {newId} from '../../db/ids';
 import {type Given, prepared, preparedInsert} from '../../db/prepared';
 import type {Hundredths, Tables} from '../../db/tables';
-import {toHundredths} from '../../db/values';
+import {toFigure, toHundredths} from '../../db/values';
 import {announce} from '../core/announce';
 import {authorship, type Call, type WriteCall} from '../core/call';
 
@@ -98,6 +107,16 @@ export function refuseShortages(shortages: Shortage[], facts?: ProblemFacts): vo
     }
 }
 
+/** Each line's `quantity` is what it would take from what is available. */
+export function requireAvailable(lines: WithStock<{quantity: Figure}>[]): void {
+    refuseShortages(
+        lines.flatMap(({quantity, stock}) => {
+            const {available} = availability(toFigure(stock.onHand), toFigure(stock.reserved), ZERO);
+            return exceeds(quantity, available) ? {productId: stock.id, productName: stock.name, available} : [];
+        }),
+    );
+}
+
 /**
  * The only way that stock changes. Whatever moves is written as a movement with its cause, so that on-hand stays the
  * sum of the movements. Lines may share a product. Their stock must have been read in this call, since its last shift.
@@ -117,7 +136,16 @@ export async function shiftStock<Line>(
     for (const line of lines) {
         const {id: productId, levelId, onHand, reserved} = line.stock;
         const {move = ZERO, reserve = ZERO, release = ZERO, cause = sharedCause} = shiftOf(line);
-        const level = levels.get(productId) ?? {id: levelId ?? newId(now), productId, warehouseId, onHand, reserved};
+        const level = levels.get(productId) ?? {
+            id: levelId ?? newId(now),
+            productId,
+            warehouseId,
+            onHand,
+            reserved,
+            // Only a new level takes these two.
+            incoming: 0n,
+            incomingOn: null,
+        };
         const quantity = toHundredths(move);
         level.onHand += quantity;
         level.reserved += toHundredths(reserve) - toHundredths(release);

@@ -8,12 +8,13 @@ import {type Scope, scopeOf, selectWarehousesIn} from '../catalogue/warehouses';
 import type {Call, Query} from '../core/call';
 import {fetchPage, mapPage, type Paging, readCursor, writeCursor} from '../core/paging';
 
-type LevelRow = Tables['products'] & Record<'onHand' | 'reserved', Hundredths | null> & {warehouseId: string};
+type LevelRow = Tables['products'] &
+    Record<'onHand' | 'reserved' | 'incoming', Hundredths | null> & {warehouseId: string; incomingOn: string | null};
 type Levels = SelectQueryBuilder<Tables, 'products' | 'warehouses' | 'stockLevels', LevelRow>;
 
 const BY_NAME = ['products.sortKey', 'products.id', 'warehouses.id'];
 
-const STILL_STOCKED = sql<boolean>`(archived = 0 or "onHand" > 0 or reserved > 0)`;
+const STILL_STOCKED = sql<boolean>`(archived = 0 or "onHand" > 0 or reserved > 0 or incoming > 0)`;
 /** `availability` in SQL. An archived product is not going to be reordered. */
 const LOW = sql<boolean>`(archived = 0 and coalesce("onHand" - reserved, 0) < "reorderLevel")`;
 /** Rules most products out before they are paired with every warehouse. */
@@ -30,7 +31,7 @@ function selectLevels({db, company}: Call, scope: Scope): Levels {
             join.onRef('productId', '=', 'products.id').onRef('warehouseId', '=', 'warehouses.id'),
         )
         .selectAll('products')
-        .select(['warehouses.id as warehouseId', 'onHand', 'reserved'])
+        .select(['warehouses.id as warehouseId', 'onHand', 'reserved', 'incoming', 'incomingOn'])
         .where('products.companyId', '=', company.id);
     const scoped =
         scope.column === 'warehouseId'
@@ -55,6 +56,8 @@ function toStockRow(row: LevelRow): StockRow {
         onHand,
         reserved,
         available,
+        incoming: toFigure(row.incoming ?? 0n),
+        incomingOn: row.incomingOn,
         reorderLevel,
         low,
         archived: Boolean(row.archived),

@@ -1,29 +1,56 @@
-import {add, formatQuantity, isNegative, Problem, type StockMovement} from '@feed-erp/domain';
-import type {SelectQueryBuilder} from 'kysely';
+import {add, formatQuantity, isNegative, Problem, type ReceiptStatus, type StockMovement} from '@feed-erp/domain';
+import {type SelectQueryBuilder, sql} from 'kysely';
 import {anyOf, rowLimit} from '../../db/fragments';
 import type {Db} from '../../db/store';
-import type {Tables} from '../../db/tables';
-import {toFigure} from '../../db/values';
+import type {Hundredths, Tables} from '../../db/tables';
+import {toFigure, toFigureOrNull} from '../../db/values';
 import {findProduct} from '../catalogue/products';
 import {activeWarehouse, scopeOf, selectWarehousesIn} from '../catalogue/warehouses';
 import type {Call, Command, Query} from '../core/call';
 import {pageFrom, readIdCursor} from '../core/paging';
 import {shiftStock, withStock} from './levels';
 
-type MovementRow = Tables['stockMovements'] & {byName: string};
+type MovementRow = Tables['stockMovements'] & {
+    byName: string;
+    status: ReceiptStatus | null;
+    receivedQty: Hundredths | null;
+};
+
+/** The only adjustments that refer to a receipt are a transfer's. */
+const TRANSFER_ID = sql`case when type = 'adjustment' then "refId" end`;
+const OF_TRANSFER = [
+    sql<ReceiptStatus | null>`(select status from receipts where receipts.id = ${TRANSFER_ID})`.as('status'),
+    sql<Hundredths | null>`(select "receivedQty" from "receiptLines" line
+        where line."receiptId" = ${TRANSFER_ID} and line."productId" = "stockMovements"."productId")`.as('receivedQty'),
+];
 
 function selectMovements(db: Db): SelectQueryBuilder<Tables, 'stockMovements' | 'members', MovementRow> {
     return db
         .selectFrom('stockMovements')
         .innerJoin('members', 'members.id', 'byMemberId')
         .selectAll('stockMovements')
-        .select('name as byName');
+        .select(['name as byName', ...OF_TRANSFER]);
 }
 
 function toMovement(row: MovementRow): StockMovement {
     const {id, warehouseId, productId, type, refId, byMemberId, at, byName, note, reference, orderId} = row;
     const quantity = toFigure(row.quantity);
-    return {id, warehouseId, productId, type, quantity, refId, byMemberId, at, byName, note, reference, orderId};
+    const transfer = row.status && {status: row.status, receivedQty: toFigureOrNull(row.receivedQty)};
+    return {
+        id,
+        warehouseId,
+        productId,
+        type,
+        quantity,
+        refId,
+        byMemberId,
+        at,
+        byName,
+        note,
+        reference,
+        orderId,
+        transfer,
+    };
 }
 
 async function findMovement({db}: Call, id: string): Promise<StockMovement> {

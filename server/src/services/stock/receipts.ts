@@ -15,6 +15,9 @@ const LINES_IN_PAGE = 5 * LIMITS.lines;
 /** A receipt is listed when it was decided, or until then when it was recorded. The indexes hold this expression. */
 export const POSITION = sql<string>`(coalesce("decidedAt", receipts."createdAt") || receipts.id)`;
 
+/** Pending receipts are few, however long the company has traded, so they are sorted with no index. */
+const BY_DAY = sql<string>`(coalesce("expectedOn", 'undated') || receipts.id)`;
+
 /** Compares text without its letter case, spaces, hyphens and dots. An index holds this expression for `reference`. */
 function sameText(column: 'supplier' | 'reference', text: string): RawBuilder<boolean> {
     // Both engines lower only A to Z here.
@@ -22,12 +25,12 @@ function sameText(column: 'supplier' | 'reference', text: string): RawBuilder<bo
     return sql`lower(replace(replace(replace(${sql.ref(column)}, ' ', ''), '-', ''), '.', '')) = ${key}`;
 }
 
-function selectReceipts(db: Db): SelectQueryBuilder<Tables, 'receipts', ReceiptRow> {
+function selectReceipts(db: Db, position = POSITION): SelectQueryBuilder<Tables, 'receipts', ReceiptRow> {
     const decider = sql<string | null>`(select name from members where members.id = "decidedBy")`;
     return db
         .selectFrom('receipts')
         .selectAll()
-        .select([decider.as('decidedByName'), POSITION.as('position')]);
+        .select([decider.as('decidedByName'), position.as('position')]);
 }
 
 function toReceipt(row: ReceiptRow, lines: ReceiptLine[]): Receipt {
@@ -35,8 +38,10 @@ function toReceipt(row: ReceiptRow, lines: ReceiptLine[]): Receipt {
     return {
         id: row.id,
         warehouseId: row.warehouseId,
+        fromWarehouseId: row.fromWarehouseId,
         supplier: row.supplier,
         reference: row.reference,
+        expectedOn: row.expectedOn,
         status: row.status,
         rejectReason: row.rejectReason,
         createdBy: row.createdBy,
@@ -103,28 +108,32 @@ async function countFitting(db: Db, receiptIds: string[]): Promise<number> {
 
 export const listReceipts: Query<'listReceipts'> = async (call, input) => {
     const {db, company} = call;
-    const {warehouseId, status, supplier, reference, limit, cursor} = input;
+    const {warehouseId, status, byDay, supplier, reference, limit, cursor} = input;
     const scope = await scopeOf(call, warehouseId);
-    let latest = selectReceipts(db)
+    const position = byDay ? BY_DAY : POSITION;
+    let listed = selectReceipts(db, position)
         .where(scope.column, '=', scope.id)
-        .orderBy(POSITION, 'desc')
+        .orderBy(position, byDay ? 'asc' : 'desc')
         .limit(rowLimit(limit + 1));
     if (cursor) {
-        latest = latest.where(POSITION, '<', readCursor(cursor, 1)[0] ?? '');
+        listed = listed.where(position, byDay ? '>' : '<', readCursor(cursor, 1)[0] ?? '');
     }
     if (supplier) {
-        latest = latest.where(sameText('supplier', supplier));
+        listed = listed.where(sameText('supplier', supplier));
     }
     if (reference) {
-        latest = latest.where('companyId', '=', company.id).where(sameText('reference', reference));
+        listed = listed.where('companyId', '=', company.id).where(sameText('reference', reference));
     }
 
     // Each status is a range of an index. Asked for together, they would be read whole and sorted.
     const rows: ReceiptRow[] = [];
-    for (const each of RECEIPT_STATUSES.filter(known => status?.includes(known) ?? true)) {
-        rows.push(...(await latest.where('status', '=', each).execute()));
+    const statuses = byDay ? (['pending'] as const) : RECEIPT_STATUSES;
+    for (const each of statuses.filter(known => status?.includes(known) ?? true)) {
+        rows.push(...(await listed.where('status', '=', each).execute()));
     }
-    rows.sort((a, b) => (a.position < b.position ? 1 : -1));
+    if (!byDay) {
+        rows.sort((a, b) => (a.position < b.position ? 1 : -1));
+    }
 
     const ids = rows.slice(0, limit).map(row => row.id);
     const {items, nextCursor} = pageFrom(rows, await countFitting(db, ids), row => writeCursor(row.position));

@@ -169,7 +169,11 @@ function changeOf({company}: Call, {vehicleNo, driverName}: Vehicle, {id, order,
         const quantity = going.get(line.id);
         return quantity ? {...line, dispatchedQty: add(line.dispatchedQty, quantity)} : line;
     });
-    const note = noteOf(describeGoods(lines, company.currency), `Vehicle ${vehicleNo}`, `Driver ${driverName}`);
+    const note = noteOf(
+        describeGoods(lines, company.currency),
+        vehicleNo ? `Vehicle ${vehicleNo}` : 'Collected',
+        driverName && `Driver ${driverName}`,
+    );
     return {
         order,
         becomes: {lines: advanced},

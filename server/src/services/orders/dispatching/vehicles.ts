@@ -16,7 +16,7 @@ const upsertVehicles = preparedInsert('vehicles', insert =>
     ),
 );
 
-/** For the load that this call makes. */
+/** For the load that this call makes. A collection is kept for the register's search, and is never offered. */
 export async function rememberVehicle(call: WriteCall, warehouseId: string, vehicle: Vehicle): Promise<void> {
     const {db, newRecordId: dispatchId} = call;
     const key = vehicleKey(vehicle.vehicleNo);
@@ -26,7 +26,8 @@ export async function rememberVehicle(call: WriteCall, warehouseId: string, vehi
 export const listVehicles: Query<'listVehicles'> = async (call, {warehouseId}) => {
     const known = call.db
         .selectFrom('vehicles')
-        .where('warehouseId', 'in', oneOf(await warehouseIdsFor(call, warehouseId)));
+        .where('warehouseId', 'in', oneOf(await warehouseIdsFor(call, warehouseId)))
+        .where('vehicleNo', '<>', '');
     const latest = known
         .select(({fn}) => fn.max('dispatchId').as('latest'))
         .groupBy('key')

@@ -24,7 +24,9 @@ async function asVehicleOrDriver({db}: Call, warehouseIds: string[], typed: stri
         .execute();
     const [part, isTyped] = [vehicleKey(typed), matcherAsTyped(typed)];
     const vehicles = known.filter(({key}) => part && (FEW_DIGITS.test(part) ? key.endsWith(part) : key.includes(part)));
-    const drivers = mayBePerson(typed) ? known.filter(({driverName}) => isTyped(searchKey(driverName))) : [];
+    const drivers = mayBePerson(typed)
+        ? known.filter(({key, driverName}) => isTyped(searchKey(key ? driverName : `Collected ${driverName}`)))
+        : [];
     const keysOf = (rows: typeof known): string[] => [...new Set(rows.map(({key}) => key))];
     const names = drivers.map(({driverName}) => driverName);
     const either = [...among('vehicleKey', keysOf(vehicles)), ...among('driverName', names)];

@@ -32,6 +32,7 @@ export function toDispatch(row: DispatchRow, order: Order, lines: DispatchLine[]
         customerName: order.customerName,
         customerPhone: order.customerPhone,
         customerLocality: order.customerLocality,
+        collected: row.vehicleNo === '',
         vehicleNo: row.vehicleNo,
         driverName: row.driverName,
         driverPhone: row.driverPhone,
