@@ -34,6 +34,15 @@ test('reports the state at the start, then each change', async () => {
     expect(reports.at(-1)).toBe(false);
 });
 
+test('reports a move to another network, but not a change in strength', async () => {
+    const {reports, change} = await watchFrom({...online, details: {ipAddress: 'first', strength: 90}});
+    change({...online, details: {ipAddress: 'first', strength: 40}});
+    expect(reports).toEqual([true]);
+    change({...online, details: {ipAddress: 'second', strength: 40}});
+    change({type: 'cellular', isConnected: true, details: {}});
+    expect(reports).toEqual([true, true, true]);
+});
+
 test('an unknown state counts as connected', async () => {
     const {reports} = await watchFrom({type: 'unknown', isConnected: null});
     expect(reports.at(-1)).toBe(true);

@@ -112,7 +112,11 @@ export function createFake(app) {
             socketAttempts.push(Date.now());
             sockets.add(socket);
             track(online ? connect() : Promise.resolve().then(() => socket.cut()));
-            return {send: request => transport.send({...request, onSocket: true}), close: () => socket.cut(1005)};
+            return {
+                send: request => transport.send({...request, onSocket: true}),
+                ping: () => queueMicrotask(() => hear('{"type":"ping"}')),
+                close: () => socket.cut(1005),
+            };
         },
     };
 

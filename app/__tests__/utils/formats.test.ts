@@ -1,3 +1,4 @@
+import {Settings} from 'luxon';
 import {createFormats, describeWait} from '../../src/utils/formats';
 
 afterEach(() => jest.useRealTimers());
@@ -11,6 +12,24 @@ test("days are the company's, and Today becomes Yesterday at its midnight", () =
     jest.setSystemTime(Date.parse('2027-01-06T18:30:00Z'));
     expect(day('2027-01-06T06:00:00Z')).toBe('Yesterday');
     expect(day('2027-01-05T06:00:00Z')).toBe('Tue 5 Jan 2027');
+});
+
+test.each(['h12', 'h23'])('times are right on an iPhone whose setting forces the %s clock on Intl', hourCycle => {
+    const {DateTimeFormat} = Intl;
+    const forced = jest
+        .spyOn(Intl, 'DateTimeFormat')
+        .mockImplementation(
+            (locale, options) => new DateTimeFormat(locale, {...options, hour12: undefined, hourCycle}),
+        );
+    Settings.resetCaches();
+    const {fullMoment} = createFormats({currency: 'INR', timeZone: 'Asia/Kolkata'});
+    const moments = ['2027-01-06T12:00:30Z', '2027-01-06T18:45:00Z', '2027-01-06T06:40:00Z'].map(fullMoment);
+    forced.mockRestore();
+    expect(moments).toEqual([
+        'Wed 6 Jan 2027, 5:30\u00a0PM',
+        'Thu 7 Jan 2027, 12:15\u00a0AM',
+        'Wed 6 Jan 2027, 12:10\u00a0PM',
+    ]);
 });
 
 test('times are right on both sides of a change of the clocks', () => {

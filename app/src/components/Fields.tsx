@@ -13,6 +13,12 @@ import {Text} from './Text';
 
 const VERBATIM = {autoCapitalize: 'none', autoCorrect: false} as const;
 
+/**
+ * Far more than any field takes, so what is left of a longer paste is still refused in words. Megabytes would freeze the
+ * form, and Android could not read back the draft that held them.
+ */
+export const LONGEST_PASTE = 2_000;
+
 const KEYPADS = {
     words: {autoCapitalize: 'words', autoCorrect: false},
     sentence: {autoCapitalize: 'sentences'},
@@ -21,7 +27,7 @@ const KEYPADS = {
     phone: {inputMode: 'tel'},
     email: {...VERBATIM, inputMode: 'email', autoComplete: 'email'},
     address: {...VERBATIM, inputMode: 'url'},
-    cells: {...VERBATIM, multiline: true},
+    cells: {...VERBATIM, multiline: true, maxLength: undefined},
     password: {...VERBATIM, autoComplete: 'current-password'},
     newPassword: {...VERBATIM, autoComplete: 'new-password'},
 } as const satisfies Record<string, TextInputProps>;
@@ -74,6 +80,7 @@ export function TextBox(props: InputProps & {value: string; onChange(text: strin
         <FieldFrame label={label} hint={hint} error={error}>
             <View style={styles.line}>
                 <TextInput
+                    maxLength={LONGEST_PASTE}
                     {...KEYPADS[keypad]}
                     {...(keypad === 'number' && selectOnFocus)}
                     {...rest}

@@ -15,7 +15,7 @@ import {Platform, TextInput, type TextInputProps, useWindowDimensions, View} fro
 import {useSelectOnFocus} from '../device/selectOnFocus';
 import {GUTTER, hairline, NO_FOCUS_RING, RADIUS, themedStyles, TYPE} from '../styles/theme';
 import {IconButton} from '../components/Button';
-import {FieldError} from '../components/Fields';
+import {FieldError, LONGEST_PASTE} from '../components/Fields';
 import {ReadAs} from '../components/ReadAs';
 import {Text} from '../components/Text';
 
@@ -95,6 +95,7 @@ export function QuantityBox(props: QuantityBoxProps): ReactElement {
                         onBlur={() => setFocused(false)}
                         autoFocus={autoFocus}
                         inputMode="decimal"
+                        maxLength={LONGEST_PASTE}
                         allowFontScaling={false}
                         style={[styles.figure, {fontSize: Math.max(fontSize, TYPE.body.fontSize)}]}
                     />

@@ -7,7 +7,7 @@ export interface Connection {
     state: StoreApi<{offline: boolean}>;
     /** Sends a write on the socket, which takes one round trip, and all else over HTTP. */
     send: Send;
-    /** Connects now if the socket is not up, without waiting out the backoff. */
+    /** After sleep or a change of network: proves the socket or replaces it, and starts the backoff afresh. */
     wake(): void;
     /** Gives the socket up as dead, and tries again after a pause. */
     drop(): void;
@@ -26,6 +26,7 @@ const FIRST_ATTEMPT_GRACE_MS = 1_500;
 const READY_DEADLINE_MS = 15_000;
 /** A socket can die without closing, and a missed ping is the only sign of it. */
 const SILENCE_DEADLINE_MS = SOCKET.pingIntervalMs + 10_000;
+const PROOF_DEADLINE_MS = 2_500;
 /** A longer write would hold up the socket's pings on a weak signal. */
 const LONGEST_ON_SOCKET = 64 * 1024;
 const FIRST_PAUSE_MS = 500;
@@ -38,6 +39,13 @@ export function openConnection(session: Session, {onReady, onChange}: Connection
     let socket: (Socket & {ready: boolean}) | undefined;
     let timer: ReturnType<typeof setTimeout> | undefined;
     let failures = 0;
+    /** Set from waking until the server is heard from. A write waits here, as a dead socket would swallow it. */
+    let doubt: (() => void)[] | undefined;
+
+    function endDoubt(): void {
+        doubt?.forEach(resume => resume());
+        doubt = undefined;
+    }
 
     function after(ms: number, act: () => void): void {
         clearTimeout(timer);
@@ -53,6 +61,7 @@ export function openConnection(session: Session, {onReady, onChange}: Connection
 
     function drop(): void {
         hangUp();
+        endDoubt();
         state.setState({offline: true});
         const pause = Math.min(FIRST_PAUSE_MS * 2 ** failures, LONGEST_PAUSE_MS);
         failures += 1;
@@ -62,6 +71,7 @@ export function openConnection(session: Session, {onReady, onChange}: Connection
 
     const receive: SocketListeners['onMessage'] = message => {
         after(SILENCE_DEADLINE_MS, drop);
+        endDoubt();
         if (message.type === 'ready') {
             clearTimeout(grace);
             state.setState({offline: false});
@@ -103,14 +113,31 @@ export function openConnection(session: Session, {onReady, onChange}: Connection
         after(READY_DEADLINE_MS, drop);
     }
 
+    function wake(): void {
+        failures = 0;
+        if (state.getState().offline) {
+            connect();
+        } else if (socket?.ready && !doubt) {
+            doubt = [];
+            socket.ping();
+            after(PROOF_DEADLINE_MS, () => {
+                state.setState({offline: true});
+                connect();
+            });
+        }
+    }
+
     connect();
     return {
         state,
-        send(request) {
+        async send(request) {
             const fits = request.method !== 'GET' && JSON.stringify(request).length < LONGEST_ON_SOCKET;
+            if (fits && doubt) {
+                await new Promise<void>(resume => doubt?.push(resume));
+            }
             return (fits && socket?.ready ? socket : session.transport).send(request);
         },
-        wake: () => (socket?.ready ? undefined : connect()),
+        wake,
         drop,
         guardSocket() {
             const seen = socket;

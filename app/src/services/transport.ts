@@ -22,6 +22,8 @@ export type Send = (request: HttpRequest) => Promise<HttpReply>;
 export interface Socket {
     /** For a write, once the server has said `ready`. */
     send: Send;
+    /** Asks the server for a `ping` now. */
+    ping(): void;
     close(): void;
 }
 
@@ -100,6 +102,7 @@ export const httpTransport: Transport = {
                     awaited.set(id, finish);
                     socket.send(JSON.stringify({type: 'request', id, method, path, token, body, gzip: true}));
                 }),
+            ping: () => socket.send(JSON.stringify({type: 'ping'})),
             close() {
                 closed = true;
                 giveUpAll();

@@ -123,13 +123,7 @@ export async function openWorkspace({session, storage}: Omit<SignedIn, 'profile'
 
     // While no event can be heard, a sync with nothing to fetch would pass the copy off as current.
     connection.state.subscribe(({offline}) => offline && openOrders.outdate());
-    const stopWatchingNetwork = watchNetwork(connected => {
-        if (!connected) {
-            connection.drop();
-        } else if (connection.state.getState().offline) {
-            connection.wake();
-        }
-    });
+    const stopWatchingNetwork = watchNetwork(connected => (connected ? connection.wake() : connection.drop()));
     const foreground = AppState.addEventListener('change', appState => {
         if (appState === 'active') {
             connection.wake();

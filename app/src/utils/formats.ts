@@ -8,7 +8,8 @@ import {
     formatQuantity,
     type Unit,
 } from '@feed-erp/domain';
-import {DateTime, FixedOffsetZone, IANAZone, type Zone} from 'luxon';
+import {DateTime, FixedOffsetZone, type Zone} from 'luxon';
+import {TimeZone} from './timeZone';
 
 const LOCALE = 'en-US';
 
@@ -43,8 +44,7 @@ interface Day {
 
 const REMEMBERED_DAYS = 100;
 
-function dayAround(ms: number, timeZone: string): Day {
-    const named = IANAZone.create(timeZone);
+function dayAround(ms: number, named: Zone): Day {
     const offset = named.offset(ms - DAY_MS);
     const zone = offset === named.offset(ms + DAY_MS) ? FixedOffsetZone.instance(offset) : named;
     const date = DateTime.fromMillis(ms, {zone, locale: LOCALE});
@@ -60,11 +60,12 @@ function dayAround(ms: number, timeZone: string): Day {
 export function createFormats({currency, timeZone}: Pick<Company, 'currency' | 'timeZone'>): Formats {
     // Looking a moment up in a named zone is slow, and a list asks about the same few days again and again.
     let known: Day[] = [];
+    const zone = new TimeZone(timeZone);
     function dayOf(at: string | number): Day {
         const ms = new Date(at).getTime();
         let found = known.find(({from, until}) => from <= ms && ms <= until);
         if (!found) {
-            found = dayAround(ms, timeZone);
+            found = dayAround(ms, zone);
             known = [found, ...known.slice(0, REMEMBERED_DAYS)];
         }
         return found;

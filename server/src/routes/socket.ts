@@ -80,7 +80,14 @@ export function routeSocket(app: FastifyInstance, runtime: Runtime, gateway: Gat
         const listener = hub.join(socket, request.socket, caller);
         keepAlive(socket, () => hub.checkClock(listener));
         const answer = answerRequests(gateway, request, hub, listener);
-        socket.on('message', next => answer(parsed(next)).catch(error => hub.drop(socket, error)));
+        socket.on('message', data => {
+            const next = parsed(data);
+            if (Object(next).type === 'ping') {
+                send(socket, {type: 'ping'});
+            } else {
+                answer(next).catch(error => hub.drop(socket, error));
+            }
+        });
     }
 
     app.get(SOCKET.path, {websocket: true}, (socket, request) => {
