@@ -32,6 +32,11 @@ test.each(['h12', 'h23'])('times are right on an iPhone whose setting forces the
     ]);
 });
 
+test("a zone that the phone does not know gives the phone's own time", () => {
+    const {time} = createFormats({currency: 'INR', timeZone: 'Asia/Unlisted'});
+    expect(time(new Date(2027, 0, 6, 17, 30).getTime())).toBe('5:30\u00a0PM');
+});
+
 test('times are right on both sides of a change of the clocks', () => {
     const {time} = createFormats({currency: 'GBP', timeZone: 'Europe/London'});
     expect(time('2027-03-28T00:30:00Z')).toBe('12:30\u00a0AM');

@@ -9,7 +9,7 @@ import {
     type Unit,
 } from '@feed-erp/domain';
 import {DateTime, FixedOffsetZone, type Zone} from 'luxon';
-import {TimeZone} from './timeZone';
+import {zoneNamed} from './timeZone';
 
 const LOCALE = 'en-US';
 
@@ -60,7 +60,7 @@ function dayAround(ms: number, named: Zone): Day {
 export function createFormats({currency, timeZone}: Pick<Company, 'currency' | 'timeZone'>): Formats {
     // Looking a moment up in a named zone is slow, and a list asks about the same few days again and again.
     let known: Day[] = [];
-    const zone = new TimeZone(timeZone);
+    const zone = zoneNamed(timeZone);
     function dayOf(at: string | number): Day {
         const ms = new Date(at).getTime();
         let found = known.find(({from, until}) => from <= ms && ms <= until);

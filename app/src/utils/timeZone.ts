@@ -1,5 +1,5 @@
 import {MINUTE_MS} from '@feed-erp/domain';
-import {IANAZone} from 'luxon';
+import {IANAZone, SystemZone, type Zone} from 'luxon';
 
 const NUMERIC = {year: 'numeric', month: 'numeric', day: 'numeric', hour: 'numeric', minute: 'numeric'} as const;
 
@@ -7,7 +7,7 @@ const NUMERIC = {year: 'numeric', month: 'numeric', day: 'numeric', hour: 'numer
  * Luxon finds a zone's offset by asking Intl for a 24-hour time. On iOS that is the system's formatter, which the
  * phone's 12-hour setting can overrule, and each afternoon would then be half a day out. This reads either clock.
  */
-export class TimeZone extends IANAZone {
+class TimeZone extends IANAZone {
     private readonly clock = new Intl.DateTimeFormat('en-US', {...NUMERIC, timeZone: this.name});
 
     override offset(ms: number): number {
@@ -16,4 +16,9 @@ export class TimeZone extends IANAZone {
         const hours = parts.dayPeriod ? (hour % 12) + (/^p/i.test(parts.dayPeriod) ? 12 : 0) : hour % 24;
         return Date.UTC(year, month - 1, day, hours, minute) / MINUTE_MS - Math.floor(ms / MINUTE_MS);
     }
+}
+
+/** Hermes on iOS does not know every name, Asia/Kolkata among them. A company's phones are nearly always in its zone. */
+export function zoneNamed(name: string): Zone {
+    return IANAZone.isValidZone(name) ? new TimeZone(name) : SystemZone.instance;
 }

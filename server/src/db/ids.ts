@@ -23,5 +23,5 @@ export function newId(at: Date): string {
 
 /** Sorts after every id made before `milliseconds`, and before every other. */
 export function idBoundary(milliseconds: number): string {
-    return v7({msecs: milliseconds}).slice(0, 13) + NIL.slice(13);
+    return v7({msecs: milliseconds, random: entropy}).slice(0, 13) + NIL.slice(13);
 }

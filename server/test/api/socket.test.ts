@@ -137,6 +137,13 @@ test('a socket that does not sign in within 5 seconds is closed', async t => {
     assert.equal(await listener.closed, 4401);
 });
 
+test('a ping from the client is answered with one', async () => {
+    const listener = await listen((await testCompany(server)).admin);
+    listener.socket.send('{"type":"ping"}');
+    await roundTrip(listener);
+    assert.deepEqual(listener.heard, [{type: 'ping'}]);
+});
+
 test('a socket is pinged every 15 seconds, and dropped if it stops answering', async t => {
     const {admin} = await testCompany(server);
     t.mock.timers.enable({apis: ['setInterval']});
