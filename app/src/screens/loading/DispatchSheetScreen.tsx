@@ -19,8 +19,7 @@ import {OrderOnSheet} from './OrderOnSheet';
 import {ChangedOrder, EarlierWrite} from './SheetNotices';
 import {type LoadProps, useLoadForm} from './useLoadForm';
 import {useOnHand} from '../queue/useOnHand';
-import {useVehicles} from '../queue/useVehicles';
-import {RecentVehicles, VehicleFields} from './VehicleFields';
+import {VehicleChoices, VehicleFields} from './VehicleFields';
 
 /** One sheet for a truck, whether it takes one order or many. It opens on the device's copy of them. */
 export function DispatchSheetScreen({route: {params}}: RouteProps<'DispatchSheet'>): ReactElement {
@@ -62,7 +61,6 @@ export function DispatchSheetScreen({route: {params}}: RouteProps<'DispatchSheet
 
 function Sheet({title, read, ...props}: LoadProps & {title: string; read: Read<unknown>}): ReactElement {
     const {formats} = useWorkspace();
-    const vehicles = useVehicles(props.warehouseId);
     const {form, load, several, changed, earlierWrite, warning, refill, leaveOff} = useLoadForm(props);
     const goods = goodsGoing(load);
     const [firstChanged] = changed;
@@ -91,7 +89,7 @@ function Sheet({title, read, ...props}: LoadProps & {title: string; read: Read<u
                 <Text kind="strong">
                     {dotted(several && counted(load.length, 'order'), describeCargo(weigh(goods), formats))}
                 </Text>
-                {vehicles.length > 0 && <RecentVehicles vehicles={vehicles} />}
+                <VehicleChoices warehouseId={props.warehouseId} />
             </>
         );
     }

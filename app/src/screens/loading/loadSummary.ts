@@ -1,7 +1,8 @@
-import {type ValidInput, weigh} from '@feed-erp/domain';
+import {weigh} from '@feed-erp/domain';
 import type {Question} from '../../components/Questions';
 import {counted, dotted, type Formats} from '../../utils/formats';
 import {cargoFigures, listGoods, productFacts, weightFacts} from '../../utils/goods';
+import {type Carrier, carrierFacts} from '../../utils/vehicles';
 import {goesInFull, goodsGoing, type leftShort, type PlannedOrder} from './load';
 
 const NAMED_SHORT_ORDERS = 3;
@@ -19,11 +20,11 @@ export function describeShort(short: ReturnType<typeof leftShort>, formats: Form
     return short.length > 0 ? [lead, ...named, ...(more ? [`So will ${more} more.`] : [])].join(' ') : '';
 }
 
-export function nameOfLoad(load: readonly PlannedOrder[], vehicleNo: string): string {
+export function nameOfLoad(load: readonly PlannedOrder[], {collected, vehicleNo}: Carrier): string {
     const [first] = load;
     return first && load.length === 1
         ? `dispatch of ${first.order.number}`
-        : `load of ${counted(load.length, 'order')} on ${vehicleNo}`;
+        : `load of ${counted(load.length, 'order')}${collected ? ', collected' : ` on ${vehicleNo}`}`;
 }
 
 function outcomeOf(load: readonly PlannedOrder[]): string {
@@ -36,7 +37,7 @@ function outcomeOf(load: readonly PlannedOrder[]): string {
 
 export function loadSummary(
     load: readonly PlannedOrder[],
-    {vehicleNo, driverName, driverPhone}: ValidInput<'createLoad'>,
+    carrier: Carrier,
     warning: string,
     formats: Formats,
 ): Question {
@@ -53,8 +54,7 @@ export function loadSummary(
         facts: [
             ...productFacts(goods, formats),
             ...weightFacts(goods, formats),
-            {label: 'Vehicle', value: vehicleNo},
-            {label: 'Driver', value: dotted(driverName, driverPhone)},
+            ...carrierFacts(carrier),
             ...(single ? [] : drops),
         ],
         confirm: 'Confirm dispatch',

@@ -1,7 +1,8 @@
 import {type Dispatch, type OrderDetail, standingDispatches} from '@feed-erp/domain';
 import type {Question} from '../../components/Questions';
-import {dotted, type Formats} from '../../utils/formats';
+import type {Formats} from '../../utils/formats';
 import {productFacts} from '../../utils/goods';
+import {describeCarrier} from '../../utils/vehicles';
 import {isTypedPart, type OrderValues} from './load';
 
 /** The dispatches since the sheet was filled in that took a product of which the user has typed a part. */
@@ -18,9 +19,9 @@ export function sameLoadQuestion(theirs: readonly Dispatch[], formats: Formats):
     return {
         title: 'Is this the same load?',
         text: 'It was recorded while you were filling in yours. If it is the same, there is nothing more to record for this order.',
-        facts: theirs.flatMap(({number, at, byName, lines, vehicleNo, driverName}) => [
+        facts: theirs.flatMap(({number, at, byName, lines, ...carrier}) => [
             ...productFacts(lines, formats),
-            {label: 'Vehicle', value: dotted(vehicleNo, driverName)},
+            {label: 'Vehicle', value: describeCarrier(carrier)},
             {label: 'Recorded by', value: byName},
             {label: number, value: formats.moment(at)},
         ]),

@@ -13,8 +13,9 @@ import {describeShort, loadSummary, nameOfLoad} from './loadSummary';
 import {usePendingDispatches} from '../queue/pendingDispatches';
 import {useOnHand} from '../queue/useOnHand';
 import {possiblySame, sameLoadQuestion} from './sameLoad';
+import type {VehicleValues} from './VehicleFields';
 
-type Values = Record<'vehicleNo' | 'driverName' | 'driverPhone', string> & {orders: OrderValues[]};
+type Values = VehicleValues & {orders: OrderValues[]};
 
 export interface LoadProps {
     warehouseId: string;
@@ -63,11 +64,11 @@ export function useLoadForm(props: LoadProps): LoadForm {
 
     const [initial] = useState(() => fillIn(chosen.map(unfilled), known, onHand));
     const [blocked, setBlocked] = useState(false);
-    const form: LoadForm['form'] = useWriteForm({
+    const form: LoadForm['form'] = useWriteForm<'createLoad', Values>({
         endpoint: 'createLoad',
         subject,
-        values: {vehicleNo: '', driverName: '', driverPhone: '', orders: initial},
-        label: ({vehicleNo}) => nameOfLoad(load, vehicleNo),
+        values: {collected: false, vehicleNo: '', driverName: '', driverPhone: '', orders: initial},
+        label: input => nameOfLoad(load, input),
         review: input => loadSummary(load, input, warning, formats),
         blocked,
     });

@@ -16,11 +16,12 @@ import {describeGoods} from './describeGoods';
 function DispatchRow({dispatch}: {dispatch: Dispatch}): ReactElement {
     const {member, formats} = useWorkspace();
     const navigation = useAppNavigation();
-    const {id, orderId, number, undoneAt} = dispatch;
+    const {id, orderId, number, collected, undoneAt} = dispatch;
+    const goods = describeGoods(dispatch.bags, dispatch.kg, formats);
     return (
         <Row
-            icon="truck-outline"
-            title={`${describeGoods(dispatch.bags, dispatch.kg, formats)} on ${dispatch.vehicleNo}`}
+            icon={collected ? 'tractor' : 'truck-outline'}
+            title={collected ? `${goods} collected` : `${goods} on ${dispatch.vehicleNo}`}
             subtitle={`${dotted(dispatch.driverName, formats.moment(dispatch.at))}\nSlip ${number}`}
             tags={[!!undoneAt && {label: 'Undone', tone: 'plain'}]}
             action={

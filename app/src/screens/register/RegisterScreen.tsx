@@ -16,6 +16,7 @@ import {type RouteProps, useAppNavigation} from '../../navigation/routes';
 import {GUTTER, themedStyles, useColors} from '../../styles/theme';
 import {dotted} from '../../utils/formats';
 import {cargoFigures, describeCargo, listGoods} from '../../utils/goods';
+import {describeCarrier} from '../../utils/vehicles';
 
 const NOTHING = {title: 'Nothing has left yet', hint: 'Every dispatch is listed here, under its day and its trip.'};
 const NO_MATCH = {
@@ -37,13 +38,13 @@ function TripHeader({trip, partial}: TripProps): ReactElement {
     const styles = useStyles();
     const {primary} = useColors();
     const {formats} = useWorkspace();
-    const [{vehicleNo, driverName, at}] = trip;
-    const name = dotted(vehicleNo, driverName);
+    const [{collected, at}] = trip;
+    const name = describeCarrier(trip[0]);
     const cargo = describeCargo(weigh(standingDispatches(trip).flatMap(({lines}) => lines)), formats);
     const total = dotted(formats.time(at), partial ? `${partial}: ${cargo}` : cargo);
     return (
         <View accessible role="group" aria-label={`${name}, ${total}`} style={styles.trip}>
-            <Glyph name="truck" size={22} color={primary} />
+            <Glyph name={collected ? 'tractor' : 'truck'} size={22} color={primary} />
             <View style={styles.words}>
                 <Text kind="strong">{name}</Text>
                 <Text kind="label">{total}</Text>

@@ -15,6 +15,7 @@ import {useOffline, useWorkspace} from '../../hooks/useWorkspace';
 import {type RouteProps, useAppNavigation} from '../../navigation/routes';
 import {dotted} from '../../utils/formats';
 import {productFacts, weightFacts} from '../../utils/goods';
+import {carrierFacts} from '../../utils/vehicles';
 import {REGISTER_PAGE} from './RegisterScreen';
 
 const TITLE = 'Slip';
@@ -82,8 +83,7 @@ function Slip({dispatch, read}: {dispatch: Dispatch; read: Read<unknown>}): Reac
                         facts={[
                             ...productFacts(lines.map(withProductNote), formats),
                             ...weightFacts(lines, formats),
-                            {label: 'Vehicle', value: dispatch.vehicleNo, strong: true},
-                            {label: 'Driver', value: dotted(dispatch.driverName, dispatch.driverPhone)},
+                            ...carrierFacts(dispatch),
                             {label: 'Sent by', value: dispatch.byName},
                         ]}
                     />

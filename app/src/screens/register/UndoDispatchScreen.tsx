@@ -15,6 +15,7 @@ import {useWriteForm} from '../../hooks/useWriteForm';
 import {type RouteProps, useAppNavigation} from '../../navigation/routes';
 import {dotted} from '../../utils/formats';
 import {productFacts} from '../../utils/goods';
+import {vehicleOf} from '../../utils/vehicles';
 import {OrderChanges} from '../orders/OrderChanges';
 import {whyNotUndone} from './SlipScreen';
 
@@ -46,7 +47,7 @@ function Form(current: Props): ReactElement {
         },
         blocked: changed || !undoable,
     });
-    const reference = dotted(dispatch.number, dispatch.vehicleNo, formats.moment(dispatch.at));
+    const reference = dotted(dispatch.number, vehicleOf(dispatch), formats.moment(dispatch.at));
     return (
         <FormScreen title={TITLE} form={form} submitLabel={TITLE} danger>
             <Heading name={dispatch.customerName} reference={reference} />
