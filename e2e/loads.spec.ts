@@ -175,6 +175,8 @@ test('the last of forty towns narrows the queue', async ({company, phoneOf}) => 
     }
     const manager = await phoneOf(company.manager, NARROW);
     await manager.open('Dispatch');
+    await manager.tap('+37 more towns');
+    await expectToFit(manager, 'towns');
     await manager.choose('Town 40 (1)');
     await expect(manager.button(/^Dealer \d+, SO-/)).toHaveText([/^Dealer 40/]);
 });

@@ -96,6 +96,20 @@ describe('the queue', () => {
         see('Back gate', 'Quantity of Calf Starter');
     });
 
+    test('the busiest towns are in line, and one tap lays out all by name', async () => {
+        for (const [index, town] of ['Weir', 'Ford', 'Peak', 'Bay', 'Dale', 'Peak'].entries()) {
+            await orderOf(`Dealer ${index}`, town, [[starter, 1]]);
+        }
+        await launchIntoQueue();
+        const towns = /^\w+ \(\d\)$/;
+        expect(inOrder(towns)).toEqual(['Peak (2)', 'Weir (1)', 'Ford (1)']);
+        await tap('+2 more towns');
+        expect(inOrder(towns)).toEqual(['Bay (1)', 'Dale (1)', 'Ford (1)', 'Peak (2)', 'Weir (1)']);
+        await choose('Dale (1)');
+        expect(inOrder(towns)).toEqual(['Dale (1)', 'Peak (2)', 'Weir (1)', 'Ford (1)']);
+        expect(inOrder(/^Dealer/)).toEqual(['Dealer 4']);
+    });
+
     test('it and the sheet say that an order is over the limit, and what was changed', async () => {
         await company.admin.run('changeCustomer', {id: company.customerId, creditLimit: 1000});
         const order = (await company.book([[starter, 40]], {confirmCredit: true})).body;
@@ -150,6 +164,8 @@ describe('the sheet', () => {
         const second = await orderOf('Hill Dairy', 'Hilltown', [[starter, 10]]);
         await launchIntoLoad(first, second);
         see('Calf Starter: 50 bags', 'Weight: 2,600 kg');
+        seeNo(/^Quantity of/);
+        await tap(`Calf Starter for ${first.number}, all 40 bags`);
         await fill({[`Quantity of Calf Starter for ${first.number}`]: '30'});
         see('2 orders · 44 bags · 2,100 kg');
         await tap('Review dispatch');
@@ -158,6 +174,15 @@ describe('the sheet', () => {
         see('Done: load of 2 orders on KA 01 AB 1234', /^Lake Dairy.*10 bags 500 kg/);
         seeNo('Load truck');
         await company.assertStock(starter, 55, 10);
+    });
+
+    test('a line opens by itself when it can no longer go in full, and stays open when it can again', async () => {
+        const [first, second] = [await bookedOrder([starter, 40]), await bookedOrder([mash, 5])];
+        await launchIntoLoad(first, second);
+        await meanwhile(() => company.adjust(starter, -65));
+        see('30 can go', `Layer Mash for ${second.number}, all 5 bags`);
+        await meanwhile(() => company.adjust(starter, 65));
+        expect(field(`Quantity of Calf Starter for ${first.number}`)).toHaveDisplayValue('40');
     });
 
     test('stock is shared among its orders, and one that is left off frees its bags', async () => {
@@ -236,6 +261,7 @@ describe('the sheet', () => {
             await bookedOrder([mash, 5]),
         ];
         await launchIntoLoad(...orders);
+        await tap(/^Layer Mash for/);
         await fill({'Quantity of Layer Mash for SO-2027-00003': '3'});
         await tap('Review dispatch');
         fake.silenceSockets();
@@ -294,6 +320,7 @@ describe('a load is never sent twice', () => {
         const [first, second] = [await bookedOrder([starter, 40]), await bookedOrder([mash, 5])];
         await byAdmin(first, [[starter, 3]]);
         await launchIntoLoad(first, second);
+        await tap(/^Calf Starter for/);
         await fill({[`Quantity of Calf Starter for ${first.number}`]: '10'});
         await meanwhile(() => byAdmin(first, [[starter, 10]]));
         await tap('Fill in what is left');

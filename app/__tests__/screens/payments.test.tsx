@@ -152,11 +152,15 @@ test('Payments totals the day by method and collector, and has Mine and a search
     await company.admin.run('recordPayment', {customerId: company.customerId, amount: 700, method: 'cash'});
     await launchAs(company.sales);
     await openTab('Payments');
-    see('₹5,700', /Everyone: Cash\s₹4,700 · Cheque\s₹1,000/, /Administrator: Cash\s₹700/);
+    see('₹5,700', /^Cash\s₹4,700 · Cheque\s₹1,000$/);
+    seeNo('Administrator · ₹700');
+    await tap('Today, by collector');
+    see('Administrator · ₹700', /^Cash\s₹700$/);
+    await tap('Close');
     see('Lake Dairy, ₹700 Cash, by Administrator');
 
     await choose('Mine');
-    see('₹5,000', /^Sales Executive: Cash\s₹4,000 · Cheque\s₹1,000$/);
+    see('₹5,000', /^Cash\s₹4,000 · Cheque\s₹1,000$/);
     seeNo(/Administrator/);
 
     await fill({'Search customer or reference': '004512'});

@@ -10,6 +10,7 @@ test('a refused load opens as it was typed, though one of its orders has left th
     await tick(`Load ${first.number}`);
     await tick(`Load ${second.number}`);
     await tap('Load truck');
+    await tap(/^Layer Mash for/);
     await fill({
         [`Quantity of Layer Mash for ${second.number}`]: '3',
         'Vehicle number': 'MH 1',

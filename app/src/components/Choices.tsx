@@ -1,4 +1,4 @@
-import {memo, type ReactElement} from 'react';
+import type {ReactElement, ReactNode} from 'react';
 import {View} from 'react-native';
 import {GUTTER, themedStyles, useColors} from '../styles/theme';
 import {Glyph} from './Glyph';
@@ -19,6 +19,8 @@ interface Props<Value extends string> {
     flush?: boolean;
     /** Runs on to further lines, rather than scrolling sideways. */
     wrap?: boolean;
+    /** A button that stays at the end of the line, and leads to the choices that are left out. */
+    more?: ReactNode;
     onChange(value: NoInfer<Value>): void;
 }
 
@@ -44,22 +46,19 @@ function Chip<Value extends string>({value, label, chosen, wrap, onChange}: Chip
     );
 }
 
-// The queue can have a hundred towns, of which a load changes a few.
-const KeptChip = memo(Chip) as typeof Chip;
-
 /** One of a few, each a single tap away. */
 export function Choices<Value extends string>(props: Props<Value>): ReactElement {
-    const {label, choices, value, flush, wrap, onChange} = props;
+    const {label, choices, value, flush, wrap, more, onChange} = props;
     const styles = useStyles();
     const chips = choices.map(choice => (
-        <KeptChip key={choice.value} {...choice} chosen={choice.value === value} wrap={wrap} onChange={onChange} />
+        <Chip key={choice.value} {...choice} chosen={choice.value === value} wrap={wrap} onChange={onChange} />
     ));
     return (
         <View role="radiogroup" aria-label={label} style={[flush && styles.flush, wrap && [styles.line, styles.wrap]]}>
             {wrap ? (
                 chips
             ) : (
-                <SideScroll label={label} lineStyle={styles.line}>
+                <SideScroll label={label} lineStyle={styles.line} end={more}>
                     {chips}
                 </SideScroll>
             )}

@@ -21,12 +21,14 @@ export interface SectionProps {
     total?: string;
     /** Under the title, such as what the total is made of. */
     note?: string;
+    /** A button at the end of the band. */
+    action?: ReactNode;
 }
 
-export function SectionHeader({title, total, note}: SectionProps): ReactElement {
+export function SectionHeader({title, total, note, action}: SectionProps): ReactElement {
     const styles = useStyles();
-    return (
-        <View style={[styles.spread, styles.section]}>
+    const words = (
+        <View style={[styles.spread, styles.section, !!action && styles.beforeAction]}>
             <Text kind="header" role="heading" style={styles.label}>
                 {title}
             </Text>
@@ -41,6 +43,14 @@ export function SectionHeader({title, total, note}: SectionProps): ReactElement 
                 </Text>
             )}
         </View>
+    );
+    return action ? (
+        <View style={styles.withAction}>
+            {words}
+            {action}
+        </View>
+    ) : (
+        words
     );
 }
 
@@ -124,6 +134,8 @@ const useStyles = themedStyles(colors => ({
     },
     fullWidth: {width: '100%'},
     section: {rowGap: 2, backgroundColor: colors.band, paddingHorizontal: GUTTER, paddingVertical: 6},
+    withAction: {flexDirection: 'row', alignItems: 'center', backgroundColor: colors.band},
+    beforeAction: {flex: 1, paddingRight: 0},
     heading: {padding: GUTTER, gap: 2},
     empty: {margin: GUTTER, padding: GUTTER, gap: 8, borderRadius: RADIUS, backgroundColor: colors.band},
     facts: {gap: 8},

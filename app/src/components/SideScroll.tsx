@@ -6,11 +6,13 @@ import {IconButton} from './Button';
 interface Props {
     label: string;
     lineStyle: StyleProp<ViewStyle>;
+    /** Stays beside the line, in place of the arrow. */
+    end?: ReactNode;
     children: ReactNode;
 }
 
 /** A line that scrolls sideways. If it runs off the edge, an arrow beside it leads on, and from its end back. */
-export function SideScroll({label, lineStyle, children}: Props): ReactElement {
+export function SideScroll({label, lineStyle, end, children}: Props): ReactElement {
     const scroll = useRef<ScrollView>(null);
     const [room, setRoom] = useState(Infinity);
     const [length, setLength] = useState(0);
@@ -30,7 +32,8 @@ export function SideScroll({label, lineStyle, children}: Props): ReactElement {
                 onScroll={({nativeEvent}) => setOffset(nativeEvent.contentOffset.x)}>
                 {children}
             </ScrollView>
-            {length - GUTTER > room && (
+            {end}
+            {!end && length - GUTTER > room && (
                 <IconButton
                     label={`${atEnd ? 'First' : 'More'} choices of ${label}`}
                     icon={atEnd ? 'chevron-double-left' : 'chevron-right'}

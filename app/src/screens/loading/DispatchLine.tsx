@@ -1,10 +1,13 @@
 import {exceeds, isPositive, productNote, subtract} from '@feed-erp/domain';
-import {memo, type ReactElement} from 'react';
+import {memo, type ReactElement, useState} from 'react';
 import {Button} from '../../components/Button';
+import {Glyph} from '../../components/Glyph';
 import {Notice} from '../../components/Notice';
 import {QuantityField} from '../../containers/QuantityField';
+import {Tappable} from '../../components/Tappable';
 import {Text} from '../../components/Text';
 import {useWorkspace} from '../../hooks/useWorkspace';
+import {GUTTER, hairline, themedStyles} from '../../styles/theme';
 import {dotted} from '../../utils/formats';
 import {sameProps} from '../../utils/sameProps';
 import type {PlannedLine} from './load';
@@ -15,11 +18,31 @@ interface Props {
     orderNumber?: string;
 }
 
+/** Among several orders, a line that goes in full is a row that a tap opens. Once open, it stays so. */
 export const DispatchLine = memo(({planned, orderNumber}: Props): ReactElement => {
+    const styles = useStyles();
     const {quantity, measure} = useWorkspace().formats;
-    const {line, field, remaining, onHand, canGo} = planned;
+    const {line, field, going, remaining, onHand, canGo} = planned;
     const {productName, unit} = line;
     const spokenName = orderNumber ? `${productName} for ${orderNumber}` : productName;
+    const differs = going !== remaining || exceeds(going, canGo);
+    const [open, setOpen] = useState(differs);
+    if (differs && !open) {
+        setOpen(true);
+    }
+    if (orderNumber && !open) {
+        return (
+            <Tappable
+                label={`${spokenName}, all ${measure(going, unit)}`}
+                style={styles.row}
+                onPress={() => setOpen(true)}>
+                <Text style={styles.name}>{productName}</Text>
+                <Text kind="strong">{measure(going, unit)}</Text>
+                <Glyph name="pencil-outline" size={20} />
+            </Tappable>
+        );
+    }
+
     const sent = isPositive(line.dispatchedQty) && `${quantity(line.dispatchedQty)} sent earlier`;
     const progress = dotted(`${quantity(remaining)} to go`, sent, onHand && `${quantity(onHand)} on hand`);
     return (
@@ -57,3 +80,15 @@ export const DispatchLine = memo(({planned, orderNumber}: Props): ReactElement =
         </QuantityField>
     );
 }, sameProps);
+
+const useStyles = themedStyles(colors => ({
+    row: {
+        flexDirection: 'row',
+        alignItems: 'center',
+        gap: 10,
+        paddingHorizontal: GUTTER,
+        paddingVertical: 4,
+        ...hairline(colors),
+    },
+    name: {flex: 1},
+}));

@@ -98,19 +98,11 @@ function Sheet({title, read, ...props}: LoadProps & {title: string; read: Read<u
     const write = firstChanged ? {...form.write, problem: undefined} : form.write;
     return (
         <FormScreen title={title} read={read} form={{...form, write}} submitLabel="Review dispatch" footer={footer()}>
-            {several && (
-                <>
-                    <SectionHeader title="To fetch" />
-                    <Block>
-                        <Facts facts={[...productFacts(goods, formats), ...weightFacts(goods, formats)]} />
-                    </Block>
-                </>
-            )}
-            {load.map((planned, index) => (
+            {load.map(planned => (
                 <OrderOnSheet
                     key={planned.order.id}
                     planned={planned}
-                    place={several ? `Order ${index + 1} of ${load.length}` : undefined}
+                    alone={!several}
                     changed={changed.some(({typed}) => typed.orderId === planned.order.id)}
                     onLeaveOff={() => leaveOff(planned.order.id)}
                 />
@@ -119,6 +111,14 @@ function Sheet({title, read, ...props}: LoadProps & {title: string; read: Read<u
                 <Block>
                     <Notice tone="attention" text={warning} />
                 </Block>
+            )}
+            {several && (
+                <>
+                    <SectionHeader title="To fetch" />
+                    <Block>
+                        <Facts facts={[...productFacts(goods, formats), ...weightFacts(goods, formats)]} />
+                    </Block>
+                </>
             )}
             <VehicleFields />
         </FormScreen>

@@ -1,11 +1,13 @@
 import {isPositive} from '@feed-erp/domain';
 import {type ReactElement, useState} from 'react';
+import {View} from 'react-native';
 import {IconButton} from '../../components/Button';
 import {Block, Heading, SectionHeader} from '../../components/Layout';
 import {Notice} from '../../components/Notice';
 import {Row} from '../../components/Row';
 import {useScreenful} from '../../hooks/useScreenful';
 import {useWorkspace} from '../../hooks/useWorkspace';
+import {useColors} from '../../styles/theme';
 import {dotted} from '../../utils/formats';
 import {describeChanges} from '../orders/OrderChanges';
 import {useChangedSince} from '../queue/OrderNews';
@@ -15,14 +17,15 @@ import type {PlannedOrder} from './load';
 
 interface Props {
     planned: PlannedOrder;
-    /** Its place among several, such as "Order 2 of 4". A sheet of one has none. */
-    place?: string;
+    /** It is the only order on the sheet. */
+    alone: boolean;
     changed: boolean;
     onLeaveOff(): void;
 }
 
-export function OrderOnSheet({planned: {order, lines}, place, changed, onLeaveOff}: Props): ReactElement {
+export function OrderOnSheet({planned: {order, lines}, alone, changed, onLeaveOff}: Props): ReactElement {
     const {formats} = useWorkspace();
+    const {band} = useColors();
     const {number, customerName, note} = order;
     // Opening the sheet marks the order as seen. A change that is still to be read is told in the footer.
     const [since] = useState(useChangedSince(order));
@@ -36,30 +39,29 @@ export function OrderOnSheet({planned: {order, lines}, place, changed, onLeaveOf
     const empty = !changed && !lines.some(({going}) => isPositive(going));
     return (
         <>
-            {place ? (
-                <>
-                    <SectionHeader title={place} />
+            {alone ? (
+                <Heading name={customerName} reference={reference} tags={tags} />
+            ) : (
+                <View style={{backgroundColor: band}}>
                     <Row
                         title={customerName}
                         subtitle={reference}
                         tags={tags}
                         action={<IconButton label={`Leave ${number} off`} icon="close" onPress={onLeaveOff} />}
                     />
-                </>
-            ) : (
-                <Heading name={customerName} reference={reference} tags={tags} />
+                </View>
             )}
             {!!(note || changes) && (
-                <Block flush={!place}>
+                <Block flush={alone}>
                     {!!changes && <Notice tone="attention" text={changes} />}
                     {!!note && <Notice tone="info" title="Note" text={note} />}
                 </Block>
             )}
-            {!place && <SectionHeader title="Going now" />}
+            {alone && <SectionHeader title="Going now" />}
             {useScreenful(lines).map(line => (
-                <DispatchLine key={line.field + line.line.id} planned={line} orderNumber={place && number} />
+                <DispatchLine key={line.field + line.line.id} planned={line} orderNumber={alone ? undefined : number} />
             ))}
-            {empty && !!place && (
+            {empty && !alone && (
                 <Block>
                     <Notice tone="wrong" text="Nothing of this order is going. Enter a quantity, or leave it off." />
                 </Block>

@@ -70,10 +70,8 @@ export function planFacts(plan: PaymentPlan, formats: Formats): (Fact | false)[]
     ];
 }
 
-/** A line for each collector, so that the cash to hand over can be read off, under one for all of them. */
-export function describeDay({byMethod, byCollector}: PaymentDay, {money}: Formats): string {
-    const line = (name: string, totals: PaymentDay['byMethod']): string =>
-        `${name}: ${dotted(...totals.map(({method, amount}) => `${methodName(method)} ${money(amount)}`.replace(/ /g, '\u00a0')))}`;
-    const collectors = byCollector.map(collector => line(collector.name, collector.byMethod));
-    return (collectors.length > 1 ? [line('Everyone', byMethod), ...collectors] : collectors).join('\n');
+export function describeMethods(totals: PaymentDay['byMethod'], {money}: Formats): string {
+    return dotted(
+        ...totals.map(({method, amount}) => `${methodName(method)} ${money(amount)}`.replace(/ /g, '\u00a0')),
+    );
 }

@@ -1,8 +1,7 @@
-import {fold, LIMITS, MINUTE_MS, weigh} from '@feed-erp/domain';
-import {type ReactElement, useDeferredValue, useEffect, useMemo, useState} from 'react';
+import {LIMITS, MINUTE_MS, weigh} from '@feed-erp/domain';
+import {type ReactElement, useEffect, useMemo, useState} from 'react';
 import {useWindowDimensions} from 'react-native';
 import {Button, IconButton} from '../../components/Button';
-import {type Choice, Choices} from '../../components/Choices';
 import {Notice} from '../../components/Notice';
 import {SearchBox} from '../../components/SearchBox';
 import {ItemList} from '../../containers/ItemList';
@@ -19,6 +18,7 @@ import {LoadBar} from './LoadBar';
 import {usePendingDispatches} from './pendingDispatches';
 import {dueFirst, laterDay, planQueue, type QueuedOrder} from './queue';
 import {QueueRow} from './QueueRow';
+import {TownChoices, townOf, townsIn} from './TownChoices';
 import {useOnHand} from './useOnHand';
 import {useTicks} from './useTicks';
 import {useVehicles} from './useVehicles';
@@ -27,20 +27,6 @@ const NOTHING = {title: 'Nothing to dispatch', hint: 'Orders appear here as soon
 const NO_MATCH = {title: 'No order matches', hint: 'Try the last digits of the number, or part of the name.'};
 /** On a narrower screen, or with larger text, a word in the top bar would break its title. */
 const ROOM_FOR_A_WORD = 340;
-/** A queue can have a hundred towns. Those past this many are drawn after the first paint. */
-const TOWNS_AT_ONCE = 12;
-
-const townOf = (order: QueuedOrder): string => fold(order.customerLocality);
-
-/** Each town with its number of orders, the one that has waited longest first. */
-function townsIn(queue: readonly QueuedOrder[] = []): Choice[] {
-    const towns = new Map<string, {name: string; count: number}>();
-    for (const order of queue.filter(townOf)) {
-        const {name = order.customerLocality, count = 0} = towns.get(townOf(order)) ?? {};
-        towns.set(townOf(order), {name, count: count + 1});
-    }
-    return [...towns].map(([value, {name, count}]) => ({value, label: `${name} (${count})`}));
-}
 
 /** The queue stays open all day, and its waiting times must move on. */
 function useMinutes(): number {
@@ -85,7 +71,6 @@ export function DispatchQueueScreen(): ReactElement {
         [queue, warehouseId],
     );
     const towns = useMemo(() => townsIn(inWarehouse), [inWarehouse]);
-    const townsDrawn = useDeferredValue(Math.max(towns.length, TOWNS_AT_ONCE), TOWNS_AT_ONCE);
     const searching = text.trim() !== '';
     // A search looks in every town, and a town whose last order has gone no longer narrows the queue.
     const town = !searching && towns.some(({value}) => value === chosenTown) ? chosenTown : '';
@@ -125,12 +110,7 @@ export function DispatchQueueScreen(): ReactElement {
             <SearchBox label="Search number or customer" onChange={setText} />
             <WarehouseChoices withAll value={warehouseId} onChange={setWarehouseId} />
             {!searching && (towns.length > 1 || town !== '') && (
-                <Choices
-                    label="Town"
-                    choices={[{value: '', label: 'All towns'}, ...towns.slice(0, townsDrawn)]}
-                    value={town}
-                    onChange={setTown}
-                />
+                <TownChoices towns={towns} value={town} onChange={setTown} />
             )}
             {read.capped && (
                 <Notice strip tone="info" text="These are the oldest orders. Newer ones appear as these go out." />
