@@ -1,11 +1,20 @@
 /** What an amendment may do. The server throws each refusal, and the form shows it before anything is sent. */
-import {orderTotals, type PricedLine, shrunkTotals, type Totals} from './billing';
-import {exceeds, type Figure, isPositive, ZERO} from './decimal';
-import type {Company, Member} from './entities/accounts';
+import {
+    agreedFree,
+    agreementOf,
+    loweredLine,
+    orderTotals,
+    priced,
+    type PricedLine,
+    shrunkTotals,
+    type Totals,
+} from './billing';
+import {exceeds, type Figure, greatest, isPositive, ZERO} from './decimal';
+import type {Company, Member, Role} from './entities/accounts';
 import type {Product} from './entities/catalogue';
-import type {Order, OrderLine} from './entities/orders';
+import type {Order, OrderLine, OrderStatus} from './entities/orders';
 import {formatMeasure, formatMoney} from './format';
-import {hasGoodsOut} from './orderRules';
+import {hasGoodsOut, isOpen} from './orderRules';
 import {Problem} from './problems';
 
 type OrderWithLines = Order & {lines: readonly OrderLine[]};
@@ -15,14 +24,17 @@ export interface Amender {
     company: Pick<Company, 'currency'>;
 }
 
-/** What an amendment may say of a line. */
-interface LineTerms {
+/** What an amendment may say of a line. A term that it does not name follows from the line. */
+export interface LineTerms {
     quantity: Figure;
+    unitDiscount?: Figure | null;
+    freeQty?: Figure | null;
 }
 
 /** What it may say of the bill. A term that is left out follows from the order. */
 export interface BillTerms {
     discount?: Figure;
+    freight?: Figure;
 }
 
 export function bookedLineOf(order: OrderWithLines | undefined, productId: string): OrderLine | undefined {
@@ -32,6 +44,11 @@ export function bookedLineOf(order: OrderWithLines | undefined, productId: strin
 /** A dispatch that stands has left goods out, or goods that have since come back. */
 function hasEverLeft(line: OrderLine): boolean {
     return isPositive(line.dispatchedQty) || isPositive(line.returnedQty);
+}
+
+/** Amending a dispatched order corrects its bill, and leaves its quantities, warehouse and day as they are. */
+export function isAmendable(status: OrderStatus, role: Role): boolean {
+    return isOpen(status) || (status === 'dispatched' && role === 'admin');
 }
 
 /** Whether the order's warehouse can still be changed. */
@@ -63,24 +80,61 @@ function whyNoMore({productName, unitPrice, bagWeightKg}: OrderLine, product: Pr
     return `The ${changed} of ${productName} has changed since this was booked, so the extra needs an order of its own.`;
 }
 
+function onNewTerms(line: OrderLine, {quantity, unitDiscount, freeQty}: LineTerms): OrderLine {
+    const resized = exceeds(line.quantity, quantity) ? loweredLine(line, quantity) : {...line, quantity};
+    return priced({...resized, unitDiscount: unitDiscount ?? line.unitDiscount, freeQty: freeQty ?? resized.freeQty});
+}
+
+/** The line once `role` has amended it. One that is left out goes, unless it has a return to show. */
+export function amendedLine(line: OrderLine, terms?: LineTerms, role?: Role): OrderLine | undefined {
+    if (!terms && !hasEverLeft(line)) {
+        return undefined;
+    }
+    const after = onNewTerms(line, terms ?? {quantity: ZERO});
+    const changed = after.quantity !== line.quantity || after.freeQty !== line.freeQty;
+    const agreedAnew = changed && (role === 'admin' || !isPositive(line.dispatchedQty));
+    return agreedAnew ? {...after, agreed: agreementOf(after)} : after;
+}
+
+function onlyAdministrator(path: string, deed: string, line?: OrderLine): Problem {
+    const message = `Goods have gone out, so only an Administrator can ${deed}`;
+    const named = line && {productId: line.productId, productName: line.productName};
+    return new Problem('forbidden', `${message}.`, {...named, errors: [{path, message}]});
+}
+
+/** Sales cannot make goods cheaper once they are out. */
+function cheapeningRefusal({member, company}: Amender, line: OrderLine, terms: LineTerms): Problem | undefined {
+    if (member.role === 'admin' || !isPositive(line.dispatchedQty)) {
+        return undefined;
+    }
+    const {quantity, unitDiscount, freeQty} = terms;
+    if (unitDiscount && exceeds(unitDiscount, line.unitDiscount)) {
+        return onlyAdministrator('unitDiscount', `lower the rate of ${line.productName}`, line);
+    }
+    const most = greatest(onNewTerms(line, {quantity}).freeQty, agreedFree(line, quantity));
+    if (freeQty && exceeds(freeQty, most)) {
+        const limit = isPositive(most) ? `more than ${formatMeasure(most, line.unit, company.currency)} of` : 'any';
+        return onlyAdministrator('freeQty', `give ${limit} ${line.productName} free`, line);
+    }
+    return undefined;
+}
+
 /** A line with no `terms` is being left out. Without its `product`, a raise goes unchecked. */
 export function lineRefusal(
-    {company}: Amender,
+    amender: Amender,
     line: OrderLine,
     terms?: LineTerms,
     product?: ProductToday | null,
 ): Problem | undefined {
     const {productId, productName, dispatchedQty, unit} = line;
+    const {currency} = amender.company;
     const quantity = terms?.quantity ?? ZERO;
     const why = exceeds(dispatchedQty, quantity)
-        ? `${productName} cannot go below the ${formatMeasure(dispatchedQty, unit, company.currency)} already dispatched.`
+        ? `${productName} cannot go below the ${formatMeasure(dispatchedQty, unit, currency)} already dispatched.`
         : product && exceeds(quantity, line.quantity) && whyNoMore(line, product);
-    return why ? new Problem('wrong_state', why, {productId, productName}) : undefined;
-}
-
-/** The line on its new terms. One that is left out goes, unless it has a return to show. */
-export function amendedLine(line: OrderLine, terms?: LineTerms): OrderLine | undefined {
-    return terms || hasEverLeft(line) ? {...line, quantity: terms?.quantity ?? ZERO} : undefined;
+    return why
+        ? new Problem('wrong_state', why, {productId, productName})
+        : terms && cheapeningRefusal(amender, line, terms);
 }
 
 /** `lines` are the order's once it is amended. */
@@ -88,22 +142,28 @@ export function billRefusal(
     {member, company}: Amender,
     order: OrderWithLines,
     lines: readonly PricedLine[],
-    {discount}: BillTerms,
+    {discount, freight}: BillTerms,
 ): Problem | undefined {
     if (member.role === 'admin' || !hasGoodsOut(order.lines)) {
         return undefined;
     }
     const most = shrunkTotals(lines, order).discount;
     if (discount && exceeds(discount, most)) {
-        const message = `Goods have gone out, so only an Administrator can set a discount above ${formatMoney(most, company.currency)}`;
-        return new Problem('forbidden', `${message}.`, {errors: [{path: 'discount', message}]});
+        return onlyAdministrator('discount', `set a discount above ${formatMoney(most, company.currency)}`);
+    }
+    if (freight && exceeds(order.freight, freight)) {
+        return onlyAdministrator('freight', `set freight below ${formatMoney(order.freight, company.currency)}`);
     }
     return undefined;
 }
 
 /** The totals once an order has `lines`. Unless a `discount` is set, the order's own stays, or shrinks if goods are out. */
-export function amendedTotals(order: OrderWithLines, lines: readonly PricedLine[], {discount}: BillTerms): Totals {
+export function amendedTotals(
+    order: OrderWithLines,
+    lines: readonly PricedLine[],
+    {discount, freight = order.freight}: BillTerms,
+): Totals {
     return discount === undefined && hasGoodsOut(order.lines)
-        ? shrunkTotals(lines, order)
-        : orderTotals(lines, discount ?? order.discount);
+        ? shrunkTotals(lines, order, freight)
+        : orderTotals(lines, discount ?? order.discount, freight);
 }

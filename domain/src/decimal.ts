@@ -44,6 +44,11 @@ export function share(figure: Figure, part: Figure, whole: Figure): Figure {
     return isPositive(whole) ? rounded(new Exact(figure).times(part).dividedBy(whole)) : ZERO;
 }
 
+/** The same, to the nearest whole unit. */
+export function wholeShare(figure: Figure, part: Figure, whole: Figure): Figure {
+    return rounded(new Exact(figure).times(part).dividedBy(whole).round());
+}
+
 /** Rounding to a float never reverses two figures, so only those that it makes equal need the exact comparison. */
 export function exceeds(a: Figure, b: Figure): boolean {
     const gap = Number(a) - Number(b);
@@ -60,6 +65,10 @@ export function isPositive(figure: Figure): boolean {
 
 export function least(a: Figure, b: Figure): Figure {
     return exceeds(a, b) ? b : a;
+}
+
+export function greatest(a: Figure, b: Figure): Figure {
+    return exceeds(a, b) ? a : b;
 }
 
 export function atLeastZero(figure: Figure): Figure {

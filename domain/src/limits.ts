@@ -8,6 +8,7 @@ export const LIMITS = {
     importRows: 20_000,
     exportOrders: 150_000,
     lines: 200,
+    priceListLines: 1000,
     /** How many of the newest matches count as possible duplicates. */
     duplicates: 20,
     ordersInLoad: 50,

@@ -17,6 +17,8 @@ const PERMISSIONS = {
     'company.write': ADMIN,
     'catalogue.read': EVERYONE,
     'catalogue.write': ADMIN,
+    'priceList.read': SALES,
+    'priceList.write': ADMIN,
     'warehouse.read': EVERYONE,
     'warehouse.write': ADMIN,
     'stock.read': SALES_AND_WAREHOUSE,

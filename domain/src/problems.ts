@@ -37,7 +37,11 @@ const shortage = z.object({
 });
 export type Shortage = z.infer<typeof shortage>;
 
-const priceChange = z.object({productId: id, unitPrice: figure});
+const priceChange = z.object({
+    productId: id,
+    unitPrice: figure,
+    unitDiscount: figure.optional().describe('For a line that gave expectedUnitDiscount'),
+});
 
 const duplicate = z.object({
     id,
@@ -64,6 +68,7 @@ export const problemDetails = z.object({
     outstanding: figure.optional().describe("What they owe: the customer's `outstanding` less `credit`"),
     total: figure.optional(),
     unitPrice: figure.optional(),
+    unitDiscount: figure.optional(),
     priceChanges: z.array(priceChange).optional(),
     balanceDue: figure.optional(),
     credit: figure.optional(),

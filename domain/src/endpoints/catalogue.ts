@@ -1,6 +1,13 @@
-import {product, warehouse} from '../entities/catalogue';
+import {priceList, priceListSummary, product, warehouse} from '../entities/catalogue';
 import {pageOf} from '../entities/common';
-import {newProduct, newWarehouse, productChange, warehouseChange} from '../requests/catalogue';
+import {
+    newPriceList,
+    newProduct,
+    newWarehouse,
+    priceListChange,
+    productChange,
+    warehouseChange,
+} from '../requests/catalogue';
 import {write} from '../requests/fields';
 import {paging} from '../requests/queries';
 import type {Endpoint} from './endpoint';
@@ -63,6 +70,56 @@ export const CATALOGUE_ENDPOINTS = {
         method: 'DELETE',
         path: '/products/:id',
         action: 'catalogue.write',
+        query: write,
+    },
+    listPriceLists: {
+        summary: 'Price lists, by name',
+        method: 'GET',
+        path: '/price-lists',
+        action: 'priceList.read',
+        query: paging,
+        reply: pageOf(priceList),
+        outdatedBy: ['product.changed'],
+    },
+    listPriceListSummaries: {
+        summary: 'Price lists without their lines, to see which have changed',
+        method: 'GET',
+        path: '/price-lists/summaries',
+        action: 'priceList.read',
+        query: paging,
+        reply: pageOf(priceListSummary),
+        outdatedBy: ['product.changed'],
+    },
+    getPriceList: {
+        summary: 'One price list',
+        method: 'GET',
+        path: '/price-lists/:id',
+        action: 'priceList.read',
+        reply: priceList,
+        outdatedBy: ['product.changed'],
+    },
+    createPriceList: {
+        summary: 'Add a price list',
+        method: 'POST',
+        path: '/price-lists',
+        action: 'priceList.write',
+        body: newPriceList,
+        reply: priceList,
+        creates: true,
+    },
+    changePriceList: {
+        summary: 'Rename a price list, or replace its lines',
+        method: 'PATCH',
+        path: '/price-lists/:id',
+        action: 'priceList.write',
+        body: priceListChange,
+        reply: priceList,
+    },
+    deletePriceList: {
+        summary: 'Delete a price list that no customer has',
+        method: 'DELETE',
+        path: '/price-lists/:id',
+        action: 'priceList.write',
         query: write,
     },
 } as const satisfies Record<string, Endpoint>;

@@ -31,7 +31,7 @@ export const ORDER_ENDPOINTS = {
         creates: true,
     },
     amendOrder: {
-        summary: "Change an open order's lines, discount, warehouse, note or delivery day",
+        summary: 'Change an open order or, as an Administrator, correct the bill of a dispatched one',
         method: 'POST',
         path: '/orders/:id/amend',
         action: 'order.amend',

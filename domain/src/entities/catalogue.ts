@@ -21,5 +21,16 @@ export const product = z.object({
 });
 export type Product = z.infer<typeof product>;
 
+export const priceList = z.object({
+    id,
+    name: z.string(),
+    revision: z.string().describe('Another after every change to the list'),
+    lines: z.array(z.object({productId: id, unitDiscount: figure.describe("What comes off the product's price")})),
+});
+export type PriceList = z.infer<typeof priceList>;
+
+export const priceListSummary = priceList.omit({lines: true}).extend({productCount: z.number()});
+export type PriceListSummary = z.infer<typeof priceListSummary>;
+
 /** How a line or a stock row names its product. */
 export const productLabel = {productId: id, productName: z.string(), unit: z.enum(UNITS)};

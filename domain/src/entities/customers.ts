@@ -10,6 +10,7 @@ export const customer = z.object({
     lat: z.number().nullable(),
     lng: z.number().nullable(),
     creditLimit: figure.nullable().describe('Null means no limit, and 0 means no credit'),
+    priceListId: id.nullable(),
     createdBy: id,
     createdAt: instant,
     salesMemberId: id.describe('Their Sales Executive, at first whoever added them'),
@@ -47,7 +48,11 @@ export type DirectoryEntry = z.infer<typeof directoryEntry>;
 
 const owed = figure.describe('`outstanding` less `credit`');
 
-const directoryCustomer = directoryEntry.extend({creditLimit: customer.shape.creditLimit, owed});
+const directoryCustomer = directoryEntry.extend({
+    creditLimit: customer.shape.creditLimit,
+    priceListId: customer.shape.priceListId,
+    owed,
+});
 export type DirectoryCustomer = z.infer<typeof directoryCustomer>;
 
 export const directoryChanges = z.object({

@@ -30,6 +30,7 @@ export const order = z.object({
     hasReturns: z.boolean().describe('Goods have come back on it'),
     subtotal: figure,
     discount: figure,
+    freight: figure.describe('Added after the discount. It includes loading'),
     total: figure,
     paidAmount: figure,
     paymentStatus: z.enum(PAYMENT_STATUSES),
@@ -58,6 +59,13 @@ export const orderLine = z.object({
     bagWeightKg: figure.nullable(),
     quantity: figure,
     unitPrice: figure,
+    unitDiscount: figure.describe('What comes off the price of each unit'),
+    freeQty: figure.describe('The part of the quantity that is not billed'),
+    amount: figure.describe('(quantity − freeQty) × (unitPrice − unitDiscount)'),
+    agreed: z
+        .object({quantity: figure, freeQty: figure})
+        .optional()
+        .describe('The proportion that freeQty follows when the line is lowered, if any of it was agreed free'),
     dispatchedQty: figure,
     returnedQty: figure.describe('Already taken off quantity and dispatchedQty'),
 });

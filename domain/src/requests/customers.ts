@@ -17,6 +17,7 @@ export const newCustomer = checkedWrite.extend({
     creditLimit: blankable(amountOrZero),
     openingBalance: blankable(signedAmount).describe('From an Administrator. Negative for an advance'),
     salesMemberId: recordId.optional().describe('From an Administrator'),
+    priceListId: blankable(recordId).describe('From an Administrator'),
     lat: degrees(90).optional(),
     lng: degrees(180).optional(),
 });

@@ -115,16 +115,17 @@ export const figureSeen = z
     .refine(value => value !== undefined, 'Must be a number');
 
 /** The count is checked first, so that a flood of bad items is refused without reading them. */
-function limited<Item extends z.ZodType>(
+export function limited<Item extends z.ZodType>(
     list: z.ZodArray<Item>,
     items: string,
+    most: number = LIMITS.lines,
 ): z.ZodType<z.output<Item>[], z.input<Item>[]> {
     return z.preprocess((given: z.input<Item>[], context) => {
-        if (Array.isArray(given) && given.length > LIMITS.lines) {
-            context.issues.push({code: 'custom', message: `Use ${LIMITS.lines} ${items} at most`, input: given});
+        if (Array.isArray(given) && given.length > most) {
+            context.issues.push({code: 'custom', message: `Use ${most} ${items} at most`, input: given});
         }
         return given;
-    }, list.max(LIMITS.lines));
+    }, list.max(most));
 }
 
 /** The lines of a document. */
@@ -138,12 +139,19 @@ export function linesOf<Line extends z.ZodType>(line: Line): z.ZodType<z.output<
 export function merging<Key extends string, Field extends string>(
     key: Key,
     field: Field,
-): <Line extends Record<Key, string> & Record<Field, Figure>>(lines: Line[], context: z.core.$RefinementCtx) => Line[] {
-    return (lines, context) => {
+): <Line extends Record<Key, string> & Record<Field, Figure>>(
+    lines: Line[],
+    context: z.core.$RefinementCtx,
+    /** Any other fields that are not simply the earlier line's. */
+    join?: (earlier: Line, later: Line) => Partial<Line>,
+) => Line[] {
+    return (lines, context, join) => {
         const merged = new Map<string, (typeof lines)[number]>();
         lines.forEach((line, index) => {
             const earlier = merged.get(line[key]);
-            const together = earlier ? {...line, ...earlier, [field]: add(earlier[field], line[field])} : line;
+            const together = earlier
+                ? {...line, ...earlier, ...join?.(earlier, line), [field]: add(earlier[field], line[field])}
+                : line;
             if (earlier && exceeds(together[field], LIMITS.quantity)) {
                 const message = `This product's lines add up to more than ${formatQuantity(LIMITS.quantity)}`;
                 context.issues.push({code: 'custom', message, path: [index, field], input: line[field]});

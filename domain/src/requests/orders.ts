@@ -1,13 +1,14 @@
 import {z} from 'zod';
+import {TOO_MANY_FREE} from '../billing';
 import {add, exceeds, isPositive, ZERO} from '../decimal';
 import {UNITS} from '../entities/catalogue';
 import {ORDER_STATUSES} from '../entities/orders';
 import {
     amountOrZero,
-    anyString,
     blankable,
     checkedWrite,
     choice,
+    day,
     figureSeen,
     flag,
     linesOf,
@@ -25,21 +26,44 @@ const bookingLine = z.object({
     productId: recordId,
     quantity,
     expectedUnitPrice: amountOrZero.optional().describe('The price that the user saw. Any other books nothing'),
+    unitDiscount: blankable(amountOrZero).describe("Without one, a new line takes that of the customer's price list"),
+    expectedUnitDiscount: blankable(amountOrZero).describe('The listed one that the user saw. Any other books nothing'),
+    freeQty: blankable(quantityOrZero).describe('Part of the quantity: 10 + 1 is a quantity of 11 with 1 free'),
     expectedUnit: choice(UNITS).optional().describe('The unit that the user saw. Any other books nothing'),
     expectedBagWeightKg: blankable(quantity).describe('The same for the bag weight. Null means that none was shown'),
 });
 
-function agreeOnPrices(lines: z.output<typeof bookingLine>[]): boolean {
-    const priced = lines.filter(line => line.expectedUnitPrice !== undefined);
-    const prices = new Map(priced.map(line => [line.productId, line.expectedUnitPrice]));
-    return priced.every(line => prices.get(line.productId) === line.expectedUnitPrice);
+type BookingLine = z.output<typeof bookingLine>;
+
+/** Whether the lines of each product that name `field` name the same figure. */
+function agreeOn(
+    field: 'expectedUnitPrice' | 'unitDiscount' | 'expectedUnitDiscount',
+): (lines: BookingLine[]) => boolean {
+    return lines => {
+        const naming = lines.filter(line => line[field]);
+        const named = new Map(naming.map(line => [line.productId, line[field]]));
+        return naming.every(line => named.get(line.productId) === line[field]);
+    };
 }
 
-const bookingLines = linesOf(bookingLine)
-    .refine(agreeOnPrices, 'Two lines of one product expect different prices')
-    .transform(merging('productId', 'quantity'));
+function joinTerms(earlier: BookingLine, later: BookingLine): Partial<BookingLine> {
+    return {
+        unitDiscount: earlier.unitDiscount ?? later.unitDiscount,
+        expectedUnitDiscount: earlier.expectedUnitDiscount ?? later.expectedUnitDiscount,
+        freeQty: earlier.freeQty ? add(earlier.freeQty, later.freeQty ?? ZERO) : later.freeQty,
+    };
+}
 
-const deliveryDay = anyString.trim().pipe(z.iso.date('Must be a day, such as 2027-01-08'));
+const bookingLines = linesOf(
+    bookingLine.refine(line => !line.freeQty || !exceeds(line.freeQty, line.quantity), {
+        path: [TOO_MANY_FREE.path],
+        error: TOO_MANY_FREE.message,
+    }),
+)
+    .refine(agreeOn('expectedUnitPrice'), 'Two lines of one product expect different prices')
+    .refine(agreeOn('expectedUnitDiscount'), 'Two lines of one product expect different unit discounts')
+    .refine(agreeOn('unitDiscount'), 'Two lines of one product have different unit discounts')
+    .transform((lines, context) => merging('productId', 'quantity')(lines, context, joinTerms));
 
 export const revision = z
     .int('Must be a whole number')
@@ -52,8 +76,9 @@ export const newHistoryOnly = flag
 /** What a booking and an amendment may both say. */
 const terms = {
     discount: blankable(amountOrZero),
+    freight: blankable(amountOrZero),
     note: blankable(text),
-    deliverOn: blankable(deliveryDay),
+    deliverOn: blankable(day),
     confirmCredit: flag.optional(),
     expectedOutstanding: blankable(figureSeen).describe('What the credit warning showed. Owing more warns again'),
     expectedCreditLimit: blankable(amountOrZero).describe('The limit that it showed. A lower one warns again'),

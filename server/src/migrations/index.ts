@@ -9,6 +9,7 @@ import {addDuplicateKeys} from './20270106210000-duplicates';
 import {dropIndexes} from './20270106211000-fewer-indexes';
 import {indexStatementTimes} from './20270106213000-statement-times';
 import {indexEveryBalance} from './20270106215000-balances-index';
+import {addDealerTerms} from './20270106220000-dealer-terms';
 import {addIncomingStock} from './20270106221000-incoming-stock';
 
 /** In order. A released migration is never edited: a change to the schema is a new one. */
@@ -24,5 +25,6 @@ export const MIGRATIONS = {
     '20270106211000-fewer-indexes': dropIndexes,
     '20270106213000-statement-times': indexStatementTimes,
     '20270106215000-balances-index': indexEveryBalance,
+    '20270106220000-dealer-terms': addDealerTerms,
     '20270106221000-incoming-stock': addIncomingStock,
 };

@@ -13,6 +13,11 @@ export function validInputs(co: TestCompany): Record<MemberEndpoint, () => Promi
     const given = (input: Record<string, unknown>) => async () => input;
     const productId = async (stock = 0) => (await co.addProduct(stock)).id;
     const order = async () => (await co.usualOrder()).order;
+    const listed = async () => ({
+        name: `Dealers ${randomUUID()}`,
+        lines: [{productId: await productId(), unitDiscount: 5}],
+    });
+    const priceListId = async () => (await admin.run('createPriceList', await listed())).id;
     const pending = async () => accepted(co.expect([[await co.addProduct(0), 5]]));
     const delivery = {warehouseId, supplier: 'Feed Mill', reference: 'DN-9'};
     const invite = () => ({email: newEmail(), role: 'warehouse', warehouseId});
@@ -49,6 +54,12 @@ export function validInputs(co: TestCompany): Record<MemberEndpoint, () => Promi
         createProduct: async () => ({name: 'Bran', sku: randomUUID(), unit: 'bag', price: 1, reorderLevel: 0}),
         changeProduct: async () => ({id: await productId(), price: 2}),
         deleteProduct: async () => ({id: await productId()}),
+        listPriceLists: given({}),
+        listPriceListSummaries: given({}),
+        getPriceList: async () => ({id: await priceListId()}),
+        createPriceList: listed,
+        changePriceList: async () => ({id: await priceListId(), ...(await listed())}),
+        deletePriceList: async () => ({id: await priceListId()}),
         listStock: given({warehouseId}),
         listMovements: async () => ({warehouseId, productId: await productId(1)}),
         adjustStock: async () => ({warehouseId, productId: await productId(), quantity: 1, reason: 'Recount'}),

@@ -11,6 +11,9 @@ export interface CatalogueTables {
         reorderLevel: Hundredths;
         archived: Flag;
     };
+    /** `revision` is an id, since a restored database would use a count again for other lines. */
+    priceLists: Named & {revision: string; productCount: bigint};
+    priceListLines: {priceListId: string; productId: string; unitDiscount: Hundredths};
     /** A product has a row from its first use at a warehouse. */
     stockLevels: Stocked & {
         id: string;
@@ -21,4 +24,4 @@ export interface CatalogueTables {
     };
 }
 
-export const CATALOGUE_TABLES = ['products', 'stockLevels'] as const;
+export const CATALOGUE_TABLES = ['products', 'priceLists', 'priceListLines', 'stockLevels'] as const;

@@ -9,6 +9,7 @@ export interface CustomerTables {
         lat: number | null;
         lng: number | null;
         creditLimit: Hundredths | null;
+        priceListId: string | null;
         createdBy: string;
         createdAt: Instant;
         salesMemberId: string;

@@ -12,6 +12,7 @@ export interface OrderTables {
         status: OrderStatus;
         subtotal: Hundredths;
         discount: Hundredths;
+        freight: Hundredths;
         total: Hundredths;
         paidAmount: Hundredths;
         /** Whether a balance is due. */
@@ -36,6 +37,11 @@ export interface OrderTables {
         id: string;
         quantity: Hundredths;
         unitPrice: Hundredths;
+        unitDiscount: Hundredths;
+        freeQty: Hundredths;
+        /** The agreed proportion. Both are 0 if nothing was agreed free. */
+        agreedQty: Hundredths;
+        agreedFreeQty: Hundredths;
         dispatchedQty: Hundredths;
         returnedQty: Hundredths;
         productName: string;

@@ -35,6 +35,8 @@ export interface PaymentTables {
         kind: StatementKind;
         amount: Hundredths;
         balance: Hundredths;
+        /** The order's rates, free goods and freight, in words, as this row set or changed them. */
+        terms: string;
         orderId: string | null;
         paymentId: string | null;
     };

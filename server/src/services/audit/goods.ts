@@ -20,6 +20,12 @@ function ordered(unit: string): string {
     return overLines(`case when l.unit = '${unit}' then l.quantity else 0 end`);
 }
 
+/** Sets a figure of each line against the nearest that lies from 0 to `most`. */
+function within(kept: string, most: string): string {
+    return `select ${ORDER}, ${kept} as kept, case when ${kept} < 0 then 0 else ${most} end as derived
+        from "orderLines" l join orders o on o.id = l."orderId" where ${kept} not between 0 and ${most}`;
+}
+
 const SENT_LINES = `"dispatchLines" g join "orderLines" l on l."orderId" = g."orderId" and l.id = g."orderLineId"`;
 
 /** `derived` is worked out over a dispatch's lines. */
@@ -115,9 +121,30 @@ export const GOODS_COMPARISONS: Comparison[] = [
         figure: 'the subtotal',
         source: 'the lines',
         // Each line rounds half up. The limit on a subtotal keeps the product within a bigint.
-        query: ofOrder('o.subtotal', overLines('(l.quantity * l."unitPrice" + 50) / 100')),
+        query: ofOrder(
+            'o.subtotal',
+            overLines('((l.quantity - l."freeQty") * (l."unitPrice" - l."unitDiscount") + 50) / 100'),
+        ),
     },
-    {figure: 'the total', source: 'the subtotal and discount', query: ofOrder('o.total', 'o.subtotal - o.discount')},
+    {
+        figure: 'the total',
+        source: 'the subtotal, discount and freight',
+        query: ofOrder('o.total', 'o.subtotal - o.discount + o.freight'),
+    },
+    {figure: "a line's unit discount", source: 'its limits', query: within('l."unitDiscount"', 'l."unitPrice"')},
+    {figure: "a line's free quantity", source: 'its limits', query: within('l."freeQty"', 'l.quantity')},
+    {
+        figure: "a line's agreed free quantity",
+        source: 'its limits',
+        query: within('l."agreedFreeQty"', 'l."agreedQty"'),
+    },
+    {
+        figure: 'the count of products',
+        source: 'its lines',
+        query: `select p.id, ${named('p.name')}, p."productCount" as kept,
+            (select count(*) from "priceListLines" l where l."priceListId" = p.id) as derived from "priceLists" p`,
+        whole: true,
+    },
     {figure: 'the number of bags ordered', source: 'the lines', query: ofOrder('o."orderedBags"', ordered('bag'))},
     {figure: 'the number of kg ordered', source: 'the lines', query: ofOrder('o."orderedKg"', ordered('kg'))},
     {figure: 'the number of bags left', source: 'the lines', query: ofOrder('o."remainingBags"', remainder('bag'))},

@@ -16,6 +16,7 @@ interface StatementCause {
     kind: StatementKind;
     orderId: string | null;
     paymentId: string | null;
+    terms?: string;
 }
 
 const addToCustomer = prepared((db, given: Given<{id: string; entries: bigint} & BalanceChange>) =>
@@ -62,7 +63,7 @@ async function changeBalances(
     if (cause) {
         const [amount, balance] = [outstanding - credit, after.outstanding - after.credit];
         await insertStatementEntries(call.db, [
-            {customerId, serial: after.statementLength, amount, balance, ...cause, ...authorship(call)},
+            {customerId, serial: after.statementLength, amount, balance, terms: '', ...cause, ...authorship(call)},
         ]);
     }
 }
@@ -88,12 +89,13 @@ export async function postOrderToBalance(
     before: Order | undefined,
     after: Order,
     cause: TimelineEntry['type'],
+    terms = '',
 ): Promise<void> {
     const rise = (figure: 'balanceDue' | 'refundDue'): Hundredths =>
         toHundredths(after[figure]) - (before ? toHundredths(before[figure]) : 0n);
     const change = {outstanding: rise('balanceDue'), credit: rise('refundDue')};
     const kind = STATEMENT_KINDS.find(each => each === cause) ?? 'amended';
-    const billed = billOf(after) === billOf(before) ? undefined : {kind, orderId: after.id, paymentId: null};
+    const billed = billOf(after) === billOf(before) ? undefined : {kind, orderId: after.id, paymentId: null, terms};
     await changeBalances(call, after.customerId, change, billed);
     await addToTotals(call, {outstanding: 0n, credit: change.credit});
 }
@@ -149,6 +151,7 @@ export async function postOpeningBalances(call: WriteCall, openings: readonly Op
             balance: outstanding - credit,
             orderId: null,
             paymentId: null,
+            terms: '',
             ...authorship(call),
         });
         total.outstanding += outstanding - customer.outstanding;

@@ -3,6 +3,7 @@ import {announce} from '../core/announce';
 import {type Call, type Command, nothing, requireInCompany, type Query, type WriteCall} from '../core/call';
 import {withChanges} from '../core/changes';
 import {mapPage, pageByName} from '../core/paging';
+import {removeFromPriceLists} from './priceLists';
 import {selectProducts, toProduct} from './productRecords';
 import {type ProductToSave, saveProducts} from './saveProducts';
 
@@ -37,6 +38,7 @@ export const deleteProduct: Command<'deleteProduct'> = {
         if (used) {
             throw new Problem('in_use', `${name} has been used, so it cannot be deleted. Archive it instead.`);
         }
+        await removeFromPriceLists(call, id);
         await call.db.deleteFrom('products').where('id', '=', id).execute();
         announce(call, {type: 'product.changed', id});
     },

@@ -4,6 +4,7 @@ import {type SelectQueryBuilder, sql} from 'kysely';
 /** The most that a company can have of what the app loads whole. Each is well above real use. */
 export const CAPACITY = {
     products: {most: 50_000, counted: 'products, archived ones included'},
+    priceLists: {most: 200, counted: 'price lists'},
     warehouses: {most: 200, counted: 'warehouses, deactivated ones included'},
     members: {most: 5_000, counted: 'members, deactivated and invited ones included'},
     invites: {most: 500, counted: 'open invites'},

@@ -8,6 +8,7 @@ import {preparedInsert} from '../../db/prepared';
 import type {Tables} from '../../db/tables';
 import {named, toHundredthsOrNull} from '../../db/values';
 import {findMember} from '../accounts/members';
+import {findPriceListRow} from '../catalogue/priceListRecords';
 import {announce} from '../core/announce';
 import {requireInCompany, requireOwnership, type WriteCall} from '../core/call';
 import {invalid} from '../core/validation';
@@ -26,7 +27,7 @@ const SHOWN_ON_ORDERS = ['name', 'phone', 'locality', 'salesMemberId'] as const;
 
 const CHANGEABLE = [
     ...SHOWN_ON_ORDERS,
-    ...(['sortKey', 'phoneKey', 'nameAndTownKey', 'lat', 'lng', 'revision'] as const),
+    ...(['sortKey', 'phoneKey', 'nameAndTownKey', 'lat', 'lng', 'priceListId', 'revision'] as const),
     ...(['creditLimit', 'limitChangedBy', 'limitChangedAt', 'limitChangedFrom'] as const),
 ];
 
@@ -51,6 +52,7 @@ function blankCustomer({company, member, now}: WriteCall, id: string): Row {
         lat: null,
         lng: null,
         creditLimit: null,
+        priceListId: null,
         createdBy: member.id,
         createdAt: now.toISOString(),
         salesMemberId: member.id,
@@ -97,10 +99,11 @@ async function announceOpenOrders(call: WriteCall, customerIds: readonly string[
 
 function withFields({member, now}: WriteCall, before: Row, fields: CustomerToSave): Row {
     const {name = before.name, phone = before.phone, locality = before.locality} = fields;
-    const {lat = before.lat, lng = before.lng, salesMemberId = before.salesMemberId} = fields;
+    const {lat = before.lat, lng = before.lng} = fields;
+    const {salesMemberId = before.salesMemberId, priceListId = before.priceListId} = fields;
     const creditLimit = fields.creditLimit === undefined ? before.creditLimit : toHundredthsOrNull(fields.creditLimit);
     const contact = {...named(name), phone: phone ?? '', locality: locality ?? ''};
-    const after = {...before, ...contact, ...customerKeys(contact), lat, lng, salesMemberId, creditLimit};
+    const after = {...before, ...contact, ...customerKeys(contact), lat, lng, salesMemberId, priceListId, creditLimit};
     return fields.id && creditLimit !== before.creditLimit
         ? {...after, limitChangedBy: member.id, limitChangedAt: now.toISOString(), limitChangedFrom: before.creditLimit}
         : after;
@@ -125,6 +128,7 @@ export async function saveCustomers(call: WriteCall, customers: readonly Custome
     const rows: Row[] = [];
     const openings: Opening[] = [];
     const salesMemberIds = new Set<string>();
+    const priceListIds = new Set<string | null>();
     const reworded: string[] = [];
 
     for (const fields of customers) {
@@ -136,6 +140,10 @@ export async function saveCustomers(call: WriteCall, customers: readonly Custome
         if (after.salesMemberId !== before.salesMemberId) {
             requireAdministrator(call, "choose a customer's Sales Executive");
             salesMemberIds.add(after.salesMemberId);
+        }
+        if (after.priceListId !== before.priceListId) {
+            requireAdministrator(call, "choose a customer's price list");
+            priceListIds.add(after.priceListId);
         }
         const openingBalance = toHundredthsOrNull(fields.openingBalance) ?? 0n;
         if (fields.openingBalance !== undefined && openingBalance !== before.openingBalance) {
@@ -150,6 +158,9 @@ export async function saveCustomers(call: WriteCall, customers: readonly Custome
     }
     for (const id of salesMemberIds) {
         await requireSalesMember(call, id, 'salesMemberId');
+    }
+    for (const id of [...priceListIds].filter(each => each !== null)) {
+        await findPriceListRow(call, id);
     }
 
     const ids = rows.map(row => row.id);

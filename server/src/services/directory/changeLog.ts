@@ -58,7 +58,7 @@ export async function changesSince(
         .selectFrom('customerChanges as change')
         .leftJoin('customers', 'customers.id', 'change.customerId')
         .select(['change.revision', 'stamp', 'removed', 'customerId as id', 'name', 'phone', 'locality'])
-        .select(['creditLimit', OWED])
+        .select(['creditLimit', 'priceListId', OWED])
         .where('change.companyId', '=', call.company.id)
         .where('change.revision', '>', from ?? 0n)
         // Each customer's latest change. Given `=`, PostgreSQL expects few rows to pass, and reads them all to sort them.
@@ -73,9 +73,9 @@ export async function changesSince(
     return {
         items: changes
             .filter(change => !change.removed)
-            .map(({id, name, phone, locality, creditLimit, owed}) => {
+            .map(({id, name, phone, locality, creditLimit, priceListId, owed}) => {
                 const figures = {creditLimit: toFigureOrNull(creditLimit), owed: toFigure(owed)};
-                return {id, name, phone, locality, ...figures} as DirectoryCustomer;
+                return {id, name, phone, locality, priceListId, ...figures} as DirectoryCustomer;
             }),
         removedIds: changes.filter(change => change.removed).map(change => change.id),
         restart,

@@ -32,6 +32,7 @@ export function toCustomer(row: CustomerRow): Customer {
         lat: row.lat,
         lng: row.lng,
         creditLimit: toFigureOrNull(row.creditLimit),
+        priceListId: row.priceListId,
         createdBy: row.createdBy,
         createdAt: row.createdAt,
         salesMemberId: row.salesMemberId,

@@ -12,13 +12,12 @@ import {
     sum,
 } from '@feed-erp/domain';
 import {sql} from 'kysely';
-import {anyOf} from '../../db/fragments';
 import {toFigure} from '../../db/values';
 import type {Call, Query} from '../core/call';
 import {firstIds} from '../core/finding';
 import {type CustomerRow, findCustomerRow, toCustomer} from '../directory/records';
 import {ordersWhere} from '../orders/finding/filter';
-import {ordersWithIds} from '../orders/records/orders';
+import {ordersWithIds, ordersWithLines} from '../orders/records/orders';
 import {unallocatedPayments} from '../orders/records/payments';
 import {DEBT_LABELS} from './wording';
 
@@ -56,34 +55,22 @@ export async function duesCovering(
     return short ? duesCovering(call, customer, amount, limit * 4) : dues;
 }
 
-/** What is paid on an order goes first to the goods that have left. */
-async function dueOnUndispatchedGoods({db}: Call, customerId: string): Promise<Figure> {
-    const orders = await db
+/** What is paid on an order goes first to the goods that have left. Freight leaves with the first of them. */
+async function dueOnUndispatchedGoods(call: Call, customerId: string): Promise<Figure> {
+    const orders = await call.db
         .selectFrom('orders')
-        .select(['id', 'status', 'subtotal', 'discount', 'total', 'paidAmount'])
+        .select(['id', 'status', 'total', 'paidAmount'])
         .where('customerId', '=', customerId)
         .where('status', 'in', OPEN_STATUSES)
         .where('owing', '=', sql.lit(1n))
         .execute();
-    const begun = orders.filter(order => order.status !== 'booked').map(order => order.id);
-    const lines = await db
-        .selectFrom('orderLines')
-        .select(['orderId', 'quantity', 'dispatchedQty', 'unitPrice'])
-        .where('orderId', 'in', anyOf(begun))
-        .execute();
-    return sum(
-        orders.map(({id, subtotal, discount, total, paidAmount}) => {
-            const totals = {subtotal: toFigure(subtotal), discount: toFigure(discount), total: toFigure(total)};
-            const own = lines
-                .filter(line => line.orderId === id)
-                .map(line => ({
-                    quantity: toFigure(line.quantity),
-                    dispatchedQty: toFigure(line.dispatchedQty),
-                    unitPrice: toFigure(line.unitPrice),
-                }));
-            return least(toFigure(total - paidAmount), subtract(totals.total, closedTotals(own, totals).total));
-        }),
-    );
+    const waiting = orders.filter(order => order.status === 'booked');
+    const begunIds = orders.filter(order => order.status !== 'booked').map(order => order.id);
+    const begun = await ordersWithLines(call, begunIds);
+    return sum([
+        ...waiting.map(order => toFigure(order.total - order.paidAmount)),
+        ...begun.map(order => least(order.balanceDue, subtract(order.total, closedTotals(order.lines, order).total))),
+    ]);
 }
 
 export const getAccount: Query<'getAccount'> = async (call, {id}) => {

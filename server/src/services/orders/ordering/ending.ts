@@ -4,7 +4,7 @@ import {findOrderDetail, withHistory} from '../records/detail';
 import {requireOwnOrder, requireRevision, wrongStatus} from '../writer/guards';
 import {changeOrder} from '../writer/orderWriter';
 import {findOrderWithLines} from '../records/orders';
-import {describeGoods, noteOf} from '../writer/wording';
+import {describeFreeChanges, describeGoods, noteOf} from '../writer/wording';
 
 export const cancelOrder: Command<'cancelOrder'> = {
     replay: findOrderDetail,
@@ -33,12 +33,16 @@ export const closeOrder: Command<'closeOrder'> = {
         if (!isClosable(order.status)) {
             throw wrongStatus(order, 'it has no remainder to close');
         }
-        const {discount} = closedTotals(order.lines, order);
-        const lines = order.lines.map(line => ({...line, quantity: line.dispatchedQty}));
+        const {lines, discount} = closedTotals(order.lines, order);
+        const note = noteOf(
+            reason,
+            `First ordered: ${describeGoods(order.lines, currency)}`,
+            describeFreeChanges(order.lines, lines, currency),
+        );
         const closed = await changeOrder(call, {
             order,
             becomes: {lines, discount, closedShort: true},
-            notes: [{type: 'closed', note: noteOf(reason, `First ordered: ${describeGoods(order.lines, currency)}`)}],
+            notes: [{type: 'closed', note}],
         });
         return withHistory(call, closed);
     },

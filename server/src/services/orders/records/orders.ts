@@ -1,4 +1,4 @@
-import {type Order, type OrderLine, orderNumber, balanceOf} from '@feed-erp/domain';
+import {balanceOf, type Order, type OrderLine, orderNumber, priced} from '@feed-erp/domain';
 import {type SelectQueryBuilder, sql} from 'kysely';
 import {idSet, wanted} from '../../../db/fragments';
 import {type ById, type Given, prepared} from '../../../db/prepared';
@@ -57,6 +57,7 @@ function toOrder(row: OrderRow): Order {
         hasReturns: Boolean(row.hasReturns),
         subtotal: toFigure(row.subtotal),
         discount: toFigure(row.discount),
+        freight: toFigure(row.freight),
         total,
         paidAmount,
         orderedBags: toFigure(row.orderedBags),
@@ -99,8 +100,8 @@ const selectLines = prepared((db, {ids}: Given<{ids: string}>) =>
         .orderBy('orderLines.id'),
 );
 
-function toLine(row: Tables['orderLines']): OrderLine {
-    return {
+export function toLine(row: Tables['orderLines']): OrderLine {
+    return priced({
         id: row.id,
         orderId: row.orderId,
         productId: row.productId,
@@ -109,9 +110,14 @@ function toLine(row: Tables['orderLines']): OrderLine {
         bagWeightKg: toFigureOrNull(row.bagWeightKg),
         quantity: toFigure(row.quantity),
         unitPrice: toFigure(row.unitPrice),
+        unitDiscount: toFigure(row.unitDiscount),
+        freeQty: toFigure(row.freeQty),
+        agreed: row.agreedFreeQty
+            ? {quantity: toFigure(row.agreedQty), freeQty: toFigure(row.agreedFreeQty)}
+            : undefined,
         dispatchedQty: toFigure(row.dispatchedQty),
         returnedQty: toFigure(row.returnedQty),
-    };
+    });
 }
 
 /** In the order of `ids`, each with its lines as they were entered. */

@@ -37,6 +37,7 @@ import {
     updateOrder,
     upsertLines,
 } from './statements';
+import {describeTerms} from './wording';
 import type {Written} from '../records/detail';
 import {numberOf, type OrderWithLines} from '../records/orders';
 
@@ -50,7 +51,15 @@ type Derived =
 type OrderFacts = Omit<OrderWithLines, Derived | keyof ReturnType<typeof balanceOf>>;
 
 type Settable =
-    'lines' | 'discount' | 'warehouseId' | 'note' | 'deliverOn' | 'overLimit' | 'closedShort' | 'cancelReason';
+    | 'lines'
+    | 'discount'
+    | 'freight'
+    | 'warehouseId'
+    | 'note'
+    | 'deliverOn'
+    | 'overLimit'
+    | 'closedShort'
+    | 'cancelReason';
 
 export interface OrderChange {
     order: OrderWithLines;
@@ -64,12 +73,14 @@ export interface OrderChange {
 interface Step<Each extends Order = OrderWithLines> extends Pick<OrderChange, 'notes' | 'movement'> {
     before?: Each;
     after: Each;
+    /** For the statement, if the bill changes. */
+    terms?: string;
 }
 
 function derive(facts: OrderFacts): OrderWithLines {
     const {lines, paidAmount} = facts;
     const status = facts.cancelReason === null ? statusOf(lines) : 'cancelled';
-    const {subtotal, total} = orderTotals(lines, facts.discount);
+    const {subtotal, total} = orderTotals(lines, facts.discount, facts.freight);
     const remaining = isOpen(status) ? lines.map(line => ({unit: line.unit, quantity: remainingOf(line)})) : [];
     return {
         ...facts,
@@ -113,15 +124,17 @@ function lineWritesOf({before, after, movement}: Step): LineWrites {
     for (const line of after.lines) {
         const was = earlier.get(line.id);
         earlier.delete(line.id);
-        if (!affectsAll && was?.quantity === line.quantity && was.dispatchedQty === line.dispatchedQty) {
-            continue;
+        const shifts = affectsAll || was?.quantity !== line.quantity || was.dispatchedQty !== line.dispatchedQty;
+        if (shifts) {
+            if (before && was) {
+                release(before, was);
+            }
+            const move = subtract(was?.dispatchedQty ?? ZERO, line.dispatchedQty);
+            writes.shifts.push({warehouseId, productId: line.productId, reserve: reservedBy(after, line), move, cause});
         }
-        if (before && was) {
-            release(before, was);
+        if (shifts || was.unitDiscount !== line.unitDiscount || was.freeQty !== line.freeQty) {
+            writes.rows.push(lineRow(line, warehouseId, false));
         }
-        const move = subtract(was?.dispatchedQty ?? ZERO, line.dispatchedQty);
-        writes.shifts.push({warehouseId, productId: line.productId, reserve: reservedBy(after, line), move, cause});
-        writes.rows.push(lineRow(line, warehouseId, false));
     }
     if (before) {
         for (const removed of earlier.values()) {
@@ -173,9 +186,9 @@ async function post<Each extends Order>(call: WriteCall, steps: Step<Each>[]): P
     const {byMemberId, at} = authorship(call);
     const entries: Tables['timelineEntries'][] = [];
     const written: Written<Each>[] = [];
-    for (const {before, after, notes} of steps) {
+    for (const {before, after, notes, terms} of steps) {
         const {id, warehouseId} = after;
-        await postOrderToBalance(call, before, after, notes[0].type);
+        await postOrderToBalance(call, before, after, notes[0].type, terms);
         const timeline = notes.map(({type, note}, place) => {
             const revision = place === 0 && before?.revision !== after.revision ? after.revision : null;
             return {type, revision, at, byMemberId, byName: call.member.name, note};
@@ -210,7 +223,7 @@ export async function openOrder(
         {id, companyId, customerId, salesMemberId, clientRequestId, createdAt, ...counter, ...changeableColumns(after)},
     ]);
     await saveLines(call, [{after, notes}], stock);
-    const [order] = await post(call, [{after, notes}]);
+    const [order] = await post(call, [{after, notes, terms: describeTerms(undefined, after, call.company.currency)}]);
     assert(order);
     return order;
 }
@@ -221,12 +234,10 @@ export async function changeOrders(
     changes: readonly OrderChange[],
     stock?: readonly ProductStock[],
 ): Promise<Written[]> {
-    const steps = changes.map(({order, becomes, notes, movement}) => ({
-        before: order,
-        after: derive({...order, ...becomes, revision: order.revision + 1}),
-        notes,
-        movement,
-    }));
+    const steps = changes.map(({order: before, becomes, notes, movement}) => {
+        const after = derive({...before, ...becomes, revision: before.revision + 1});
+        return {before, after, notes, movement, terms: describeTerms(before, after, call.company.currency)};
+    });
     for (const {before, after} of steps) {
         await updateOrder(call.db, before, after);
     }
