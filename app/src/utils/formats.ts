@@ -12,6 +12,7 @@ import {DateTime, FixedOffsetZone, type Zone} from 'luxon';
 import {zoneNamed} from './timeZone';
 
 const LOCALE = 'en-US';
+const FULL_DATE = 'ccc d LLL yyyy';
 
 /** Figures in the company's currency, and times in its zone. */
 export interface Formats {
@@ -29,6 +30,8 @@ export interface Formats {
     dayKey(at: string | number): string;
     /** Such a date as "Today", "Tomorrow" or "Fri 8 Jan". */
     date(dayKey: string): string;
+    /** Such a date with its year, for what is read on another day. */
+    fullDate(dayKey: string): string;
     /** How long the company's day still lasts. */
     msToMidnight(): number;
 }
@@ -52,7 +55,7 @@ function dayAround(ms: number, named: Zone): Day {
         from: date.startOf('day').toMillis(),
         until: date.endOf('day').toMillis(),
         zone,
-        date: date.toFormat('ccc d LLL yyyy'),
+        date: date.toFormat(FULL_DATE),
         key: date.toFormat('yyyy-MM-dd'),
     };
 }
@@ -100,6 +103,7 @@ export function createFormats({currency, timeZone}: Pick<Company, 'currency' | '
         fullMoment: at => `${dayOf(at).date}, ${time(at)}`,
         dayKey: at => dayOf(at).key,
         date,
+        fullDate: dayKey => DateTime.fromISO(dayKey, {zone: 'utc', locale: LOCALE}).toFormat(FULL_DATE),
         msToMidnight: () => dayOf(Date.now()).until + 1 - Date.now(),
     };
 }

@@ -1,15 +1,17 @@
-import {isPositive, type Order, type Payment, type StatementEntry} from '@feed-erp/domain';
+import {type Figure, isPositive, type Order, type Payment, type StatementEntry} from '@feed-erp/domain';
 import {type ReactElement, useState} from 'react';
 import {Choices} from '../../components/Choices';
 import {choicesOf} from '../../components/Fields';
 import {Block, Facts} from '../../components/Layout';
 import {ItemList} from '../../containers/ItemList';
-import {usePages, useRead} from '../../hooks/useRead';
-import {useWorkspace} from '../../hooks/useWorkspace';
+import {SendDocument} from '../../containers/SendDocument';
+import {type Read, usePages, useRead} from '../../hooks/useRead';
+import {useOffline, useWorkspace} from '../../hooks/useWorkspace';
 import {OrderRow} from '../orders/OrderList';
 import {useOrdersOf} from '../orders/useOrders';
 import {PaymentRow} from '../payments/PaymentList';
 import {StatementRow} from '../payments/StatementRow';
+import {statementText} from './statementText';
 
 const HISTORIES = choicesOf({orders: 'Orders', payments: 'Payments', statement: 'Statement'});
 
@@ -32,8 +34,16 @@ function rowOf(item: Item): ReactElement {
     );
 }
 
+interface Props {
+    customerId: string;
+    name: string;
+    /** What the header says that they owe. */
+    owed: Read<Figure>;
+    header: ReactElement;
+}
+
 /** A customer's orders, payments or statement. They share one list, so that switching does not scroll to its top. */
-export function CustomerHistory({customerId, header}: {customerId: string; header: ReactElement}): ReactElement {
+export function CustomerHistory({customerId, name, owed, header}: Props): ReactElement {
     const {formats} = useWorkspace();
     const [history, setHistory] = useState<keyof typeof EMPTY>('orders');
     const forStatement = history === 'statement' ? {id: customerId} : null;
@@ -44,14 +54,26 @@ export function CustomerHistory({customerId, header}: {customerId: string; heade
         statement: usePages('listStatement', forStatement),
     };
     const balance = useRead('getAccount', forStatement).data;
+    const {statement} = reads;
+    const rowsOnTheirWay = !useOffline() && statement.outdated && statement.data?.[0]?.balance !== owed.data;
+    const amount = owed.data;
     const top = (
         <>
             {header}
             <Choices label="History" choices={HISTORIES} value={history} onChange={setHistory} />
-            {balance && isPositive(balance.undispatched) && (
+            {forStatement && amount && (
                 <Block>
-                    <Facts
-                        facts={[{label: 'For goods not yet dispatched', value: formats.money(balance.undispatched)}]}
+                    {balance && isPositive(balance.undispatched) && (
+                        <Facts
+                            facts={[
+                                {label: 'For goods not yet dispatched', value: formats.money(balance.undispatched)},
+                            ]}
+                        />
+                    )}
+                    <SendDocument
+                        read={owed}
+                        disabled={rowsOnTheirWay}
+                        text={() => statementText(name, amount, statement.data ?? [], formats)}
                     />
                 </Block>
             )}

@@ -29,6 +29,7 @@ export function CustomerScreen({route: {params}}: RouteProps<'Customer'>): React
         (kept.owed !== amountOwed(read.data) || kept.creditLimit !== read.data.creditLimit);
     const detail = useOffline() && overtaken ? undefined : read.data;
     const {name, phone, locality} = detail ?? kept ?? params.customer;
+    const source = !detail && kept ? directory : read;
     const mayChange = !!detail && can(member, 'customer.change', {ownerIds: [detail.salesMemberId]});
 
     const header = (
@@ -53,7 +54,7 @@ export function CustomerScreen({route: {params}}: RouteProps<'Customer'>): React
     return (
         <Screen
             title="Customer"
-            read={!detail && kept ? directory : read}
+            read={source}
             actions={
                 mayChange && (
                     <IconButton
@@ -78,7 +79,12 @@ export function CustomerScreen({route: {params}}: RouteProps<'Customer'>): React
                     />
                 </Spread>
             }>
-            <CustomerHistory customerId={id} header={header} />
+            <CustomerHistory
+                customerId={id}
+                name={name}
+                owed={{...source, data: detail ? amountOwed(detail) : kept?.owed}}
+                header={header}
+            />
         </Screen>
     );
 }

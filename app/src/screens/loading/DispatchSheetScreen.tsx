@@ -5,6 +5,7 @@ import {Notice} from '../../components/Notice';
 import {Text} from '../../components/Text';
 import {FormScreen} from '../../containers/FormScreen';
 import {Loaded} from '../../containers/Loaded';
+import {SendDocument} from '../../containers/SendDocument';
 import {useOpenOrders, useOrder} from '../../hooks/useOpenOrders';
 import type {Read} from '../../hooks/useRead';
 import {useToldApart} from '../../hooks/useToldApart';
@@ -14,6 +15,7 @@ import {counted, dotted} from '../../utils/formats';
 import {describeCargo, productFacts, weightFacts} from '../../utils/goods';
 import {dueFirst} from '../queue/queue';
 import {goodsGoing} from './load';
+import {loadText} from './loadSummary';
 import {useMarkSeen} from '../queue/OrderNews';
 import {OrderOnSheet} from './OrderOnSheet';
 import {ChangedOrder, EarlierWrite} from './SheetNotices';
@@ -97,7 +99,20 @@ function Sheet({title, read, ...props}: LoadProps & {title: string; read: Read<u
     // The notice of a change says more than the refusal that it caused.
     const write = firstChanged ? {...form.write, problem: undefined} : form.write;
     return (
-        <FormScreen title={title} read={read} form={{...form, write}} submitLabel="Review dispatch" footer={footer()}>
+        <FormScreen
+            title={title}
+            read={read}
+            form={{...form, write}}
+            submitLabel="Review dispatch"
+            actions={
+                <SendDocument
+                    iconOnly
+                    read={read}
+                    disabled={form.blocked}
+                    text={() => loadText(load, form.form.getValues(), formats)}
+                />
+            }
+            footer={footer()}>
             {load.map(planned => (
                 <OrderOnSheet
                     key={planned.order.id}

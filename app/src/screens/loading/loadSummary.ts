@@ -3,6 +3,7 @@ import type {Question} from '../../components/Questions';
 import {counted, dotted, type Formats} from '../../utils/formats';
 import {cargoFigures, listGoods, productFacts, weightFacts} from '../../utils/goods';
 import {type Carrier, carrierFacts} from '../../utils/vehicles';
+import {truckText} from '../register/dispatchTexts';
 import {goesInFull, goodsGoing, type leftShort, type PlannedOrder} from './load';
 
 const NAMED_SHORT_ORDERS = 3;
@@ -25,6 +26,14 @@ export function nameOfLoad(load: readonly PlannedOrder[], {collected, vehicleNo}
     return first && load.length === 1
         ? `dispatch of ${first.order.number}`
         : `load of ${counted(load.length, 'order')}${collected ? ', collected' : ` on ${vehicleNo}`}`;
+}
+
+/** The truck's sheet, before the load is confirmed. */
+export function loadText(load: readonly PlannedOrder[], carrier: Carrier, formats: Formats): string {
+    const stops = load
+        .map(planned => ({...planned.order, orderNote: planned.order.note, lines: goodsGoing([planned])}))
+        .filter(({lines}) => lines.length > 0);
+    return truckText({remarks: ['Not dispatched yet'], carrier, stops}, formats);
 }
 
 function outcomeOf(load: readonly PlannedOrder[]): string {

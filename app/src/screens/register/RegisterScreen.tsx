@@ -1,10 +1,7 @@
-import {type Dispatch, standingDispatches, weigh} from '@feed-erp/domain';
+import {type Dispatch, weigh} from '@feed-erp/domain';
 import {type ReactElement, useState} from 'react';
-import {View} from 'react-native';
-import {Glyph} from '../../components/Glyph';
 import {Row} from '../../components/Row';
 import {SearchBox} from '../../components/SearchBox';
-import {Text} from '../../components/Text';
 import {ItemList} from '../../containers/ItemList';
 import {Screen} from '../../containers/Screen';
 import {WarehouseChoices} from '../../containers/WarehouseChoices';
@@ -13,10 +10,9 @@ import {usePages} from '../../hooks/useRead';
 import {useToldApart} from '../../hooks/useToldApart';
 import {useWorkspace} from '../../hooks/useWorkspace';
 import {type RouteProps, useAppNavigation} from '../../navigation/routes';
-import {GUTTER, themedStyles, useColors} from '../../styles/theme';
 import {dotted} from '../../utils/formats';
 import {cargoFigures, describeCargo, listGoods} from '../../utils/goods';
-import {describeCarrier} from '../../utils/vehicles';
+import {type Trip, TripHeader} from './TripHeader';
 
 const NOTHING = {title: 'Nothing has left yet', hint: 'Every dispatch is listed here, under its day and its trip.'};
 const NO_MATCH = {
@@ -26,32 +22,6 @@ const NO_MATCH = {
 
 /** Its rows are large, and every change to an order fetches them again. */
 export const REGISTER_PAGE = 15;
-
-interface TripProps {
-    /** The dispatches that left together, as far as they are listed. */
-    trip: [Dispatch, ...Dispatch[]];
-    /** Why they may not be all of the trip. */
-    partial?: string;
-}
-
-function TripHeader({trip, partial}: TripProps): ReactElement {
-    const styles = useStyles();
-    const {primary} = useColors();
-    const {formats} = useWorkspace();
-    const [{collected, at}] = trip;
-    const name = describeCarrier(trip[0]);
-    const cargo = describeCargo(weigh(standingDispatches(trip).flatMap(({lines}) => lines)), formats);
-    const total = dotted(formats.time(at), partial ? `${partial}: ${cargo}` : cargo);
-    return (
-        <View accessible role="group" aria-label={`${name}, ${total}`} style={styles.trip}>
-            <Glyph name={collected ? 'tractor' : 'truck'} size={22} color={primary} />
-            <View style={styles.words}>
-                <Text kind="strong">{name}</Text>
-                <Text kind="label">{total}</Text>
-            </View>
-        </View>
-    );
-}
 
 function DispatchRow({dispatch}: {dispatch: Dispatch}): ReactElement {
     const {id, orderId, number, undoneAt} = dispatch;
@@ -80,15 +50,15 @@ export function RegisterScreen({route: {params}}: RouteProps<'Register'>): React
     const tellApart = useToldApart();
 
     /** Nothing unless the dispatch is listed first of its trip. */
-    function tripFrom(dispatch: Dispatch): TripProps | undefined {
+    function tripFrom(dispatch: Dispatch): Trip | undefined {
         const [first, ...rest] = read.data?.filter(({loadId}) => loadId === dispatch.loadId) ?? [];
         if (first !== dispatch) {
             return undefined;
         }
-        const trip: TripProps['trip'] = [first, ...rest];
+        const trip: Trip['trip'] = [tellApart(first), ...rest.map(tellApart)];
         // A load has the id of its first dispatch, which is listed last.
         const runsOn = read.more && !trip.some(({id, loadId}) => id === loadId);
-        return {trip, partial: q ? 'Matches only' : runsOn ? 'So far' : undefined};
+        return {trip, partial: q ? 'searched' : runsOn ? 'runsOn' : undefined};
     }
 
     return (
@@ -109,7 +79,7 @@ export function RegisterScreen({route: {params}}: RouteProps<'Register'>): React
                     const trip = tripFrom(dispatch);
                     return (
                         <>
-                            {trip && <TripHeader {...trip} />}
+                            {trip && <TripHeader {...trip} read={read} />}
                             <DispatchRow dispatch={tellApart(dispatch)} />
                         </>
                     );
@@ -118,15 +88,3 @@ export function RegisterScreen({route: {params}}: RouteProps<'Register'>): React
         </Screen>
     );
 }
-
-const useStyles = themedStyles(colors => ({
-    trip: {
-        flexDirection: 'row',
-        alignItems: 'center',
-        gap: 10,
-        paddingHorizontal: GUTTER,
-        paddingVertical: 8,
-        backgroundColor: colors.primaryTint,
-    },
-    words: {flex: 1},
-}));

@@ -7,6 +7,7 @@ import {Notice} from '../../components/Notice';
 import {Text} from '../../components/Text';
 import {Loaded} from '../../containers/Loaded';
 import {Screen} from '../../containers/Screen';
+import {SendDocument} from '../../containers/SendDocument';
 import {useOrder} from '../../hooks/useOpenOrders';
 import {type Read, usePages, useRead} from '../../hooks/useRead';
 import {useToldApart} from '../../hooks/useToldApart';
@@ -16,6 +17,7 @@ import {type RouteProps, useAppNavigation} from '../../navigation/routes';
 import {dotted} from '../../utils/formats';
 import {productFacts, weightFacts} from '../../utils/goods';
 import {carrierFacts} from '../../utils/vehicles';
+import {slipText, UNDONE} from './dispatchTexts';
 import {REGISTER_PAGE} from './RegisterScreen';
 
 const TITLE = 'Slip';
@@ -61,6 +63,7 @@ function Slip({dispatch, read}: {dispatch: Dispatch; read: Read<unknown>}): Reac
                             onPress={() => navigation.navigate('UndoDispatch', {id, orderId})}
                         />
                     )}
+                    <SendDocument iconOnly read={read} text={() => slipText({...dispatch, lines}, formats)} />
                 </>
             }>
             <ScrollView>
@@ -68,7 +71,7 @@ function Slip({dispatch, read}: {dispatch: Dispatch; read: Read<unknown>}): Reac
                     <Notice
                         strip
                         tone="wrong"
-                        title="Undone: these goods did not leave"
+                        title={UNDONE}
                         text={dotted(`By ${dispatch.undoneByName}`, formats.moment(undoneAt), dispatch.undoReason)}
                     />
                 )}
