@@ -25,11 +25,12 @@ export const priceList = z.object({
     id,
     name: z.string(),
     revision: z.string().describe('Another after every change to the list'),
+    productCount: z.number(),
     lines: z.array(z.object({productId: id, unitDiscount: figure.describe("What comes off the product's price")})),
 });
 export type PriceList = z.infer<typeof priceList>;
 
-export const priceListSummary = priceList.omit({lines: true}).extend({productCount: z.number()});
+export const priceListSummary = priceList.omit({lines: true});
 export type PriceListSummary = z.infer<typeof priceListSummary>;
 
 /** How a line or a stock row names its product. */

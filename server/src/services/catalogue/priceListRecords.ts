@@ -1,4 +1,4 @@
-import {type Figure, LIMITS, type Page, type PriceList} from '@feed-erp/domain';
+import {type Figure, LIMITS, type Page, type PriceList, type PriceListSummary} from '@feed-erp/domain';
 import {idSet, oneOf, wanted} from '../../db/fragments';
 import {type Given, prepared} from '../../db/prepared';
 import type {Tables} from '../../db/tables';
@@ -26,9 +26,13 @@ function linesOn({db}: Call, lists: PriceListRow[]): Promise<Tables['priceListLi
         .execute();
 }
 
-function toPriceList({id, name, revision}: PriceListRow, rows: Tables['priceListLines'][] = []): PriceList {
+function toSummary({id, name, revision, productCount}: PriceListRow): PriceListSummary {
+    return {id, name, revision, productCount: Number(productCount)};
+}
+
+function toPriceList(list: PriceListRow, rows: Tables['priceListLines'][] = []): PriceList {
     const lines = rows.map(({productId, unitDiscount}) => ({productId, unitDiscount: toFigure(unitDiscount)}));
-    return {id, name, revision, lines};
+    return {...toSummary(list), lines};
 }
 
 export async function findPriceList(call: Call, id: string): Promise<PriceList> {
@@ -43,9 +47,7 @@ function pageOfRows({db, company}: Call, paging: Paging): Promise<Page<PriceList
 export const getPriceList: Query<'getPriceList'> = (call, {id}) => findPriceList(call, id);
 
 export const listPriceListSummaries: Query<'listPriceListSummaries'> = async (call, paging) =>
-    mapPage(await pageOfRows(call, paging), ({id, name, revision, productCount}) => {
-        return {id, name, revision, productCount: Number(productCount)};
-    });
+    mapPage(await pageOfRows(call, paging), toSummary);
 
 export const listPriceLists: Query<'listPriceLists'> = async (call, paging) => {
     const asked = await pageOfRows(call, paging);
