@@ -30,7 +30,7 @@ export const listStatement: Query<'listStatement'> = async (call, {id, limit, cu
         .innerJoin('members', 'members.id', 'entry.byMemberId')
         .leftJoin('orders', 'orders.id', 'entry.orderId')
         .leftJoin('payments', 'payments.id', 'entry.paymentId')
-        .select(['entry.serial as place', 'entry.kind', 'entry.at', 'entry.amount', 'entry.balance'])
+        .select(['entry.serial as place', 'entry.kind', 'entry.at', 'entry.amount', 'entry.balance', 'entry.terms'])
         .select(['entry.orderId', 'entry.paymentId', 'members.name as byName', 'orders.year', 'orders.serial'])
         .select(['payments.method', 'payments.reference', 'payments.reverseReason'])
         .where('entry.customerId', '=', id)
@@ -46,6 +46,7 @@ export const listStatement: Query<'listStatement'> = async (call, {id, limit, cu
             kind: row.kind,
             title: titleOf(row.kind, numberOrNull(row), row.amount),
             note: noteOf(
+                row.terms,
                 row.method && PAYMENT_METHOD_NAMES[row.method],
                 row.reference,
                 row.kind === 'reversal' ? row.reverseReason : null,
