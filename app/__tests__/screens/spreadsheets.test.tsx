@@ -18,18 +18,23 @@ async function check(cells) {
 
 test('pasted cells are shown as they will be saved, and then saved by one tap', async () => {
     await check(DEALERS);
-    see('New: 2', 'Total of the balances: ₹83,500', 'Party: Name', 'Ignored: GSTIN', 'Sinnar · owes ₹85,000');
+    see(
+        'New: 2',
+        'Total of the balances: ₹83,500',
+        'Party, Hill Dairy, Name',
+        'GSTIN, Not used',
+        'Sinnar · owes ₹85,000',
+    );
     expect(await names()).toEqual(['Lake Dairy']);
     await tap('Import 2 customers');
     see('Done: 2 customers added, 0 updated');
     expect([title(), await names()]).toEqual(['Dashboard', ['Hill Dairy', 'Lake Dairy', 'कृषि आहार']]);
 });
 
-test('a fault stops the import, and the cells are kept to be corrected', async () => {
+test('a fault is shown, and the cells are kept to be corrected', async () => {
     const cells = DEALERS.replace('1,500 Cr', 'some');
     await check(cells);
-    see('1 fault, so nothing can be saved', 'Row 3 · Balance');
-    seeNo(/^Import \d/);
+    see('1 fault', 'Row 3 · Balance', 'Import 1 customer, leave out 1 row');
     await tap('Go back');
     expect(field(CELLS)).toHaveDisplayValue(cells, {normalizer: text => text});
     await tap('Cancel');
@@ -53,8 +58,30 @@ test('a fault that arises after the check is shown, not called done', async () =
     await company.addCustomer({name: 'कृषि आहार', locality: 'East'});
     await company.addCustomer({name: 'कृषि आहार', locality: 'West'});
     await tap('Import 2 customers');
-    see('1 fault, so nothing can be saved');
+    see('1 fault', /^Not saved/);
     seeNo(/^Done/);
+    expect(await names()).not.toContain('Hill Dairy');
+});
+
+test('a file whose own total disagrees cannot be imported', async () => {
+    await check(`${DEALERS}\nTotal\t\t90,000`);
+    see("The file's own total disagrees, so nothing can be saved");
+    seeNo(/^Import \d/);
+});
+
+test('a long paste leaves the field whole, and one that the field may have cut is refused', async () => {
+    const dealers = count =>
+        `Name\tTown${Array.from({length: count}, (_, at) => `\nDealer ${at + 1}\tSinnar`).join('')}`;
+    await launchAs(company.admin);
+    await tap('Import');
+    await fill({[CELLS]: dealers(20_000).slice(0, field(CELLS).props.maxLength)});
+    see(/^That is too much to paste/);
+    expect(field(CELLS)).toHaveDisplayValue('');
+    await fill({[CELLS]: dealers(900)});
+    see('901 lines pasted', 'The last is: Dealer 900 · Sinnar');
+    seeNo(CELLS);
+    await tap('Check the cells');
+    see('Import 900 customers');
 });
 
 test('Export hands the browser a link to the days that were chosen', async () => {

@@ -66,7 +66,8 @@ export function FieldFrame({label, hint, error, children}: FrameProps & {childre
     );
 }
 
-interface InputProps extends FrameProps, Pick<TextInputProps, 'autoFocus' | 'editable' | 'onSubmitEditing'> {
+interface InputProps
+    extends FrameProps, Pick<TextInputProps, 'autoFocus' | 'editable' | 'maxLength' | 'onSubmitEditing'> {
     keypad?: keyof typeof KEYPADS;
 }
 

@@ -1,5 +1,5 @@
 import {z} from 'zod';
-import {importResult} from '../entities/spreadsheets';
+import {IMPORT_FIELDS, importResult} from '../entities/spreadsheets';
 import {LIMITS} from '../limits';
 import {anyString, blankable, choice, flag, recordId, write} from '../requests/fields';
 import type {Endpoint} from './endpoint';
@@ -7,7 +7,21 @@ import type {Endpoint} from './endpoint';
 const newImport = write.extend({
     file: anyString.describe('An xlsx workbook, a CSV file or pasted cells: its bytes, in base64'),
     dryRun: flag.optional(),
+    skipFaults: flag.optional().describe('Leave out the records with a fault, and save the rest'),
 });
+
+function columnsOf<Field extends string>(
+    fields: Record<Field, string>,
+): z.ZodOptional<z.ZodType<Record<string, Field | null>, Record<string, Field | null>>> {
+    return z
+        .record(
+            z.string().regex(/^[A-Z]{1,2}$/),
+            choice(Object.keys(fields) as Field[]).nullable(),
+            "Must be fields by their columns' letters, such as B",
+        )
+        .optional()
+        .describe('What columns are, by letter, where null is nothing. With it, a missing name column is a fault');
+}
 
 const day = z.iso.date('Must be a date, such as 2027-01-31');
 
@@ -24,13 +38,16 @@ export const SPREADSHEET_ENDPOINTS = {
         ...IMPORT,
         summary: 'Add and update customers, with opening balances, from a spreadsheet',
         path: '/imports/customers',
-        body: newImport,
+        body: newImport.extend({columns: columnsOf(IMPORT_FIELDS.customers)}),
     },
     importProducts: {
         ...IMPORT,
         summary: 'Add and update products, with opening stock, from a spreadsheet',
         path: '/imports/products',
-        body: newImport.extend({warehouseId: blankable(recordId).describe('For opening stock')}),
+        body: newImport.extend({
+            columns: columnsOf(IMPORT_FIELDS.products),
+            warehouseId: blankable(recordId).describe('For opening stock'),
+        }),
     },
     downloadSample: {
         summary: 'A workbook to start an import from',

@@ -1,47 +1,13 @@
 import assert from 'node:assert/strict';
 import {randomUUID} from 'node:crypto';
 import {test} from 'node:test';
-import ExcelJS from 'exceljs';
 import {strToU8, unzipSync, zipSync} from 'fflate';
-import {accepted, invalidAt, refused} from '../support/client';
-import {testCompany} from '../support/company';
+import {invalidAt, refused} from '../support/client';
+import {counts, faultsOf, importer, workbook} from '../support/importer';
 import {testServer} from '../support/server';
 import {drain, listen} from '../support/socket';
 
 const server = await testServer();
-
-async function importer() {
-    const co = await testCompany(server);
-    const send = (name, content, more) => co.admin.send(name, {file: Buffer.from(content).toString('base64'), ...more});
-    return {
-        ...co,
-        sendCustomers: (content, more = {}) => send('importCustomers', content, more),
-        customers: (content, more = {}) => accepted(send('importCustomers', content, more), 200),
-        sendProducts: (content, more = {}) => send('importProducts', content, more),
-        products: (content, more = {}) => accepted(send('importProducts', content, more), 200),
-        /** These fields of each customer but the one that the company starts with. */
-        listed: async (...fields) =>
-            (await co.admin.all('listCustomers'))
-                .filter(({id}) => id !== co.customerId)
-                .map(row => fields.map(key => row[key])),
-    };
-}
-
-/** A cell is its value, or [value, number format]. */
-async function workbook(rows: unknown[][]) {
-    const book = new ExcelJS.Workbook();
-    const sheet = book.addWorksheet('Sheet');
-    rows.forEach((cells, row) =>
-        cells.forEach((given, column) => {
-            const [value, numFmt] = Array.isArray(given) ? given : [given];
-            Object.assign(sheet.getCell(row + 1, column + 1), {value}, numFmt && {numFmt});
-        }),
-    );
-    return Buffer.from(await book.xlsx.writeBuffer());
-}
-
-const counts = ({added, updated, unchanged, faults}) => [added, updated, unchanged, faults];
-const faultsOf = ({faults}) => faults.map(({row, column, message}) => `${row} ${column}: ${message}`);
 
 const CLEAN =
     'Name,Phone,Town,Credit limit,Balance\nD’Souza Dairy,00000 00201,Sinnar,"1,00,000","85,000.50"\nकृषि आहार,,,,-1500\n';
@@ -90,7 +56,7 @@ for (const [form, content] of Object.entries({
     ]),
 })) {
     test(`customers read the same from ${form}`, async () => {
-        const {customers, listed} = await importer();
+        const {customers, listed} = await importer(server);
         const result = await customers(content);
         assert.deepEqual([counts(result), result.balanceTotal], [[2, 0, 0, []], '83500.50']);
         assert.deepEqual(await listed('name', 'phone', 'locality', 'creditLimit', 'outstanding', 'credit'), [
@@ -101,7 +67,7 @@ for (const [form, content] of Object.entries({
 }
 
 test('a dry run says what was understood and uses up nothing, and a repeat answers as the first did', async () => {
-    const {customers, listed, admin} = await importer();
+    const {customers, listed, admin} = await importer(server);
     const [content, clientRequestId] = [CLEAN.replace('Balance', 'Balance,GSTIN,Credit'), randomUUID()];
     const preview = await customers(content, {dryRun: true, clientRequestId});
     assert.deepEqual(preview.columns.at(-1), {header: 'Balance', field: 'Opening Balance'});
@@ -124,7 +90,7 @@ test('a dry run says what was understood and uses up nothing, and a repeat answe
 });
 
 test('a row updates the one customer that it fits, and takes no balance once they have traded', async () => {
-    const co = await importer();
+    const co = await importer(server);
     const {customers, listed} = co;
     await customers('Name,Phone,Town\nPatil,00000 00301,Sinnar\nPatil,00000 00302,Yeola');
     const update = `Name,Phone,Town,Balance,Salesman\npatil,+91 0000000301,,50,${co.sales.member.email.toUpperCase()}\nPatil,,Niphad,,`;
@@ -147,13 +113,13 @@ test('a row updates the one customer that it fits, and takes no balance once the
 });
 
 test('a last customer with only a name is no footer, and a column of "Customer" is no header', async () => {
-    const {customers, listed} = await importer();
+    const {customers, listed} = await importer(server);
     await customers('Name,Type,Balance\nHill,Customer,5\n\nTotal Feeds');
     assert.deepEqual(await listed('name'), [['Hill'], ['Total Feeds']]);
 });
 
 test('every fault is named by row, column and cause, and nothing is saved', async () => {
-    const {customers, listed} = await importer();
+    const {customers, listed} = await importer(server);
     const rows = [
         'Dealers',
         '',
@@ -162,7 +128,7 @@ test('every fault is named by row, column and cause, and nothing is saved', asyn
         'A,9.82E+09',
         'B,12',
         'C,,1.000',
-        ',,5',
+        ',0000000208,5',
         'D,,-5 Dr',
         'E,,,Nobody',
         'F,,1,00,000',
@@ -194,14 +160,14 @@ test('every fault is named by row, column and cause, and nothing is saved', asyn
 });
 
 test('a quotation mark that is never closed swallows no rows', async () => {
-    const {customers, sendCustomers} = await importer();
+    const {customers, sendCustomers} = await importer(server);
     const {detail} = await invalidAt(sendCustomers('Name,Notes\nA,\nB,"5 inch\nC,\n'), 'file');
     assert.match(detail, /Row 3: A quotation mark/);
     assert.match(faultsOf(await customers('Name,Notes\nA,"5 inch\nB,"x"y\nC,\n'))[0], /^2 Notes: A quotation mark/);
 });
 
 test('what is no table is refused with its cause', async () => {
-    const {sendCustomers, admin} = await importer();
+    const {sendCustomers, admin} = await importer(server);
     for (const [content, cause] of [
         ['', /It is empty/],
         ['a,b\n1,2', /No header was found.*Party Name/],
@@ -215,7 +181,7 @@ test('what is no table is refused with its cause', async () => {
 });
 
 test('20,000 rows are taken, and a file past a limit is refused', async () => {
-    const {customers, sendCustomers} = await importer();
+    const {customers, sendCustomers} = await importer(server);
     const names = (count: number) => ['Name', ...Array.from({length: count}, (_, index) => `Dealer ${index}`)];
     assert.equal((await customers(names(20_000).join('\n'), {dryRun: true})).added, 20_000);
 
@@ -243,7 +209,7 @@ test('20,000 rows are taken, and a file past a limit is refused', async () => {
 });
 
 test('a large body is not read for someone who may not import', async () => {
-    const {sales} = await importer();
+    const {sales} = await importer(server);
     const file = 'x'.repeat(8 * 1024 * 1024);
     await refused(server.guest.send('importCustomers', {file}), 'unauthenticated');
     await refused(sales.send('importCustomers', {file}), 'forbidden');
@@ -256,7 +222,7 @@ const PRODUCTS = [
 ].join('\n');
 
 test('products come in with their defaults and opening stock, and a price list changes only prices', async () => {
-    const {products, admin, assertStock} = await importer();
+    const {products, admin, assertStock} = await importer(server);
     assert.deepEqual(counts(await products(PRODUCTS)), [2, 0, 0, []]);
     const again = await products(PRODUCTS);
     assert.deepEqual([counts(again), again.notes.length], [[0, 0, 2, []], 1]);
@@ -292,7 +258,7 @@ test('products come in with their defaults and opening stock, and a price list c
 });
 
 test("a product's faults are named, and stock needs its warehouse where there are several", async () => {
-    const {products, sendProducts, addWarehouse} = await importer();
+    const {products, sendProducts, addWarehouse} = await importer(server);
     await products(PRODUCTS);
     const rows = [
         'Name,SKU,Unit,Price,Stock',
@@ -300,10 +266,10 @@ test("a product's faults are named, and stock needs its warehouse where there ar
         ',NEW-1,,5',
         'B',
         ',CF-20,kg',
-        'C,,,1,5 kg',
+        'C,,bag,1,5 kg',
         'D,,,1',
         'd,,,2',
-        'E,,,1,-4',
+        'E,,,1,4 Nos',
         'CF-20,,,1',
     ];
     assert.deepEqual(faultsOf(await products(rows.join('\n'))), [
@@ -313,7 +279,7 @@ test("a product's faults are named, and stock needs its warehouse where there ar
         '5 Unit: Dairy Pellet has been used, so its unit cannot change',
         '6 Stock: "5 kg": This is counted by the bag',
         '8 Name: "d": Row 7 is the same product',
-        '9 Stock: "-4": Cannot be below 0',
+        '9 Stock: "4 Nos": The unit must be bags or kg, not Nos',
         '10 Name: "CF-20": Row 5 is the same product',
     ]);
     const warehouseId = await addWarehouse();
@@ -322,7 +288,7 @@ test("a product's faults are named, and stock needs its warehouse where there ar
 });
 
 test('each sample imports without a fault', async () => {
-    const co = await importer();
+    const co = await importer(server);
     for (const of of ['customers', 'products'] as const) {
         assert.deepEqual(counts(await co[of](await co.admin.run('downloadSample', {of}))), [2, 0, 0, []]);
     }

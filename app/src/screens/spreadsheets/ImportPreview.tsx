@@ -1,48 +1,55 @@
-import type {ImportFault, ImportResult} from '@feed-erp/domain';
-import type {ReactElement} from 'react';
+import {canSkipFaults, type ImportFault, type ImportResult} from '@feed-erp/domain';
+import {type ReactElement, useState} from 'react';
 import {FlatList} from 'react-native';
 import {Block, Facts, Heading, SectionHeader} from '../../components/Layout';
 import {Notice} from '../../components/Notice';
 import {Row} from '../../components/Row';
-import {Text} from '../../components/Text';
 import {useWorkspace} from '../../hooks/useWorkspace';
 import {counted, dotted} from '../../utils/formats';
+import {type ColumnsProps, ImportColumns} from './ImportColumns';
 
 const OUTCOMES: Record<string, string> = {added: 'new', updated: 'updated', unchanged: 'unchanged'};
+/** A column taken for the wrong thing puts every row at fault, and must still be within reach. */
+const FIRST_FAULTS = 3;
 
 function Summary({result}: {result: ImportResult}): ReactElement {
     const {formats} = useWorkspace();
-    const {balanceTotal, notes, columns, ignoredColumns, firstRows} = result;
+    const {balanceTotal, fileTotal, notes} = result;
     return (
-        <>
-            <Block>
-                <Facts
-                    facts={[
-                        {label: 'New', value: String(result.added)},
-                        {label: 'Updated', value: String(result.updated)},
-                        {label: 'Unchanged', value: String(result.unchanged)},
-                        balanceTotal !== null && {
-                            label: 'Total of the balances',
-                            value: formats.money(balanceTotal),
-                            strong: true,
-                        },
-                    ]}
+        <Block>
+            <Facts
+                facts={[
+                    {label: 'New', value: String(result.added)},
+                    {label: 'Updated', value: String(result.updated)},
+                    {label: 'Unchanged', value: String(result.unchanged)},
+                    balanceTotal !== null && {
+                        label: 'Total of the balances',
+                        value: formats.money(balanceTotal),
+                        strong: true,
+                    },
+                ]}
+            />
+            {fileTotal?.agrees && (
+                <Notice
+                    tone="good"
+                    text={`The rows add up to the file's own total, ${formats.money(fileTotal.amount)}.`}
                 />
-                {notes.map(note => (
-                    <Notice key={note} tone="info" text={note} />
-                ))}
-            </Block>
-            <SectionHeader title="Columns" />
-            <Block>
-                <Facts facts={columns.map(({header, field}) => ({label: header || 'No header', value: field}))} />
-                {ignoredColumns.length > 0 && <Text color="muted">Ignored: {ignoredColumns.join(', ')}</Text>}
-            </Block>
-            {firstRows.length > 0 && <SectionHeader title="First rows, as they will be saved" />}
-            {firstRows.map(row => (
-                <Row key={row.row} title={row.name} subtitle={dotted(...row.details)} caption={OUTCOMES[row.outcome]} />
+            )}
+            {notes.map(note => (
+                <Notice key={note} tone="info" text={note} />
             ))}
-        </>
+        </Block>
     );
+}
+
+function FaultNotice({result}: {result: ImportResult}): ReactElement {
+    const faults = counted(result.faultCount, 'fault');
+    const mend = 'Correct the file, or tap a column below to say what it is.';
+    if (canSkipFaults(result)) {
+        return <Notice strip tone="attention" title={faults} text={`${mend} Or import the rest.`} />;
+    }
+    const cause = result.fileTotal?.agrees === false ? "The file's own total disagrees" : faults;
+    return <Notice strip tone="wrong" title={`${cause}, so nothing can be saved`} text={mend} />;
 }
 
 function renderFault({item: {row, column, message}}: {item: ImportFault}): ReactElement {
@@ -50,28 +57,35 @@ function renderFault({item: {row, column, message}}: {item: ImportFault}): React
 }
 
 /** What the server made of a file, before anything is saved. Faults come first. */
-export function ImportPreview({name, result}: {name: string; result: ImportResult}): ReactElement {
-    const {faults, faultCount} = result;
-    const listed = faults.length < faultCount ? `the first ${faults.length}, listed here` : 'the rows listed here';
+export function ImportPreview({name, ...columns}: ColumnsProps & {name: string}): ReactElement {
+    const [allFaults, setAllFaults] = useState(false);
+    const {result} = columns;
+    const {faults, firstRows} = result;
+    const listed = allFaults ? faults : faults.slice(0, FIRST_FAULTS);
     const header = (
         <>
             <Heading name={name} />
-            {faultCount > 0 && (
-                <Notice
-                    strip
-                    tone="wrong"
-                    title={`${counted(faultCount, 'fault')}, so nothing can be saved`}
-                    text={`Correct ${listed}, and check again.`}
+            {faults.length > 0 && <FaultNotice result={result} />}
+        </>
+    );
+    const footer = (
+        <>
+            {listed.length < faults.length && (
+                <Row
+                    title={`Show ${counted(faults.length - listed.length, 'more fault')}`}
+                    cue="chevron-down"
+                    onPress={() => setAllFaults(true)}
                 />
             )}
+            <Summary result={result} />
+            <ImportColumns {...columns} />
+            {firstRows.length > 0 && <SectionHeader title="First rows, as they will be saved" />}
+            {firstRows.map(row => (
+                <Row key={row.row} title={row.name} subtitle={dotted(...row.details)} caption={OUTCOMES[row.outcome]} />
+            ))}
         </>
     );
     return (
-        <FlatList
-            data={faults}
-            renderItem={renderFault}
-            ListHeaderComponent={header}
-            ListFooterComponent={<Summary result={result} />}
-        />
+        <FlatList data={listed} renderItem={renderFault} ListHeaderComponent={header} ListFooterComponent={footer} />
     );
 }

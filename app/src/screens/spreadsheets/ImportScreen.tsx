@@ -1,8 +1,9 @@
+import {canSkipFaults} from '@feed-erp/domain';
 import {type ReactElement, useState} from 'react';
 import {ProgressBar} from 'react-native-paper';
 import {Button} from '../../components/Button';
 import {Choices} from '../../components/Choices';
-import {choicesOf, TextBox} from '../../components/Fields';
+import {choicesOf} from '../../components/Fields';
 import {Block} from '../../components/Layout';
 import {Notice} from '../../components/Notice';
 import {Text} from '../../components/Text';
@@ -16,6 +17,7 @@ import {useWorkspace} from '../../hooks/useWorkspace';
 import {type ImportKind, type RouteProps, useAppNavigation} from '../../navigation/routes';
 import {counted} from '../../utils/formats';
 import {DownloadButton} from './DownloadButton';
+import {ImportCells} from './ImportCells';
 import {ImportPreview} from './ImportPreview';
 import {useImport} from './useImport';
 
@@ -34,7 +36,7 @@ export function ImportScreen({route: {params}}: RouteProps<'Import'>): ReactElem
     const [kind, setKind] = useState<ImportKind>(params?.kind ?? 'customers');
     const [warehouseId, setWarehouseId] = useState<string>();
     const [pasted, setPasted] = useState('');
-    const {checked, busy, failure, unconfirmed, check, save, reset} = useImport(kind);
+    const {checked, busy, failure, unconfirmed, check, setColumn, save, reset} = useImport(kind);
     const leave = useLeaveGuard(pasted.trim() !== '');
 
     function checkPasted(): Promise<void> {
@@ -50,8 +52,9 @@ export function ImportScreen({route: {params}}: RouteProps<'Import'>): ReactElem
     async function saveAndClose(): Promise<void> {
         const saved = await save();
         if (saved) {
+            const leftOut = saved.leftOut > 0 ? `, ${counted(saved.leftOut, 'row')} left out` : '';
             toast.setState({
-                message: `Done: ${counted(saved.added, NOUNS[kind])} added, ${saved.updated} updated`,
+                message: `Done: ${counted(saved.added, NOUNS[kind])} added, ${saved.updated} updated${leftOut}`,
                 done: true,
             });
             leave(() => navigation.isFocused() && navigation.goBack());
@@ -59,21 +62,21 @@ export function ImportScreen({route: {params}}: RouteProps<'Import'>): ReactElem
     }
 
     if (checked) {
-        const {added, updated, faultCount} = checked.result;
+        const {added, updated, leftOut} = checked.result;
         const rows = counted(added + updated, NOUNS[kind]);
+        const offer = leftOut > 0 ? `Import ${rows}, leave out ${counted(leftOut, 'row')}` : `Import ${rows}`;
+        const progress = busy === 'saving' ? `Saving ${rows}…` : 'Checking…';
         const footer = (
             <>
                 {!!failure && <Notice tone={unconfirmed ? 'attention' : 'wrong'} text={failure} />}
-                {busy && <Text role="status">Saving {rows}…</Text>}
-                {busy && <ProgressBar indeterminate aria-label="Saving" />}
-                <Button label="Go back" look="outlined" disabled={busy} onPress={reset} />
-                {faultCount === 0 && (
+                {busy && <Text role="status">{progress}</Text>}
+                {busy && <ProgressBar indeterminate aria-label="Progress" />}
+                <Button label="Go back" look="outlined" disabled={!!busy} onPress={reset} />
+                {canSkipFaults(checked.result) && (
                     <WriteButton
-                        label={
-                            unconfirmed ? 'Send again' : added + updated > 0 ? `Import ${rows}` : 'Nothing to change'
-                        }
+                        label={unconfirmed ? 'Send again' : added + updated > 0 ? offer : 'Nothing to change'}
                         disabled={added + updated === 0}
-                        busy={busy}
+                        busy={!!busy}
                         onPress={saveAndClose}
                     />
                 )}
@@ -81,7 +84,12 @@ export function ImportScreen({route: {params}}: RouteProps<'Import'>): ReactElem
         );
         return (
             <Screen title="Import" modal footer={footer}>
-                <ImportPreview name={checked.name} result={checked.result} />
+                <ImportPreview
+                    kind={kind}
+                    name={checked.name}
+                    result={checked.result}
+                    onColumn={busy || unconfirmed ? undefined : setColumn}
+                />
             </Screen>
         );
     }
@@ -90,12 +98,12 @@ export function ImportScreen({route: {params}}: RouteProps<'Import'>): ReactElem
         <FormFrame
             title="Import"
             failure={failure}
-            locked={busy}
+            locked={!!busy}
             footer={
                 <WriteButton
                     label="Check the cells"
                     disabled={pasted.trim() === ''}
-                    busy={busy}
+                    busy={!!busy}
                     onPress={checkPasted}
                 />
             }>
@@ -125,13 +133,7 @@ export function ImportScreen({route: {params}}: RouteProps<'Import'>): ReactElem
                 {chooseSpreadsheet && (
                     <Button label="Choose a workbook or CSV file" icon="file-table-outline" onPress={checkFile} />
                 )}
-                <TextBox
-                    label="Cells from a spreadsheet"
-                    keypad="cells"
-                    hint="Copy the rows with their header, and paste them here."
-                    value={pasted}
-                    onChange={setPasted}
-                />
+                <ImportCells value={pasted} onChange={setPasted} />
                 <DownloadButton
                     label="Download a sample"
                     look="outlined"

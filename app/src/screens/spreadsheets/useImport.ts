@@ -13,17 +13,19 @@ const ENDPOINTS = {customers: 'importCustomers', products: 'importProducts'} as 
 interface CheckedFile {
     name: string;
     result: ImportResult;
-    input: {file: string; warehouseId?: string; clientRequestId: string};
+    input: {file: string; warehouseId?: string; columns: Record<string, string | null>; clientRequestId: string};
 }
 
 interface Import {
     checked?: CheckedFile;
-    busy: boolean;
+    busy: false | 'checking' | 'saving';
     failure?: string;
     /** It was sent and no answer came, so it may be saved. */
     unconfirmed: boolean;
     check(file: ChosenFile, warehouseId?: string): Promise<void>;
-    /** Gives what was saved, if it was. */
+    /** Checks the file again, with this column as this field, or as nothing. */
+    setColumn(letter: string, field: string | null): Promise<void>;
+    /** Leaves out faulty rows if the check showed any. Gives what was saved, if it was. */
     save(): Promise<ImportResult | undefined>;
     reset(): void;
 }
@@ -41,16 +43,35 @@ export function useImport(kind: ImportKind): Import {
     const update = (changes: Partial<typeof state>): void =>
         setState(last => ({...last, busy: false, failure: undefined, ...changes}));
 
+    // The fields that a column can be given are those of `kind`, which the endpoints' types cannot show.
+    const send = (input: CheckedFile['input'], how: {dryRun?: boolean; skipFaults?: boolean}): Promise<ImportResult> =>
+        call(ENDPOINTS[kind], {...input, ...how, columns: input.columns as Record<string, null>});
+
+    async function preview(
+        name: string,
+        inputOf: () => Promise<Omit<CheckedFile['input'], 'clientRequestId'>>,
+    ): Promise<void> {
+        update({busy: 'checking'});
+        try {
+            const input = {...(await inputOf()), clientRequestId: uuid()};
+            update({checked: {name, input, result: await send(input, {dryRun: true})}});
+        } catch (error) {
+            update({failure: messageOf(error)});
+        }
+    }
+
     async function check({name, size, read}: ChosenFile, warehouseId?: string): Promise<void> {
         if (size > LIMITS.importBytes) {
             return update({failure: `${name} is over ${LIMITS.importBytes / 1024 / 1024} MB. Import it in parts.`});
         }
-        update({busy: true});
-        try {
-            const input = {file: fromByteArray(await read()), warehouseId, clientRequestId: uuid()};
-            update({checked: {name, input, result: await call(ENDPOINTS[kind], {...input, dryRun: true})}});
-        } catch (error) {
-            update({failure: messageOf(error)});
+        return preview(name, async () => ({file: fromByteArray(await read()), warehouseId, columns: {}}));
+    }
+
+    async function setColumn(letter: string, field: string | null): Promise<void> {
+        if (state.checked) {
+            const {name, input} = state.checked;
+            const others = Object.entries(input.columns).map(([other, said]) => [other, said === field ? null : said]);
+            await preview(name, async () => ({...input, columns: {...Object.fromEntries(others), [letter]: field}}));
         }
     }
 
@@ -59,11 +80,12 @@ export function useImport(kind: ImportKind): Import {
         if (!checked || busy) {
             return undefined;
         }
-        update({busy: true});
+        update({busy: 'saving'});
         try {
-            const result = await call(ENDPOINTS[kind], checked.input);
+            const result = await send(checked.input, {skipFaults: checked.result.faultCount > 0});
             // A colleague's change since the check can have put a row at fault.
-            update({checked: {...checked, result}, unconfirmed: false});
+            const failure = result.saved ? undefined : 'Not saved. A fault has arisen since the check.';
+            update({checked: {...checked, result}, unconfirmed: false, failure});
             return result.saved ? result : undefined;
         } catch (error) {
             const refused = error instanceof Problem && error.status < 500 && !state.unconfirmed;
@@ -72,5 +94,5 @@ export function useImport(kind: ImportKind): Import {
         }
     }
 
-    return {...state, check, save, reset: () => update({checked: undefined, unconfirmed: false})};
+    return {...state, check, setColumn, save, reset: () => update({checked: undefined, unconfirmed: false})};
 }

@@ -1,62 +1,40 @@
 import {fold} from '@feed-erp/domain';
 import {HEADER_SEARCH_ROWS, type SheetRow} from '../reading/sheet';
 
-/** For each field, the headers that mean it. The first is the field's own name. */
-export type Headers<Field extends string> = Record<Field, readonly [string, ...string[]]>;
+/** For each field, the headers that mean it. */
+export type Headers<Field extends string> = Record<Field, readonly string[]>;
 
 export interface Column<Field> {
     index: number;
     /** As the file has it, and blank for a column with none. */
     header: string;
+    /** The `headerKey` of its own header. */
+    key: string;
+    /** That of the header over it and its neighbours, as Closing Balance is over Debit and Credit, or blank. */
+    group: string;
+    /** What its header has in brackets, folded. */
+    note: string;
     field?: Field;
-    /** The field named above this column's own header, as Closing Balance is above Debit and Credit. */
-    group?: Field;
+    /** What the Administrator says it is, where null is nothing. */
+    said?: Field | null;
 }
 
 interface Header<Field> {
+    rows: SheetRow[];
     columns: Column<Field>[];
-    /** How many of the sheet's rows it and the titles above it take. */
-    height: number;
     score: number;
-}
-
-/** Without letter case, spacing, punctuation or a note in brackets. */
-export function headerKey(text: string): string {
-    return fold(text.slice(0, 200)).replace(/\([^)]*\)|\[[^\]]*\]|[^\p{L}\p{N}]/gu, '');
 }
 
 type Lookup<Field> = (text: string) => Field | undefined;
 
-function textsOf(row: SheetRow | undefined, width: number): string[] {
-    return Array.from({length: width}, (_, index) => row?.cells[index]?.text ?? '');
-}
+const HEIGHTS = [1, 2, 3, 4];
+const GROUP = /^((opening|closing)(balance|stock)?|transactions|inwards|outwards)$/;
+/** Headers that are as likely to be a title, or a cell of a record. */
+const DOUBTFUL = /^(customer|dealer|party|product|item|debit|credit|dr|cr|(closing)?stock|outstanding|pricelist)$/;
 
-function knownIn<Field>(columns: Column<Field>[]): number {
-    return new Set(columns.flatMap(({field}) => field ?? [])).size;
-}
-
-function inOneRow<Field>(row: SheetRow, fieldOf: Lookup<Field>): Omit<Header<Field>, 'height'> {
-    const columns = textsOf(row, row.cells.length).map((header, index) => ({index, header, field: fieldOf(header)}));
-    return {columns, score: knownIn(columns)};
-}
-
-/** Two rows win over either alone only where they say more together, and never when the second holds a record. */
-function inTwoRows<Field>(upper: SheetRow, lower: SheetRow, fieldOf: Lookup<Field>): Omit<Header<Field>, 'height'> {
-    const width = Math.max(upper.cells.length, lower.cells.length);
-    const [tops, bottoms] = [textsOf(upper, width), textsOf(lower, width)];
-    let [spanning, joined, holdsRecord] = ['', false, false];
-    const columns = tops.map((top, index): Column<Field> => {
-        const bottom = bottoms[index] ?? '';
-        // A header over several columns is stored in the first of them.
-        spanning = top || spanning;
-        const header = `${top} ${bottom}`.trim();
-        const [together, own] = [fieldOf(header), fieldOf(bottom)];
-        const group = own && !(top && together) ? fieldOf(spanning) : undefined;
-        joined ||= !!group || (!!together && !!top && !!headerKey(bottom));
-        holdsRecord ||= !!fieldOf(top) && !together && !own && !/^(qty|quantity|value|amount)$/.test(headerKey(bottom));
-        return {index, header, field: together ?? own, group};
-    });
-    return {columns, score: holdsRecord ? 0 : knownIn(columns) + (joined ? 0.5 : -0.5)};
+/** Without letter case, spacing, punctuation or a note in brackets. */
+export function headerKey(text: string): string {
+    return fold(text.slice(0, 200)).replace(/\([^)]*\)|\[[^\]]*\]|[^\p{L}\p{M}\p{N}]/gu, '');
 }
 
 export function lookupIn<Field extends string>(headers: Headers<Field>): Lookup<Field> {
@@ -68,15 +46,42 @@ export function lookupIn<Field extends string>(headers: Headers<Field>): Lookup<
     return text => fields.get(headerKey(text));
 }
 
-/** The row, or pair of rows, with the most known headers. */
-export function findHeader<Field extends string>(rows: SheetRow[], fieldOf: Lookup<Field>): Header<Field> | undefined {
-    const candidates = rows.slice(0, HEADER_SEARCH_ROWS).flatMap((row, index) => {
-        const next = rows[index + 1];
-        const single = {...inOneRow(row, fieldOf), height: index + 1};
-        return next?.number === row.number + 1
-            ? [single, {...inTwoRows(row, next, fieldOf), height: index + 2}]
-            : [single];
+/** A header over several columns is stored in the first of them. One in the sheet's first column is a title. */
+function groupOver(row: SheetRow | undefined, index: number): string {
+    const text = row?.cells.slice(1, index + 1).findLast(Boolean)?.text ?? '';
+    return GROUP.test(headerKey(text)) ? text : '';
+}
+
+/** Reads some rows as one header. Each column's lowest cell counts, with the one above where they belong together. */
+function readHeader<Field>(rows: SheetRow[], fieldOf: Lookup<Field>): Header<Field> {
+    let [stacked, holdsRecord] = [false, false];
+    const width = Math.max(...rows.map(({cells}) => cells.length));
+    const columns = Array.from({length: width}, (_, index): Column<Field> => {
+        const texts = rows.flatMap(({cells}) => cells[index]?.text ?? []);
+        const [lowest = '', both] = [texts.at(-1), texts.slice(-2).join(' ')];
+        const own = fieldOf(both) ? both : lowest;
+        const group = own === lowest ? groupOver(rows[rows.findLastIndex(({cells}) => cells[index]) - 1], index) : '';
+        const [header, key, field] = [`${group} ${own}`.trim(), headerKey(own), fieldOf(own)];
+        stacked ||= !!field && header !== lowest;
+        holdsRecord ||= !field && !/^(value|amount)$/.test(key) && texts.some(fieldOf);
+        const note = /[([]([^()[\]]*)[)\]][^([]*$/.exec(header.slice(0, 200))?.[1] ?? '';
+        return {index, header, key, group: headerKey(group), note: fold(note), field};
     });
-    const [best] = candidates.sort((a, b) => b.score - a.score);
-    return best && best.score >= 1 ? best : undefined;
+    const known = new Set(columns.flatMap(({field}) => field ?? [])).size;
+    return {rows, columns, score: holdsRecord ? 0 : known + (stacked ? 0.5 : 0)};
+}
+
+/** The fewest rows with the most known headers or, in a file with none, the first of its widest rows. */
+export function findHeader<Field>(sheetRows: SheetRow[], fieldOf: Lookup<Field>): Header<Field> {
+    const top = sheetRows.slice(0, HEADER_SEARCH_ROWS);
+    const widths = top.map(({cells}) => cells.filter(Boolean).length);
+    const widest = top[widths.indexOf(Math.max(...widths))] as SheetRow;
+    const isLikely = ({rows, columns, score}: Header<Field>): boolean =>
+        score >= 3 ||
+        (score >= 1 && (rows.includes(widest) || columns.some(({field, key}) => field && !DOUBTFUL.test(key))));
+    const [best] = HEIGHTS.flatMap(height => top.map((_, start) => sheetRows.slice(start, start + height)))
+        .map(rows => readHeader(rows, fieldOf))
+        .filter(isLikely)
+        .sort((a, b) => b.score - a.score);
+    return best ?? readHeader([widest], fieldOf);
 }

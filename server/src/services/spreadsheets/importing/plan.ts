@@ -1,11 +1,12 @@
-import type {Figure, ImportResult} from '@feed-erp/domain';
-import type {Headers} from './header';
+import type {ImportResult} from '@feed-erp/domain';
+import {letterOf} from './grid';
+import {shorten} from './notes';
 import type {Table} from './table';
 
-export type Outcome = ImportResult['firstRows'][number]['outcome'];
+type Outcome = ImportResult['firstRows'][number]['outcome'];
 
-export interface PlannedRow {
-    row: number;
+export interface PlannedRecord {
+    rows: {number: number}[];
     outcome: Outcome;
     /** The record as it will be saved. */
     describe(): {name: string; details: (string | false | null | undefined)[]};
@@ -19,7 +20,8 @@ export interface Plan {
 
 const ROWS_SHOWN = 5;
 const FAULTS_SHOWN = 2_000;
-const LONGEST_HEADER = 60;
+const GROUPS_UNSEEN =
+    "Only Tally's workbook marks its groups. Here they look like any other row, so check that none is among these.";
 
 /** Whether a row's filled cells say anything that the record does not already. */
 export function outcomeOf<Stored extends object>(before: Stored | undefined, given: Partial<Stored>): Outcome {
@@ -32,31 +34,62 @@ export function outcomeOf<Stored extends object>(before: Stored | undefined, giv
     return differs ? 'updated' : 'unchanged';
 }
 
+function describeColumns<Field extends string>({
+    grid,
+    columns,
+    labels,
+    rows,
+}: Table<Field>): Pick<ImportResult, 'columns' | 'ignoredColumns' | 'sheetColumns'> {
+    const sampled = rows.length > 0 ? rows.map(({row}) => row) : grid.body;
+    const sheetColumns = grid.columns
+        .map(({index, header}) => {
+            const cell = sampled.find(({cells}) => cells[index])?.cells[index];
+            const field = columns.find(column => column.index === index)?.field ?? null;
+            return {
+                letter: letterOf(index),
+                header: shorten(header),
+                sample: shorten(cell?.shown ?? cell?.text ?? ''),
+                // A Dr/Cr column is a part of the balance.
+                field: field === 'side' ? 'openingBalance' : field,
+            };
+        })
+        .filter(({header, sample, field}) => header || sample || field);
+    return {
+        sheetColumns,
+        columns: sheetColumns.flatMap(({header, field}) =>
+            field ? {header, field: labels[field as Field] ?? field} : [],
+        ),
+        ignoredColumns: sheetColumns.flatMap(({header, field}) => (header && !field ? header : [])),
+    };
+}
+
 export function resultOf<Field extends string>(
-    {columns, ignoredColumns, faults, notes}: Table<Field>,
-    headers: Headers<Field>,
-    planned: PlannedRow[],
-    balanceTotal: Figure | null = null,
+    table: Table<Field>,
+    planned: PlannedRecord[],
+    totals: Pick<ImportResult, 'balanceTotal' | 'fileTotal'> = {balanceTotal: null, fileTotal: null},
 ): ImportResult {
-    const count = (outcome: Outcome): number => planned.filter(row => row.outcome === outcome).length;
-    const short = (header: string): string => [...header].slice(0, LONGEST_HEADER).join('');
+    const {grid, columns, notes} = table;
+    const count = (outcome: Outcome): number => planned.filter(record => record.outcome === outcome).length;
+    const faults = [...table.faults, ...table.rows.flatMap(row => row.faults)];
+    const mayHideGroups = grid.delimited && columns.some(({key}) => key === 'particulars') && !totals.fileTotal?.agrees;
     return {
         saved: false,
         added: count('added'),
         updated: count('updated'),
         unchanged: count('unchanged'),
+        leftOut: table.rows.length - planned.flatMap(({rows}) => rows).length,
         faults: faults
-            .sort((a, b) => a.row - b.row)
             .slice(0, FAULTS_SHOWN)
-            .map(fault => ({...fault, column: short(fault.column)})),
+            .sort((a, b) => a.row - b.row)
+            .map(fault => ({...fault, column: shorten(fault.column)})),
         faultCount: faults.length,
-        columns: columns.map(({header, field}) => ({header: short(header), field: headers[field as Field][0]})),
-        ignoredColumns: ignoredColumns.map(short),
-        notes,
-        firstRows: planned.slice(0, ROWS_SHOWN).map(({row, outcome, describe}) => {
+        headerRow: grid.headerRow,
+        ...describeColumns(table),
+        notes: mayHideGroups ? [...notes, GROUPS_UNSEEN] : notes,
+        firstRows: planned.slice(0, ROWS_SHOWN).map(({rows, outcome, describe}) => {
             const {name, details} = describe();
-            return {row, outcome, name, details: details.filter(detail => !!detail) as string[]};
+            return {row: rows[0]?.number ?? 0, outcome, name, details: details.filter(detail => !!detail) as string[]};
         }),
-        balanceTotal,
+        ...totals,
     };
 }

@@ -30,11 +30,14 @@ function cellOf(value: string): Cell | undefined {
         : cell;
 }
 
-/** The line with the most known headers. Among the others, grouped digits would pass for separators. */
+/** The line with the most known headers, and then the most words. In others, grouped digits would pass for separators. */
 function headerLineOf(text: string, isHeader: IsHeader): string {
     const lines = text.slice(0, LONGEST_ROW).split(/[\r\n]+/, 2 * HEADER_SEARCH_ROWS);
-    const known = lines.map(line => line.split(/[,;|\t]/, MOST_COLUMNS).filter(isHeader).length);
-    return lines[known.indexOf(Math.max(...known))] ?? '';
+    const scores = lines.map(line => {
+        const words = line.split(/[,;|\t]/, MOST_COLUMNS).filter(part => /\p{L}/u.test(part));
+        return /[,;|\t]/.test(line) ? words.filter(isHeader).length + words.length / MOST_COLUMNS : 0;
+    });
+    return lines[scores.indexOf(Math.max(...scores))] ?? '';
 }
 
 /** Reads a CSV file, or cells pasted from a spreadsheet. */

@@ -5,7 +5,11 @@ import {invalid} from '../../core/validation';
 export interface Cell {
     text: string;
     figure?: string;
-    /** Why it cannot be read as either. */
+    /** The number in its format, which may hold a unit. */
+    shown?: string;
+    bold?: boolean;
+    indent?: number;
+    /** Why it cannot be read. */
     fault?: string;
 }
 
@@ -49,4 +53,9 @@ export function tooManyCells(): Problem {
         'too_large',
         'This file has too many cells. Delete the columns that are not needed, or import it in parts.',
     );
+}
+
+/** What is left of a quotation that ran on into the following rows. */
+export function isOpenQuote(cell: Cell | undefined): boolean {
+    return cell?.text === '"' && !!cell.fault;
 }

@@ -49,10 +49,21 @@ function isFilled(value: CellValue | undefined): boolean {
     return value !== null && value !== undefined && value !== '';
 }
 
+async function firstVisibleSheet(bytes: Uint8Array): Promise<number> {
+    const visible: boolean[] = [];
+    await readXlsx(bytes, {
+        sheets({hidden, veryHidden}) {
+            visible.push(!hidden && !veryHidden);
+            return false;
+        },
+    });
+    return Math.max(visible.indexOf(true), 0);
+}
+
 /** From A1 to the last filled cell, found by a pass that stops as soon as it is past a limit. */
-async function usedRange(bytes: Uint8Array): Promise<string> {
+async function usedRange(bytes: Uint8Array, sheet: number): Promise<string> {
     let [filledRows, lastRow, lastColumn] = [0, 0, 0];
-    for await (const {index, values} of streamXlsxRows(bytes, {sheet: 0})) {
+    for await (const {index, values} of streamXlsxRows(bytes, {sheet})) {
         const last = values.findLastIndex(isFilled);
         if (last >= 0) {
             [filledRows, lastRow, lastColumn] = [filledRows + 1, Math.max(lastRow, index), Math.max(lastColumn, last)];
@@ -78,6 +89,7 @@ function numberCell(value: number, numberFormat = 'General'): Cell {
     return {
         text: /^[\d\s+()-]+$/.test(shown) ? shown : plain,
         figure: side ? `${plain.replace('-', '')} ${side}` : plain,
+        shown,
     };
 }
 
@@ -96,14 +108,18 @@ function cellOf(value: CellValue, stored: StoredCell | undefined): Cell | undefi
             fault: 'Has a date. Format the column as text or as a number',
         };
     }
-    return typeof value === 'number' ? numberCell(value, stored?.style?.numFmt) : textCell(String(value));
+    const {numFmt, font, alignment} = stored?.style ?? {};
+    const cell = typeof value === 'number' ? numberCell(value, numFmt) : textCell(String(value));
+    return cell && Object.assign(cell, {bold: font?.bold, indent: alignment?.indent});
 }
 
-/** Reads the first sheet of an xlsx workbook. */
+/** Reads the first visible sheet of an xlsx workbook. */
 export async function readWorkbook(bytes: Uint8Array): Promise<Sheet> {
     try {
         requireBoundedZip(bytes);
-        const [sheet] = (await readXlsx(bytes, {sheets: [0], range: await usedRange(bytes), readStyles: true})).sheets;
+        const index = await firstVisibleSheet(bytes);
+        const range = await usedRange(bytes, index);
+        const [sheet] = (await readXlsx(bytes, {sheets: [index], range, readStyles: true})).sheets;
         const rows = (sheet?.rows ?? []).map((values, row) => ({
             number: row + 1,
             cells: values.map((value, column) => cellOf(value, sheet?.cells?.get(`${row},${column}`))),

@@ -1,10 +1,10 @@
 import {type Figure, LIMITS} from '@feed-erp/domain';
 import {sql} from 'kysely';
-import {newId} from '../../../db/ids';
-import {activeWarehouse} from '../../catalogue/warehouses';
-import type {WriteCall} from '../../core/call';
-import {invalid} from '../../core/validation';
-import {receiveAtOnce} from '../../stock/receiving';
+import {newId} from '../../../../db/ids';
+import {activeWarehouse} from '../../../catalogue/warehouses';
+import type {WriteCall} from '../../../core/call';
+import {invalid} from '../../../core/validation';
+import {receiveAtOnce} from '../../../stock/receiving';
 
 export interface OpeningStock {
     /** False, and nothing is added, for a product that has had a movement in this warehouse. */

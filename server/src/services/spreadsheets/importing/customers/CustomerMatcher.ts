@@ -13,7 +13,8 @@ function partsOf({name, phone = '', locality = ''}: Contact): [name: string, pho
 }
 
 /**
- * Finds the customers with the same name whose phone and town do not disagree, where a blank agrees with anything.
+ * Finds the customers with the same name and phone, or else those with the same name whose phone and town do not
+ * disagree, where a blank agrees with anything.
  * Each is filed under every way that it can be asked for, so that thousands with one name are no slower.
  */
 export class CustomerMatcher<Entry> {
@@ -31,8 +32,10 @@ export class CustomerMatcher<Entry> {
     find(contact: Contact): Entry[] {
         const [name, phone, town] = partsOf(contact);
         const agreeing = (part: string): string[] => (part ? [part, ''] : [ANY]);
-        return agreeing(phone).flatMap(each =>
-            agreeing(town).flatMap(other => this.filed.get(`${each}\n${other}\n${name}`) ?? []),
-        );
+        const under = (phones: string[], towns: string[]): Entry[] =>
+            phones.flatMap(each => towns.flatMap(other => this.filed.get(`${each}\n${other}\n${name}`) ?? []));
+        const samePhone = phone ? under([phone], [ANY]) : [];
+        const inTown = under(samePhone.length > 0 ? [phone] : agreeing(phone), agreeing(town));
+        return inTown.length > 0 ? inTown : samePhone;
     }
 }
