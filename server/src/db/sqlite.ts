@@ -13,7 +13,7 @@ import {
     type TransactionSettings,
 } from 'kysely';
 import {LruMap} from 'toad-cache';
-import {watchFiles} from './sqliteFiles';
+import {type FileWatch, watchFiles} from './sqliteFiles';
 import {createChannel, type Notice, type Store, unavailable} from './store';
 import type {Tables} from './tables';
 
@@ -145,7 +145,7 @@ async function patiently<Result>(transaction: () => Promise<Result>): Promise<Re
 /** Opens a database file, or with `:memory:` a database that lasts until it is closed. */
 export function openSqlite(file: string, {mustExist = false, readOnly = false, watched}: SqliteOptions = {}): Store {
     const database = new Database(file, {fileMustExist: mustExist, readonly: readOnly}).defaultSafeIntegers();
-    let checkFiles: (() => void) | undefined;
+    let watch: FileWatch | undefined;
     try {
         if (!readOnly) {
             database.pragma('journal_mode = WAL');
@@ -158,13 +158,13 @@ export function openSqlite(file: string, {mustExist = false, readOnly = false, w
         database.pragma(`journal_size_limit = ${KEPT_LOG_BYTES}`);
         database.pragma('foreign_keys = ON');
         database.pragma('temp_store = MEMORY');
-        checkFiles = watched ? watchFiles(database) : undefined;
+        watch = watched ? watchFiles(database) : undefined;
         database.pragma('busy_timeout = 0');
     } catch (error) {
         database.close();
         throw error;
     }
-    const db = new Kysely<Tables>({dialect: dialectFor(database, checkFiles)});
+    const db = new Kysely<Tables>({dialect: dialectFor(database, watch?.check)});
     const {deliver, subscribe} = createChannel();
 
     return {
@@ -185,6 +185,8 @@ export function openSqlite(file: string, {mustExist = false, readOnly = false, w
             await db.destroy();
             // Kysely closes the file only if it has run a query.
             database.close();
+            watch?.close();
+            watch = undefined;
         },
     };
 }

@@ -6,7 +6,9 @@ import {
     readFileSync,
     renameSync,
     rmSync,
+    statSync,
     truncateSync,
+    utimesSync,
     writeFileSync,
 } from 'node:fs';
 import {join} from 'node:path';
@@ -48,6 +50,12 @@ describe('under a running server', () => {
         },
         'another database copied over the file': async ({database}) =>
             copyFileSync(dataFolder(await opened(BACKUP)).database, database),
+        async 'its own backup copied over the file'({root, database}) {
+            const file = join(scratch(), 'feed.tar.gz');
+            await succeeds(['backup', file, '--data', root]);
+            copyFileSync(dataFolder(await opened(file)).database, database);
+        },
+        'a database cut short': ({database}) => truncateSync(database, 8192),
     };
     for (const [what, happen] of Object.entries(mishaps)) {
         test(`${what} has writes and /health answer 503`, async t => {
@@ -60,6 +68,31 @@ describe('under a running server', () => {
             }
         });
     }
+
+    test('a touch, such as a backup tool may give, stops nothing and loses nothing', async t => {
+        const {folder, server, shop, book} = await runningShop(t);
+        for (const time of [new Date(), new Date(0)]) {
+            [folder.database, `${folder.database}-wal`].forEach(file => utimesSync(file, time, time));
+            assert.equal((await book()).status, 201);
+        }
+        await server.stop('SIGKILL');
+        assert.equal((await shop.at(await serve(t, folder.root)).list('/orders')).length, 2);
+    });
+
+    test('an earlier copy of the same size is not taken for a touch', async t => {
+        const {folder, server, shop, book} = await runningShop(t);
+        const earlier = join(scratch(), 'earlier');
+        const rename = name => shop.at(server).send('PATCH', `/warehouses/${shop.warehouseId}`, {name});
+        tamper(folder.root, 'pragma wal_checkpoint');
+        copyFileSync(folder.database, earlier);
+        await rename('East');
+        tamper(folder.root, 'pragma wal_checkpoint');
+        assert.equal((await rename('West')).status, 200);
+        assert.equal(statSync(earlier).size, statSync(folder.database).size);
+
+        copyFileSync(earlier, folder.database);
+        assert.equal((await book()).status, 503);
+    });
 
     test('a folder that is moved away and back loses nothing', async t => {
         const {folder, book} = await runningShop(t);
