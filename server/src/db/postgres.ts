@@ -2,6 +2,7 @@ import {Socket} from 'node:net';
 import {Kysely, PostgresDialect, type PostgresPool, type PostgresPoolClient, sql} from 'kysely';
 import pg from 'pg';
 import {listenForNotices, NOTICE_CHANNEL} from './postgresListener';
+import {connectionTo, withTlsAdvice} from './postgresTls';
 import {takingTurns} from './postgresTurns';
 import {createChannel, type Store, unavailable} from './store';
 import type {Tables} from './tables';
@@ -70,12 +71,12 @@ async function requireUtf8(store: Store): Promise<void> {
     }
 }
 
-/** Connects, or rejects with the driver's own error. */
+/** Connects, or rejects with the driver's own reason. */
 export async function openPostgres(url: string, {untimed}: PostgresOptions = {}): Promise<Store> {
     const limits = untimed ? NO_TIME_LIMITS : TIME_LIMITS;
     const sockets = new Set<Socket>();
     const config: pg.ClientConfig = {
-        connectionString: url,
+        ...connectionTo(url),
         application_name: 'feed-erp',
         connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
         query_timeout: limits.answer,
@@ -89,7 +90,7 @@ export async function openPostgres(url: string, {untimed}: PostgresOptions = {})
         },
     };
     const {deliver, subscribe} = createChannel();
-    const stopListening = await listenForNotices(config, deliver);
+    const stopListening = await listenForNotices(config, deliver).catch(error => Promise.reject(withTlsAdvice(error)));
 
     const pool = new pg.Pool({
         ...config,
