@@ -25,7 +25,8 @@ function sqliteLoads() {
 }
 
 function npm(...args) {
-    const {status} = spawnSync('npm', args, {stdio: 'inherit'});
+    // On Windows, npm is a batch file, which only a shell runs.
+    const {status} = spawnSync('npm', args, {shell: process.platform === 'win32', stdio: 'inherit'});
     if (status !== 0) {
         process.exit(status ?? 1);
     }

@@ -1,14 +1,15 @@
 // Usage: main.ts [--if-stale] [server] [web]. With no part named, it builds both.
 import {createHash} from 'node:crypto';
 import {existsSync, readFileSync, rmSync, statSync, writeFileSync} from 'node:fs';
+import {join} from 'node:path';
 import {parseArgs} from 'node:util';
 import {filesUnder} from '../files';
 import {buildServer} from './server';
 import {buildWeb} from './web';
 
 const SHARED_SOURCES = ['domain/src', 'scripts/build', 'package.json', 'package-lock.json'];
-const NOT_SOURCES = ['android', 'ios', 'build', 'node_modules', 'vendor', 'scripts', '__tests__'].map(
-    name => `app/${name}`,
+const NOT_SOURCES = ['android', 'ios', 'build', 'node_modules', 'vendor', 'scripts', '__tests__'].map(name =>
+    join('app', name),
 );
 
 const PARTS = [

@@ -1,4 +1,5 @@
 import {mkdirSync} from 'node:fs';
+import {normalize} from 'node:path';
 import {build} from 'esbuild';
 import manifest from '../../package.json';
 import {replaceOutput} from './output';
@@ -29,7 +30,7 @@ export async function buildServer(): Promise<void> {
         logOverride: {'package.json': 'silent'},
         write: false,
     });
-    const chunks = outputFiles.filter(file => !file.path.endsWith(manifest.bin['feed-erp']));
+    const chunks = outputFiles.filter(file => !file.path.endsWith(normalize(manifest.bin['feed-erp'])));
     const command = outputFiles.filter(file => !chunks.includes(file));
     replaceOutput('dist/chunks', [...chunks, ...command], 0o755);
     // The server looks for this folder at start, also when only the server is built.

@@ -24,8 +24,8 @@ interface Placing {
     keepExisting?: boolean;
 }
 
-function syncToDisk(path: string): void {
-    const descriptor = openSync(path, 'r');
+function syncToDisk(path: string, flags: 'r' | 'r+'): void {
+    const descriptor = openSync(path, flags);
     try {
         fsyncSync(descriptor);
     } finally {
@@ -47,7 +47,8 @@ export async function removeAbandonedScratch(parent: string): Promise<void> {
         const [isScratch, owner] = SCRATCH_NAME.exec(name) ?? [];
         const path = join(parent, name);
         const found = isScratch && statSync(path, {throwIfNoEntry: false});
-        if (found && found.uid === process.getuid?.()) {
+        // Windows has no user ids, and gives every file 0.
+        if (found && found.uid === (process.getuid?.() ?? 0)) {
             if (owner ? !isRunning(Number(owner)) : Date.now() - found.mtimeMs > UNOWNED_SCRATCH_MS) {
                 await rm(path, {recursive: true, force: true});
             }
@@ -74,9 +75,12 @@ export async function withScratchFolder<Result>(
 
 /** Gives a finished file its name, on the same disk. A power cut leaves what was there, or the whole new file. */
 export function putInPlace(draft: string, path: string, {keepExisting}: Placing = {}): void {
-    syncToDisk(draft);
+    // Windows syncs only what is open for writing, and so no folder.
+    syncToDisk(draft, 'r+');
     (keepExisting ? linkSync : renameSync)(draft, path);
-    syncToDisk(dirname(path));
+    if (process.platform !== 'win32') {
+        syncToDisk(dirname(path), 'r');
+    }
 }
 
 export function writeWhole(path: string, text: string, placing?: Placing): Promise<void> {
