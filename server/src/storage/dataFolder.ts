@@ -7,7 +7,9 @@ import {PRIVATE_FOLDER} from './durableFiles';
 export const LAYOUT = {
     database: 'feed-erp.sqlite',
     authority: 'tls/ca.pem',
-    authorityKey: 'tls/ca-key.pem',
+    intermediate: 'tls/intermediate.pem',
+    /** Only an authority from release 0.2.0 or earlier has this, in place of an intermediate. */
+    rootKey: 'tls/ca-key.pem',
     serverCertificate: 'tls/server.pem',
     copiesBeforeUpgrade: 'before-upgrade',
     dailyBackups: 'backups',

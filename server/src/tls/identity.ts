@@ -1,5 +1,9 @@
-import type {X509Certificate} from 'node:crypto';
+import {generateKeyPairSync, type KeyObject, X509Certificate} from 'node:crypto';
+import {existsSync, readFileSync} from 'node:fs';
+import {DAY_MS} from '@feed-erp/domain';
 import {EARLIEST_TIME} from '../services/core/clock';
+
+const RENEW_AHEAD_MS = 30 * DAY_MS;
 
 /** What the server shows to clients, in PEM. */
 export interface Identity {
@@ -18,9 +22,18 @@ export function isValidAt(certificate: X509Certificate, time: number): boolean {
     );
 }
 
-/** The object identifier of the name constraints, as a certificate encodes it. */
-const NAME_CONSTRAINTS = Buffer.from('0603551d1e', 'hex');
+export function lasts(certificate: X509Certificate, now: Date): boolean {
+    return isValidAt(certificate, now.getTime()) && isValidAt(certificate, now.getTime() + RENEW_AHEAD_MS);
+}
 
-export function hasConstraints(authority: X509Certificate): boolean {
-    return authority.raw.includes(NAME_CONSTRAINTS);
+export function readCertificate(file: string): X509Certificate | undefined {
+    return existsSync(file) ? new X509Certificate(readFileSync(file)) : undefined;
+}
+
+export function newKey(): KeyObject {
+    return generateKeyPairSync('ec', {namedCurve: 'P-256'}).privateKey;
+}
+
+export function pemOf(key: KeyObject): string {
+    return key.export({type: 'pkcs8', format: 'pem'}) as string;
 }

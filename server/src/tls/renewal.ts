@@ -6,15 +6,15 @@ const CHECK_EVERY_MS = 60_000;
 
 /**
  * Gives new connections whatever `load` returns from now on: a renewed certificate, one for a changed address, or
- * the operator's replaced files. While `load` fails, the last good one stays in use.
+ * the operator's replaced files. While `load` fails, the last good one stays in use. Gives a way to ask which that is.
  */
 export function keepRenewed(
     server: Server,
     first: Identity,
     load: () => Promise<Identity>,
     log: Record<'warn' | 'error', (message: string) => void>,
-): void {
-    let inUse = first.cert;
+): () => Identity {
+    let inUse = first;
     let warnedOf = '';
     const warnOfNames = ({leftOut = []}: Identity): void => {
         const names = leftOut.join(', ');
@@ -25,12 +25,15 @@ export function keepRenewed(
     };
     const renew = async (): Promise<void> => {
         const identity = await load();
-        const {cert, key} = identity;
+        const {cert, key, authority} = identity;
         warnOfNames(identity);
-        if (cert !== inUse) {
+        if (cert !== inUse.cert) {
             server.setSecureContext({cert, key});
-            inUse = cert;
         }
+        if (authority && authority.fingerprint256 !== inUse.authority?.fingerprint256) {
+            log.warn(`The local authority has been replaced. Phones must trust SHA-256 ${authority.fingerprint256}`);
+        }
+        inUse = identity;
     };
     warnOfNames(first);
     const timer = setInterval(
@@ -38,4 +41,5 @@ export function keepRenewed(
         CHECK_EVERY_MS,
     ).unref();
     server.once('close', () => clearInterval(timer));
+    return () => inUse;
 }

@@ -59,13 +59,15 @@ describe('backup', () => {
         );
     });
 
-    test('leaves out the key of an authority with no limits, and its restore says so', async () => {
-        const [data, file] = [await restored(BACKUP), newFile()];
-        assert.ok(existsSync(join(data, 'tls/ca-key.pem')));
-        await succeeds(['backup', file, '--data', data]);
-        assert.deepEqual(readdirSync(await opened(file)), ['feed-erp-backup.json', 'feed-erp.sqlite']);
-        assert.match(await succeeds(['restore', file, '--data', scratch()]), /has no certificate authority/);
-    });
+    for (const release of ['0.1.0', '0.2.0']) {
+        test(`leaves out an authority of ${release}, whose root has a key, and its restore says so`, async () => {
+            const [data, file] = [await restored(join(FIXTURES, release, 'backup.tar.gz')), newFile()];
+            assert.ok(existsSync(join(data, 'tls/ca-key.pem')));
+            await succeeds(['backup', file, '--data', data]);
+            assert.deepEqual(readdirSync(await opened(file)), ['feed-erp-backup.json', 'feed-erp.sqlite']);
+            assert.match(await succeeds(['restore', file, '--data', scratch()]), /has no certificate authority/);
+        });
+    }
 
     test('clears away what a killed one left, and not the work of one that is running', async () => {
         const [data, file] = [await restored(BACKUP), newFile()];

@@ -1,15 +1,18 @@
 import assert from 'node:assert/strict';
-import {createPrivateKey, generateKeyPairSync, X509Certificate} from 'node:crypto';
+import {spawnSync} from 'node:child_process';
+import {createPrivateKey, X509Certificate} from 'node:crypto';
 import {once} from 'node:events';
 import {existsSync, readFileSync, rmSync, writeFileSync} from 'node:fs';
 import type {AddressInfo} from 'node:net';
-import {join} from 'node:path';
+import {basename, join} from 'node:path';
 import {describe, test} from 'node:test';
 import {setImmediate as nextTurn} from 'node:timers/promises';
 import {connect, createServer} from 'node:tls';
 import {DAY_MS} from '@feed-erp/domain';
-import {type DataFolder, dataFolder} from '../../src/storage/dataFolder';
-import {issueServer} from '../../src/tls/issue';
+import {filesUnder} from '../../../scripts/files';
+import {dataFolder} from '../../src/storage/dataFolder';
+import {newKey, pemOf} from '../../src/tls/identity';
+import {issueAuthority, issueServer} from '../../src/tls/issue';
 import {localIdentity} from '../../src/tls/localIdentity';
 import {addressesOf, certificateNames} from '../../src/tls/names';
 import {keepRenewed} from '../../src/tls/renewal';
@@ -28,6 +31,20 @@ async function shownBy({port, ca}: Address, servername = 'localhost') {
     const certificate = socket.getPeerX509Certificate()!;
     socket.destroy();
     return certificate;
+}
+
+const openssl = (...args: string[]) => spawnSync('openssl', args, {encoding: 'utf8'});
+
+function fileOf(text: string) {
+    const file = join(scratch(), 'file');
+    writeFileSync(file, text);
+    return file;
+}
+
+/** OK, or OpenSSL's first reason to refuse `leaf`. */
+function verdictOn(leaf: string, chain: string, root: string) {
+    const {status, stderr} = openssl('verify', '-trusted', fileOf(root), '-untrusted', fileOf(chain), fileOf(leaf));
+    return status === 0 ? 'OK' : (/lookup: (.+)/.exec(stderr)?.[1] ?? stderr);
 }
 
 describe('the local authority', () => {
@@ -91,41 +108,88 @@ describe('the local authority', () => {
         rmSync(folder.authority);
         rmSync(folder.serverCertificate);
         const server = await serve(t, folder.root);
-        assert.ok((await shownBy({...server, ca: authority!.toString()})).verify(authority!.publicKey));
+        assert.equal(server.ca, authority!.toString());
+        await shownBy(server);
 
         await server.stop();
-        rmSync(folder.authorityKey);
-        await fails(['serve', '--data', folder.root], ['ca-key.pem is missing']);
+        rmSync(folder.intermediate);
+        await fails(['serve', '--data', folder.root], ['intermediate.pem', 'is missing']);
+    });
+
+    test('is replaced once the clock is set, if it was made before that', async () => {
+        const folder = dataFolder(scratch());
+        const rootAt = async (time: Date) => (await localIdentity(folder, NAMES, time)).authority!.toString();
+        const unset = await rootAt(new Date(0));
+        assert.equal(await rootAt(new Date(DAY_MS)), unset);
+
+        const set = await rootAt(new Date());
+        assert.notEqual(set, unset);
+        assert.equal(readFileSync(folder.authority, 'utf8'), set);
+        const served = readFileSync(folder.serverCertificate, 'utf8');
+        assert.equal(verdictOn(served, served, set), 'OK');
+        for (const time of [new Date(0), inDays(30 * 365), new Date()]) {
+            assert.equal(await rootAt(time), set);
+        }
+    });
+
+    test('holds if it was made by a clock that was ahead', async () => {
+        const folder = dataFolder(scratch());
+        const {authority} = await localIdentity(folder, NAMES, inDays(900));
+        const {cert} = await localIdentity(folder, NAMES, new Date());
+        assert.equal(verdictOn(cert, cert, authority!.toString()), 'OK');
     });
 });
 
 describe("a new authority's limits", () => {
-    /** Whether a client that trusts the folder's authority accepts a certificate made with its key for `name`. */
-    async function vouchesFor({authority, authorityKey}: DataFolder, name: string) {
-        const {privateKey} = generateKeyPairSync('ec', {namedCurve: 'P-256'});
-        const cert = await issueServer(privateKey, [name], createPrivateKey(readFileSync(authorityKey)), new Date());
-        const server = createServer({cert, key: privateKey.export({type: 'pkcs8', format: 'pem'})});
-        await once(server.listen(0, '127.0.0.1'), 'listening');
-        const {port} = server.address() as AddressInfo;
-        const socket = connect({
-            host: '127.0.0.1',
-            port,
-            ca: readFileSync(authority),
-            checkServerIdentity: () => undefined,
-        });
-        const accepted = await once(socket, 'secureConnect').then(
-            () => true,
-            error => {
-                assert.match(error.message, /subtree violation/);
-                return false;
-            },
-        );
-        socket.destroy();
-        server.close();
-        return accepted;
+    const madeWith = (pem: string, name: string) => issueServer(newKey(), [name], createPrivateKey(pem), new Date());
+
+    /** The root as Android takes it: its name and key, with no constraints. Nobody checks a root's own signature. */
+    function withoutConstraints(root: string) {
+        const extensions = fileOf('basicConstraints = critical, CA:true\nauthorityKeyIdentifier = none');
+        const {subject, publicKey} = new X509Certificate(root);
+        const key = fileOf(publicKey.export({type: 'spki', format: 'pem'}) as string);
+        const fields = ['-subj', `/${subject}`, '-force_pubkey', key, '-extfile', extensions];
+        return openssl('x509', '-new', '-key', fileOf(pemOf(newKey())), ...fields).stdout;
     }
 
-    test('are private addresses and the names that it was made with, also once it is renewed', async () => {
+    test("hold for every key that the server stores, even with the root's own ignored", async t => {
+        const data = scratch();
+        const server = await serve(t, data);
+        await server.stop();
+        const root = withoutConstraints(server.ca!);
+        const verdicts = {};
+        const files = filesUnder(data).map(file => [basename(file), readFileSync(file, 'latin1')]);
+        const withKeys = files.filter(([, text]) => text.includes('PRIVATE KEY'));
+        const chain = withKeys.map(([, pem]) => pem).join('');
+        for (const [name, pem] of withKeys) {
+            const deputyKey = newKey();
+            const deputy = await issueAuthority(deputyKey, new Date(), undefined, createPrivateKey(pem));
+            verdicts[name] = [
+                verdictOn(await madeWith(pem, 'localhost'), chain, root),
+                verdictOn(await madeWith(pem, 'bank.example'), chain, root),
+                verdictOn(await madeWith(pemOf(deputyKey), 'bank.example'), deputy + chain, root),
+            ];
+        }
+        assert.deepEqual(verdicts, {
+            'intermediate.pem': ['OK', 'permitted subtree violation', 'path length constraint exceeded'],
+            'server.pem': Array(3).fill('unable to get local issuer certificate'),
+        });
+
+        const {serverCertificate} = dataFolder(data);
+        const underLeaf = openssl(
+            'req',
+            '-x509',
+            '-subj',
+            '/CN=bank.example',
+            '-key',
+            fileOf(pemOf(newKey())),
+            '-CA',
+            serverCertificate,
+        );
+        assert.equal(verdictOn(underLeaf.stdout, chain, root), 'invalid CA certificate');
+    });
+
+    test('are private addresses and the names that it was made with', async () => {
         const folder = dataFolder(scratch());
         const own = ['localhost', 'shop', 'feed.example.test', '192.0.2.7', '2001:db8::7'];
         const inside = [...own, '10.1.2.3', '172.31.0.1', '192.168.1.9', '100.127.0.1', '127.0.0.1', '::1', 'fd00::9'];
@@ -138,13 +202,18 @@ describe("a new authority's limits", () => {
             '100.128.0.1',
             '2001:db8::8',
         ];
-        await localIdentity(folder, namesOf(own), inDays(-21 * 365));
+        await localIdentity(folder, namesOf(own), inDays(-2 * 365));
 
         const {leftOut} = await localIdentity(folder, namesOf([...inside, ...outside]), new Date());
 
         assert.deepEqual(leftOut, outside);
+        const [pem, root] = [folder.intermediate, folder.authority].map(file => readFileSync(file, 'utf8'));
         for (const name of [...inside, ...outside]) {
-            assert.equal(await vouchesFor(folder, name), inside.includes(name), name);
+            assert.match(
+                verdictOn(await madeWith(pem, name), pem, root),
+                inside.includes(name) ? /^OK$/ : /subtree violation/,
+                name,
+            );
         }
     });
 
@@ -170,13 +239,18 @@ describe("a new authority's limits", () => {
         );
     });
 
-    test('are not put on an authority that phones already trust', async t => {
-        const data = await restored(join(FIXTURES, '0.1.0/backup.tar.gz'));
-        const trusted = readFileSync(dataFolder(data).authority, 'utf8');
-        const server = await serve(t, data, ['--names', 'feed.example.test']);
-        assert.equal(server.ca, trusted);
-        await shownBy(server, 'feed.example.test');
-    });
+    for (const [release, name] of [
+        ['0.1.0', 'feed.example.test'],
+        ['0.2.0', 'localhost'],
+    ]) {
+        test(`are not put on an authority of ${release}, which phones already trust`, async t => {
+            const data = await restored(join(FIXTURES, release, 'backup.tar.gz'));
+            const trusted = readFileSync(dataFolder(data).authority, 'utf8');
+            const server = await serve(t, data, ['--names', name]);
+            assert.equal(server.ca, trusted);
+            await shownBy(server, name);
+        });
+    }
 });
 
 test('a running server takes up a renewed certificate, and keeps the old one while renewal fails', async t => {
@@ -222,7 +296,7 @@ describe("the operator's own certificate", () => {
     });
 
     test('is refused by name when no client could accept it', async () => {
-        const [{pem, authorityKey, root}, expired] = [await issuedElsewhere(), await issuedElsewhere(inDays(-400))];
+        const [{pem, intermediate, root}, expired] = [await issuedElsewhere(), await issuedElsewhere(inDays(-400))];
         const [junk, absent] = [join(root, 'junk.pem'), join(root, 'absent.pem')];
         writeFileSync(junk, 'Not PEM');
 
@@ -230,7 +304,7 @@ describe("the operator's own certificate", () => {
         await fails(['serve', '--cert', absent, '--key', pem], [absent, 'no such file']);
         await fails(['serve', '--cert', junk, '--key', pem], [junk, 'not a PEM certificate']);
         await fails(['serve', '--cert', pem, '--key', junk], [junk, 'PEM key']);
-        await fails(['serve', '--cert', pem, '--key', authorityKey], [authorityKey, 'does not belong']);
+        await fails(['serve', '--cert', pem, '--key', intermediate], [intermediate, 'does not belong']);
         await fails(['serve', '--cert', expired.pem, '--key', expired.pem], [expired.pem, 'valid only from']);
     });
 });

@@ -21,7 +21,7 @@ describe('serve', () => {
 
         assert.match(server.banner, /serving at https:\/\/127\.0\.0\.1:\d+\nOnly this machine can reach it/);
         const made = readdirSync(cwd, {recursive: true}) as string[];
-        assert.ok(made.includes('data/feed-erp.sqlite-wal') && made.includes('data/tls/ca-key.pem'));
+        assert.ok(made.includes('data/feed-erp.sqlite-wal') && made.includes('data/tls/intermediate.pem'));
         const openToOthers = made.filter(path => !statSync(join(cwd, path)).mode.toString(8).endsWith('00'));
         assert.deepEqual(openToOthers, []);
     });

@@ -11,8 +11,8 @@ import {VERSION} from '../version';
 const FORMAT = 1;
 const MANIFEST = 'feed-erp-backup.json';
 
-/** What a backup holds beside its manifest. The authority may be absent. */
-const ARCHIVED = [LAYOUT.authorityKey, LAYOUT.authority, LAYOUT.database] as const;
+/** What a backup may hold beside its manifest. Only the database is always there. */
+const ARCHIVED = [LAYOUT.rootKey, LAYOUT.intermediate, LAYOUT.authority, LAYOUT.database] as const;
 
 const anyManifest = z.looseObject({format: z.number()});
 const manifest = z.object({createdAt: z.iso.datetime(), sha256: z.partialRecord(z.enum(ARCHIVED), z.string())});

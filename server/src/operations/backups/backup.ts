@@ -1,5 +1,4 @@
-import {X509Certificate} from 'node:crypto';
-import {copyFileSync, existsSync, mkdirSync, readFileSync, statfsSync, statSync, symlinkSync} from 'node:fs';
+import {copyFileSync, existsSync, linkSync, mkdirSync, statfsSync, statSync, symlinkSync} from 'node:fs';
 import {dirname, join} from 'node:path';
 import {sql} from 'kysely';
 import type {Store} from '../../db/store';
@@ -7,7 +6,6 @@ import {attempt, Failure} from '../../failure';
 import {type DataSource, hasCompany, openSqliteIn, refuseEmpty, usesPostgres, using} from '../../storage/database';
 import {type DataFolder, dataFolder} from '../../storage/dataFolder';
 import {putInPlace, withScratchFolder} from '../../storage/durableFiles';
-import {hasConstraints} from '../../tls/identity';
 import {looksLikeArchive, pack} from './archive';
 import {eraseCredentials} from './credentials';
 
@@ -22,15 +20,12 @@ function requireRoom(folder: DataFolder, place: string): void {
     }
 }
 
-/** The key of an authority with no limits can pose as any site to the phones, so it never leaves the data folder. */
+/** A root's key can pose as any site to an Android phone, so an authority that has one never leaves the data folder. */
 function copyAuthority(folder: DataFolder, copy: DataFolder): void {
-    if (
-        [folder.authority, folder.authorityKey].every(existsSync) &&
-        hasConstraints(new X509Certificate(readFileSync(folder.authority)))
-    ) {
+    if ([folder.authority, folder.intermediate].every(existsSync) && !existsSync(folder.rootKey)) {
         mkdirSync(dirname(copy.authority));
         copyFileSync(folder.authority, copy.authority);
-        copyFileSync(folder.authorityKey, copy.authorityKey);
+        copyFileSync(folder.intermediate, copy.intermediate);
     }
 }
 
@@ -63,7 +58,9 @@ export function writeBackup(store: Store, folder: DataFolder, file: string): Pro
 
 /** Many times as quick, for a database that nothing has open. It stays in the data folder, as it has the credentials. */
 export function packAsItIs(folder: DataFolder, file: string): Promise<void> {
-    return writeArchive(folder, file, {gzip: false}, copy => symlinkSync(folder.database, copy.database));
+    // Windows lets only an administrator make a symbolic link.
+    const link = process.platform === 'win32' ? linkSync : symlinkSync;
+    return writeArchive(folder, file, {gzip: false}, copy => link(folder.database, copy.database));
 }
 
 async function mayReplace(file: string): Promise<boolean> {

@@ -59,10 +59,10 @@ function loadIdentity({folder, host, names = [], cert, key}: ServerSettings): Pr
     return localIdentity(folder, certificateNames(host, names), new Date());
 }
 
-function offerAuthority(app: FastifyInstance, authority: X509Certificate): void {
+function offerAuthority(app: FastifyInstance, identity: () => Identity): void {
     // This type is what makes a phone offer to install the file.
     app.get(AUTHORITY_PATH, {schema: {hide: true}}, (_request, reply) =>
-        reply.type('application/x-x509-ca-cert').send(authority.toString()),
+        reply.type('application/x-x509-ca-cert').send(identity().authority?.toString()),
     );
 }
 
@@ -91,15 +91,15 @@ async function startParts(settings: ServerSettings, undo: (() => unknown)[]): Pr
     });
     undo.push(() => app.close());
     cutDeadConnections(app);
+    const {server, log} = app;
+    const inUse = keepRenewed(server as Server, identity, () => loadIdentity(settings), log);
     if (authority) {
-        offerAuthority(app, authority);
+        offerAuthority(app, inUse);
     }
     await app.ready();
     await attempt(`Cannot listen on ${host} port ${port}`, () => app.listen({host, port}));
 
-    const {server, log} = app;
     undo.push(startChores(store, settings, log));
-    keepRenewed(server as Server, identity, () => loadIdentity(settings), log);
     const bound = (server.address() as AddressInfo).port;
     const urls = [...(settings.names ?? []), ...addressesOf(host)].map(
         name => `https://${isIPv6(name) ? `[${name}]` : name}:${bound}`,
