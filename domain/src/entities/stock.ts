@@ -14,6 +14,7 @@ export const stockRow = z.object({
     available: figure,
     incoming: figure.describe('What pending receipts expect. It cannot be booked'),
     incomingOn: calendarDay.nullable().describe('The earliest of their days'),
+    incomingThen: figure.describe('How much of it is expected on that day'),
     reorderLevel: figure,
     low: z.boolean(),
     archived: z.boolean(),

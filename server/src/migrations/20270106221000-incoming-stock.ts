@@ -6,6 +6,7 @@ alter table receipts add column expectedOn text;
 alter table receipts add column fromWarehouseId text references warehouses;
 alter table stockLevels add column incoming bigint not null default 0;
 alter table stockLevels add column incomingOn text;
+alter table stockLevels add column incomingThen bigint not null default 0;
 
 update stockLevels set incoming = pending.total from (
     select l.productId, l.warehouseId, sum(l.expectedQty) as total

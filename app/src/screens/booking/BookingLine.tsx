@@ -21,6 +21,7 @@ import {QuantityBox} from '../../containers/QuantityBox';
 import {useWorkspace} from '../../hooks/useWorkspace';
 import type {DraftLine} from '../../services/draft';
 import {dotted} from '../../utils/formats';
+import {incomingTag} from '../../utils/incoming';
 import {countLine} from '../drafts/pricing';
 import {faultOfLine} from './faults';
 import {OtherWarehouses} from './OtherWarehouses';
@@ -55,6 +56,7 @@ export function BookingLine({form, line, error, autoFocus, onChange, onRemove}: 
     const ceiling = free && add(reserved, atLeastZero(free));
     const stock = free && `${quantity(atLeastZero(free))} ${isPositive(reserved) ? 'more ' : ''}available`;
     const short = ceiling !== undefined && (exceeds(counted.quantity, ceiling) || !isPositive(ceiling));
+    const coming = short && incomingTag(offer.stockOf(line.productId), workspace.formats);
 
     return (
         <QuantityBox
@@ -97,6 +99,7 @@ export function BookingLine({form, line, error, autoFocus, onChange, onRemove}: 
                             />
                         )}
                     </Notice>
+                    {coming && <Notice tone={coming.tone} title={coming.label} />}
                     <OtherWarehouses form={form} line={line} ceiling={ceiling} />
                 </>
             )}

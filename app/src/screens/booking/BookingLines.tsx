@@ -7,6 +7,7 @@ import {ProductPicker} from '../../containers/ProductPicker';
 import {useWorkspace} from '../../hooks/useWorkspace';
 import type {DraftLine} from '../../services/draft';
 import {dotted} from '../../utils/formats';
+import {incomingTag} from '../../utils/incoming';
 import {lineFor, lineFrom} from '../drafts/pricing';
 import {BookingLine} from './BookingLine';
 import type {OrderForm} from './useOrderForm';
@@ -47,6 +48,7 @@ export function BookingLines({form, focusedId}: {form: OrderForm; focusedId?: st
                     picking && offer.isUsual(product.id) && 'usual',
                 )}
                 detail={productNote(product)}
+                tags={[incomingTag(offer.stockOf(product.id), formats)]}
                 {...(available && {
                     figure: formats.quantity(atLeastZero(available)),
                     figureTone: isPositive(available) ? undefined : 'wrong',

@@ -1,4 +1,4 @@
-import {type CustomerDetail, type Figure, Problem, type Product} from '@feed-erp/domain';
+import {type CustomerDetail, type Figure, Problem, type Product, type StockRow} from '@feed-erp/domain';
 import {useMemo, useState} from 'react';
 import {type Read, useAll, useRead} from '../../hooks/useRead';
 import {useWarehouses, type Warehouses} from '../../hooks/useWarehouses';
@@ -19,11 +19,15 @@ export interface Offer {
     /** Null for a deleted product, and undefined while the catalogue is unknown. */
     productOf(productId: string): Product | null | undefined;
     availableOf(productId: string): Figure | undefined;
+    stockOf(productId: string): StockRow | undefined;
 }
 
-function useAvailable(warehouseId: string | undefined, refusal?: Problem): Pick<Offer, 'stock' | 'availableOf'> {
+function useAvailable(
+    warehouseId: string | undefined,
+    refusal?: Problem,
+): Pick<Offer, 'stock' | 'availableOf' | 'stockOf'> {
     const stock = useAll('listStock', warehouseId ? {warehouseId} : null);
-    const available = useMemo(() => new Map(stock.data?.map(row => [row.productId, row.available])), [stock.data]);
+    const rows = useMemo(() => new Map(stock.data?.map(row => [row.productId, row])), [stock.data]);
     // A refusal's figures are the newest there are until the stock has been read again, so they outlive its message.
     const [told, setTold] = useState<{refusal: Problem; warehouseId?: string; at: number}>();
     if (refusal && refusal !== told?.refusal) {
@@ -33,7 +37,8 @@ function useAvailable(warehouseId: string | undefined, refusal?: Problem): Pick<
     const shortages = current ? told.refusal.facts.shortages : undefined;
     return {
         stock,
-        availableOf: id => shortages?.find(({productId}) => productId === id)?.available ?? available.get(id),
+        availableOf: id => shortages?.find(({productId}) => productId === id)?.available ?? rows.get(id)?.available,
+        stockOf: id => rows.get(id),
     };
 }
 

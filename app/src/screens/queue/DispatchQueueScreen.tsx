@@ -55,12 +55,12 @@ export function DispatchQueueScreen(): ReactElement {
     const navigation = useAppNavigation();
     const now = useMinutes();
     const read = useOpenOrders();
-    const {onHand} = useOnHand();
+    const {onHand, stockOf} = useOnHand();
     const pending = usePendingDispatches();
     const tellApart = useToldApart();
     const queue = useMemo(
-        () => read.data && planQueue(dueFirst(read.data.map(tellApart), today), onHand),
-        [read.data, tellApart, today, onHand],
+        () => read.data && planQueue(dueFirst(read.data.map(tellApart), today), onHand, stockOf),
+        [read.data, tellApart, today, onHand, stockOf],
     );
 
     const [warehouseId, setWarehouseId] = useState('');

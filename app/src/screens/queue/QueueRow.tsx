@@ -10,7 +10,7 @@ import {sameProps} from '../../utils/sameProps';
 import {describeChanges} from '../orders/OrderChanges';
 import {useChangedSince, useMarkSeen, useNewsOf} from './OrderNews';
 import type {QueuedOrder} from './queue';
-import {dayTag, standingTags, waitTag} from './tags';
+import {dayTag, shortageTags, standingTags, waitTag} from './tags';
 
 interface Props {
     order: QueuedOrder;
@@ -26,7 +26,7 @@ interface Props {
 }
 
 export const QueueRow = memo(({order, now, ticked, tickable, ticking, unconfirmed, onTick}: Props): ReactElement => {
-    const {id, number, warehouseId, note, goods, shortages} = order;
+    const {id, number, warehouseId, note, goods} = order;
     const {formats} = useWorkspace();
     const navigation = useAppNavigation();
     const news = useNewsOf(order);
@@ -58,7 +58,7 @@ export const QueueRow = memo(({order, now, ticked, tickable, ticking, unconfirme
                 unconfirmed && {label: 'Not confirmed', tone: 'attention'},
                 dayTag(order, formats) ?? waitTag(order, now),
                 ...standingTags(order),
-                shortages.length > 0 && {label: `Short of ${listGoods(shortages, formats)}`, tone: 'wrong'},
+                ...shortageTags(order, formats),
             ]}
             checkbox={{label: `Load ${number}`, checked: ticked, disabled, onChange: on => onTick(order, on)}}
             action={<IconButton label={`Details of ${number}`} icon="information-outline" onPress={showDetails} />}

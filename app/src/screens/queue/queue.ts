@@ -5,19 +5,20 @@ import {
     type OrderDetail,
     type OrderLine,
     remainingOf,
+    type StockRow,
     subtract,
 } from '@feed-erp/domain';
-import type {OnHand} from './useOnHand';
+import type {OnHand, StockOf} from './useOnHand';
 
 export interface QueuedOrder extends OrderDetail {
     /** The lines that have something left, each with that as its quantity. */
     goods: OrderLine[];
     /** The lines that stock cannot cover once the orders ahead have had theirs, each with what is missing. */
-    shortages: OrderLine[];
+    shortages: (OrderLine & {stock?: StockRow})[];
 }
 
 /** Shares out what is on hand among `orders`, each in its turn. */
-export function planQueue(orders: readonly OrderDetail[], onHand: OnHand): QueuedOrder[] {
+export function planQueue(orders: readonly OrderDetail[], onHand: OnHand, stockOf?: StockOf): QueuedOrder[] {
     const left = new Map<string, Figure>();
     return orders.map(order => {
         const goods = order.lines
@@ -31,7 +32,8 @@ export function planQueue(orders: readonly OrderDetail[], onHand: OnHand): Queue
             }
             left.set(key, atLeastZero(subtract(there, line.quantity)));
             const missing = subtract(line.quantity, there);
-            return isPositive(missing) ? [{...line, quantity: missing}] : [];
+            const stock = stockOf?.(order.warehouseId, line.productId);
+            return isPositive(missing) ? [{...line, quantity: missing, stock}] : [];
         });
         return {...order, goods, shortages};
     });

@@ -1,8 +1,10 @@
+import type {Receipt} from '@feed-erp/domain';
 import {type ReactElement, useState} from 'react';
 import {Button} from '../../components/Button';
 import {Choices} from '../../components/Choices';
 import {Screen} from '../../containers/Screen';
 import {usePages} from '../../hooks/useRead';
+import {useWorkspace} from '../../hooks/useWorkspace';
 import {useAppNavigation} from '../../navigation/routes';
 import {ReceiptList} from './ReceiptParts';
 
@@ -12,10 +14,20 @@ const VIEWS = [
 ] as const;
 
 export function IncomingScreen(): ReactElement {
+    const {today, date} = useWorkspace().formats;
     const navigation = useAppNavigation();
     const [status, setStatus] = useState<(typeof VIEWS)[number]['value']>('pending');
-    const read = usePages('listReceipts', {status});
-    const title = status === 'pending' ? 'No deliveries expected' : 'No deliveries finished yet';
+    const pending = status === 'pending';
+    const read = usePages('listReceipts', pending ? {status, byDay: 'true'} : {status});
+    const title = pending ? 'No deliveries expected' : 'No deliveries finished yet';
+
+    function dayDue({expectedOn}: Receipt): string {
+        if (!expectedOn) {
+            return 'No day set';
+        }
+        return expectedOn < today ? 'Overdue' : date(expectedOn);
+    }
+
     return (
         <Screen
             title="Incoming"
@@ -31,6 +43,7 @@ export function IncomingScreen(): ReactElement {
             <Choices label="Receipts" choices={VIEWS} value={status} onChange={setStatus} />
             <ReceiptList
                 read={read}
+                groupOf={pending ? dayDue : undefined}
                 empty={{title, hint: 'If stock comes without notice, tap Unplanned receipt.'}}
                 onOpen={receipt =>
                     navigation.navigate(receipt.status === 'pending' ? 'Receive' : 'Receipt', {id: receipt.id})

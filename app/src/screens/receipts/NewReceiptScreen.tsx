@@ -1,21 +1,24 @@
-import {type Figure, type Product, productNote, toldApart, ZERO} from '@feed-erp/domain';
-import {type ReactElement, useState} from 'react';
+import {atLeastZero, type Figure, newReceipt, type Product, productNote, toldApart, ZERO} from '@feed-erp/domain';
+import type {ReactElement} from 'react';
 import {useFieldArray, useWatch} from 'react-hook-form';
+import {z} from 'zod';
 import {Button} from '../../components/Button';
-import {SelectField, TextField} from '../../components/Fields';
 import {FormScreen} from '../../containers/FormScreen';
-import {Block, SectionHeader} from '../../components/Layout';
+import {SectionHeader} from '../../components/Layout';
 import {Loaded} from '../../containers/Loaded';
-import {ProductPicker} from '../../containers/ProductPicker';
 import {QuantityField} from '../../containers/QuantityField';
 import {Notice} from '../../components/Notice';
-import {Row} from '../../components/Row';
+import type {Question} from '../../components/Questions';
 import {useAll} from '../../hooks/useRead';
 import {useWarehouses} from '../../hooks/useWarehouses';
 import {useWorkspace} from '../../hooks/useWorkspace';
 import {useWriteForm} from '../../hooks/useWriteForm';
 import type {RouteProps} from '../../navigation/routes';
+import {dotted} from '../../utils/formats';
 import {changeTo, type ProductSeen, seenAs} from './productSeen';
+import {ReceiptFields} from './ReceiptFields';
+import {ReceiptProducts} from './ReceiptProducts';
+import {nameOfReceipt, withCeilings} from './transfers';
 
 const KINDS = {
     expected: {
@@ -40,6 +43,12 @@ type Kind = (typeof KINDS)[keyof typeof KINDS];
 type Quantities = Partial<Record<Kind['field'], Figure>>;
 type Line = Quantities & ProductSeen;
 
+/** A supplier that was typed before a warehouse was chosen stays on the form, out of sight, and is not sent. */
+const EXPECTED = z.preprocess(
+    (values: z.input<typeof newReceipt>) => (values.fromWarehouseId ? {...values, supplier: ''} : values),
+    newReceipt,
+);
+
 export function NewReceiptScreen({route: {params}}: RouteProps<'NewReceipt'>): ReactElement {
     const kind = params.unplanned ? KINDS.unplanned : KINDS.expected;
     return (
@@ -50,21 +59,35 @@ export function NewReceiptScreen({route: {params}}: RouteProps<'NewReceipt'>): R
 }
 
 function Form({kind: {title, endpoint, field, header, confirm, text}}: {kind: Kind}): ReactElement {
-    const {measure} = useWorkspace().formats;
+    const {measure, quantity, date} = useWorkspace().formats;
     const {choices, nameOf} = useWarehouses();
     const catalogue = useAll('listProducts', {});
-    const [picking, setPicking] = useState(false);
+    const expected = endpoint === 'expectReceipt';
     const onlyWarehouse = choices.length === 1 ? choices[0]?.value : undefined;
 
     const form = useWriteForm({
         endpoint,
-        values: {warehouseId: onlyWarehouse ?? '', supplier: '', reference: '', lines: [] as Line[]},
-        label: ({supplier, reference}) => `receipt ${reference} from ${supplier}`,
-        review: input => ({
-            title: `${header} from ${input.supplier}`,
-            text,
+        values: {
+            warehouseId: onlyWarehouse ?? '',
+            fromWarehouseId: '',
+            supplier: '',
+            reference: '',
+            expectedOn: null,
+            lines: [] as Line[],
+        },
+        schema: expected
+            ? withCeilings(EXPECTED, 'expectedQty', ({productId}) => {
+                  const most = availableOf(productId);
+                  return most && {most, message: `Only ${quantity(most)} available`};
+              })
+            : undefined,
+        label: ({supplier, reference}): string => nameOfReceipt({supplier: source ?? supplier, reference}),
+        review: (input): Question => ({
+            title: source ? `Transfer from ${source}` : `${header} from ${input.supplier}`,
+            text: source ? `It leaves ${source} at once. ${text}` : text,
             facts: [
-                {label: 'Warehouse', value: nameOf(input.warehouseId) ?? ''},
+                {label: source ? 'To' : 'Warehouse', value: nameOf(input.warehouseId) ?? ''},
+                'expectedOn' in input && !!input.expectedOn && {label: 'Expected on', value: date(input.expectedOn)},
                 ...fields.map(({productName, unit}, index) => ({
                     label: productName,
                     value: measure((input.lines[index] as Quantities)[field] ?? ZERO, unit),
@@ -78,9 +101,23 @@ function Form({kind: {title, endpoint, field, header, confirm, text}}: {kind: Ki
     const fields: (Line & {id: string})[] = toldApart(lines.fields);
     const others = catalogue.data?.filter(({id, archived}) => !archived && !fields.some(line => line.productId === id));
     const changes = fields.map(line => catalogue.data && changeTo(line, catalogue.data));
-    const warehouseId = useWatch({control: form.form.control, name: 'warehouseId'});
-    const deactivated = warehouseId !== '' && !choices.some(({value}) => value === warehouseId);
-    const blocked = deactivated || changes.some(Boolean);
+    const ends = useWatch({control: form.form.control, name: ['warehouseId', 'fromWarehouseId']});
+    const [warehouseId, fromWarehouseId] = ends;
+    const deactivatedId = ends.find(id => id && !choices.some(({value}) => value === id));
+    const blocked = !!deactivatedId || changes.some(Boolean);
+    const source = nameOf(fromWarehouseId);
+    const stock = useAll('listStock', fromWarehouseId ? {warehouseId: fromWarehouseId} : null);
+    const available = new Map(stock.data?.map(row => [row.productId, atLeastZero(row.available)]));
+
+    /** Stock may have fallen by this very transfer, so a form that awaits its reply says nothing of it. */
+    function availableOf(productId: string): Figure | undefined {
+        return form.write.pending ? undefined : available.get(productId);
+    }
+
+    function detailOf(line: Line): string {
+        const most = availableOf(line.productId);
+        return dotted(most && `${quantity(most)} available`, productNote(line));
+    }
 
     function accept(index: number, product: Product): void {
         lines.update(index, {...form.form.getValues(`lines.${index}`), ...seenAs(product)});
@@ -95,24 +132,12 @@ function Form({kind: {title, endpoint, field, header, confirm, text}}: {kind: Ki
                 fault: blocked ? 'Something has changed. Check what is marked in red.' : form.fault,
             }}
             submitLabel="Review receipt">
-            <Block>
-                {warehouseId !== onlyWarehouse && (
-                    <SelectField name="warehouseId" label="Warehouse" choices={choices} />
-                )}
-                {deactivated && (
-                    <Notice
-                        tone="wrong"
-                        text={`${nameOf(warehouseId)} has been deactivated. Choose another warehouse.`}
-                    />
-                )}
-                <TextField name="supplier" label="Supplier" />
-                <TextField
-                    name="reference"
-                    label="Reference"
-                    keypad="code"
-                    hint="The invoice or delivery note number."
-                />
-            </Block>
+            <ReceiptFields
+                expected={expected}
+                warehouseId={warehouseId}
+                fromWarehouseId={fromWarehouseId}
+                deactivatedId={deactivatedId}
+            />
             <SectionHeader title={header} />
             {fields.map((line, index) => (
                 <QuantityField
@@ -120,7 +145,7 @@ function Form({kind: {title, endpoint, field, header, confirm, text}}: {kind: Ki
                     name={`lines.${index}.${field}`}
                     productName={line.productName}
                     unit={line.unit}
-                    detail={productNote(line)}
+                    detail={detailOf(line)}
                     autoFocus={!form.write.pending}
                     onRemove={() => lines.remove(index)}>
                     {() => {
@@ -143,24 +168,11 @@ function Form({kind: {title, endpoint, field, header, confirm, text}}: {kind: Ki
                     }}
                 </QuantityField>
             ))}
-            <Block>
-                <Button label="Add product" icon="plus" look="outlined" onPress={() => setPicking(true)} />
-            </Block>
-            {picking && (
-                <ProductPicker products={{...catalogue, data: others}} onClose={() => setPicking(false)}>
-                    {product => (
-                        <Row
-                            title={product.name}
-                            subtitle={productNote(product)}
-                            cue="plus-circle-outline"
-                            onPress={() => {
-                                setPicking(false);
-                                lines.append({...seenAs(product), [field]: ''}, {shouldFocus: false});
-                            }}
-                        />
-                    )}
-                </ProductPicker>
-            )}
+            <ReceiptProducts
+                products={{...catalogue, data: others}}
+                availableOf={availableOf}
+                onAdd={product => lines.append({...seenAs(product), [field]: ''}, {shouldFocus: false})}
+            />
         </FormScreen>
     );
 }

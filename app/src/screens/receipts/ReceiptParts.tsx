@@ -8,6 +8,7 @@ import {useWarehouses} from '../../hooks/useWarehouses';
 import {useWorkspace} from '../../hooks/useWorkspace';
 import {counted, dotted} from '../../utils/formats';
 import {receiptTags} from './receiptTags';
+import {originOf} from './transfers';
 
 /** When it came or was turned away, or until then when it was recorded. */
 function dateOf({decidedAt, createdAt}: Receipt): string {
@@ -21,7 +22,7 @@ export function ReceiptHeading({receipt}: {receipt: Receipt}): ReactElement {
         useWarehouses().nameOf(receipt.warehouseId),
         formats.day(dateOf(receipt)),
     );
-    return <Heading name={receipt.supplier} reference={reference} tags={receiptTags(receipt)} />;
+    return <Heading name={originOf(receipt)} reference={reference} tags={receiptTags(receipt, formats)} />;
 }
 
 export function ReceiptLineRow({line}: {line: ReceiptLine}): ReactElement {
@@ -43,22 +44,24 @@ export function ReceiptLineRow({line}: {line: ReceiptLine}): ReactElement {
 interface ListProps {
     read: Read<Receipt[]>;
     empty: EmptyProps;
+    groupOf?(receipt: Receipt): string;
     onOpen(receipt: Receipt): void;
 }
 
 export function ReceiptList({onOpen, ...list}: ListProps): ReactElement {
+    const {formats} = useWorkspace();
     const {choices, nameOf} = useWarehouses();
     return (
         <ItemList {...list} dateOf={dateOf}>
             {receipt => (
                 <Row
-                    title={receipt.supplier}
+                    title={originOf(receipt)}
                     subtitle={dotted(
                         receipt.reference,
                         choices.length > 1 && nameOf(receipt.warehouseId),
                         counted(receipt.lines.length, 'product'),
                     )}
-                    tags={receiptTags(receipt)}
+                    tags={receiptTags(receipt, formats)}
                     onPress={() => onOpen(receipt)}
                 />
             )}

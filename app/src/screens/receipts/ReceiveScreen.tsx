@@ -1,4 +1,4 @@
-import {productNote, type Receipt, type ReceiptLine, toldApart, ZERO} from '@feed-erp/domain';
+import {productNote, type Receipt, receiptConfirmation, type ReceiptLine, toldApart, ZERO} from '@feed-erp/domain';
 import type {ReactElement} from 'react';
 import {Button} from '../../components/Button';
 import {FormScreen} from '../../containers/FormScreen';
@@ -14,6 +14,7 @@ import {useWriteForm} from '../../hooks/useWriteForm';
 import {type RouteProps, useAppNavigation} from '../../navigation/routes';
 import {dotted} from '../../utils/formats';
 import {ReceiptHeading, ReceiptLineRow} from './ReceiptParts';
+import {nameOfReceipt, withCeilings} from './transfers';
 
 const TITLE = 'Receive';
 
@@ -71,10 +72,14 @@ function Form({receipt}: {receipt: Receipt}): ReactElement {
         endpoint: 'confirmReceipt',
         subject: id,
         values: {lines: lines.map(line => ({receiptLineId: line.id, receivedQty: ''}))},
-        label: () => `receipt ${receipt.reference} from ${receipt.supplier}`,
+        schema: withCeilings(receiptConfirmation, 'receivedQty', (_, index) => {
+            const sent = receipt.fromWarehouseId ? lines[index] : undefined;
+            return sent && {most: sent.expectedQty, message: `Only ${measure(sent.expectedQty, sent.unit)} sent`};
+        }),
+        label: () => nameOfReceipt(receipt),
         review: input => ({
             title: 'Add this to stock?',
-            text: 'A confirmed receipt is final.',
+            text: `A confirmed receipt is final.${receipt.fromWarehouseId ? ' Any shortfall is recorded as lost.' : ''}`,
             facts: lines.map(({productName, unit, expectedQty}, index) => {
                 const received = input.lines[index]?.receivedQty ?? ZERO;
                 const differs = received !== expectedQty;

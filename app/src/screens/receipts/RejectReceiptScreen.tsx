@@ -5,6 +5,7 @@ import {Text} from '../../components/Text';
 import {useRead} from '../../hooks/useRead';
 import type {RouteProps} from '../../navigation/routes';
 import {ReceiptHeading} from './ReceiptParts';
+import {nameOfReceipt} from './transfers';
 
 const ACTION = 'Reject receipt';
 
@@ -16,9 +17,10 @@ export function RejectReceiptScreen({route: {params}}: RouteProps<'RejectReceipt
                     action={ACTION}
                     endpoint="rejectReceipt"
                     id={receipt.id}
-                    label={`rejection of receipt ${receipt.reference}`}
+                    label={`rejection of ${nameOfReceipt(receipt)}`}
                     heading={<ReceiptHeading receipt={receipt} />}>
                     <Text>Nothing is added to stock. A rejected receipt is final.</Text>
+                    {!!receipt.fromWarehouseId && <Text>{`The goods go back to ${receipt.supplier}.`}</Text>}
                 </ReasonForm>
             )}
         </Loaded>

@@ -5,13 +5,16 @@ import type {TagList} from '../../components/Tag';
 import {useWorkspace} from '../../hooks/useWorkspace';
 import {useAppNavigation} from '../../navigation/routes';
 import {dotted, type Formats} from '../../utils/formats';
+import {incomingTag} from '../../utils/incoming';
 import {ARCHIVED_TAG} from '../../utils/labels';
 
-export function stockTags({available, low, archived}: StockRow, formats: Formats): TagList {
+export function stockTags(row: StockRow, formats: Formats & {today: string}): TagList {
+    const {available, low, archived} = row;
     const short = isNegative(available);
     return [
         short && {label: `Short by ${formats.quantity(absolute(available))}`, tone: 'wrong'},
         low && !short && !archived && {label: 'Low stock', tone: 'attention'},
+        incomingTag(row, formats),
         archived && ARCHIVED_TAG,
     ];
 }

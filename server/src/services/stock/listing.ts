@@ -9,7 +9,10 @@ import type {Call, Query} from '../core/call';
 import {fetchPage, mapPage, type Paging, readCursor, writeCursor} from '../core/paging';
 
 type LevelRow = Tables['products'] &
-    Record<'onHand' | 'reserved' | 'incoming', Hundredths | null> & {warehouseId: string; incomingOn: string | null};
+    Record<'onHand' | 'reserved' | 'incoming' | 'incomingThen', Hundredths | null> & {
+        warehouseId: string;
+        incomingOn: string | null;
+    };
 type Levels = SelectQueryBuilder<Tables, 'products' | 'warehouses' | 'stockLevels', LevelRow>;
 
 const BY_NAME = ['products.sortKey', 'products.id', 'warehouses.id'];
@@ -31,7 +34,14 @@ function selectLevels({db, company}: Call, scope: Scope): Levels {
             join.onRef('productId', '=', 'products.id').onRef('warehouseId', '=', 'warehouses.id'),
         )
         .selectAll('products')
-        .select(['warehouses.id as warehouseId', 'onHand', 'reserved', 'incoming', 'incomingOn'])
+        .select([
+            'warehouses.id as warehouseId',
+            'onHand',
+            'reserved',
+            'incoming',
+            'incomingOn',
+            sql.ref('incomingThen').as('incomingThen'),
+        ])
         .where('products.companyId', '=', company.id);
     const scoped =
         scope.column === 'warehouseId'
@@ -58,6 +68,7 @@ function toStockRow(row: LevelRow): StockRow {
         available,
         incoming: toFigure(row.incoming ?? 0n),
         incomingOn: row.incomingOn,
+        incomingThen: toFigure(row.incomingThen ?? 0n),
         reorderLevel,
         low,
         archived: Boolean(row.archived),
