@@ -1,5 +1,5 @@
 import {z} from 'zod';
-import {company, invite, member, openResetCode, profile, resetCode, signIn} from '../entities/accounts';
+import {company, invite, listedInvite, member, openResetCode, profile, resetCode, signIn} from '../entities/accounts';
 import {pageOf} from '../entities/common';
 import {
     codeRedemption,
@@ -94,7 +94,7 @@ export const ACCOUNT_ENDPOINTS = {
         path: '/invites',
         action: 'team.manage',
         query: paging,
-        reply: pageOf(invite),
+        reply: pageOf(listedInvite),
         outdatedBy: ['team.changed'],
     },
     createInvite: {

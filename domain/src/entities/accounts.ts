@@ -31,6 +31,11 @@ export type Profile = z.infer<typeof profile>;
 export const signIn = profile.extend({accessToken: z.string(), refreshToken: z.string()});
 export type SignIn = z.infer<typeof signIn>;
 
+const issuersCode = z
+    .string()
+    .nullable()
+    .describe('Only for its issuer: withdrawing their codes must leave them none that works');
+
 export const invite = z.object({
     id,
     companyId: id,
@@ -43,14 +48,14 @@ export const invite = z.object({
 });
 export type Invite = z.infer<typeof invite>;
 
+export const listedInvite = invite.extend({code: issuersCode});
+export type ListedInvite = z.infer<typeof listedInvite>;
+
 export const resetCode = z.object({code: z.string(), expiresAt: instant});
 export type ResetCode = z.infer<typeof resetCode>;
 
 export const openResetCode = z.object({
-    code: z
-        .string()
-        .nullable()
-        .describe('Only for its issuer: withdrawing their codes must leave them none that works'),
+    code: issuersCode,
     expiresAt: instant,
     issuedByName: z.string().nullable().describe('Null when it was printed by whoever runs the server'),
 });

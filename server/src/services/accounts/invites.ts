@@ -37,7 +37,10 @@ function selectOpenInvites({db, company, now}: Call): SelectQueryBuilder<Tables,
 }
 
 export const listInvites: Query<'listInvites'> = async (call, paging) =>
-    mapPage(await pageNewestFirst(selectOpenInvites(call), 'accessCodes', paging), toInvite);
+    mapPage(await pageNewestFirst(selectOpenInvites(call), 'accessCodes', paging), row => ({
+        ...toInvite(row),
+        code: row.issuedBy === call.member.id ? row.code : null,
+    }));
 
 /** An invite keeps a place in the team, so that accepting it never fails for want of one. */
 async function requireRoomToInvite(call: Call, email: string): Promise<void> {
