@@ -1,4 +1,4 @@
-import type {DirectoryEntry, Invite, Member, OrderStatus, Product, Warehouse} from '@feed-erp/domain';
+import type {DirectoryEntry, ListedInvite, Member, OrderStatus, Product, Warehouse} from '@feed-erp/domain';
 import {useNavigation} from '@react-navigation/native';
 import type {NativeStackNavigationProp} from '@react-navigation/native-stack';
 
@@ -35,7 +35,7 @@ export type StackRoutes = {
     Catalogue: undefined;
     Team: undefined;
     Member: {id: string};
-    Invite: {invite: Invite};
+    Invite: {invite: ListedInvite};
     Export: undefined;
 };
 

@@ -21,13 +21,19 @@ export function InviteScreen({route: {params}}: RouteProps<'Invite'>): ReactElem
             <ScrollView>
                 <Heading name={email} reference={dotted(ROLE_NAMES[role], useWarehouses().nameOf(warehouseId))} />
                 <Block flush>
-                    {spent ? (
+                    {spent && (
                         <Notice
                             tone="info"
                             text="This invite has been accepted, replaced or revoked, or has expired."
                         />
-                    ) : (
-                        <CodeCard code={code} expiresAt={expiresAt} />
+                    )}
+                    {!spent && code && <CodeCard kind="invite" email={email} code={code} expiresAt={expiresAt} />}
+                    {!spent && !code && (
+                        <Notice
+                            tone="info"
+                            title="Invited by another Administrator"
+                            text="Only they can see its code. To send one yourself, invite this e-mail again."
+                        />
                     )}
                     <ActionButton
                         label="Revoke invite"

@@ -21,7 +21,7 @@ export function NewInviteScreen(): ReactElement {
                     name="email"
                     label="E-mail"
                     keypad="email"
-                    hint="They sign in with it. No mail is sent: you pass on a code."
+                    hint="They sign in with it. No mail is sent: you pass on a link."
                     autoFocus
                 />
                 <RoleFields />

@@ -7,14 +7,14 @@ import {useWorkspace} from '../../hooks/useWorkspace';
 import {CodeCard} from './CodeCard';
 
 /** The code is read from the server, not from the write's reply, so it shows however and whenever that was confirmed. */
-export function ResetCodeSection({member: {id, name}}: {member: Member}): ReactElement {
+export function ResetCodeSection({member: {id, name, email}}: {member: Member}): ReactElement {
     const {formats} = useWorkspace();
     const {data, error} = useRead('getResetCode', {id});
     const open = data?.resetCode;
     return (
         <>
             {!!error && <Notice tone="attention" text={`Any reset code could not be loaded. ${error.message}`} />}
-            {open?.code && <CodeCard code={open.code} expiresAt={open.expiresAt} />}
+            {open?.code && <CodeCard kind="reset" email={email} code={open.code} expiresAt={open.expiresAt} />}
             {open && !open.code && (
                 <Notice
                     tone="info"
