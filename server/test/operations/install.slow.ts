@@ -22,6 +22,7 @@ async function assertWorksInstalled(t, source: string) {
     const cwd = scratch();
     writeFileSync(join(cwd, 'package.json'), JSON.stringify({private: true, allowScripts: {'better-sqlite3': true}}));
     await npm(cwd, 'install', '--no-audit', '--no-fund', source);
+    assert.deepEqual(readdirSync(join(cwd, 'node_modules/feed-erp/deploy')), ['Caddyfile', 'feed-erp.service']);
 
     const demo = await start(t, ['demo'], {cwd, command: [join(cwd, 'node_modules/.bin/feed-erp')]});
     await assertServesTheApp(demo);

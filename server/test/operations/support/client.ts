@@ -8,14 +8,21 @@ import {PASSWORD} from '../../support/company';
 export interface Address {
     port: number;
     ca?: string;
+    /** The site to ask for there. It is never looked up. */
+    name?: string;
     /** For a server whose wrong clock has misdated its certificate. */
     rejectUnauthorized?: false;
 }
 
 /** Talks to a server on loopback, checking its certificate as a phone would. */
-export function clientOf({port, ca, rejectUnauthorized}: Address, accessToken?: string, options: RequestOptions = {}) {
+export function clientOf(
+    {port, ca, name, rejectUnauthorized}: Address,
+    accessToken?: string,
+    options: RequestOptions = {},
+) {
     async function send(method: string, path: string, body?: object) {
         const headers = {
+            ...(name && {host: name}),
             ...(accessToken && {authorization: `Bearer ${accessToken}`}),
             ...(body && {'content-type': 'application/json'}),
             ...options.headers,
