@@ -129,6 +129,7 @@ export async function openPostgres(url: string, {untimed}: PostgresOptions = {})
                 }),
             ),
         read: work => db.transaction().setIsolationLevel('repeatable read').setAccessMode('read only').execute(work),
+        longRead: work => store.read(work),
         async close() {
             // A frozen database never acknowledges the close, and its sockets would keep the process alive.
             setTimeout(() => sockets.forEach(socket => socket.destroy()), CLOSE_TIMEOUT_MS).unref();

@@ -142,8 +142,11 @@ async function patiently<Result>(transaction: () => Promise<Result>): Promise<Re
     }
 }
 
-/** Opens a database file, or with `:memory:` a database that lasts until it is closed. */
-export function openSqlite(file: string, {mustExist = false, readOnly = false, watched}: SqliteOptions = {}): Store {
+/** Opens a database file. With `:memory:`, or another database's bytes, it lasts only until it is closed. */
+export function openSqlite(
+    file: string | Buffer,
+    {mustExist = false, readOnly = false, watched}: SqliteOptions = {},
+): Store {
     const database = new Database(file, {fileMustExist: mustExist, readonly: readOnly}).defaultSafeIntegers();
     let watch: FileWatch | undefined;
     try {
@@ -181,6 +184,12 @@ export function openSqlite(file: string, {mustExist = false, readOnly = false, w
             return result;
         },
         read: work => patiently(() => db.transaction().setAccessMode('read only').execute(work)),
+        async longRead(work) {
+            // A database in memory can have no second connection, so it is copied between two transactions.
+            const source = database.memory ? await db.connection().execute(async () => database.serialize()) : file;
+            const reader = openSqlite(source, {readOnly: true});
+            return reader.read(work).finally(() => reader.close());
+        },
         async close() {
             await db.destroy();
             // Kysely closes the file only if it has run a query.

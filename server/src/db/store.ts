@@ -28,6 +28,8 @@ export interface Store {
     write<Result>(lock: string, work: (db: Db, publish: Publish) => Promise<Result>): Promise<Result>;
     /** Runs `work` on one consistent snapshot. */
     read<Result>(work: (db: Db) => Promise<Result>): Promise<Result>;
+    /** The same for work that takes many turns of the event loop. Other reads and writes go on meanwhile. */
+    longRead: Store['read'];
     /** Hears notices in commit order, until the function that it returns is called. */
     subscribe(listener: Publish): () => void;
     close(): Promise<void>;

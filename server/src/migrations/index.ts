@@ -11,6 +11,7 @@ import {indexStatementTimes} from './20270106213000-statement-times';
 import {indexEveryBalance} from './20270106215000-balances-index';
 import {addDealerTerms} from './20270106220000-dealer-terms';
 import {addIncomingStock} from './20270106221000-incoming-stock';
+import {keepDayBook} from './20270106230000-day-book';
 
 /** In order. A released migration is never edited: a change to the schema is a new one. */
 export const MIGRATIONS = {
@@ -27,4 +28,5 @@ export const MIGRATIONS = {
     '20270106215000-balances-index': indexEveryBalance,
     '20270106220000-dealer-terms': addDealerTerms,
     '20270106221000-incoming-stock': addIncomingStock,
+    '20270106230000-day-book': keepDayBook,
 };

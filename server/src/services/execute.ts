@@ -18,7 +18,7 @@ import {
 import {newId} from '../db/ids';
 import type {Db, Store} from '../db/store';
 import {type Caller, identify, signInNeeded} from './accounts/identity';
-import {type Call, notFound, NothingSaved, type ReadAsCaller, type Runtime, type WriteCall} from './core/call';
+import {type Call, notFound, NothingSaved, type Runtime, type WriteCall} from './core/call';
 import {claim, NOTHING_SAVED, repeatFieldsOf} from './core/requestIds';
 import {invalid, validate} from './core/validation';
 import {COMMANDS, DOWNLOADS, GUEST_SERVICES, QUERIES} from './registry';
@@ -146,11 +146,11 @@ export async function execute(runtime: Runtime, name: EndpointName, invocation: 
     if (method !== 'GET') {
         return executeWrite(runtime, name as WriteName, caller, invocation);
     }
-    const read: ReadAsCaller = work =>
+    const read = <Result>(work: (call: Call) => Promise<Result>): Promise<Result> =>
         runtime.store.read(async db => work(authorised(await openCall(runtime, db, caller, action))));
     const reply =
         'download' in endpoint
-            ? await DOWNLOADS[name as DownloadName](read, await read(async () => inputOf(endpoint, invocation)))
+            ? await DOWNLOADS[name as DownloadName](await read(async call => call), inputOf(endpoint, invocation))
             : await read<unknown>(call => QUERIES[name as ReadName](call, inputOf(endpoint, invocation)));
     return {reply, repeated: false};
 }

@@ -11,11 +11,13 @@ import {DownloadButton} from './DownloadButton';
 import {daysOf, SPAN_NAMES, type SpanName} from './spans';
 
 const SHEETS = {
-    Orders: 'Each line, with its Sales Executive',
+    Orders: 'Each line as it now stands, with its terms',
     'Dispatches and returns': 'Each line, with its vehicle',
     Payments: 'With who collected each',
     Balances: 'As of now, by how long they have been due',
     Stock: 'As of now, at each warehouse',
+    'Day book': 'Every entry. A past day never changes',
+    'Receipts and transfers': 'Each line, expected and received',
 };
 
 export function ExportScreen(): ReactElement {

@@ -1,6 +1,8 @@
 import {DateTime} from 'luxon';
 
 export const SPAN_NAMES = {
+    today: 'Today',
+    yesterday: 'Yesterday',
     thisMonth: 'This month',
     lastMonth: 'Last month',
     financialYear: 'This financial year',
@@ -15,6 +17,10 @@ export function daysOf(span: SpanName, today: string, currency: string): [from: 
     const day = DateTime.fromISO(today, {zone: 'utc', locale: 'en-US'});
     const month = day.startOf('month');
     switch (span) {
+        case 'today':
+            return [day, day];
+        case 'yesterday':
+            return [day.minus({days: 1}), day.minus({days: 1})];
         case 'thisMonth':
             return [month, day];
         case 'lastMonth':

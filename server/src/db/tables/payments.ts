@@ -40,8 +40,26 @@ export interface PaymentTables {
         orderId: string | null;
         paymentId: string | null;
     };
+    /** The statement rows of customers who have been deleted, for the Day book. */
+    formerEntries: Authored & {
+        companyId: string;
+        customerId: string;
+        serial: bigint;
+        customerName: string;
+        kind: StatementKind;
+        amount: Hundredths;
+    };
+    /** `id` is a customer's or a member's. */
+    formerNames: CompanyRecord & {name: string; until: Instant};
     /** Sums over a company's customers. What is due on orders is summed in `warehouses`, so a booking skips this row. */
     accountTotals: {companyId: string; otherDues: Hundredths; credit: Hundredths};
 }
 
-export const PAYMENT_TABLES = ['payments', 'allocations', 'statementEntries', 'accountTotals'] as const;
+export const PAYMENT_TABLES = [
+    'payments',
+    'allocations',
+    'statementEntries',
+    'formerEntries',
+    'formerNames',
+    'accountTotals',
+] as const;

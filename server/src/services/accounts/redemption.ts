@@ -7,6 +7,7 @@ import {type AccessCode, findCode, isUsable} from './accessCodes';
 import {findAccount} from './identity';
 import {addMember} from './members';
 import {hashPassword} from './passwords';
+import {renameMember} from './profile';
 import {passwordWasSetBy, signInIfRepeated} from './resends';
 import {endSignIns, signInAfter} from './signIns';
 import {guess, strikeCounter} from './strikes';
@@ -53,8 +54,10 @@ async function spendCode(call: GuestCall, found: AccessCode, input: Redemption):
 
         let {memberId} = found;
         if (memberId) {
-            const change = {...password, ...(name && named(name))};
-            await db.updateTable('members').set(change).where('id', '=', memberId).execute();
+            await db.updateTable('members').set(password).where('id', '=', memberId).execute();
+            if (name) {
+                await renameMember(db, now, memberId, name);
+            }
             await endSignIns(db, publish, {companyId, memberId});
         } else {
             await requirePostOpen(db, found);

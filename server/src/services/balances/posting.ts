@@ -5,6 +5,7 @@ import {type Given, prepared, preparedInsert} from '../../db/prepared';
 import type {Hundredths, Tables} from '../../db/tables';
 import {toHundredths} from '../../db/values';
 import {authorship, type WriteCall} from '../core/call';
+import {nameThen} from '../core/formerNames';
 
 /** How much each of a customer's two balances rises. */
 interface BalanceChange {
@@ -162,7 +163,21 @@ export async function postOpeningBalances(call: WriteCall, openings: readonly Op
     await addToTotals(call, total);
 }
 
-/** For a customer with no history, whose statement can only hold an opening balance that was corrected to nothing. */
+/**
+ * For a customer with no history, whose statement can only hold an opening balance that was corrected to nothing. The
+ * Day book keeps those rows.
+ */
 export async function removeStatement({db}: WriteCall, customerId: string): Promise<void> {
+    const kept = ['companyId', 'at', 'customerId', 'serial', 'kind', 'amount', 'byMemberId'] as const;
+    const entries = db
+        .selectFrom('statementEntries')
+        .innerJoin('customers', 'customers.id', 'customerId')
+        .select([...kept, nameThen('customers', 'at').as('customerName')])
+        .where('customerId', '=', customerId);
+    await db
+        .insertInto('formerEntries')
+        .columns([...kept, 'customerName'])
+        .expression(entries)
+        .execute();
     await db.deleteFrom('statementEntries').where('customerId', '=', customerId).execute();
 }

@@ -72,11 +72,8 @@ export interface File {
     bytes: Buffer;
 }
 
-/** Runs `work` as the caller, on a snapshot of its own. */
-export type ReadAsCaller = <Result>(work: (call: Call) => Promise<Result>) => Promise<Result>;
-
-/** Makes a file from many short reads, as one long one would keep SQLite's only connection from everyone else. */
-export type Download<Name extends DownloadName> = (read: ReadAsCaller, input: ValidInput<Name>) => Promise<File>;
+/** Makes a file, outside any transaction. What it reads, it reads by `longRead`. */
+export type Download<Name extends DownloadName> = (call: Omit<Call, 'db'>, input: ValidInput<Name>) => Promise<File>;
 
 /** What a delete has to say to a repeat. */
 export async function nothing(): Promise<void> {}

@@ -11,6 +11,7 @@ import {findMember} from '../accounts/members';
 import {findPriceListRow} from '../catalogue/priceListRecords';
 import {announce} from '../core/announce';
 import {requireInCompany, requireOwnership, type WriteCall} from '../core/call';
+import {keepFormerNames} from '../core/formerNames';
 import {invalid} from '../core/validation';
 import {type Opening, removeStatement} from '../balances/posting';
 import {setOpeningBalances} from '../payments/opening';
@@ -130,6 +131,7 @@ export async function saveCustomers(call: WriteCall, customers: readonly Custome
     const salesMemberIds = new Set<string>();
     const priceListIds = new Set<string | null>();
     const reworded: string[] = [];
+    const renamed: Row[] = [];
 
     for (const fields of customers) {
         const before = fields.id
@@ -154,6 +156,9 @@ export async function saveCustomers(call: WriteCall, customers: readonly Custome
         if (fields.id && SHOWN_ON_ORDERS.some(field => after[field] !== before[field])) {
             reworded.push(fields.id);
         }
+        if (fields.id && after.name !== before.name) {
+            renamed.push(before);
+        }
         rows.push(after);
     }
     for (const id of salesMemberIds) {
@@ -167,6 +172,7 @@ export async function saveCustomers(call: WriteCall, customers: readonly Custome
     const firstRevision = await logChanges(call, ids, {removed: false});
     rows.forEach((row, index) => (row.revision = firstRevision + BigInt(index)));
     await upsertCustomers(call.db, rows);
+    await keepFormerNames(call.db, call.now, renamed);
     await setOpeningBalances(call, openings);
     if (reworded.length > 0) {
         await announceOpenOrders(call, reworded);

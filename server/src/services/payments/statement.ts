@@ -1,4 +1,4 @@
-import {PAYMENT_METHOD_NAMES, type StatementKind} from '@feed-erp/domain';
+import {PAYMENT_METHOD_NAMES, type PaymentMethod, type StatementKind} from '@feed-erp/domain';
 import {toFigure} from '../../db/values';
 import type {Query} from '../core/call';
 import {mapPage, pageFrom, readWholeCursor, writeCursor} from '../core/paging';
@@ -20,6 +20,31 @@ function titleOf(kind: StatementKind, number: string | null, amount: bigint): st
         reversal: amount < 0n ? 'Refund reversed' : 'Payment reversed',
     };
     return titles[kind];
+}
+
+/** A row of a statement, with its order's number and its payment's details if it has them. */
+export interface EntryFacts {
+    kind: StatementKind;
+    amount: bigint;
+    terms?: string;
+    year?: bigint | null;
+    serial?: bigint | null;
+    method?: PaymentMethod | null;
+    reference?: string | null;
+    reverseReason?: string | null;
+}
+
+export function describeEntry(entry: EntryFacts): {title: string; note: string} {
+    const {kind, amount, terms, year = null, serial = null, method, reference, reverseReason} = entry;
+    return {
+        title: titleOf(kind, numberOrNull({year, serial}), amount),
+        note: noteOf(
+            terms,
+            method && PAYMENT_METHOD_NAMES[method],
+            reference,
+            kind === 'reversal' ? reverseReason : null,
+        ),
+    };
 }
 
 export const listStatement: Query<'listStatement'> = async (call, {id, limit, cursor}) => {
@@ -44,13 +69,7 @@ export const listStatement: Query<'listStatement'> = async (call, {id, limit, cu
         row => ({
             id: String(row.place),
             kind: row.kind,
-            title: titleOf(row.kind, numberOrNull(row), row.amount),
-            note: noteOf(
-                row.terms,
-                row.method && PAYMENT_METHOD_NAMES[row.method],
-                row.reference,
-                row.kind === 'reversal' ? row.reverseReason : null,
-            ),
+            ...describeEntry(row),
             at: row.at,
             byName: row.byName,
             amount: toFigure(row.amount),

@@ -5,8 +5,8 @@ export const getDownloadToken: Query<'getDownloadToken'> = async ({store, compan
     token: (await tokensOf(store)).issueDownload({companyId: company.id, memberId: member.id}, now),
 });
 
-export const downloadSample: Download<'downloadSample'> = async (_read, {of}) =>
+export const downloadSample: Download<'downloadSample'> = async (_call, {of}) =>
     (await import('./exporting/samples')).sampleOf(of);
 
-export const downloadExport: Download<'downloadExport'> = async (read, days) =>
-    (await import('./exporting/export')).exportDays(read, days);
+export const downloadExport: Download<'downloadExport'> = async (call, days) =>
+    (await import('./exporting/export')).exportDays(call, days);

@@ -1,36 +1,42 @@
 import {formatQuantity, LIMITS, Problem, quantity} from '@feed-erp/domain';
+import fastq from 'fastq';
 import {warehouseIdsFor} from '../../catalogue/warehouses';
-import type {File, ReadAsCaller} from '../../core/call';
+import type {Call, File} from '../../core/call';
 import {measureOrders} from '../../orders/finding/filter';
+import {dayBookSheet} from './dayBookSheet';
+import {dispatchesSheet} from './dispatchesSheet';
+import {ordersSheet} from './ordersSheet';
+import {paymentsSheet} from './paymentsSheet';
 import {balancesSheet, stockSheet} from './positionSheets';
-import {spanOf} from './span';
-import {dispatchesSheet, ordersSheet, paymentsSheet} from './tradeSheets';
+import {receiptsSheet} from './receiptsSheet';
+import {type Span, spanOf} from './span';
 import {writeWorkbook} from './workbook';
 
-/** Each company's latest export. A second waits for it, as side by side they would double the memory and the wait. */
+const SHEETS = [ordersSheet, dispatchesSheet, paymentsSheet, balancesSheet, stockSheet, dayBookSheet, receiptsSheet];
+
+/** One at a time: each holds a connection and its workbook, and adds to the wait of every other request. */
+const exporting = fastq.promise((job: () => Promise<Buffer>) => job(), 1);
+/** Each company's latest export. Its next joins the queue after that one, so no company keeps the others out. */
 const underWay = new Map<string, Promise<unknown>>();
 
-export async function exportDays(read: ReadAsCaller, days: {from: string; to: string}): Promise<File> {
-    const {companyId, span} = await read(async call => {
-        const {company} = call;
-        const ofDays = spanOf(days, company.timeZone);
-        const orders = {warehouseIds: await warehouseIdsFor(call), booked: ofDays};
-        if ((await measureOrders(call, orders, 'count(*)')) > LIMITS.exportOrders) {
-            const most = formatQuantity(quantity.parse(LIMITS.exportOrders));
-            throw new Problem('too_large', `An export can have ${most} orders at most. Choose fewer days.`);
-        }
-        return {companyId: company.id, span: ofDays};
-    });
-    const sheets = [
-        ordersSheet(read, span),
-        dispatchesSheet(read, span),
-        paymentsSheet(read, span),
-        balancesSheet(read),
-        stockSheet(read),
-    ];
-    const written = (underWay.get(companyId) ?? Promise.resolve()).then(() => writeWorkbook(sheets));
+async function workbookOf(call: Call, span: Span): Promise<Buffer> {
+    const orders = {warehouseIds: await warehouseIdsFor(call), booked: span};
+    if ((await measureOrders(call, orders, 'count(*)')) > LIMITS.exportOrders) {
+        const most = formatQuantity(quantity.parse(LIMITS.exportOrders));
+        throw new Problem('too_large', `An export can have ${most} orders at most. Choose fewer days.`);
+    }
+    return writeWorkbook(SHEETS.map(sheet => sheet(call, span)));
+}
+
+export async function exportDays(call: Omit<Call, 'db'>, days: {from: string; to: string}): Promise<File> {
+    const {store, company} = call;
+    // A write is dated before it commits, so one that is under way may belong to a day that has passed.
+    await store.write(company.id, async () => undefined);
+    const written = (underWay.get(company.id) ?? Promise.resolve()).then(() =>
+        exporting.push(() => store.longRead(db => workbookOf({...call, db}, spanOf(days, company.timeZone)))),
+    );
     underWay.set(
-        companyId,
+        company.id,
         written.then(
             () => undefined,
             () => undefined,

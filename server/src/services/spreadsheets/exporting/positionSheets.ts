@@ -1,12 +1,13 @@
 import {LIMITS, ORDER_STATUSES} from '@feed-erp/domain';
 import {anyOf} from '../../../db/fragments';
 import {localTime} from '../../core/calendar';
-import type {Call, ReadAsCaller} from '../../core/call';
+import type {Call} from '../../core/call';
 import {pageByName} from '../../core/paging';
 import {selectCustomers} from '../../directory/records';
 import {listStock} from '../../stock/listing';
-import {asNumber, inBatches} from './span';
-import type {SheetToWrite} from './workbook';
+import {inPages} from './batches';
+import {asNumber} from './figures';
+import type {Row, SheetToWrite} from './workbook';
 
 const CUSTOMERS_AT_ONCE = 200;
 /** The oldest age, in days, of each column but the last. */
@@ -36,66 +37,74 @@ async function datedDues({db}: Call, customerIds: string[]): Promise<{customerId
 }
 
 /** An opening balance is older than anything in the app, and counts as over 90 days. */
-export function balancesSheet(read: ReadAsCaller): SheetToWrite {
+async function* balanceRows(call: Call): AsyncGenerator<Row[]> {
+    const customers = selectCustomers(call.db).where('companyId', '=', call.company.id);
+    const today = localTime(call).startOf('day');
+    const since = AGES.map(days => today.minus({days}).toJSDate().toISOString());
+    for await (const items of inPages(cursor => pageByName(customers, {limit: CUSTOMERS_AT_ONCE, cursor}))) {
+        const withBalance = items.filter(({outstanding, credit}) => outstanding || credit);
+        const aged = new Map(
+            withBalance.map(({id, openingUnallocated: due}) => [id, [0n, 0n, 0n, due > 0n ? due : 0n]]),
+        );
+        for (const {customerId, at, due} of await datedDues(call, [...aged.keys()])) {
+            const [sums = [], column] = [aged.get(customerId), since.filter(start => at < start).length];
+            sums[column] = (sums[column] ?? 0n) + due;
+        }
+        yield withBalance.map(({id, name, locality, phone, salesMemberName, outstanding, credit}) => [
+            ...[name, locality, phone, salesMemberName],
+            ...[...(aged.get(id) ?? []), outstanding, credit, outstanding - credit].map(asNumber),
+        ]);
+    }
+}
+
+export function balancesSheet(call: Call): SheetToWrite {
     return {
         name: 'Balances',
-        columns: [
-            {header: 'Customer', kind: 'name'},
-            {header: 'Town', kind: 'word'},
-            {header: 'Phone', kind: 'code'},
-            {header: 'Sales Executive', kind: 'word'},
-            ...['0–30 days', '31–60 days', '61–90 days', 'Over 90 days', 'Outstanding', 'Credit', 'Owes'].map(
-                header => ({header, kind: 'money'}) as const,
-            ),
-        ],
-        batches: inBatches(read, '', async (call, cursor) => {
-            const customers = selectCustomers(call.db).where('companyId', '=', call.company.id);
-            const {items, nextCursor} = await pageByName(customers, {limit: CUSTOMERS_AT_ONCE, cursor});
-            const withBalance = items.filter(({outstanding, credit}) => outstanding || credit);
-            const today = localTime(call).startOf('day');
-            const since = AGES.map(days => today.minus({days}).toJSDate().toISOString());
-            const aged = new Map(
-                withBalance.map(({id, openingUnallocated: due}) => [id, [0n, 0n, 0n, due > 0n ? due : 0n]]),
-            );
-            for (const {customerId, at, due} of await datedDues(call, [...aged.keys()])) {
-                const [sums = [], column] = [aged.get(customerId), since.filter(start => at < start).length];
-                sums[column] = (sums[column] ?? 0n) + due;
-            }
-            const rows = withBalance.map(({id, name, locality, phone, salesMemberName, outstanding, credit}) => [
-                ...[name, locality || null, phone || null, salesMemberName],
-                ...[...(aged.get(id) ?? []), outstanding, credit, outstanding - credit].map(asNumber),
-            ]);
-            return {rows, next: nextCursor};
-        }),
+        columns: {
+            Customer: 'name',
+            Town: 'word',
+            Phone: 'code',
+            'Sales Executive': 'word',
+            '0–30 days': 'money',
+            '31–60 days': 'money',
+            '61–90 days': 'money',
+            'Over 90 days': 'money',
+            Outstanding: 'money',
+            Credit: 'money',
+            Owes: 'money',
+        },
+        batches: balanceRows(call),
     };
 }
 
-export function stockSheet(read: ReadAsCaller): SheetToWrite {
+async function* stockRows(call: Call): AsyncGenerator<Row[]> {
+    const warehouses = await call.db
+        .selectFrom('warehouses')
+        .select(['id', 'name'])
+        .where('companyId', '=', call.company.id)
+        .execute();
+    const names = new Map(warehouses.map(({id, name}) => [id, name]));
+    for await (const items of inPages(cursor => listStock(call, {limit: LIMITS.pageSize, cursor}))) {
+        yield items.map(({productName, sku, warehouseId, unit, onHand, reserved, available, price}) => [
+            ...[productName, sku, names.get(warehouseId) ?? null, unit],
+            ...[onHand, reserved, available, price].map(Number),
+        ]);
+    }
+}
+
+export function stockSheet(call: Call): SheetToWrite {
     return {
         name: 'Stock',
-        columns: [
-            {header: 'Product', kind: 'name'},
-            {header: 'SKU', kind: 'code'},
-            {header: 'Warehouse', kind: 'word'},
-            {header: 'Unit', kind: 'unit'},
-            {header: 'On hand', kind: 'quantity'},
-            {header: 'Reserved', kind: 'quantity'},
-            {header: 'Available', kind: 'quantity'},
-            {header: 'Price', kind: 'money'},
-        ],
-        batches: inBatches(read, '', async (call, cursor) => {
-            const warehouses = await call.db
-                .selectFrom('warehouses')
-                .select(['id', 'name'])
-                .where('companyId', '=', call.company.id)
-                .execute();
-            const names = new Map(warehouses.map(({id, name}) => [id, name]));
-            const {items, nextCursor} = await listStock(call, {limit: LIMITS.pageSize, cursor});
-            const rows = items.map(({productName, sku, warehouseId, unit, onHand, reserved, available, price}) => [
-                ...[productName, sku, names.get(warehouseId) ?? null, unit],
-                ...[onHand, reserved, available, price].map(Number),
-            ]);
-            return {rows, next: nextCursor};
-        }),
+        columns: {
+            Product: 'name',
+            SKU: 'code',
+            Warehouse: 'word',
+            Unit: 'unit',
+            'On hand': 'quantity',
+            Reserved: 'quantity',
+            Available: 'quantity',
+            Price: 'money',
+        },
+        batches: stockRows(call),
     };
 }

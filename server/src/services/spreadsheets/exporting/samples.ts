@@ -4,14 +4,14 @@ import {type SheetToWrite, writeWorkbook} from './workbook';
 const SAMPLES: Record<'customers' | 'products', SheetToWrite> = {
     customers: {
         name: 'Customers',
-        columns: [
-            {header: 'Name', kind: 'name'},
-            {header: 'Phone', kind: 'code'},
-            {header: 'Village or town', kind: 'word'},
-            {header: 'Credit limit', kind: 'money'},
-            {header: 'Opening balance', kind: 'money'},
-            {header: 'Sales Executive', kind: 'name'},
-        ],
+        columns: {
+            Name: 'name',
+            Phone: 'code',
+            'Village or town': 'word',
+            'Credit limit': 'money',
+            'Opening balance': 'money',
+            'Sales Executive': 'name',
+        },
         batches: [
             [
                 ['Sample dealer who owes', '00000 00001', 'Sample town', 100_000, 25_000],
@@ -21,15 +21,15 @@ const SAMPLES: Record<'customers' | 'products', SheetToWrite> = {
     },
     products: {
         name: 'Products',
-        columns: [
-            {header: 'Name', kind: 'name'},
-            {header: 'SKU', kind: 'code'},
-            {header: 'Unit', kind: 'word'},
-            {header: 'Bag weight (kg)', kind: 'word'},
-            {header: 'Price', kind: 'money'},
-            {header: 'Reorder level', kind: 'word'},
-            {header: 'Opening stock', kind: 'word'},
-        ],
+        columns: {
+            Name: 'name',
+            SKU: 'code',
+            Unit: 'word',
+            'Bag weight (kg)': 'word',
+            Price: 'money',
+            'Reorder level': 'word',
+            'Opening stock': 'word',
+        },
         batches: [
             [
                 ['Sample feed by the bag', 'SAMPLE-1', 'bag', 50, 1_450, 100, 400],

@@ -1,69 +1,124 @@
-import {PassThrough} from 'node:stream';
-import {buffer} from 'node:stream/consumers';
+/**
+ * hucre writes the workbook with a header and one pattern row on each sheet, and the rows then take the pattern's place.
+ * It streams only a single sheet, and takes 3 µs for a cell, of which a year has millions.
+ */
+import assert from 'node:assert';
 import {Problem} from '@feed-erp/domain';
-import ExcelJS, {type Style} from 'exceljs';
+import {strFromU8, unzipSync} from 'fflate';
+import type {CellStyle, WriteSheet} from 'hucre';
+import {writeXlsx, XLSX_MAX_ROWS_PER_SHEET} from 'hucre/xlsx';
+import {zipFiles} from './zip';
 
-export type CellValue = string | number | Date | null;
-
-export interface SheetColumn {
-    header: string;
-    kind: keyof typeof KINDS;
-}
+/** Null and empty text leave the cell empty. */
+export type Row = (string | number | null)[];
 
 export interface SheetToWrite {
     name: string;
-    columns: SheetColumn[];
-    /** A batch at a time, so that other work goes on between them. */
-    batches: AsyncIterable<CellValue[][]> | Iterable<CellValue[][]>;
+    /** By header. */
+    columns: Record<string, keyof typeof KINDS>;
+    batches: AsyncIterable<Row[]> | Iterable<Row[]>;
 }
 
-const MOST_ROWS = 2 ** 20;
-
 const KINDS = {
-    unit: {width: 8, style: {}},
-    name: {width: 28, style: {}},
-    word: {width: 17, style: {}},
+    unit: {width: 8},
+    name: {width: 28},
+    word: {width: 17},
     /** Stays text when it is typed over, so that a phone number or a SKU keeps its digits. */
     code: {width: 17, style: {numFmt: '@'}},
-    quantity: {width: 12, style: {}},
+    quantity: {width: 14},
     money: {width: 17, style: {numFmt: '#,##0.00'}},
     time: {width: 18, style: {numFmt: 'yyyy-mm-dd hh:mm', alignment: {horizontal: 'left'}}},
-} satisfies Record<string, {width: number; style: Partial<Style>}>;
+} satisfies Record<string, {width: number; style?: CellStyle}>;
 
-/** Writes an xlsx workbook. Text is stored as text whatever it begins with, so none becomes a formula. */
-export async function writeWorkbook(sheets: SheetToWrite[]): Promise<Buffer> {
-    const stream = new PassThrough();
-    const bytes = buffer(stream);
-    const workbook = new ExcelJS.stream.xlsx.WorkbookWriter({stream, useStyles: true, zip: {zlib: {level: 1}}});
-    workbook.creator = workbook.lastModifiedBy = 'Feed Business ERP';
-    for (const {name, columns, batches} of sheets) {
-        const sheet = workbook.addWorksheet(name, {views: [{state: 'frozen', ySplit: 1}]});
-        const kinds = columns.map(({kind}) => KINDS[kind]);
-        sheet.columns = kinds.map(({width, style}) => ({width, style}));
-        const headers = sheet.addRow(columns.map(({header}) => header));
-        headers.eachCell((cell, number) => {
-            const overFigures = ['quantity', 'money'].includes(columns[number - 1]?.kind ?? '');
-            cell.style = {
-                font: {name: 'Calibri', size: 11, bold: true},
-                alignment: {horizontal: overFigures ? 'right' : 'left'},
-            };
+const ENTITIES: Record<string, string> = {'&': '&amp;', '<': '&lt;', '>': '&gt;'};
+/** Markup, what XML cannot hold, and an underscore that would be read as the start of an escape. */
+const SPECIAL = /[&<>\p{Cc}\uFFFE\uFFFF]|_(?=x[\dA-Fa-f]{4}_)/u;
+
+function escapeOf(character: string): string {
+    return ENTITIES[character] ?? `_x${character.charCodeAt(0).toString(16).toUpperCase().padStart(4, '0')}_`;
+}
+
+function escaped(text: string): string {
+    return SPECIAL.test(text) ? text.replace(new RegExp(SPECIAL, 'gu'), escapeOf) : text;
+}
+
+function patternOf({name, columns}: SheetToWrite): WriteSheet {
+    const kinds = Object.values(columns);
+    const headerStyles = kinds.map((kind): CellStyle => ({
+        font: {name: 'Calibri', size: 11, bold: true},
+        alignment: {horizontal: kind === 'quantity' || kind === 'money' ? 'right' : 'left'},
+    }));
+    return {
+        name,
+        freezePane: {rows: 1},
+        columns: kinds.map(kind => KINDS[kind]),
+        rows: [Object.keys(columns), kinds.map(() => 0)],
+        cells: new Map(headerStyles.map((style, index) => [`0,${index}`, {style}])),
+    };
+}
+
+/** What stands before and after the row's number in a cell's tag. Few, ready pieces make it much quicker to write. */
+interface Column {
+    start: string;
+    asNumber: string;
+    asText: string;
+}
+
+/** `style` is the pattern cell's attribute, or empty. */
+function columnOf(letter: string, style: string): Column {
+    return {start: `<c r="${letter}`, asNumber: `"${style}><v>`, asText: `"${style} t="str"><v>`};
+}
+
+/** Text is stored as text whatever it begins with, so none becomes a formula. */
+function rowsXml(rows: Row[], firstNumber: number, columns: Column[]): string {
+    const pieces: (string | number)[] = [];
+    rows.forEach((row, place) => {
+        const number = String(firstNumber + place);
+        pieces.push('<row r="', number, '">');
+        columns.forEach(({start, asNumber, asText}, index) => {
+            const value = row[index];
+            if (typeof value === 'number') {
+                pieces.push(start, number, asNumber, value, '</v></c>');
+            } else if (value) {
+                pieces.push(start, number, asText, escaped(value), '</v></c>');
+            }
         });
-        headers.commit();
-        let count = 1;
-        for await (const batch of batches) {
-            count += batch.length;
-            if (count > MOST_ROWS) {
-                throw new Problem('too_large', `${name} has more rows than a sheet can hold.`);
-            }
-            for (const values of batch) {
-                const row = sheet.addRow(values);
-                // The library knows a style again only by its object, and working one out doubles the time of a cell.
-                row.eachCell((cell, number) => (cell.style = kinds[number - 1]?.style ?? {}));
-                row.commit();
-            }
+        pieces.push('</row>');
+    });
+    return pieces.join('');
+}
+
+async function* filled(pattern: string, {name, batches}: SheetToWrite): AsyncGenerator<Buffer> {
+    const [head, cells, foot] = pattern.split(/<row r="2">(.*)<\/row>/);
+    assert(head && cells && foot);
+    const patterns = [...cells.matchAll(/<c r="([A-Z]+)2"(.*?)>/g)];
+    const columns = patterns.map(([, letter = '', style = '']) => columnOf(letter, style));
+    const styles = patterns.map(([, , style = '']) => style.replace('s=', 'style='));
+    // The size is optional, and not known yet. A column's style is that of the cells which a user adds to it.
+    yield Buffer.from(
+        head.replace(/<dimension .*?>/, '').replace(/<col min="(\d+)"/g, (tag, number) => tag + styles[number - 1]),
+    );
+    let count = 1;
+    for await (const rows of batches) {
+        if (count + rows.length > XLSX_MAX_ROWS_PER_SHEET) {
+            throw new Problem('too_large', `${name} has more rows than a sheet can hold. Choose fewer days.`);
         }
-        sheet.commit();
+        if (rows.length > 0) {
+            yield Buffer.from(rowsXml(rows, count + 1, columns));
+            count += rows.length;
+        }
     }
-    await workbook.commit();
-    return bytes;
+    yield Buffer.from(foot);
+}
+
+export async function writeWorkbook(sheets: SheetToWrite[]): Promise<Buffer> {
+    const parts = unzipSync(
+        await writeXlsx({sheets: sheets.map(patternOf), properties: {creator: 'Feed Business ERP'}}),
+    );
+    return zipFiles(
+        Object.entries(parts).map(([path, bytes]) => {
+            const sheet = sheets.find((_, index) => path === `xl/worksheets/sheet${index + 1}.xml`);
+            return [path, sheet ? filled(strFromU8(bytes), sheet) : [bytes]];
+        }),
+    );
 }
