@@ -17,6 +17,7 @@ await accepted(co.undo(await accepted(co.dispatch(order, [[feed, 10]]))), 200);
 await accepted(co.dispatch(order, [[feed, 27]]));
 await accepted(co.takeBack(order, [], {lines: [{orderLineId: order.lines[0]?.id, quantity: 2, damagedQty: 1}]}), 200);
 await accepted(co.pay(order, 4000));
+await co.admin.run('createPriceList', {name: 'Dealers', lines: [{productId: feed.id, unitDiscount: 5}]});
 
 /** The faults found while the damage stands. It is then rolled back. */
 async function faultsAfter(damage: string) {
@@ -41,6 +42,13 @@ const DAMAGE: [string, RegExp][] = [
     ['delete from "dispatchLines"', /SO-2027-00001.*dispatched quantity is 25.00, but the dispatches give -2.00/],
     ['delete from payments', /Lake Dairy.*what is owed is 5900.00.* give 9900.00/],
     ['update "orderLines" set "unitPrice" = 100', /subtotal is 10000.00, but the lines give 40.00/],
+    ['update "orderLines" set "unitDiscount" = 1000', /subtotal is 10000.00, but the lines give 9600.00/],
+    ['update "orderLines" set "freeQty" = 400', /subtotal is 10000.00, but the lines give 9000.00/],
+    ['update "orderLines" set "unitDiscount" = 25001', /unit discount is 250.01, but its limits give 250.00/],
+    ['update "orderLines" set "freeQty" = -1', /free quantity is -0.01, but its limits give 0.00/],
+    ['update "orderLines" set "agreedFreeQty" = 100', /agreed free quantity is 1.00/],
+    ['update orders set freight = 5000', /total is 9900.00.* give 9950.00/],
+    ['delete from "priceListLines"', /Dealers.*count of products is 1, but its lines give 0/],
     ['update orders set discount = 0', /total is 9900.00.* give 10000.00/],
     ['update orders set "remainingBags" = 0', /bags left is 0.00/],
     ['update orders set "remainingKg" = 100', /kg left is 1.00/],

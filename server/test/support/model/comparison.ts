@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import type {EndpointName, Order as ServedOrder, Reply} from '@feed-erp/domain';
 import type {Fields} from '../client';
-import {type Customer, figure, isOpen, type Order, statusOf, sumOf, totalOf} from './records';
+import {amountOf, type Customer, figure, isOpen, type Order, statusOf, sumOf, totalOf} from './records';
 import type {Step, World} from './world';
 
 type ItemOf<Name extends EndpointName> = Reply<Name> extends {items: (infer Item)[]} ? Item : never;
@@ -31,6 +31,7 @@ function assertOrder(served: ServedOrder | undefined, order: Order) {
     assertHas(served, {
         ...{id, number, warehouseId, revision, note, overLimit, status: statusOf(order)},
         discount: figure(order.discount),
+        freight: figure(order.freight),
         total: figure(totalOf(order)),
         paidAmount: figure(account.paid(order)),
         balanceDue: figure(account.due(order)),
@@ -44,6 +45,10 @@ async function compareWholeOrder(world: World, order: Order) {
     assert.deepEqual(
         served.lines.map(line => [line.id, line.unitPrice, line.quantity, line.dispatchedQty, line.returnedQty]).sort(),
         order.lines.map(line => [line.id, ...[line.price, line.quantity, line.sent, line.returned].map(figure)]).sort(),
+    );
+    assert.deepEqual(
+        served.lines.map(line => [line.id, line.unitDiscount, line.freeQty, line.amount]).sort(),
+        order.lines.map(line => [line.id, ...[line.off, line.free, amountOf(line)].map(figure)]).sort(),
     );
 }
 
@@ -128,7 +133,7 @@ export async function compareEverything(world: World) {
         );
         assertHas(
             served.find(({id}) => id === customer.id),
-            {outstanding, credit, openingBalance, salesMemberId},
+            {outstanding, credit, openingBalance, salesMemberId, priceListId: customer.priceList?.id ?? null},
         );
         await compareStatement(world, customer);
     }

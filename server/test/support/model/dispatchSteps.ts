@@ -7,6 +7,7 @@ import {
     lowering,
     type Order,
     remainderOf,
+    resized,
     standingDispatches,
     sumOf,
 } from './records';
@@ -166,7 +167,7 @@ function takeBack(world: World) {
         apply() {
             lowering(order, () => {
                 for (const {line, quantity, damaged} of goods) {
-                    line.quantity -= quantity;
+                    Object.assign(line, resized(line, line.quantity - quantity));
                     line.sent -= quantity;
                     line.returned += quantity;
                     world.moves.push({warehouseId, product: line.product, quantity: quantity - damaged});

@@ -10,11 +10,19 @@ import {compareEverything, compareTouched} from './comparison';
 import {diceFrom} from './dice';
 import {DISPATCH_STEPS} from './dispatchSteps';
 import {ORDER_STEPS} from './orderSteps';
+import {PRICE_LIST_STEPS} from './priceListSteps';
 import {RECEIPT_STEPS} from './receiptSteps';
 import {STOCK_STEPS} from './stockSteps';
 import {firstOfAll, newWorld, type Step, type World} from './world';
 
-export const STEPS = {...STOCK_STEPS, ...RECEIPT_STEPS, ...ORDER_STEPS, ...DISPATCH_STEPS, ...ACCOUNT_STEPS};
+export const STEPS = {
+    ...STOCK_STEPS,
+    ...RECEIPT_STEPS,
+    ...PRICE_LIST_STEPS,
+    ...ORDER_STEPS,
+    ...DISPATCH_STEPS,
+    ...ACCOUNT_STEPS,
+};
 const DECK = Object.entries(STEPS).flatMap(([kind, [weight]]) => Array<string>(weight).fill(kind));
 
 const STEPS_BETWEEN_AUDITS = 500;

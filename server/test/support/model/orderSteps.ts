@@ -5,11 +5,12 @@ import {
     type Customer,
     figure,
     figureIfAny,
+    type Goods,
     isOpen,
     type Line,
     lowering,
     type Order,
-    type Product,
+    resized,
     shrunk,
     standingDispatches,
     statusOf,
@@ -17,14 +18,11 @@ import {
     sumOf,
     totalOf,
 } from './records';
+import {amendedLine, anyTerm, inputOf, isUnsound, listedOff, mostFree, newLine, type TypedLine} from './typedLines';
 import {nextNumber, revisionSeen, step, type StepMakers, unlessStale, type World} from './world';
 
 const reason = 'Changed plans';
-
-const newLine = (product: Product, quantity: number): Line => {
-    const {price, bagWeight} = product;
-    return {id: '', product, price, bagWeight, quantity, sent: 0, returned: 0};
-};
+const HIGHEST_FREIGHT = 90_000;
 
 function takeLineIds(order: Order, reply: OrderDetail) {
     order.lines.forEach(line => (line.id ||= reply.lines.find(each => each.productId === line.product.id)?.id ?? ''));
@@ -66,20 +64,26 @@ function book(world: World) {
     const anyLine = () => {
         const product = dice.oneOf(world.products);
         const free = Math.max(0, available(warehouseId, product));
-        return newLine(product, (dice.chance(5) && dice.partOf(free)) || dice.quantity());
+        return {product, quantity: (dice.chance(5) && dice.partOf(free)) || dice.quantity()};
     };
     const copied = (again?.lines ?? []).filter(line => line.quantity > 0);
-    const typed = copied.length ? copied : Array.from({length: dice.between(1, 3)}, anyLine);
-    const lines = [...new Set(typed.map(line => line.product))].map(product =>
-        newLine(
-            product,
-            sumOf(typed, line => (line.product === product ? line.quantity : 0)),
-        ),
-    );
+    const goods: Goods[] = copied.length ? copied : Array.from({length: dice.between(1, 3)}, anyLine);
+    const offs = new Map(goods.map(({product}) => [product, anyTerm(dice, product.price)]));
+    const typed = goods.map(({product, quantity}): TypedLine => {
+        return {product, quantity, off: dice.chance(80) ? offs.get(product) : undefined, free: anyTerm(dice, quantity)};
+    });
+    const merged = [...offs.keys()].map((product): TypedLine => {
+        const own = typed.filter(line => line.product === product);
+        const [quantity, free] = [sumOf(own, line => line.quantity), sumOf(own, line => line.free ?? 0)];
+        return {product, quantity, free, off: own.find(line => line.off !== undefined)?.off};
+    });
+    const lines = merged.map(line => newLine(customer, line));
     const discount = dice.oneOf([0, 0, dice.between(0, 500), dice.partOf(subtotalOf(lines))]);
-    const credit = creditAnswer(world, customer, totalOf({lines, discount}));
+    const freight = anyTerm(dice, HIGHEST_FREIGHT) ?? 0;
+    const credit = creditAnswer(world, customer, totalOf({lines, discount, freight}));
     const short = lines.some(line => line.quantity > available(warehouseId, line.product));
     const [days, priceSeenIsOld] = [dice.chance(3) ? -1 : dice.between(0, 2), dice.chance(3)];
+    const listSeenIsOld = dice.chance(3);
 
     return step({
         name: 'bookOrder',
@@ -89,25 +93,31 @@ function book(world: World) {
             customerId: customer.id,
             warehouseId,
             discount: figure(discount),
+            freight: figure(freight),
             deliverOn: world.day(days),
-            lines: typed.map(({product, quantity}) => ({
-                productId: product.id,
-                quantity: figure(quantity),
-                expectedUnitPrice: figure(product.price + Number(priceSeenIsOld)),
+            lines: typed.map(line => ({
+                ...inputOf(line),
+                expectedUnitPrice: figure(line.product.price + Number(priceSeenIsOld)),
+                expectedUnitDiscount: figure(listedOff(customer, line.product) + Number(listSeenIsOld)),
             })),
         },
         matches: ordersLike(world, customer, lines),
         refusals: {
-            invalid_input: discount > subtotalOf(lines) || days < 0,
+            invalid_input:
+                discount > subtotalOf(lines) ||
+                days < 0 ||
+                lines.some(isUnsound) ||
+                typed.some(({quantity, free = 0}) => free > quantity),
             wrong_state: lines.some(line => line.product.archived),
-            price_changed: priceSeenIsOld,
+            price_changed: priceSeenIsOld || (listSeenIsOld && merged.some(line => line.off === undefined)),
             insufficient_stock: short,
             credit_limit: credit.warns && !short,
         },
         apply(reply) {
             const order: Order = {
                 ...{id: reply.id, number: nextNumber(world, 'SO', orders), customer, warehouseId, bookedBy: by.id},
-                ...{lines, discount, note: null, revision: 1, cancelled: false, overLimit: credit.past, dispatches: []},
+                ...{lines, discount, freight, note: null, revision: 1, cancelled: false, overLimit: credit.past},
+                dispatches: [],
                 at: world.now(),
             };
             takeLineIds(order, reply);
@@ -119,45 +129,63 @@ function book(world: World) {
     });
 }
 
-/** The lines as the user would have them. Those at 0 are left out. */
-function editedLines({dice, products}: World, order: Order): Line[] {
+/** The lines as the user would have them, the order's own first. Those at 0 are left out. */
+function editedLines({dice, products}: World, order: Order, sameGoods: boolean): TypedLine[] {
     const edited = order.lines.map(line => {
-        const {quantity, sent} = line;
+        const {product, quantity: booked, sent, price, off} = line;
         const edge = dice.oneOf([0, sent, Math.max(0, sent - 1)]);
-        const choices = [quantity, quantity, quantity + dice.quantity(), dice.between(sent, quantity), edge];
-        return {...line, quantity: dice.oneOf(choices)};
+        const choices = [booked, booked, booked + dice.quantity(), dice.between(sent, booked), edge];
+        const quantity = sameGoods ? booked : dice.oneOf(choices);
+        const most = mostFree(line, quantity);
+        const terms = {
+            off: anyTerm(dice, price, off, off, off + 1),
+            free: anyTerm(dice, quantity, most, most, most + 1),
+        };
+        return {product, quantity, ...(quantity > 0 && terms)};
     });
-    const extra = dice.oneOf(products);
-    const adding = dice.chance(30) && !edited.some(line => line.product === extra);
-    return adding ? [...edited, newLine(extra, dice.quantity())] : edited;
+    const [product, quantity] = [dice.oneOf(products), dice.quantity()];
+    const adding = !sameGoods && dice.chance(30) && !edited.some(line => line.product === product);
+    return adding
+        ? [...edited, {product, quantity, off: anyTerm(dice, product.price), free: anyTerm(dice, quantity)}]
+        : edited;
 }
 
-const termsOf = ({lines, discount, warehouseId, note}: Pick<Order, 'lines' | 'discount' | 'warehouseId' | 'note'>) =>
+const termsOf = ({
+    lines,
+    discount,
+    freight,
+    warehouseId,
+    note,
+}: Pick<Order, 'lines' | 'discount' | 'freight' | 'warehouseId' | 'note'>) =>
     JSON.stringify([
-        lines.filter(line => line.quantity).map(line => [line.product.id, line.quantity]),
-        discount,
-        warehouseId,
-        note,
+        lines.filter(line => line.quantity).map(line => [line.product.id, line.quantity, line.off, line.free]),
+        [discount, freight, warehouseId, note],
     ]);
 
-function amend(world: World) {
+function amend(world: World, correcting = false) {
     const {dice, available} = world;
-    const order = dice.recent(world.orders, isOpen);
+    const order = dice.recent(world.orders, correcting ? each => statusOf(each) === 'dispatched' : isOpen);
     if (!order) {
         return undefined;
     }
-    const by = editorOf(world, order);
+    const by = correcting && dice.chance(70) ? world.admin : editorOf(world, order);
+    const byAdmin = by.role === 'admin';
     const {stale, expectedRevision} = revisionSeen(world, order, true);
-    const newLines = dice.chance(80);
-    const edited = newLines ? editedLines(world, order) : order.lines;
-    const typed = edited.filter(line => line.quantity > 0);
-    const warehouseId = dice.chance(25) ? dice.oneOf(world.warehouseIds) : order.warehouseId;
+    const [newLines, sameGoods] = [dice.chance(80), correcting && dice.chance(85)];
+    const wanted = newLines ? editedLines(world, order, sameGoods) : undefined;
+    const typed = wanted?.filter(line => line.quantity > 0);
+    const edited =
+        wanted?.map((line, place) =>
+            order.lines[place] ? amendedLine(order.lines[place], line, byAdmin) : newLine(order.customer, line),
+        ) ?? order.lines;
+    const warehouseId = !sameGoods && dice.chance(25) ? dice.oneOf(world.warehouseIds) : order.warehouseId;
     const note = dice.oneOf([order.note, order.note, order.note, null, 'Call first']);
 
     const [moving, out, subtotal] = [warehouseId !== order.warehouseId, anythingOut(order), subtotalOf(edited)];
     const standing = out ? shrunk(order.discount, subtotalOf(order.lines), subtotal) : order.discount;
     const asked = dice.chance(30) ? dice.oneOf([0, standing, standing + 1, dice.partOf(subtotal)]) : undefined;
-    const terms = {lines: edited, discount: asked ?? standing, warehouseId, note};
+    const freight = anyTerm(dice, HIGHEST_FREIGHT, order.freight, Math.max(0, order.freight - 1));
+    const terms = {lines: edited, discount: asked ?? standing, freight: freight ?? order.freight, warehouseId, note};
 
     const riseOf = (line: Line) =>
         line.quantity - (order.lines.find(each => each.product === line.product)?.quantity ?? 0);
@@ -166,6 +194,13 @@ function amend(world: World) {
         const needed = moving ? line.quantity : riseOf(line);
         return needed > 0 && needed > available(warehouseId, line.product);
     });
+    const cheaper =
+        (out && (terms.discount > standing || terms.freight < order.freight)) ||
+        order.lines.some((was, place) => {
+            const {quantity, off, free} = edited[place]!;
+            return was.sent > 0 && (off > was.off || free > mostFree(was, quantity));
+        });
+    const corrects = byAdmin && !order.cancelled && !moving && edited.every(line => riseOf(line) === 0);
     const rise = totalOf(terms) - totalOf(order);
     const credit = creditAnswer(world, order.customer, rise);
 
@@ -176,15 +211,14 @@ function amend(world: World) {
             ...credit.fields,
             ...{id: order.id, expectedRevision, warehouseId, note},
             discount: figureIfAny(asked),
-            lines: newLines
-                ? typed.map(line => ({productId: line.product.id, quantity: figure(line.quantity)}))
-                : undefined,
+            freight: figureIfAny(freight),
+            lines: typed?.map(inputOf),
         },
         refusals: unlessStale(stale, {
-            forbidden: !mayChange(by, order) || (out && terms.discount > standing && by.role !== 'admin'),
-            invalid_input: (newLines && typed.length === 0) || terms.discount > subtotal,
+            forbidden: !mayChange(by, order) || (cheaper && !byAdmin),
+            invalid_input: typed?.length === 0 || terms.discount > subtotal || edited.some(isUnsound),
             wrong_state:
-                !isOpen(order) ||
+                !(isOpen(order) || corrects) ||
                 edited.some(line => line.quantity < line.sent) ||
                 (moving && standingDispatches(order).length > 0) ||
                 raised.some(
@@ -199,7 +233,7 @@ function amend(world: World) {
                 return;
             }
             // Dispatches point at the lines, so those that stay must stay the same objects.
-            const kept = edited.filter(line => !newLines || line.quantity > 0 || line.returned > 0);
+            const kept = edited.filter(line => !newLines || !isOpen(order) || line.quantity > 0 || line.returned > 0);
             const lines = kept.map(line => Object.assign(order.lines.find(each => each.id === line.id) ?? line, line));
             Object.assign(order, terms, {lines, revision: order.revision + 1});
             order.overLimit ||= rise > 0 && credit.past;
@@ -234,11 +268,12 @@ function ending(name: 'cancelOrder' | 'closeOrder', from: string, end: (order: O
 export const ORDER_STEPS: StepMakers = {
     book: [18, book],
     amend: [14, amend],
+    correct: [4, world => amend(world, true)],
     cancel: [3, ending('cancelOrder', 'booked', order => (order.cancelled = true))],
     close: [
         3,
         ending('closeOrder', 'partially_dispatched', order =>
-            lowering(order, () => order.lines.forEach(line => (line.quantity = line.sent))),
+            lowering(order, () => order.lines.forEach(line => Object.assign(line, resized(line, line.sent)))),
         ),
     ],
 };

@@ -12,11 +12,18 @@ export interface Product {
     archived: boolean;
 }
 
+export interface PriceList {
+    id: string;
+    name: string;
+    offs: Map<Product, number>;
+}
+
 export interface Customer {
     id: string;
     name: string;
     creditLimit: number | null;
     salesMemberId: string;
+    priceList?: PriceList;
     /** 0 for none. */
     phone: number;
     account: Account;
@@ -33,6 +40,9 @@ export interface Line extends Goods {
     id: string;
     price: number;
     bagWeight: number | null;
+    off: number;
+    free: number;
+    agreed: {quantity: number; free: number};
     sent: number;
     returned: number;
 }
@@ -46,6 +56,7 @@ export interface Order {
     at: number;
     lines: Line[];
     discount: number;
+    freight: number;
     note: string | null;
     revision: number;
     cancelled: boolean;
@@ -89,8 +100,10 @@ export const sumOf = <Item>(items: Item[], valueOf: (item: Item) => number) =>
 const roundedRatio = (a: number, b: number, divisor: number) =>
     Number((2n * BigInt(a) * BigInt(b) + BigInt(divisor)) / (2n * BigInt(divisor)));
 
-export const subtotalOf = (lines: Line[]) => sumOf(lines, line => roundedRatio(line.quantity, line.price, 100));
-export const totalOf = (order: Pick<Order, 'lines' | 'discount'>) => subtotalOf(order.lines) - order.discount;
+export const amountOf = (line: Line) => roundedRatio(line.quantity - line.free, line.price - line.off, 100);
+export const subtotalOf = (lines: Line[]) => sumOf(lines, line => Math.max(0, amountOf(line)));
+export const totalOf = ({lines, discount, freight}: Pick<Order, 'lines' | 'discount' | 'freight'>) =>
+    subtotalOf(lines) - discount + freight;
 export const remainderOf = (line: Line) => line.quantity - line.sent;
 export const anythingOut = (order: Order) => order.lines.some(line => line.sent > 0);
 export const standingDispatches = (order: Order) => order.dispatches.filter(dispatch => !dispatch.undone);
@@ -110,6 +123,19 @@ export const isOpen = (order: Order) => !['cancelled', 'dispatched'].includes(st
 /** The discount once the subtotal has gone from `before` to `after`. */
 export const shrunk = (discount: number, before: number, after: number) =>
     after < before ? roundedRatio(discount, after, before) : discount;
+
+export const inProportion = ({agreed}: Line, quantity: number) =>
+    agreed.free && 100 * roundedRatio(quantity, agreed.free, 100 * agreed.quantity);
+
+/** The line at another quantity, with no free quantity named. */
+export function resized(line: Line, quantity: number): Line {
+    if (quantity >= line.quantity) {
+        return {...line, quantity};
+    }
+    const free = Math.min(inProportion(line, quantity), line.free, quantity);
+    const billed = Math.min(quantity - free, line.quantity - line.free);
+    return {...line, quantity, free: quantity - billed};
+}
 
 /** Runs `lower` on the order's lines, and shrinks the discount in proportion. */
 export function lowering(order: Order, lower: () => void) {

@@ -10,6 +10,7 @@ import {
     figure,
     type Move,
     type Order,
+    type PriceList,
     type Product,
     type Receipt,
     remainderOf,
@@ -74,6 +75,7 @@ export async function newWorld(server: TestServer, dice: Dice) {
     return {
         ...{dice, admin, sales, colleague, manager, warehouseIds, products, customers, orders, dispatches, moves},
         ...{now, onHand, reserved},
+        priceLists: [] as PriceList[],
         receipts: [] as Receipt[],
         available: (warehouseId: string, product: Product) =>
             onHand(warehouseId, product) - reserved(warehouseId, product),
