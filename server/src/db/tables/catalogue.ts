@@ -21,6 +21,7 @@ export interface CatalogueTables {
         reserved: Hundredths;
         incoming: Hundredths;
         incomingOn: string | null;
+        incomingThen: Hundredths;
     };
 }
 

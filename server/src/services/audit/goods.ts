@@ -8,6 +8,18 @@ function ofStock(kept: string, totals: string): string {
         left join (${totals} group by 1, 2) t on t."productId" = s."productId" and t."warehouseId" = s."warehouseId"`;
 }
 
+const RECEIPT_LINES = `receipts r join "receiptLines" l on l."receiptId" = r.id`;
+
+function overPending(total: string, condition = 'true'): string {
+    return `select l."productId", r."warehouseId", ${total} as total from ${RECEIPT_LINES}
+        join "stockLevels" level on level."productId" = l."productId" and level."warehouseId" = r."warehouseId"
+        where r.status = 'pending' and ${condition}`;
+}
+
+function dayAsNumber(day: string): string {
+    return `cast(replace(${day}, '-', '') as bigint)`;
+}
+
 function overLines(each: string): string {
     return `select sum(${each}) from "orderLines" l where l."orderId" = o.id`;
 }
@@ -57,6 +69,45 @@ export const GOODS_COMPARISONS: Comparison[] = [
             `select l."productId", o."warehouseId", sum(l.quantity - l."dispatchedQty") as total
                 from orders o join "orderLines" l on l."orderId" = o.id where ${OPEN}`,
         ),
+    },
+    {
+        figure: 'incoming',
+        source: 'the pending receipts',
+        query: ofStock('s.incoming', overPending('sum(l."expectedQty")')),
+    },
+    {
+        figure: 'the first day of what is incoming',
+        source: 'the pending receipts',
+        query: ofStock(
+            `coalesce(${dayAsNumber('s."incomingOn"')}, 0)`,
+            overPending(dayAsNumber('min(r."expectedOn")')),
+        ),
+        whole: true,
+    },
+    {
+        figure: 'what is incoming on the first day',
+        source: 'the pending receipts',
+        query: ofStock('s."incomingThen"', overPending('sum(l."expectedQty")', 'r."expectedOn" = level."incomingOn"')),
+    },
+    {
+        figure: 'the stock moved',
+        source: 'its lines',
+        // What was sent leaves the sender and no other warehouse, and all of it goes back if it is rejected.
+        query: `select e.id, ${named(`'transfer of ' || p.name || ' at ' || w.name`)},
+            sum(moved) as kept, sum(documented) as derived from (
+                select "refId" as id, "productId", "warehouseId", quantity as moved, 0 as documented
+                from "stockMovements" where type = 'adjustment' and "refId" in (select id from receipts)
+                union all select r.id, l."productId", r."fromWarehouseId", 0, -l."expectedQty"
+                from ${RECEIPT_LINES} where r."fromWarehouseId" is not null and r.status <> 'rejected'
+            ) e join products p on p.id = e."productId" join warehouses w on w.id = e."warehouseId"
+            group by e.id, p.id, w.id`,
+    },
+    {
+        figure: 'the quantity received beyond what was sent',
+        source: 'its lines',
+        query: `select r.id, ${named(`'transfer from ' || r.supplier`)},
+            l."receivedQty" - l."expectedQty" as kept, 0 as derived
+            from ${RECEIPT_LINES} where r."fromWarehouseId" is not null and l."receivedQty" > l."expectedQty"`,
     },
     {
         figure: "a line's dispatched quantity",
@@ -114,7 +165,7 @@ export const GOODS_COMPARISONS: Comparison[] = [
         query: movedBy(
             'receipt',
             `select r.id, l."productId", 0, coalesce(l."receivedQty", 0)
-                from receipts r join "receiptLines" l on l."receiptId" = r.id where r.status = 'confirmed'`,
+                from ${RECEIPT_LINES} where r.status = 'confirmed'`,
         ),
     },
     {

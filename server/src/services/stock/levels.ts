@@ -142,9 +142,10 @@ export async function shiftStock<Line>(
             warehouseId,
             onHand,
             reserved,
-            // Only a new level takes these two.
+            // Only a new level takes these.
             incoming: 0n,
             incomingOn: null,
+            incomingThen: 0n,
         };
         const quantity = toHundredths(move);
         level.onHand += quantity;

@@ -34,14 +34,7 @@ function selectLevels({db, company}: Call, scope: Scope): Levels {
             join.onRef('productId', '=', 'products.id').onRef('warehouseId', '=', 'warehouses.id'),
         )
         .selectAll('products')
-        .select([
-            'warehouses.id as warehouseId',
-            'onHand',
-            'reserved',
-            'incoming',
-            'incomingOn',
-            sql.ref('incomingThen').as('incomingThen'),
-        ])
+        .select(['warehouses.id as warehouseId', 'onHand', 'reserved', 'incoming', 'incomingOn', 'incomingThen'])
         .where('products.companyId', '=', company.id);
     const scoped =
         scope.column === 'warehouseId'
