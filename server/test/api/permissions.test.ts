@@ -108,14 +108,44 @@ test('every route that the server has is in the table', () => {
     assert.deepEqual(served.sort(), [...Object.keys(EXPECTED), ...BEFORE_SIGN_IN, 'getHealth'].sort());
 });
 
-for (const [name, statuses] of Object.entries(EXPECTED) as [MemberEndpoint, number[]][]) {
-    test(`${name} answers each caller as the table says`, async () => {
+/** From the warehouse of `neighbour` to that of `manager`. */
+async function transfer() {
+    const [feed, fromWarehouseId] = [await co.addProduct(0), callers.neighbour.member.warehouseId];
+    await accepted(co.receive([[feed, 5]], {warehouseId: fromWarehouseId}));
+    return {warehouseId: co.warehouseId, fromWarehouseId, lines: [{productId: feed.id, expectedQty: 5}]};
+}
+
+async function decisionOnTransfer() {
+    const {id, lines} = await co.admin.run('expectReceipt', await transfer());
+    return {id, reason: 'Damp', lines: [{receiptLineId: lines[0]?.id, receivedQty: 4}]};
+}
+
+const collecting = (name: MemberEndpoint) => async () => ({
+    ...(await ourInputs[name]()),
+    collected: true,
+    vehicleNo: undefined,
+});
+
+type Case = [name: MemberEndpoint, variant: string, inputOf: () => Promise<Record<string, unknown>>];
+
+const CASES: Case[] = [
+    ...(Object.keys(EXPECTED) as MemberEndpoint[]).map((name): Case => [name, '', ourInputs[name]]),
+    ['expectReceipt', ' of a transfer', transfer],
+    ['getReceipt', ' of a transfer', async () => ({id: (await decisionOnTransfer()).id})],
+    ['confirmReceipt', ' of a transfer', decisionOnTransfer],
+    ['rejectReceipt', ' of a transfer', decisionOnTransfer],
+    ['dispatchOrder', ' of collected goods', collecting('dispatchOrder')],
+    ['createLoad', ' of collected goods', collecting('createLoad')],
+];
+
+for (const [name, variant, inputOf] of CASES) {
+    test(`${name}${variant} answers each caller as the table says`, async () => {
         const seen = [];
         for (const column of COLUMNS) {
-            seen.push((await callers[column].send(name, await ourInputs[name]())).status);
+            seen.push((await callers[column].send(name, await inputOf())).status);
         }
-        assert.deepEqual(seen, statuses);
-        const input = await ourInputs[name]();
+        assert.deepEqual(seen, EXPECTED[name]);
+        const input = await inputOf();
         await refused(deactivated.send(name, input), 'member_inactive');
         await refused(server.guest.send(name, input), 'unauthenticated');
         await refused(clientOf(server.app, `${co.admin.accessToken}x`).send(name, input), 'unauthenticated');

@@ -8,6 +8,7 @@ export interface Effect {
     creates?: '/orders' | '/dispatches' | '/payments';
     onHand?: number;
     reserved?: number;
+    incoming?: number;
     owed?: number;
     credit?: number;
     customers?: number;
@@ -61,7 +62,7 @@ function* goods(shop: Shop, customerId: string) {
     yield post('/payments', {orderId: second.id, amount: 250, method: 'cash'}, {creates: '/payments', owed: -250});
     yield post(`/orders/${second.id}/cancel`, {reason}, {reserved: -12, owed: -1200, credit: 250, revisions: 1});
 
-    const oneMore = {...vehicle, orderId: first.id, lines: ofEachLine(first, {quantity: 1})};
+    const oneMore = {collected: true, orderId: first.id, lines: ofEachLine(first, {quantity: 1})};
     yield post('/dispatches', oneMore, {creates: '/dispatches', onHand: -3, reserved: -3, revisions: 1});
     const back = {reason, lines: ofEachLine(first, {quantity: 2, damagedQty: 1})};
     yield post(`/orders/${first.id}/return`, back, {onHand: 3, owed: -600, revisions: 1});
@@ -82,9 +83,9 @@ function* office({warehouseId, productIds, adminId}: Shop, clerkId: string) {
     const delivery = {warehouseId, supplier: 'Mill', reference: 'R-2'};
     const ofEach = (fields: object) => productIds.map(productId => ({productId, ...fields}));
     yield post('/receipts/unplanned', {...delivery, lines: ofEach({receivedQty: 5})}, {onHand: 15});
-    const receipt = yield post('/receipts', {...delivery, lines: ofEach({expectedQty: 8})});
+    const receipt = yield post('/receipts', {...delivery, lines: ofEach({expectedQty: 8})}, {incoming: 24});
     const counted = receipt.lines.map(line => ({receiptLineId: line.id, receivedQty: 7}));
-    yield post(`/receipts/${receipt.id}/confirm`, {lines: counted}, {onHand: 21});
+    yield post(`/receipts/${receipt.id}/confirm`, {lines: counted}, {onHand: 21, incoming: -24});
     yield post('/stock/adjustments', {warehouseId, productId: productIds[0], quantity: -2, reason}, {onHand: -2});
 
     const name = randomUUID();
@@ -100,11 +101,23 @@ function* office({warehouseId, productIds, adminId}: Shop, clerkId: string) {
     yield patch('/company', {name});
 }
 
+/** One transfer arrives short, and another is rejected. */
+function* transfers({warehouseId, depotId, productIds}: Shop) {
+    const lines = productIds.map(productId => ({productId, expectedQty: 3}));
+    const send = () =>
+        post('/receipts', {warehouseId: depotId, fromWarehouseId: warehouseId, lines}, {onHand: -9, incoming: 9});
+    const [short, refused] = [yield send(), yield send()];
+    const counted = short.lines.map(line => ({receiptLineId: line.id, receivedQty: 2}));
+    yield post(`/receipts/${short.id}/confirm`, {lines: counted}, {onHand: 6, incoming: -9});
+    yield post(`/receipts/${refused.id}/reject`, {reason}, {onHand: 9, incoming: -9});
+}
+
 /** One customer's story, with every kind of write that trade makes. */
 export function* roundOfTrade(shop: Shop, clerkId: string) {
     const fields = {name: 'Round Dairy', openingBalance: 500, salesMemberId: clerkId};
     const {id} = yield post('/customers', fields, {customers: 1, owed: 500});
     yield* goods(shop, id);
+    yield* transfers(shop);
     yield* money(id);
     yield* office(shop, clerkId);
 }

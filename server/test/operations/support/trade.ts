@@ -17,6 +17,7 @@ export async function openShop(server: Address) {
     const {accessToken, refreshToken, member} = await clientOf(server).post('/companies', companyFields());
     const admin = clientOf(server, accessToken);
     const [{id: warehouseId}] = await admin.list('/warehouses');
+    const depot = await admin.post('/warehouses', {name: 'Depot'});
     const dealer = await admin.post('/customers', {name: 'Test Dairy', phone: '00000 00001', locality: 'Testpur'});
     const productIds: string[] = [];
     for (const sku of ['A', 'B', 'C']) {
@@ -28,6 +29,7 @@ export async function openShop(server: Address) {
     let clerkId: Promise<string> | undefined;
     return {
         warehouseId: warehouseId as string,
+        depotId: depot.id as string,
         productIds,
         adminId: member.id as string,
         /** A Sales Executive, hired when first asked for. */
@@ -148,6 +150,7 @@ export class Ledger {
         const found: Required<Omit<Effect, 'creates'>> = {
             onHand: sum(stock.map(row => row.onHand)) - 3 * OPENING_STOCK,
             reserved: sum(stock.map(row => row.reserved)),
+            incoming: sum(stock.map(row => row.incoming)),
             owed: sum(customers.map(customer => customer.outstanding - customer.credit)),
             credit: sum(customers.map(customer => customer.credit)),
             customers: customers.length - 1,
