@@ -94,11 +94,15 @@ export function loweredLine(line: OrderLine, quantity: Figure): OrderLine {
     return priced({...line, quantity, freeQty: least(greatest(agreedFree(line, quantity), fewest), most)});
 }
 
-/** The free quantity to go with a billed one that is typed: `loweredLine`, read from the other end. */
+/** The free quantity to go with a billed one that is typed. Both 60 and 61 of 100 + 10 bill 55, and it takes the fewer. */
 export function freeBeside(line: OrderLine, billed: Figure): Figure {
-    const {agreed = {quantity: ONE, freeQty: ZERO}, freeQty} = line;
-    const falls = exceeds(billedQuantity(line), billed) && isPositive(billedQuantity(agreed));
-    return falls ? least(wholeShare(billed, agreed.freeQty, billedQuantity(agreed)), freeQty) : freeQty;
+    const {agreed, freeQty, dispatchedQty} = line;
+    if (!agreed || !exceeds(billedQuantity(line), billed) || !isPositive(billedQuantity(agreed))) {
+        return freeQty;
+    }
+    const nearest = least(wholeShare(billed, agreed.freeQty, billedQuantity(agreed)), freeQty);
+    const fewer = loweredLine(line, greatest(add(billed, subtract(nearest, ONE)), dispatchedQty));
+    return billedQuantity(fewer) === billed ? fewer.freeQty : nearest;
 }
 
 function totalsOf(subtotal: Figure, discount: Figure, freight: Figure): Totals {

@@ -114,3 +114,17 @@ test('bags taken off one at a time end where one lowering would', () => {
     };
     fc.assert(fc.property(fc.nat(40), fc.nat(12), holds), RUNS);
 });
+
+test('a billed quantity that is typed gets the fewest free bags that a lowering would leave', () => {
+    const beside = (line, billed) => Number(domain.freeBeside(line, figure(billed)));
+    assert.deepEqual(
+        [200, 56, 55, 5, 0].map(billed => beside(lineOf(110, 10), billed)),
+        [10, 6, 5, 0, 0],
+    );
+    assert.equal(beside(lineOf(110, 10, {out: 61}), 55), 6);
+    const holds = (billed, free, kept) => {
+        const [line, typed] = [lineOf(billed + free, free), partOf(billed, kept)];
+        assert.equal(freeAt(line, typed + beside(line, typed)), beside(line, typed));
+    };
+    fc.assert(fc.property(fc.nat(40), fc.nat(12), part, holds), RUNS);
+});
