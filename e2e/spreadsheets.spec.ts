@@ -1,21 +1,10 @@
-import {readFileSync} from 'node:fs';
 import {readXlsx} from 'hucre/xlsx';
 import {scratch, serve} from '../server/test/operations/support/command';
 import {newEmail} from './support/company';
 import {expect, test} from './support/fixtures';
 import {expectToFit, NARROW} from './support/layout';
 import type {Phone} from './support/phone';
-import {addDairyPellet, createCompany, dispatchBags, pay} from './support/steps';
-
-async function download(phone: Phone, label: string): Promise<Buffer> {
-    const started = new Promise<string>(resolve => {
-        const listen = page => page.on('download', file => resolve(file.path()));
-        listen(phone.page);
-        phone.page.context().on('page', listen);
-    });
-    await phone.tap(label);
-    return readFileSync(await started);
-}
+import {addDairyPellet, createCompany, dispatchBags, download, pay} from './support/steps';
 
 async function chooseFile(phone: Phone, name: string, buffer: Buffer): Promise<void> {
     const chooser = phone.page.waitForEvent('filechooser');

@@ -1,3 +1,4 @@
+import {readFileSync} from 'node:fs';
 import type {Locator} from '@playwright/test';
 import {PASSWORD} from './company';
 import type {Phone} from './phone';
@@ -91,6 +92,16 @@ export async function pay(phone: Phone, amount?: string): Promise<void> {
 export async function addCustomer(phone: Phone, name: string): Promise<void> {
     await phone.tap('Add customer');
     await phone.fill({Name: name, Phone: '00000 54321', 'Village or town': 'Hilltown'});
+}
+
+export async function download(phone: Phone, label: string): Promise<Buffer> {
+    const started = new Promise<string>(resolve => {
+        const listen = page => page.on('download', file => resolve(file.path()));
+        listen(phone.page);
+        phone.page.context().on('page', listen);
+    });
+    await phone.tap(label);
+    return readFileSync(await started);
 }
 
 /** The number of taps that `steps` take. */

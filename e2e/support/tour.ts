@@ -1,6 +1,7 @@
 import type {Role} from '@feed-erp/domain';
 import type {Locator} from '@playwright/test';
 import type {Phone} from './phone';
+import {EXTRAS} from './steps';
 
 /** Called on each screen of the tour. */
 type Look = (screen: string) => Promise<void>;
@@ -46,6 +47,12 @@ const booking: Leg = async (phone, look) => {
     await phone.tap(phone.row('Dairy Pellet 20%'));
     await phone.fill({'Quantity of Dairy Pellet 20%': '40'});
     await look('new-order');
+    await phone.tap(/^Price of Dairy Pellet/);
+    await phone.fill({'Rate for Dairy Pellet 20%': '1000', 'Free bags of Dairy Pellet 20%': '4'});
+    await look('line-terms');
+    await phone.tap(EXTRAS);
+    await phone.fill({'Freight (₹)': '800'});
+    await look('order-extras');
     await phone.tap('Add product');
     await look('product-picker');
     await phone.tap(phone.question().getByRole('button', {name: /^Layer Mash/}));
@@ -145,6 +152,10 @@ const dashboard: Leg = async (phone, look) => {
     await phone.choose('Partially Dispatched');
     await phone.tap(phone.button(/Partially Dispatched/).first());
     await peek(phone, look, 'Close remainder', 'close-remainder');
+    await phone.tap('Back');
+    await phone.choose('Dispatched');
+    await phone.tap(phone.button(/, Dispatched/).first());
+    await peek(phone, look, 'Correct the bill', 'correct-bill');
     await phone.open('Dashboard');
 };
 
@@ -183,6 +194,14 @@ const office: Leg = async (phone, look) => {
     await phone.open('Catalogue');
     await look('catalogue');
     await peek(phone, look, phone.row('Calf Starter'), 'product-form');
+    await phone.tap('Price lists');
+    await phone.tap('Add price list');
+    await phone.tap(phone.row('Calf Starter'));
+    await phone.fill({Name: 'Far villages', 'Amount off for Calf Starter': '30'});
+    await look('price-list');
+    await phone.tap('Save price list');
+    await phone.row('Far villages').waitFor();
+    await look('price-lists');
     await phone.open('Team');
     await look('team');
     await peek(phone, look, 'Invite', 'invite-form');

@@ -15,6 +15,7 @@ const bodyOf = async reply => (await reply).body;
 const customer = by => company.addCustomer({name: named('Dairy'), phone: ''}, by);
 const order = () => bookedOrder([starter, 4]);
 const product = () => company.addProduct(0, {name: named('Bran')});
+const priceList = () => company.admin.run('createPriceList', {name: named('Dealers'), lines: []});
 const receipt = () => bodyOf(company.expect([[starter, 5]]));
 const member = async () => (await company.hire('sales')).member;
 const advance = async () =>
@@ -154,6 +155,21 @@ export const EVERY_WRITE = {
         formless: true,
         screen: async () => ['ProductForm', {product: await product()}],
         send: ['Delete product', 'Delete product'],
+    },
+    createPriceList: {
+        screen: () => ['PriceListForm'],
+        type: () => ({Name: named('Farms')}),
+        send: ['Save price list'],
+    },
+    changePriceList: {
+        screen: async () => ['PriceListForm', {id: (await priceList()).id}],
+        type: () => ({Name: named('Farms')}),
+        send: ['Save price list'],
+    },
+    deletePriceList: {
+        formless: true,
+        screen: async () => ['PriceListForm', {id: (await priceList()).id}],
+        send: ['Delete price list', 'Delete price list'],
     },
     importCustomers: 'A file is too large to store, and one that is imported twice adds nothing.',
     importProducts: 'As for customers.',

@@ -68,11 +68,13 @@ export function FieldFrame({label, hint, error, children}: FrameProps & {childre
 
 interface InputProps
     extends FrameProps, Pick<TextInputProps, 'autoFocus' | 'editable' | 'maxLength' | 'onSubmitEditing'> {
+    /** For a screen reader, where several fields have the same label. */
+    spoken?: string;
     keypad?: keyof typeof KEYPADS;
 }
 
 export function TextBox(props: InputProps & {value: string; onChange(text: string): void}): ReactElement {
-    const {label, hint, error, keypad = 'words', onChange, ...rest} = props;
+    const {label, spoken = label, hint, error, keypad = 'words', onChange, ...rest} = props;
     const styles = useStyles();
     const [revealed, setRevealed] = useState(false);
     const selectOnFocus = useSelectOnFocus(props.value);
@@ -86,7 +88,7 @@ export function TextBox(props: InputProps & {value: string; onChange(text: strin
                     {...(keypad === 'number' && selectOnFocus)}
                     {...rest}
                     mode="outlined"
-                    aria-label={label}
+                    aria-label={spoken}
                     error={!!error}
                     secureTextEntry={secret && !revealed}
                     onChangeText={onChange}

@@ -28,6 +28,8 @@ export interface QuantityBoxProps {
     detail?: ReactNode;
     /** As typed. */
     value: string;
+    /** What comes on top of the figure, such as "+ 1 free". */
+    bonus?: string;
     error?: string;
     autoFocus?: boolean;
     onChange(text: string): void;
@@ -51,7 +53,7 @@ const LETS_SWIPES_THROUGH = Platform.select<TextInputProps>({
 
 /** One line of a document, with the quantity being decided in huge figures. */
 export function QuantityBox(props: QuantityBoxProps): ReactElement {
-    const {productName, unit, detail, value, error, autoFocus, onChange, onRemove, children} = props;
+    const {productName, unit, detail, value, bonus, error, autoFocus, onChange, onRemove, children} = props;
     const {spokenName = productName} = props;
     const styles = useStyles();
 
@@ -101,6 +103,7 @@ export function QuantityBox(props: QuantityBoxProps): ReactElement {
                     />
                     <Text kind="note" color="muted" style={styles.unit}>
                         {unitName(unit, quantity)}
+                        {!!bonus && <Text kind="strong" color="good">{` ${bonus}`}</Text>}
                     </Text>
                 </View>
                 <IconButton

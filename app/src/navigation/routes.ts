@@ -33,6 +33,7 @@ export type StackRoutes = {
 
     Profile: undefined;
     Catalogue: undefined;
+    PriceLists: undefined;
     Team: undefined;
     Member: {id: string};
     Invite: {invite: ListedInvite};
@@ -42,8 +43,8 @@ export type StackRoutes = {
 /** Forms, which open over the tabs. */
 export type ModalRoutes = {
     NewOrder: {customer: DirectoryEntry} | undefined;
-    /** `productId` is the line to start typing in. */
-    ChangeOrder: {id: string; productId?: string};
+    /** `productId` is the line to start typing in. `billOnly` corrects the bill of a dispatched order. */
+    ChangeOrder: {id: string; productId?: string; billOnly?: boolean};
     CancelOrder: {id: string};
     CloseOrder: {id: string};
 
@@ -66,6 +67,7 @@ export type ModalRoutes = {
     ChangePassword: undefined;
     RenameCompany: undefined;
     ProductForm: {product: Product} | undefined;
+    PriceListForm: {id: string} | undefined;
     NewInvite: undefined;
     EditMember: {member: Member};
     WarehouseForm: {warehouse: Warehouse} | undefined;

@@ -42,8 +42,8 @@ const PART_PREFIX = `${PREFIX}|`;
 const PARTS = [...'0123456789abcdef'];
 
 export function toDirectoryCustomer(customer: Customer): DirectoryCustomer {
-    const {id, name, phone, locality, creditLimit} = customer;
-    return {id, name, phone, locality, creditLimit, owed: amountOwed(customer)};
+    const {id, name, phone, locality, creditLimit, priceListId} = customer;
+    return {id, name, phone, locality, creditLimit, priceListId, owed: amountOwed(customer)};
 }
 
 /** For a member whose new role may not read customers. */

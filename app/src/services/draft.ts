@@ -3,6 +3,7 @@ import {createStore, type StoreApi} from 'zustand';
 import {createJSONStorage, persist} from 'zustand/middleware';
 import {watchOtherTabs} from '../device/otherTabs';
 import type {StorageArea} from './memberStorage';
+import type {ListedDiscount} from './priceLists';
 import type {WriteRequest} from './storedWrites';
 
 /** The price, unit and bag weight are those that the user has seen. */
@@ -12,8 +13,14 @@ export interface DraftLine {
     unit: Unit;
     bagWeightKg: Figure | null;
     unitPrice: Figure;
-    /** As typed. */
+    /** From the customer's price list, or as booked. It holds unless a `rate` is typed. */
+    unitDiscount?: Figure;
+    /** What a booked line has free, unless `free` is typed. */
+    freeQty?: Figure;
+    /** What is billed, as typed. The free quantity comes on top. */
     quantity: string;
+    rate?: string;
+    free?: string;
 }
 
 /** An order as it stands in the form. */
@@ -24,6 +31,7 @@ export interface Draft {
     lines: DraftLine[];
     /** As typed. */
     discount: string;
+    freight?: string;
     note: string;
     deliverOn: string | null;
 }
@@ -67,14 +75,24 @@ export function saveDraft(store: DraftStore, draft: Draft): void {
     });
 }
 
-/** Gives a draft to another customer, unless that would overwrite one of theirs. */
-export function moveDraft(store: DraftStore, fromId: string | undefined, to: DirectoryEntry): void {
+/** Gives a draft to another customer at their rates, unless that would overwrite one of theirs. */
+export function moveDraft(
+    store: DraftStore,
+    fromId: string | undefined,
+    to: DirectoryEntry,
+    listed: ListedDiscount,
+): void {
+    const reprice = (line: DraftLine): DraftLine => ({...line, unitDiscount: listed(line.productId, line.unitPrice)});
     store.setState(state => {
         const [moved, theirs] = [findDraft(state, fromId), findDraft(state, to.id)];
         const others = state.drafts.filter(each => each !== theirs);
         return theirs && isStarted(theirs)
             ? state
-            : {drafts: others.map(each => (each === moved ? {...each, customer: to} : each))};
+            : {
+                  drafts: others.map(each =>
+                      each === moved ? {...each, customer: to, lines: each.lines.map(reprice)} : each,
+                  ),
+              };
     });
 }
 

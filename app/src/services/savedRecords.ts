@@ -10,6 +10,8 @@ const LISTS: Partial<Record<WriteName, ReadName>> = {
     createWarehouse: 'listWarehouses',
     createProduct: 'listProducts',
     deleteProduct: 'listProducts',
+    createPriceList: 'listPriceListSummaries',
+    deletePriceList: 'listPriceListSummaries',
     adjustStock: 'listMovements',
     expectReceipt: 'listReceipts',
     receiveUnplanned: 'listReceipts',

@@ -12,6 +12,7 @@ import {type DraftStore, openDraft, removeBookedDraft} from './draft';
 import {type OpenOrders, restoreOpenOrders} from './openOrders';
 import {sparingHistory} from './orderHistory';
 import {openPendingWrites, type PendingWrites} from './pendingWrites';
+import {openPriceLists, PRICE_LISTS_KEY, type PriceLists} from './priceLists';
 import {openReadCache} from './readCache';
 import {createRefresher} from './refresher';
 import {showSaved} from './savedRecords';
@@ -23,6 +24,7 @@ export interface Workspace {
     writes: PendingWrites;
     draft: DraftStore;
     directory: Directory;
+    priceLists: PriceLists;
     openOrders: OpenOrders;
     connection: Connection['state'];
     /** A line that shows briefly on whichever screen is in front. It is `done` if it tells of something saved. */
@@ -55,7 +57,7 @@ export async function openWorkspace({session, storage}: Omit<SignedIn, 'profile'
     };
 
     if (!can(session.current().member, 'customer.read')) {
-        await eraseDirectory(storage.cache);
+        await Promise.all([eraseDirectory(storage.cache), storage.cache.removeItem(PRICE_LISTS_KEY)]);
     }
 
     const toast: Workspace['toast'] = createStore(() => ({}));
@@ -137,6 +139,7 @@ export async function openWorkspace({session, storage}: Omit<SignedIn, 'profile'
         writes,
         draft,
         directory,
+        priceLists: openPriceLists(storage.cache, call),
         openOrders,
         refetch,
         connection: connection.state,

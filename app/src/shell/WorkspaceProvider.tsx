@@ -2,7 +2,8 @@ import {QueryClientProvider} from '@tanstack/react-query';
 import {type ReactElement, type ReactNode, useEffect, useMemo, useRef, useState} from 'react';
 import {useFormats} from '../hooks/useFormats';
 import {useOpenOrders} from '../hooks/useOpenOrders';
-import {WorkspaceContext} from '../hooks/useWorkspace';
+import {usePriceLists} from '../hooks/usePriceLists';
+import {useWorkspace, WorkspaceContext} from '../hooks/useWorkspace';
 import {StartScreen} from '../screens/account/StartScreen';
 import type {SignedIn} from '../services/account';
 import {messageOf} from '../services/api';
@@ -17,6 +18,17 @@ interface Props {
 /** Keeps the copy current behind every screen, so that it is there when the signal goes. */
 function KeepOpenOrders(): null {
     useOpenOrders();
+    return null;
+}
+
+function KeepPriceLists(): null {
+    const {priceLists} = useWorkspace();
+    const {data, asOf} = usePriceLists();
+    useEffect(() => {
+        if (data) {
+            void priceLists.keep(data);
+        }
+    }, [priceLists, data, asOf]);
     return null;
 }
 
@@ -55,6 +67,7 @@ export function WorkspaceProvider({signedIn: {session, storage, profile}, scope,
         <QueryClientProvider client={value.reads}>
             <WorkspaceContext.Provider value={value}>
                 <KeepOpenOrders />
+                <KeepPriceLists />
                 {children}
             </WorkspaceContext.Provider>
         </QueryClientProvider>

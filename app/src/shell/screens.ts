@@ -9,6 +9,8 @@ import {SignInScreen} from '../screens/account/SignInScreen';
 import {ChangeOrderScreen} from '../screens/booking/ChangeOrderScreen';
 import {NewOrderScreen} from '../screens/booking/NewOrderScreen';
 import {CatalogueScreen} from '../screens/catalogue/CatalogueScreen';
+import {PriceListFormScreen} from '../screens/catalogue/PriceListFormScreen';
+import {PriceListsScreen} from '../screens/catalogue/PriceListsScreen';
 import {ProductFormScreen} from '../screens/catalogue/ProductFormScreen';
 import {CustomerScreen} from '../screens/customers/CustomerScreen';
 import {CustomersScreen} from '../screens/customers/CustomersScreen';
@@ -82,6 +84,7 @@ export const STACK_SCREENS: Screens<StackRoutes> = {
 
     Profile: () => ProfileScreen,
     Catalogue: () => CatalogueScreen,
+    PriceLists: () => PriceListsScreen,
     Team: () => TeamScreen,
     Member: () => MemberScreen,
     Invite: () => InviteScreen,
@@ -113,6 +116,7 @@ export const MODAL_SCREENS: Screens<ModalRoutes> = {
     ChangePassword: () => ChangePasswordScreen,
     RenameCompany: () => RenameCompanyScreen,
     ProductForm: () => ProductFormScreen,
+    PriceListForm: () => PriceListFormScreen,
     NewInvite: () => NewInviteScreen,
     EditMember: () => EditMemberScreen,
     WarehouseForm: () => WarehouseFormScreen,

@@ -9,6 +9,7 @@ import {isStarted} from '../../services/draft';
 import {countLine, describeTotal} from '../drafts/pricing';
 import {BookingCustomer} from './BookingCustomer';
 import {BookingLines} from './BookingLines';
+import {DispatchedLines} from './DispatchedLines';
 import {OrderExtras} from './OrderExtras';
 import type {OrderForm} from './useOrderForm';
 
@@ -22,6 +23,8 @@ interface Props {
     notice?: ReactNode;
     /** The product whose quantity is ready for typing over. */
     focusedId?: string;
+    /** The goods have all gone, so the quantities and the day stay as they are. */
+    billOnly?: boolean;
     onChooseCustomer?(customer: DirectoryEntry): void;
 }
 
@@ -44,7 +47,7 @@ function Warehouses({form: {offer, mayMove, change}}: {form: OrderForm}): ReactE
 
 /** The one form of an order, for booking it and for changing it. */
 export function BookingForm(props: Props): ReactElement {
-    const {form, title, submitLabel, disabled, actions, notice, focusedId, onChooseCustomer} = props;
+    const {form, title, submitLabel, disabled, actions, notice, focusedId, billOnly, onChooseCustomer} = props;
     const {draft, offer, totals, errorAt} = form;
     const {formats} = useWorkspace();
     const weight = totalWeight(draft.lines.map(countLine));
@@ -62,8 +65,8 @@ export function BookingForm(props: Props): ReactElement {
             <Fault text={offer.customerDeleted ? errorAt('customerId') : undefined} />
             <Warehouses form={form} />
             <Fault text={offer.warehouseDeactivated ? errorAt('warehouseId') : undefined} />
-            <BookingLines form={form} focusedId={focusedId} />
-            {isStarted(draft) && <OrderExtras form={form} />}
+            {billOnly ? <DispatchedLines form={form} /> : <BookingLines form={form} focusedId={focusedId} />}
+            {(!!form.order || isStarted(draft)) && <OrderExtras form={form} billOnly={billOnly} />}
             {draft.lines.length > 0 && (
                 <Block>
                     <Facts

@@ -3,18 +3,16 @@ import {
     atLeastZero,
     bookedLineOf,
     exceeds,
-    formatForTyping,
     isPositive,
-    lineTotal,
     productNote,
     quantityHeld,
+    rateOf,
     readTypedNumber,
     weightOf,
     ZERO,
 } from '@feed-erp/domain';
 import type {ReactElement} from 'react';
 import {Button} from '../../components/Button';
-import {Spread} from '../../components/Layout';
 import {Notice} from '../../components/Notice';
 import {Text} from '../../components/Text';
 import {QuantityBox} from '../../containers/QuantityBox';
@@ -22,8 +20,10 @@ import {useWorkspace} from '../../hooks/useWorkspace';
 import type {DraftLine} from '../../services/draft';
 import {dotted} from '../../utils/formats';
 import {incomingTag} from '../../utils/incoming';
-import {countLine} from '../drafts/pricing';
+import {describeBilled, describeFree} from '../../utils/terms';
+import {countLine, cutTo, hasTypedRate, lineFor} from '../drafts/pricing';
 import {faultOfLine} from './faults';
+import {LineTerms} from './LineTerms';
 import {OtherWarehouses} from './OtherWarehouses';
 import type {OrderForm} from './useOrderForm';
 
@@ -42,9 +42,13 @@ export function BookingLine({form, line, error, autoFocus, onChange, onRemove}: 
     const {offer, order} = form;
     const product = offer.productOf(line.productId);
     const booked = bookedLineOf(order, line.productId);
-    const note = productNote({sku: product?.sku, bagWeightKg: line.bagWeightKg});
     const counted = countLine(line);
     const weight = line.unit === 'bag' ? weightOf(counted) : null;
+    const note = dotted(
+        productNote({sku: product?.sku, bagWeightKg: line.bagWeightKg}),
+        weight && isPositive(weight) && `${measure(weight, 'kg')} in all`,
+    );
+    const was = booked && booked.quantity !== counted.quantity && `was ${describeBilled(booked, workspace.formats)}`;
     const unreadable = line.quantity.trim() ? readTypedNumber(line.quantity).fault : undefined;
     const goneOut = booked && isPositive(booked.dispatchedQty) && `${quantity(booked.dispatchedQty)} dispatched`;
 
@@ -56,6 +60,8 @@ export function BookingLine({form, line, error, autoFocus, onChange, onRemove}: 
     const ceiling = free && add(reserved, atLeastZero(free));
     const stock = free && `${quantity(atLeastZero(free))} ${isPositive(reserved) ? 'more ' : ''}available`;
     const short = ceiling !== undefined && (exceeds(counted.quantity, ceiling) || !isPositive(ceiling));
+    const rateToday =
+        !held && !fault && !booked && !hasTypedRate(line) && product && rateOf(lineFor(product, offer.listed));
     const coming = short && incomingTag(offer.stockOf(line.productId), workspace.formats);
 
     return (
@@ -65,12 +71,11 @@ export function BookingLine({form, line, error, autoFocus, onChange, onRemove}: 
             detail={
                 <>
                     {note && `${note}\n`}
-                    <Text kind="label">
-                        {dotted(`${money(line.unitPrice)} a ${line.unit}`, goneOut, !short && stock)}
-                    </Text>
+                    <Text kind="label">{dotted(was, goneOut, !short && stock)}</Text>
                 </>
             }
             value={line.quantity}
+            bonus={describeFree(counted, workspace.formats)}
             error={error ?? unreadable}
             autoFocus={autoFocus}
             onChange={typed => onChange({...line, quantity: typed})}
@@ -95,7 +100,7 @@ export function BookingLine({form, line, error, autoFocus, onChange, onRemove}: 
                                 label={`Take ${quantity(ceiling)}`}
                                 spoken={`Take ${quantity(ceiling)} of ${line.productName}`}
                                 look="outlined"
-                                onPress={() => onChange({...line, quantity: formatForTyping(ceiling)})}
+                                onPress={() => onChange(cutTo(line, ceiling, booked))}
                             />
                         )}
                     </Notice>
@@ -103,21 +108,13 @@ export function BookingLine({form, line, error, autoFocus, onChange, onRemove}: 
                     <OtherWarehouses form={form} line={line} ceiling={ceiling} />
                 </>
             )}
-            {!held && !fault && !booked && product && product.price !== line.unitPrice && (
+            {!!rateToday && rateToday !== rateOf(counted) && (
                 <Notice
                     tone="attention"
-                    text={`The price is now ${money(product.price)}. You will be asked to confirm the new total.`}
+                    text={`The price is now ${money(rateToday)}. You will be asked to confirm the new total.`}
                 />
             )}
-            <Spread>
-                <Text color="muted">
-                    {dotted(
-                        weight && isPositive(weight) && measure(weight, 'kg'),
-                        booked && booked.quantity !== counted.quantity && `was ${measure(booked.quantity, line.unit)}`,
-                    )}
-                </Text>
-                <Text kind="strong">{money(lineTotal(counted))}</Text>
-            </Spread>
+            <LineTerms form={form} line={line} onChange={onChange} />
         </QuantityBox>
     );
 }

@@ -1,9 +1,10 @@
-import {atLeastZero, bookedLineOf, isPositive, type Product, productNote} from '@feed-erp/domain';
+import {atLeastZero, bookedLineOf, isPositive, type Product, productNote, rateOf} from '@feed-erp/domain';
 import {type ReactElement, useState} from 'react';
 import {Button} from '../../components/Button';
 import {Block, SectionHeader} from '../../components/Layout';
 import {Row} from '../../components/Row';
 import {ProductPicker} from '../../containers/ProductPicker';
+import {useScreenful} from '../../hooks/useScreenful';
 import {useWorkspace} from '../../hooks/useWorkspace';
 import type {DraftLine} from '../../services/draft';
 import {dotted} from '../../utils/formats';
@@ -19,20 +20,25 @@ export function BookingLines({form, focusedId}: {form: OrderForm; focusedId?: st
     const {formats} = useWorkspace();
     const {offer, order} = form;
     const {lines} = form.draft;
+    const drawn = useScreenful(lines);
     const [picking, setPicking] = useState(false);
     const [typingId, setTypingId] = useState(focusedId);
     const others = offer.products.data?.filter(({id}) => !lines.some(line => line.productId === id));
     const usual = others?.filter(({id}) => offer.isUsual(id)).slice(0, USUAL_SHOWN) ?? [];
 
     function setLines(changed: DraftLine[]): void {
-        // A new order's discount was agreed for its goods, and its field goes with the last of them.
+        // A new order's discount and freight were agreed for its goods, and their fields go with the last of them.
         const emptied = !order && changed.length === 0;
-        form.change({lines: changed, warehouseId: offer.warehouseId ?? null, ...(emptied && {discount: ''})});
+        form.change({
+            lines: changed,
+            warehouseId: offer.warehouseId ?? null,
+            ...(emptied && {discount: '', freight: ''}),
+        });
     }
 
     function add(product: Product): void {
         const booked = bookedLineOf(order, product.id);
-        setLines([...lines, booked ? {...lineFrom(booked), quantity: ''} : lineFor(product)]);
+        setLines([...lines, booked ? {...lineFrom(booked), quantity: ''} : lineFor(product, offer.listed)]);
         setTypingId(product.id);
         setPicking(false);
     }
@@ -44,7 +50,7 @@ export function BookingLines({form, focusedId}: {form: OrderForm; focusedId?: st
                 key={product.id}
                 title={product.name}
                 subtitle={dotted(
-                    `${formats.money(product.price)} a ${product.unit}`,
+                    `${formats.money(rateOf(lineFor(product, offer.listed)))} a ${product.unit}`,
                     picking && offer.isUsual(product.id) && 'usual',
                 )}
                 detail={productNote(product)}
@@ -63,7 +69,7 @@ export function BookingLines({form, focusedId}: {form: OrderForm; focusedId?: st
     return (
         <>
             {lines.length > 0 && <SectionHeader title="Products" />}
-            {lines.map((line, index) => (
+            {drawn.map((line, index) => (
                 <BookingLine
                     key={line.productId}
                     form={form}

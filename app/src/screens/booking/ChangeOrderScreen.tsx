@@ -1,4 +1,4 @@
-import {isOpen, type OrderDetail} from '@feed-erp/domain';
+import {isAmendable, isOpen, type OrderDetail} from '@feed-erp/domain';
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {Button} from '../../components/Button';
@@ -7,17 +7,19 @@ import {Notice} from '../../components/Notice';
 import {Loaded} from '../../containers/Loaded';
 import {useBeforeWrite} from '../../hooks/useBeforeWrite';
 import {useOrder} from '../../hooks/useOpenOrders';
-import type {RouteProps} from '../../navigation/routes';
+import {useWorkspace} from '../../hooks/useWorkspace';
+import type {ModalRoutes, RouteProps} from '../../navigation/routes';
 import {OrderChanges} from '../orders/OrderChanges';
 import {BookingForm} from './BookingForm';
 import {useAmendment} from './useAmendment';
 
-const TITLE = 'Change order';
+type Props = ModalRoutes['ChangeOrder'] & {title: string; current: OrderDetail};
 
-function Form({current, productId}: {current: OrderDetail; productId?: string}): ReactElement {
+function Form({title, current, productId, billOnly}: Props): ReactElement {
     const order = useBeforeWrite(current, 'amendOrder', current.id);
-    const {form, seenRevision, conflicts, settle} = useAmendment(order);
-    const open = isOpen(order.status);
+    const {form, seenRevision, conflicts, settle} = useAmendment(order, billOnly);
+    const {member} = useWorkspace();
+    const open = billOnly ? isAmendable(order.status, member.role) : isOpen(order.status);
     const [first, second] = form.draft.lines;
     const kept = conflicts.length > 0 ? undefined : 'What you typed is kept below.';
     const news = (
@@ -51,7 +53,8 @@ function Form({current, productId}: {current: OrderDetail; productId?: string}):
     return (
         <BookingForm
             form={form}
-            title={TITLE}
+            title={title}
+            billOnly={billOnly}
             submitLabel="Review change"
             disabled={!open}
             notice={!form.write.pending && news}
@@ -61,9 +64,10 @@ function Form({current, productId}: {current: OrderDetail; productId?: string}):
 }
 
 export function ChangeOrderScreen({route: {params}}: RouteProps<'ChangeOrder'>): ReactElement {
+    const title = params.billOnly ? 'Correct the bill' : 'Change order';
     return (
-        <Loaded title={TITLE} modal reads={[useOrder(params.id)]}>
-            {order => <Form current={order} productId={params.productId} />}
+        <Loaded title={title} modal reads={[useOrder(params.id)]}>
+            {order => <Form {...params} title={title} current={order} />}
         </Loaded>
     );
 }

@@ -1,7 +1,9 @@
 import type {DirectoryEntry} from '@feed-erp/domain';
-import type {ReactElement} from 'react';
+import {type ReactElement, useState} from 'react';
 import {useStore} from 'zustand';
 import {IconButton} from '../../components/Button';
+import type {Fact} from '../../components/Layout';
+import {Notice} from '../../components/Notice';
 import {useAsk} from '../../components/Questions';
 import {useShowAfterForm} from '../../hooks/useShowAfterForm';
 import {useWorkspace} from '../../hooks/useWorkspace';
@@ -12,12 +14,13 @@ import {isPending} from '../../services/pendingWrites';
 import {bookingSubject} from '../drafts/bookingSlot';
 import {draftTotals} from '../drafts/pricing';
 import {BookingForm} from './BookingForm';
-import {moveQuestion} from './questions';
+import {moveQuestion, rateChanges} from './questions';
 import {useOrderForm} from './useOrderForm';
 
 /** Opens the customer's draft, or starts one. */
 export function NewOrderScreen({route: {params}}: RouteProps<'NewOrder'>): ReactElement {
-    const {draft: store, writes, formats} = useWorkspace();
+    const {draft: store, writes, formats, directory, priceLists} = useWorkspace();
+    const [newRates, setNewRates] = useState<Fact[]>([]);
     const ask = useAsk();
     const show = useShowAfterForm();
     const navigation = useAppNavigation();
@@ -38,7 +41,10 @@ export function NewOrderScreen({route: {params}}: RouteProps<'NewOrder'>): React
             label: `order of ${formats.money(draftTotals(sent).total)} for ${customer?.name}`,
             typed: sent,
         }),
-        onChange: changed => saveDraft(store, changed),
+        onChange(changed) {
+            setNewRates([]);
+            saveDraft(store, changed);
+        },
         onSaved: ({id}) => show('Order', {id}),
     });
 
@@ -52,12 +58,17 @@ export function NewOrderScreen({route: {params}}: RouteProps<'NewOrder'>): React
         return !customer || !isStarted(draft) || ask(moveQuestion(draft, chosen, formats));
     }
 
+    /** Gives the rates that the move has changed. */
+    function moveTo(chosen: DirectoryEntry): Fact[] {
+        const listId = directory.state.getState().copy?.byId.get(chosen.id)?.priceListId;
+        moveDraft(store, customer?.id, chosen, priceLists.discountsOf(listId));
+        return rateChanges(draft, findDraft(store.getState(), chosen.id) ?? draft, formats);
+    }
+
     async function choose(chosen: DirectoryEntry): Promise<void> {
         const moves = chosen.id === customer?.id ? undefined : await movesTo(chosen);
-        if (moves) {
-            moveDraft(store, customer?.id, chosen);
-        }
         if (moves !== undefined) {
+            setNewRates(moves ? moveTo(chosen) : []);
             form.reset();
             navigation.setParams({customer: chosen});
         }
@@ -79,6 +90,17 @@ export function NewOrderScreen({route: {params}}: RouteProps<'NewOrder'>): React
                 isStarted(draft) &&
                 !form.write.pending && (
                     <IconButton label="Discard this order" icon="trash-can-outline" onPress={discard} />
+                )
+            }
+            notice={
+                newRates.length > 0 &&
+                isStarted(draft) && (
+                    <Notice
+                        strip
+                        tone="info"
+                        title={`Repriced for ${customer?.name}`}
+                        text={newRates.map(({label, value}) => `${label}: ${value}`).join('\n')}
+                    />
                 )
             }
             onChooseCustomer={choose}

@@ -1,5 +1,6 @@
-import {bookedLineOf, formatForTyping, isMovable, isPositive, type OrderDetail} from '@feed-erp/domain';
+import {bookedLineOf, isMovable, isPositive, loweredLine, type OrderDetail} from '@feed-erp/domain';
 import type {Formats} from '../../utils/formats';
+import {describeBilled} from '../../utils/terms';
 import {countLine, lineFrom} from '../drafts/pricing';
 import {type Edits, type LineEdit, withLine} from './amendment';
 
@@ -9,7 +10,8 @@ export interface Conflict {
     waysOut: {label: string; spoken?: string; edits: Edits}[];
 }
 
-function lineConflict(order: OrderDetail, edits: Edits, productId: string, {measure}: Formats): Conflict | undefined {
+function lineConflict(order: OrderDetail, edits: Edits, productId: string, formats: Formats): Conflict | undefined {
+    const {measure} = formats;
     const [edit, booked] = [edits.lines[productId], bookedLineOf(order, productId)];
     const way = (label: string, becomes?: LineEdit): Conflict['waysOut'][number] => ({
         label,
@@ -19,18 +21,14 @@ function lineConflict(order: OrderDetail, edits: Edits, productId: string, {meas
     if (edit === null && booked && isPositive(booked.dispatchedQty)) {
         const {productName, quantity, dispatchedQty, unit} = booked;
         const out = measure(dispatchedQty, unit);
-        const lowered = way(`Lower to ${out}`, {
-            ...lineFrom(booked),
-            quantity: formatForTyping(dispatchedQty),
-            booked: true,
-        });
+        const lowered = way(`Lower to ${out}`, {...lineFrom(loweredLine(booked, dispatchedQty)), booked: true});
         return {
             message: `You removed ${productName}, but ${out} of it went out meanwhile.`,
             waysOut: [way(`Keep ${measure(quantity, unit)}`), ...(quantity === dispatchedQty ? [] : [lowered])],
         };
     }
     if (edit?.booked && !(booked && isPositive(booked.quantity))) {
-        const typed = measure(countLine(edit).quantity, edit.unit);
+        const typed = describeBilled(countLine(edit), formats);
         return {
             message: `You changed ${edit.productName} to ${typed}, but it has since ${booked ? 'all been returned' : 'been taken off the order'}.`,
             waysOut: [way('Order none'), way(`Add ${typed}`, {...edit, booked: false})],

@@ -1,20 +1,39 @@
-import {bookedLineOf, isPositive, type OrderDetail, toldApart, type Totals} from '@feed-erp/domain';
+import {
+    bookedLineOf,
+    type Figure,
+    isPositive,
+    type OrderDetail,
+    type OrderLine,
+    rateOf,
+    toldApart,
+    type Totals,
+} from '@feed-erp/domain';
 import type {Fact} from '../../components/Layout';
 import type {Draft} from '../../services/draft';
-import type {Formats} from '../../utils/formats';
-import {countLine} from '../drafts/pricing';
+import {dotted, type Formats} from '../../utils/formats';
+import {describeBilled, describeBilledChange} from '../../utils/terms';
+import {type CountedLine, countLine} from '../drafts/pricing';
 
-/** A fact for each line whose quantity differs from the order's. */
-export function lineDifferences(order: OrderDetail, {lines}: Draft, {measure, quantity}: Formats): Fact[] {
-    const kept = lines.map(countLine).map(line => {
-        const before = bookedLineOf(order, line.productId)?.quantity;
-        const after = measure(line.quantity, line.unit);
-        const value = before && isPositive(before) ? `${quantity(before)} to ${after}` : `${after} added`;
-        return {...line, value: before !== line.quantity && value};
-    });
+function describeChange(booked: OrderLine | undefined, line: CountedLine, formats: Formats): string {
+    const rate = `${formats.money(rateOf(line))} a ${line.unit}`;
+    if (!booked || !isPositive(booked.quantity)) {
+        return dotted(`${describeBilled(line, formats)} added`, isPositive(line.unitDiscount) && rate);
+    }
+    return dotted(
+        (booked.quantity !== line.quantity || booked.freeQty !== line.freeQty) &&
+            describeBilledChange(booked, line, formats),
+        booked.unitDiscount !== line.unitDiscount && `${formats.money(rateOf(booked))} to ${rate}`,
+    );
+}
+
+/** A fact for each line whose quantity or terms differ from the order's. */
+export function lineDifferences(order: OrderDetail, {lines}: Draft, formats: Formats): Fact[] {
+    const kept = lines
+        .map(countLine)
+        .map(line => ({...line, value: describeChange(bookedLineOf(order, line.productId), line, formats)}));
     const removed = order.lines
         .filter(booked => isPositive(booked.quantity) && !lines.some(line => line.productId === booked.productId))
-        .map(booked => ({...booked, value: `${measure(booked.quantity, booked.unit)} removed`}));
+        .map(booked => ({...booked, value: `${describeBilled(booked, formats)} removed`}));
     return toldApart([...kept, ...removed]).flatMap(({productName, value}) =>
         value ? {label: productName, value} : [],
     );
@@ -30,6 +49,8 @@ export function differences(
 ): Fact[] {
     const day = (date: string | null): string => (date ? formats.date(date) : 'Any day');
     const note = (text: string | null): string => (text?.trim() ? `“${text.trim()}”` : 'None');
+    const amount = (label: string, before: Figure, after: Figure): Fact | false =>
+        before !== after && {label, value: `${formats.money(before)} to ${formats.money(after)}`};
     const pairs = [
         order.warehouseId !== draft.warehouseId && {
             label: 'Warehouse',
@@ -39,10 +60,8 @@ export function differences(
             label: 'Delivery day',
             value: `${day(order.deliverOn)} to ${day(draft.deliverOn)}`,
         },
-        order.discount !== totals.discount && {
-            label: 'Discount',
-            value: `${formats.money(order.discount)} to ${formats.money(totals.discount)}`,
-        },
+        amount('Discount', order.discount, totals.discount),
+        amount('Freight', order.freight, totals.freight),
     ];
     const notes = [
         {label: 'Note before', value: note(order.note)},

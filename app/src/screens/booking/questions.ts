@@ -5,14 +5,17 @@ import {
     type Figure,
     isPositive,
     type ProblemFacts,
+    rateOf,
     toldApart,
     type Totals,
     ZERO,
 } from '@feed-erp/domain';
+import type {Fact} from '../../components/Layout';
 import type {Question} from '../../components/Questions';
 import type {Draft} from '../../services/draft';
-import type {Formats} from '../../utils/formats';
-import {countDiscount, countLine} from '../drafts/pricing';
+import {dotted, type Formats} from '../../utils/formats';
+import {describeBilled} from '../../utils/terms';
+import {countLine, draftTotals, hasTypedRate} from '../drafts/pricing';
 
 /** How the two questions speak of a booking, and of a change to one. */
 interface Wording {
@@ -75,19 +78,31 @@ export function creditQuestion(
     };
 }
 
+/** A fact for each line whose rate, or else whose product's price, is another `after` the draft was repriced. */
+export function rateChanges(before: Draft, after: Draft, {money}: Formats): Fact[] {
+    return toldApart(after.lines).flatMap((line, index) => {
+        const earlier = before.lines[index] ?? line;
+        const [label, was, rate] = [line.productName, rateOf(countLine(earlier)), rateOf(countLine(line))];
+        if (was !== rate) {
+            return {label, value: `${money(was)} to ${money(rate)}`};
+        }
+        return earlier.unitPrice === line.unitPrice
+            ? []
+            : {label, value: `still ${money(rate)}, in place of ${money(line.unitPrice)}`};
+    });
+}
+
 /** `error` is what would stop the order at the new prices. They can then be taken, but nothing is sent. */
 export function priceQuestion(
     [before, after]: [Draft, Draft],
     totalsOf: (draft: Draft) => Totals,
     words: Wording,
-    {money}: Formats,
+    formats: Formats,
     error?: FieldError,
 ): Question {
+    const {money} = formats;
     const {subtotal, discount, total} = totalsOf(after);
-    const changes = toldApart(after.lines).map(({productName, unitPrice}, index) => {
-        const earlier = before.lines[index]?.unitPrice ?? unitPrice;
-        return earlier !== unitPrice && {label: productName, value: `${money(earlier)} to ${money(unitPrice)}`};
-    });
+    const changes = rateChanges(before, after, formats);
     const title = 'The price has changed';
     if (error) {
         return {
@@ -113,17 +128,25 @@ export function priceQuestion(
     };
 }
 
-export function moveQuestion(draft: Draft, to: {name: string}, {measure, money, date}: Formats): Question {
+export function moveQuestion(draft: Draft, to: {name: string}, formats: Formats): Question {
+    const {money, date} = formats;
     const {customer, lines, deliverOn, note} = draft;
-    const discount = countDiscount(draft);
+    const {discount, freight} = draftTotals(draft);
     return {
         title: `Move this order to ${to.name}?`,
         text: `It was written for ${customer?.name}. Start another order to keep this one as their draft.`,
         facts: [
             ...toldApart(lines)
                 .map(countLine)
-                .map(line => ({label: line.productName, value: measure(line.quantity, line.unit)})),
+                .map(line => ({
+                    label: line.productName,
+                    value: dotted(
+                        describeBilled(line, formats),
+                        hasTypedRate(line) && `${money(rateOf(line))} as typed`,
+                    ),
+                })),
             isPositive(discount) && {label: 'Discount', value: money(discount)},
+            isPositive(freight) && {label: 'Freight', value: money(freight)},
             !!deliverOn && {label: 'Delivery day', value: date(deliverOn)},
             !!note.trim() && {label: 'Note', value: note.trim()},
         ],

@@ -1,8 +1,12 @@
 import {type CustomerDetail, type Figure, Problem, type Product, type StockRow} from '@feed-erp/domain';
-import {useMemo, useState} from 'react';
+import {useEffect, useMemo, useState} from 'react';
+import {useStore} from 'zustand';
 import {type Read, useAll, useRead} from '../../hooks/useRead';
 import {useWarehouses, type Warehouses} from '../../hooks/useWarehouses';
+import {useWorkspace} from '../../hooks/useWorkspace';
+import {DIRECTORY_KEY} from '../../services/directory';
 import type {Draft} from '../../services/draft';
+import type {ListedDiscount} from '../../services/priceLists';
 
 /** What can be sold to the draft's customer from its warehouse, as it stands now. */
 export interface Offer {
@@ -16,6 +20,8 @@ export interface Offer {
     /** The products on sale, the customer's usual ones first. */
     products: Read<Product[]>;
     isUsual(productId: string): boolean;
+    /** By the customer's price list. */
+    listed: ListedDiscount;
     /** Null for a deleted product, and undefined while the catalogue is unknown. */
     productOf(productId: string): Product | null | undefined;
     availableOf(productId: string): Figure | undefined;
@@ -42,6 +48,17 @@ function useAvailable(
     };
 }
 
+/** Which list is theirs is told by the customer's own page or the directory, whichever was read last. */
+function useListed(customerId: string | undefined, page: Read<CustomerDetail>): ListedDiscount {
+    const {directory, priceLists, reads} = useWorkspace();
+    const kept = useStore(directory.state, ({copy}) => copy?.byId.get(customerId ?? '')?.priceListId);
+    const pageIsNewer = page.asOf > (reads.getQueryState(DIRECTORY_KEY)?.dataUpdatedAt ?? 0);
+    const listId = pageIsNewer || kept === undefined ? page.data?.priceListId : kept;
+    useStore(priceLists.state, lists => lists[listId ?? '']);
+    useEffect(() => priceLists.hurry(listId), [priceLists, listId]);
+    return priceLists.discountsOf(listId);
+}
+
 export function useOffer(draft: Draft, refusal?: Problem): Offer {
     const customer = useRead('getCustomer', draft.customer && {id: draft.customer.id});
     // A device that has booked nothing yet starts from the warehouse that last served this customer.
@@ -64,6 +81,7 @@ export function useOffer(draft: Draft, refusal?: Problem): Offer {
 
     return {
         ...useAvailable(warehouseDeactivated ? undefined : warehouseId, refusal),
+        listed: useListed(draft.customer?.id, customer),
         customer: customer.data,
         customerDeleted: customer.error instanceof Problem && customer.error.code === 'not_found',
         warehouses,

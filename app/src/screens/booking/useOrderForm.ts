@@ -46,11 +46,13 @@ export function useOrderForm<Name extends OrderEndpoint>(options: Options<Name>)
     const {write, submit} = useOrderWrite(options, prepare);
     const offer = useOffer(draft, write.problem);
     // While the outcome is unknown, what the server says now may be the effect of this very write.
-    const faults = write.pending ? [] : faultsOfDraft(draft, offer, order, workspace);
-    const errors = tried ? prepare(draft).errors : faults;
+    const faultsOf = (current: Draft): FieldError[] =>
+        write.pending ? [] : faultsOfDraft(current, offer, order, workspace);
+    const errors = tried ? prepare(draft).errors : faultsOf(draft);
 
     function prepare(current: Draft): Prepared<Name> {
-        const {data, error} = checkDraft(current, offer.warehouseId);
+        const faults = faultsOf(current);
+        const {data, error} = checkDraft(current, offer.warehouseId, order);
         if (error) {
             return {errors: faults.concat(fieldErrors(error))};
         }

@@ -1,6 +1,7 @@
 import {productNote} from '@feed-erp/domain';
 import {type ReactElement, useState} from 'react';
 import {Button} from '../../components/Button';
+import {Spread} from '../../components/Layout';
 import {ItemList} from '../../containers/ItemList';
 import {productWords} from '../../containers/ProductPicker';
 import {Row} from '../../components/Row';
@@ -25,7 +26,17 @@ export function CatalogueScreen(): ReactElement {
         <Screen
             title="Catalogue"
             read={read}
-            footer={<Button label="Add product" icon="plus" onPress={() => navigation.navigate('ProductForm')} />}>
+            footer={
+                <Spread>
+                    <Button
+                        label="Price lists"
+                        look="outlined"
+                        grow
+                        onPress={() => navigation.navigate('PriceLists')}
+                    />
+                    <Button label="Add product" icon="plus" grow onPress={() => navigation.navigate('ProductForm')} />
+                </Spread>
+            }>
             <SearchBox label="Search name or SKU" onChange={setText} />
             <ItemList read={{...read, data, correctedFrom: data?.correctedFrom, key: text}} empty={empty}>
                 {product => (

@@ -4,6 +4,7 @@ import {SelectField, TextField} from '../../components/Fields';
 import {Block} from '../../components/Layout';
 import type {Question} from '../../components/Questions';
 import {FormScreen} from '../../containers/FormScreen';
+import {usePriceLists} from '../../hooks/usePriceLists';
 import {useAll} from '../../hooks/useRead';
 import {useWorkspace} from '../../hooks/useWorkspace';
 import {useWriteForm} from '../../hooks/useWriteForm';
@@ -30,6 +31,7 @@ export function CustomerForm({title, customer, onSaved}: Props): ReactElement {
     const {member, formats} = useWorkspace();
     const manages = can(member, 'customer.manage');
     const members = useAll('listMembers', manages ? {} : null).data ?? [];
+    const lists = usePriceLists().data?.map(list => ({value: list.id, label: list.name})) ?? [];
     const [location, setLocation] = useState<LocationState>('idle');
     const {name = '', phone = '', locality = '', creditLimit, lat = null, lng = null} = customer ?? {};
     const {openingBalance = ZERO, salesMemberId = member.id, salesMemberName = member.name} = customer ?? {};
@@ -41,6 +43,7 @@ export function CustomerForm({title, customer, onSaved}: Props): ReactElement {
             ...{name, phone, locality, creditLimit: formatAmountForTyping(creditLimit), lat, lng},
             ...(manages && {
                 salesMemberId,
+                priceListId: customer?.priceListId ?? '',
                 openingBalance: openingBalance === ZERO ? '' : formatAmountForTyping(openingBalance),
             }),
         },
@@ -62,6 +65,13 @@ export function CustomerForm({title, customer, onSaved}: Props): ReactElement {
                 />
                 {manages && (
                     <>
+                        {lists.length > 0 && (
+                            <SelectField
+                                name="priceListId"
+                                label="Price list"
+                                choices={[{value: '', label: 'None'}, ...lists]}
+                            />
+                        )}
                         <OpeningBalanceField />
                         <SelectField
                             name="salesMemberId"

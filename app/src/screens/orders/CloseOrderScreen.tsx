@@ -5,6 +5,7 @@ import {Text} from '../../components/Text';
 import {useToldApart} from '../../hooks/useToldApart';
 import {useWorkspace} from '../../hooks/useWorkspace';
 import type {RouteProps} from '../../navigation/routes';
+import {loweredTerms} from '../../utils/terms';
 import {EndOrderForm} from './EndOrderForm';
 
 function closedTotal(order: OrderDetail): Figure {
@@ -12,7 +13,8 @@ function closedTotal(order: OrderDetail): Figure {
 }
 
 export function CloseOrderScreen({route: {params}}: RouteProps<'CloseOrder'>): ReactElement {
-    const {money, measure} = useWorkspace().formats;
+    const {formats} = useWorkspace();
+    const {money, measure} = formats;
     const tellApart = useToldApart();
     return (
         <EndOrderForm
@@ -34,6 +36,7 @@ export function CloseOrderScreen({route: {params}}: RouteProps<'CloseOrder'>): R
                                         value: `${measure(remainingOf(line), line.unit)} released`,
                                     },
                             ),
+                            ...loweredTerms(tellApart(order), closedTotals(order.lines, order).lines, formats),
                             {label: 'Total now', value: money(order.total)},
                             {label: 'New total', value: money(closedTotal(order)), strong: true},
                         ]}

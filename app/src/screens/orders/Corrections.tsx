@@ -3,6 +3,7 @@ import {
     can,
     canReturn,
     hasGoodsOut,
+    isAmendable,
     isCancellable,
     isClosable,
     isOpen,
@@ -34,7 +35,7 @@ function whyNoReturn(member: Actor, order: OrderDetail): string {
         : 'A return is recorded by the Warehouse Manager or an Administrator.';
 }
 
-/** Return, Cancel and Close, or why this member is not offered them. */
+/** Return, Correct the bill, Cancel and Close, or why this member is not offered them. */
 export function Corrections({order}: {order: OrderDetail}): ReactElement {
     const {id, status} = order;
     const {member} = useWorkspace();
@@ -50,6 +51,14 @@ export function Corrections({order}: {order: OrderDetail}): ReactElement {
                     icon="keyboard-return"
                     look="outlined"
                     onPress={() => navigate('ReturnGoods', {id})}
+                />
+            )}
+            {!isOpen(status) && isAmendable(status, member.role) && (
+                <Button
+                    label="Correct the bill"
+                    icon="pencil-outline"
+                    look="outlined"
+                    onPress={() => navigate('ChangeOrder', {id, billOnly: true})}
                 />
             )}
             {isCancellable(status) && can(member, 'order.cancel', ownersOf(order)) && (

@@ -1,12 +1,13 @@
 import {
+    billedQuantity,
     can,
     isOpen,
     isPositive,
-    lineTotal,
     type OrderDetail,
     type OrderLine,
     ownersOf,
     productNote,
+    rateOf,
     remainingOf,
     weightOf,
 } from '@feed-erp/domain';
@@ -24,6 +25,7 @@ import {useWarehouses} from '../../hooks/useWarehouses';
 import {useWorkspace} from '../../hooks/useWorkspace';
 import {type RouteProps, useAppNavigation} from '../../navigation/routes';
 import {dotted} from '../../utils/formats';
+import {describeFree} from '../../utils/terms';
 import {CreditOffer} from '../payments/CreditOffer';
 import {PaymentRow} from '../payments/PaymentList';
 import {Corrections} from './Corrections';
@@ -40,14 +42,22 @@ export function OrderScreen({route: {params}}: RouteProps<'Order'>): ReactElemen
 }
 
 function Line({line, onChange}: {line: OrderLine; onChange?(): void}): ReactElement {
-    const {measure, money, quantity} = useWorkspace().formats;
+    const {formats} = useWorkspace();
+    const {measure, money, quantity} = formats;
     const weight = line.unit === 'bag' ? weightOf(line) : null;
     const complete = isPositive(line.quantity) && !isPositive(remainingOf(line));
     const allBack = !isPositive(line.quantity) && isPositive(line.returnedQty);
     return (
         <Row
             title={line.productName}
-            subtitle={`${measure(line.quantity, line.unit)} × ${money(line.unitPrice)} = ${money(lineTotal(line))}`}
+            subtitle={`${measure(billedQuantity(line), line.unit)} × ${money(rateOf(line))} = ${money(line.amount)}`}
+            tags={[
+                isPositive(line.freeQty) && {label: describeFree(line, formats), tone: 'good'},
+                isPositive(line.unitDiscount) && {
+                    label: `${money(line.unitDiscount)} off ${money(line.unitPrice)}`,
+                    tone: 'plain',
+                },
+            ]}
             detail={dotted(
                 productNote(line),
                 weight && isPositive(weight) && `${measure(weight, 'kg')} in all`,
@@ -66,12 +76,13 @@ function Line({line, onChange}: {line: OrderLine; onChange?(): void}): ReactElem
 
 function Bill({order}: {order: OrderDetail}): ReactElement {
     const {money} = useWorkspace().formats;
-    const {subtotal, discount, total, paidAmount, balanceDue, refundDue} = order;
+    const {subtotal, discount, freight, total, paidAmount, balanceDue, refundDue} = order;
     return (
         <Facts
             facts={[
-                isPositive(discount) && {label: 'Subtotal', value: money(subtotal)},
+                [discount, freight].some(isPositive) && {label: 'Subtotal', value: money(subtotal)},
                 isPositive(discount) && {label: 'Discount', value: `− ${money(discount)}`},
+                isPositive(freight) && {label: 'Freight', value: `+ ${money(freight)}`},
                 {label: 'Total', value: money(total)},
                 {label: 'Paid so far', value: money(paidAmount)},
                 {label: 'Balance due', value: money(balanceDue), strong: true},

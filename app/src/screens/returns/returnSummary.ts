@@ -2,6 +2,7 @@ import {balanceOf, isPositive, type OrderDetail, returnedTotals, subtract, type 
 import type {Fact} from '../../components/Layout';
 import type {Question} from '../../components/Questions';
 import type {Formats} from '../../utils/formats';
+import {loweredTerms} from '../../utils/terms';
 import {overpaidWarning} from '../orders/overpaid';
 
 /** What a return does to stock and to the bill. */
@@ -31,6 +32,7 @@ export function returnSummary(order: OrderDetail, {lines}: ValidInput<'returnGoo
         text: [overpaidWarning(order, totals.total, formats), final].filter(Boolean).join('\n\n'),
         facts: [
             ...stock,
+            ...loweredTerms(order, totals.lines, formats),
             {label: 'Bill before', value: money(order.total)},
             totals.discount !== order.discount && {label: 'Discount after', value: money(totals.discount)},
             {label: 'Bill after', value: money(totals.total), strong: true},

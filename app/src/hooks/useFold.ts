@@ -1,6 +1,6 @@
 import {useState} from 'react';
 
-export interface Fold {
+interface Fold {
     open: boolean;
     /** The icon for the control that opens and closes it. */
     cue: string;
