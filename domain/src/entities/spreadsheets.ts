@@ -11,6 +11,7 @@ export const IMPORT_FIELDS = {
         openingBalance: 'Opening Balance',
         advance: 'Advance',
         salesMember: 'Sales Executive',
+        priceList: 'Price List',
     },
     products: {
         name: 'Name',

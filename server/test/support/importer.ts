@@ -19,6 +19,9 @@ export async function importer(server) {
     };
 }
 
+export const BOLD = {font: {bold: true}};
+export const INDENTED = {alignment: {indent: 2}};
+
 /** A cell is its value, or [value, number format, style]. A hidden sheet can come before it. */
 export async function workbook(rows: unknown[][], hiddenRows?: unknown[][]) {
     const book = new ExcelJS.Workbook();

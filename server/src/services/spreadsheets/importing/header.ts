@@ -78,7 +78,7 @@ export function findHeader<Field>(sheetRows: SheetRow[], fieldOf: Lookup<Field>)
     const widest = top[widths.indexOf(Math.max(...widths))] as SheetRow;
     const isLikely = ({rows, columns, score}: Header<Field>): boolean =>
         score >= 3 ||
-        (score >= 1 && (rows.includes(widest) || columns.some(({field, key}) => field && !DOUBTFUL.test(key))));
+        (score >= 1 && (rows.at(-1) === widest || columns.some(({field, key}) => field && !DOUBTFUL.test(key))));
     const [best] = HEIGHTS.flatMap(height => top.map((_, start) => sheetRows.slice(start, start + height)))
         .map(rows => readHeader(rows, fieldOf))
         .filter(isLikely)

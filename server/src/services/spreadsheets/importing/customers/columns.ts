@@ -30,6 +30,7 @@ export const HEADERS = {
     locality: ['Village or Town', 'Village', 'Town', 'City', 'Billing City', 'Locality', 'Place', 'Address'],
     creditLimit: ['Credit Limit'],
     salesMember: ['Sales Executive', 'Salesman'],
+    priceList: ['Price List', 'Price Level'],
     openingBalance: ['Opening Balance', 'Op Bal', 'Closing Balance', 'Balance', 'Bal', 'Outstanding', 'Pending Amount'],
     debit: ['Debit', 'Dr', 'Receivable Balance'],
     advance: ['Credit', 'Cr', 'Payable Balance'],

@@ -1,9 +1,9 @@
-import {can, type Figure, fold, newCustomer, ZERO} from '@feed-erp/domain';
-import type {Call} from '../../../core/call';
+import {type Figure, newCustomer, ZERO} from '@feed-erp/domain';
 import {noteOn} from '../notes';
 import type {Table} from '../table';
 import {readBalance} from './balances';
 import type {Field, Row} from './columns';
+import {readReference, type References} from './references';
 
 export interface Fields {
     name: string;
@@ -12,6 +12,7 @@ export interface Fields {
     creditLimit?: Figure | null;
     openingBalance?: Figure;
     salesMemberId?: string;
+    priceListId?: string | null;
 }
 
 export interface ReadRow {
@@ -21,37 +22,7 @@ export interface ReadRow {
     balanceUnknown: boolean;
 }
 
-interface Seller {
-    id: string;
-    name: string;
-    keys: string[];
-}
-
-export async function sellersOf({db, company}: Call): Promise<Seller[]> {
-    const members = await db
-        .selectFrom('members')
-        .selectAll()
-        .where('companyId', '=', company.id)
-        .where('active', '=', 1n)
-        .execute();
-    return members
-        .filter(member => can(member, 'customer.change'))
-        .map(({id, name, email}) => ({id, name, keys: [fold(name), fold(email)]}));
-}
-
-function readSeller(row: Row, sellers: Seller[]): string | undefined {
-    const typed = row.text('salesMember');
-    const key = typed && fold(typed);
-    const [seller, another] = sellers.filter(({keys}) => key && keys.includes(key));
-    if (another) {
-        return row.refuse('salesMember', 'Two members have this name. Give the e-mail');
-    }
-    return typed && !seller
-        ? row.refuse('salesMember', 'No active Sales Executive has this name or e-mail')
-        : seller?.id;
-}
-
-function readRow(row: Row, sellers: Seller[]): ReadRow {
+function readRow(row: Row, references: References): ReadRow {
     const {shape} = newCustomer;
     const openingBalance = readBalance(row);
     const balanceUnknown = row.faulty;
@@ -61,13 +32,14 @@ function readRow(row: Row, sellers: Seller[]): ReadRow {
         locality: row.check('locality', shape.locality, row.words('locality')),
         creditLimit: row.check('creditLimit', shape.creditLimit, row.figure('creditLimit')),
         openingBalance,
-        salesMemberId: readSeller(row, sellers),
+        salesMemberId: readReference(row, 'salesMember', references),
+        priceListId: readReference(row, 'priceList', references),
     };
     return {row, fields, balanceUnknown};
 }
 
-export function readRows({rows, notes}: Table<Field>, sellers: Seller[]): ReadRow[] {
-    const read = rows.map(row => readRow(row, sellers));
+export function readRows({rows, notes}: Table<Field>, references: References): ReadRow[] {
+    const read = rows.map(row => readRow(row, references));
     const zeros = read.filter(({fields}) => fields.creditLimit === ZERO);
     // A program that leaves no limit empty writes 0 for none.
     const zeroIsEmpty = rows.every(row => row.has('creditLimit'));

@@ -18,9 +18,10 @@ import {outcomeOf, type Plan, type PlannedRecord, resultOf} from '../plan';
 import {A_TOTAL} from '../sifting';
 import {type Table, tableOf} from '../table';
 import {chooseColumns, type Field, HEADERS, type Row} from './columns';
-import {type Fields, readRows, sellersOf} from './fields';
+import {type Fields, readRows} from './fields';
 import {checkFileTotal} from './fileTotal';
 import {recordsOf} from './records';
+import {referencesOf} from './references';
 
 type Input = ValidInput<'importCustomers'>;
 
@@ -54,8 +55,8 @@ export async function planCustomers(call: WriteCall, input: Input): Promise<Plan
     const money = (amount: Figure): string => formatMoney(amount, call.company.currency);
     const balanceColumns = table.columns.filter(({field}) => field === 'openingBalance' || field === 'advance');
     const rowsAddUp = table.itemised && balanceColumns.every(({key}) => OWED_ON_A_BILL.test(key));
-    const sellers = await sellersOf(call);
-    const read = readRows(table, sellers);
+    const references = await referencesOf(call);
+    const read = readRows(table, references);
     const fileTotal = checkFileTotal(table, read, suppliers, money);
     const records = await recordsOf(call, read, rowsAddUp);
     const planned: PlannedRecord[] = [];
@@ -65,10 +66,11 @@ export async function planCustomers(call: WriteCall, input: Input): Promise<Plan
 
     function describe(fields: Fields, stored = fields): ReturnType<PlannedRecord['describe']> {
         const {name, phone, locality, creditLimit} = withChanges(stored, fields);
-        const {openingBalance: owed = ZERO, salesMemberId} = fields;
+        const {openingBalance: owed = ZERO, salesMemberId, priceListId} = fields;
         const balance = owed !== ZERO && `${isNegative(owed) ? 'advance' : 'owes'} ${money(absolute(owed))}`;
-        const seller = sellers.find(({id}) => id === salesMemberId)?.name;
-        return {name, details: [locality, phone, creditLimit && `limit ${money(creditLimit)}`, balance, seller]};
+        const seller = references.salesMember.find(({id}) => id === salesMemberId)?.name;
+        const list = references.priceList.find(({id}) => id === priceListId)?.name;
+        return {name, details: [locality, phone, creditLimit && `limit ${money(creditLimit)}`, balance, seller, list]};
     }
 
     for (const {stored, rows, fields} of records.filter(record => !record.rows.some(row => row.faulty))) {

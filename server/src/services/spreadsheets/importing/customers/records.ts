@@ -26,7 +26,7 @@ async function namesakesOf({db, company}: Call, read: ReadRow[]): Promise<Stored
     const sortKeys = new Set(read.flatMap(({fields: {name}}) => (name ? named(name).sortKey : [])));
     const rows = await db
         .selectFrom('customers')
-        .select(['id', 'name', 'phone', 'locality', 'creditLimit', 'openingBalance', 'salesMemberId'])
+        .select(['id', 'name', 'phone', 'locality', 'creditLimit', 'openingBalance', 'salesMemberId', 'priceListId'])
         .select(hasHistory.as('hasHistory'))
         .where('companyId', '=', company.id)
         .where('sortKey', 'in', anyOf([...sortKeys]))
