@@ -15,7 +15,8 @@ import {ColorsContext, DARK, LIGHT} from './styles/theme';
 function ByRole(): ReactElement {
     const starting = useAccount(state => state.starting);
     const signedIn = useAccount(state => state.signedIn);
-    if (!signedIn) {
+    const link = useAccount(state => state.link);
+    if (!signedIn || link) {
         return starting ? <StartScreen /> : <GuestNavigator />;
     }
     // A new role or warehouse starts afresh: other tabs, and nothing cached that it may not read.

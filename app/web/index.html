@@ -8,6 +8,7 @@
         <meta name="color-scheme" content="light dark" />
         <title>Feed ERP</title>
         <link rel="icon" type="image/svg+xml" href="./favicon.svg" />
+        <link rel="apple-touch-icon" href="/icon-square.png" />
         <link rel="stylesheet" href="./page.css" />
     </head>
     <body>

@@ -43,8 +43,11 @@ const pictures = [
     {path: 'assets/images/logo.png', size: 72, radius: ROUNDED},
     {path: 'assets/images/logo@2x.png', size: 144, radius: ROUNDED},
     {path: 'assets/images/logo@3x.png', size: 216, radius: ROUNDED},
+    {path: 'web/public/icon-192.png', size: 192, radius: ROUNDED},
+    {path: 'web/public/icon-512.png', size: 512, radius: ROUNDED},
     // iOS rounds the corners itself, and refuses an icon with transparency.
     {path: 'ios/FeedErp/Images.xcassets/AppIcon.appiconset/icon.png', size: 1024, radius: 0},
+    {path: 'web/public/icon-square.png', size: 512, radius: 0},
 ];
 const browser = await chromium.launch({executablePath: ensureChromium()});
 for (const {path, size, radius} of pictures) {

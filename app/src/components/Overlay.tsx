@@ -1,6 +1,8 @@
 import {createContext, type ReactElement, type ReactNode, useContext, useLayoutEffect, useState} from 'react';
 import {View} from 'react-native';
 import {Modal, Portal} from 'react-native-paper';
+import {useBrowserBack} from '../device/back';
+import {useUpgradeHold} from '../device/upgrades';
 import {themedStyles} from '../styles/theme';
 import {useSingleTap} from './useSingleTap';
 
@@ -32,10 +34,12 @@ interface Props {
     children: ReactNode;
 }
 
-/** Covers its screen until it is closed, by a tap outside its content or by Android's back button. */
+/** Covers its screen until it is closed, by a tap outside its content or by Back. */
 export function Overlay({label, full, onClose, children}: Props): ReactElement {
     const styles = useStyles();
     const dismiss = useSingleTap(label, onClose);
+    useBrowserBack('overlay', onClose);
+    useUpgradeHold(true);
     const setCount = useContext(CountOverlayContext);
     useLayoutEffect(() => {
         setCount(count => count + 1);

@@ -85,6 +85,7 @@ export function Screen({
                 }
             />
             <RootWarning />
+            {isTabHome && <HomeScreenTip />}
             {signedIn && <StaleBanner read={read} />}
             {signedIn && <NotSaved />}
             {signedIn && !modal && <UnconfirmedWrites />}
@@ -103,6 +104,16 @@ function RootWarning(): ReactElement | null {
             strip
             tone="attention"
             text="This device is rooted or jailbroken. Other apps on it may be able to read your sign-in.">
+            <Button label="Dismiss" look="bare" onPress={dismiss} />
+        </Notice>
+    ) : null;
+}
+
+function HomeScreenTip(): ReactElement | null {
+    const tip = useAccount(state => state.homeScreenTip);
+    const dismiss = useAccount(state => state.dismissHomeScreenTip);
+    return tip ? (
+        <Notice strip tone="info" text={tip}>
             <Button label="Dismiss" look="bare" onPress={dismiss} />
         </Notice>
     ) : null;

@@ -2,4 +2,6 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import type {KeyValueStore} from './keyValueStore';
 
 /** Where copies of the server's data are kept. */
-export const cacheStore: KeyValueStore = AsyncStorage;
+export function cacheStore(): KeyValueStore {
+    return AsyncStorage;
+}

@@ -26,3 +26,14 @@ export async function saveSecret(value: string): Promise<void> {
 export async function clearSecret(): Promise<void> {
     await resetGenericPassword({service});
 }
+
+/** Says, before a new sign-in is saved, whether it is to outlast a browser's tab. A phone keeps every one. */
+export async function prepareVault(_keep: boolean): Promise<void> {}
+
+/** Runs `act` while no other tab that shares the secret does, and gives it the secret if it is a shared one. */
+export function shareSecret<Result>(act: (secret: string | null) => Promise<Result>): Promise<Result> {
+    return act(null);
+}
+
+/** Hears that another tab has cleared the secret that this one shares, or put another sign-in in its place. */
+export function watchSecretEnd(_onEnd: () => void): void {}

@@ -47,37 +47,37 @@ function inBatches<Result>(keys: string[], act: (batch: string[]) => Promise<Res
     return Promise.all(batchesOf(keys, KEYS_PER_CALL).map(batch => inTurn(batch, () => act(batch))));
 }
 
-function openArea(store: KeyValueStore, name: string): StorageArea {
+function openArea(store: () => KeyValueStore, name: string): StorageArea {
     let wiped = false;
 
     async function keysUnder(prefix: string): Promise<string[]> {
         const beingSaved = [...lastCalls.keys()];
-        return [...new Set([...beingSaved, ...(await store.getAllKeys())])].filter(key =>
+        return [...new Set([...beingSaved, ...(await store().getAllKeys())])].filter(key =>
             key.startsWith(name + prefix),
         );
     }
 
     async function removeAll(prefix: string): Promise<void> {
-        await inBatches(await keysUnder(prefix), keys => store.removeMany(keys));
+        await inBatches(await keysUnder(prefix), keys => store().removeMany(keys));
     }
 
     return {
-        getItem: key => inTurn([name + key], () => store.getItem(name + key)),
+        getItem: key => inTurn([name + key], () => store().getItem(name + key)),
         setItem: (key, value) =>
-            inTurn([name + key], async () => (wiped ? undefined : store.setItem(name + key, value))),
-        removeItem: key => inTurn([name + key], () => store.removeItem(name + key)),
+            inTurn([name + key], async () => (wiped ? undefined : store().setItem(name + key, value))),
+        removeItem: key => inTurn([name + key], () => store().removeItem(name + key)),
         async change(values) {
             const entries = Object.entries(values).map(([key, value]) => [name + key, value] as const);
             const kept = Object.fromEntries(entries.flatMap(([key, value]) => (value === null ? [] : [[key, value]])));
             const removed = entries.flatMap(([key, value]) => (value === null ? key : []));
             await Promise.all([
                 removed.length < entries.length &&
-                    inTurn(Object.keys(kept), async () => (wiped ? undefined : store.setMany(kept))),
-                inBatches(removed, keys => store.removeMany(keys)),
+                    inTurn(Object.keys(kept), async () => (wiped ? undefined : store().setMany(kept))),
+                inBatches(removed, keys => store().removeMany(keys)),
             ]);
         },
         async getAll(prefix) {
-            const batches = await inBatches(await keysUnder(prefix), keys => store.getMany(keys));
+            const batches = await inBatches(await keysUnder(prefix), keys => store().getMany(keys));
             return batches.flatMap(batch => Object.values(batch)).filter(value => value !== null);
         },
         keys: async prefix => (await keysUnder(prefix)).map(key => key.slice(name.length)),
@@ -91,5 +91,5 @@ function openArea(store: KeyValueStore, name: string): StorageArea {
 
 export function openMemberStorage(serverUrl: string, memberId: string): MemberStorage {
     const owner = `${serverUrl}|${memberId}`;
-    return {cache: openArea(cacheStore, `${owner}|cache|`), work: openArea(AsyncStorage, `${owner}|work|`)};
+    return {cache: openArea(cacheStore, `${owner}|cache|`), work: openArea(() => AsyncStorage, `${owner}|work|`)};
 }

@@ -13,11 +13,14 @@ export interface Session extends Server {
     /** Renews a token that is near its end, so that no write has to be refused and wait for a new one. */
     renewAhead(): void;
     reloadProfile(): Promise<void>;
+    newestRefreshToken(): Promise<string>;
 }
 
-interface SessionListeners {
+interface SessionKeeper {
     onChange(signIn: SignIn): Promise<void>;
     onEnd(cause: Problem): void;
+    /** Runs `act` while no other tab with this sign-in does, and gives it the sign-in as they left it. */
+    share<Result>(act: (shared?: SignIn) => Promise<Result>): Promise<Result>;
 }
 
 /** An access token lasts 15 minutes. */
@@ -26,7 +29,7 @@ const RENEW_AFTER_MS = 12 * 60_000;
 export function createSession(
     server: Pick<Session, 'transport' | 'serverUrl'>,
     first: SignIn,
-    {onChange, onEnd}: SessionListeners,
+    {onChange, onEnd, share}: SessionKeeper,
 ): Session {
     let signIn = first;
     let renewal: Promise<void> | undefined;
@@ -38,6 +41,14 @@ export function createSession(
         return onChange(signIn);
     }
 
+    /** A refresh token that another tab has replaced would end the sign-in, if it were sent or saved. */
+    function inTurn<Result>(act: () => Promise<Result>): Promise<Result> {
+        return share(({refreshToken} = signIn) => {
+            signIn = {...signIn, refreshToken};
+            return act();
+        });
+    }
+
     function endIfRefused(error: unknown): never {
         if (isUnauthenticated(error)) {
             onEnd(error);
@@ -47,12 +58,12 @@ export function createSession(
 
     async function renew(refusedToken: string): Promise<void> {
         if (refusedToken === signIn.accessToken) {
-            renewal ??= callEndpoint(server, 'refresh', {refreshToken: signIn.refreshToken})
-                .then(renewed => {
-                    renewedAt = Date.now();
-                    return update(renewed);
-                }, endIfRefused)
-                .finally(() => (renewal = undefined));
+            renewal ??= inTurn(async () => {
+                const {refreshToken} = signIn;
+                const renewed = await callEndpoint(server, 'refresh', {refreshToken}).catch(endIfRefused);
+                renewedAt = Date.now();
+                await update(renewed);
+            }).finally(() => (renewal = undefined));
         }
         await renewal;
     }
@@ -82,6 +93,10 @@ export function createSession(
                 renew(signIn.accessToken).catch(() => undefined);
             }
         },
-        reloadProfile: async () => update(await call('getProfile', {})),
+        async reloadProfile() {
+            const profile = await call('getProfile', {});
+            await inTurn(() => update(profile));
+        },
+        newestRefreshToken: () => inTurn(async () => signIn.refreshToken),
     };
 }

@@ -11,6 +11,7 @@ import {type Tab, TABS} from '../navigation/tabs';
 import {OrderNewsProvider} from '../screens/queue/OrderNews';
 import {navigationTheme} from '../styles/libraryThemes';
 import {useColors} from '../styles/theme';
+import {BrowserControls} from './BrowserControls';
 import {GUEST_SCREENS, MODAL_SCREENS, STACK_SCREENS} from './screens';
 import {TabBar} from './TabBar';
 
@@ -32,6 +33,7 @@ function Root({children}: {children: ReactNode}): ReactElement {
     return (
         <NavigationContainer theme={navigationTheme(useColors())} documentTitle={TITLE}>
             <Stack.Navigator screenOptions={BARE}>{children}</Stack.Navigator>
+            <BrowserControls />
         </NavigationContainer>
     );
 }

@@ -1,5 +1,7 @@
 import {QueryClientProvider} from '@tanstack/react-query';
 import {type ReactElement, type ReactNode, useEffect, useMemo, useRef, useState} from 'react';
+import {useStore} from 'zustand';
+import {fetchUpgrade, useUpgradeHold} from '../device/upgrades';
 import {useFormats} from '../hooks/useFormats';
 import {useOpenOrders} from '../hooks/useOpenOrders';
 import {usePriceLists} from '../hooks/usePriceLists';
@@ -29,6 +31,16 @@ function KeepPriceLists(): null {
             void priceLists.keep(data);
         }
     }, [priceLists, data, asOf]);
+    return null;
+}
+
+/** An upgraded server has been out of reach. A new version starts with no cache, so it waits for a signal. */
+function WatchForUpgrade(): null {
+    const {connection, writes} = useWorkspace();
+    const offline = useStore(connection, state => state.offline);
+    const sending = useStore(writes.state, all => Object.values(all).some(write => write?.status === 'sending'));
+    useEffect(() => (offline ? undefined : fetchUpgrade()), [offline]);
+    useUpgradeHold(offline || sending);
     return null;
 }
 
@@ -67,6 +79,7 @@ export function WorkspaceProvider({signedIn: {session, storage, profile}, scope,
         <QueryClientProvider client={value.reads}>
             <WorkspaceContext.Provider value={value}>
                 <KeepOpenOrders />
+                <WatchForUpgrade />
                 <KeepPriceLists />
                 {children}
             </WorkspaceContext.Provider>

@@ -5,7 +5,7 @@ export interface CodeLink {
     code: string;
 }
 
-const LINK = /(https:\/\/[^\s#?]{1,300}?)\/?(?:\?[^\s#]*)?#(invite|reset)=([A-Za-z\d]+)/;
+const LINK = /(https:\/\/[^\s#?]{1,300}?)\/?(?:\?[^\s#]*)?#(invite|reset)=([A-Za-z\d]{8})/;
 
 /** The code comes after the `#`, which a browser sends to no server, so it reaches no log. */
 export function writeCodeLink({serverUrl, kind, code}: CodeLink): string {

@@ -28,6 +28,7 @@ export async function routeWeb(app: FastifyInstance, {root}: {root: string}): Pr
                 styleSrc: [SELF, "'unsafe-inline'"],
                 imgSrc: [SELF, 'data:'],
                 fontSrc: [SELF],
+                workerSrc: [SELF],
                 manifestSrc: [SELF],
                 baseUri: ["'none'"],
                 formAction: [SELF],

@@ -1,5 +1,5 @@
 import {credentials} from '@feed-erp/domain';
-import type {ReactElement} from 'react';
+import {type ReactElement, useEffect} from 'react';
 import {StyleSheet} from 'react-native';
 import {Button} from '../../components/Button';
 import {TextField} from '../../components/Fields';
@@ -16,6 +16,12 @@ export function SignInScreen(): ReactElement {
     const navigation = useAppNavigation();
     const ask = useAsk();
     const signOutReason = useAccount(state => state.signOutReason);
+    const link = useAccount(state => state.link);
+    useEffect(() => {
+        if (link) {
+            navigation.navigate('AcceptInvite');
+        }
+    }, [link, navigation]);
 
     async function explainReset(): Promise<void> {
         const text = 'Ask your Administrator for a reset code, then enter it with a new password.';
