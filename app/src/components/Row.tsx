@@ -20,6 +20,8 @@ export interface RowProps {
     expected?: string;
     /** Under the figure. */
     caption?: string;
+    /** The figures that it is worked out from. They recede to the last line, and it is drawn larger. */
+    workings?: string;
     /** A box to tick at the left, apart from the row's own tap. */
     checkbox?: CheckboxProps;
     /** A second control, in place of the chevron. */
@@ -30,11 +32,11 @@ export interface RowProps {
 }
 
 export function Row(props: RowProps): ReactElement {
-    const {icon, title, subtitle, detail, tags, figure, figureTone, expected, caption} = props;
+    const {icon, title, subtitle, detail, tags, figure, figureTone, expected, caption, workings} = props;
     const {checkbox, action, cue, onPress} = props;
     const styles = useStyles();
     const figureWords = [figure, caption, expected && `in place of ${expected}`].filter(Boolean).join(' ');
-    const label = [title, subtitle, figureWords, detail, ...shownTags(tags).map(tag => tag.label)]
+    const label = [title, subtitle, workings, figureWords, detail, ...shownTags(tags).map(tag => tag.label)]
         .filter(Boolean)
         .join(', ');
     const glyph = !!icon && <Glyph name={icon} />;
@@ -52,7 +54,7 @@ export function Row(props: RowProps): ReactElement {
                 {!!figureWords && (
                     <View style={styles.figures}>
                         {!!figure && (
-                            <Text kind="figure" color={figureTone} style={styles.right}>
+                            <Text kind={workings ? 'headline' : 'figure'} color={figureTone} style={styles.right}>
                                 {!!expected && (
                                     <Text color="muted" struck>
                                         {expected}
@@ -72,6 +74,11 @@ export function Row(props: RowProps): ReactElement {
             {!!detail && (
                 <Text kind="note" color="muted">
                     {detail}
+                </Text>
+            )}
+            {!!workings && (
+                <Text kind="note" color="faint">
+                    {workings}
                 </Text>
             )}
             <Tags tags={tags} />

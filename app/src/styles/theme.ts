@@ -20,6 +20,8 @@ export interface Colors {
     text: string;
     /** Second lines and labels: still dark enough for sunlight. */
     muted: string;
+    /** For figures that stand behind the one that is read. */
+    faint: string;
     /** What is not there yet, or cannot be used: a placeholder, a disabled button. */
     faint: string;
     primary: string;
@@ -45,6 +47,7 @@ export const LIGHT: Colors = {
     outline: '#7A828A',
     text: '#1B1F23',
     muted: '#343A40',
+    faint: '#646C74',
     faint: '#5A6169',
     primary: '#1557B0',
     onPrimary: '#FFFFFF',
@@ -68,6 +71,7 @@ export const DARK: Colors = {
     outline: '#8B939C',
     text: '#F1F3F5',
     muted: '#D5D9DE',
+    faint: '#A3ABB4',
     faint: '#A4ACB5',
     primary: '#8DB9F7',
     onPrimary: '#08234A',
@@ -93,6 +97,7 @@ export const FONTS = {
 
 export const TYPE = {
     huge: {fontFamily: FONTS.bold, fontSize: 46},
+    headline: {fontFamily: FONTS.bold, fontSize: 28},
     party: {fontFamily: FONTS.medium, fontSize: 25},
     title: {fontFamily: FONTS.medium, fontSize: 20},
     figure: {fontFamily: FONTS.bold, fontSize: 20},

@@ -35,11 +35,8 @@ export function StockRowView({row, warehouse}: {row: StockRow; warehouse?: strin
     return (
         <Row
             title={row.productName}
-            subtitle={dotted(
-                warehouse,
-                `${formats.quantity(row.onHand)} on hand`,
-                `${formats.quantity(row.reserved)} reserved`,
-            )}
+            subtitle={warehouse}
+            workings={dotted(`${formats.quantity(row.onHand)} on hand`, `${formats.quantity(row.reserved)} reserved`)}
             detail={describeProduct(row, formats)}
             tags={stockTags(row, formats)}
             figure={formats.quantity(available)}
