@@ -24,6 +24,9 @@ test('the demo has something in every state', async t => {
         valuesOf(await manager.list('/receipts'), 'status'),
         new Set(['pending', 'confirmed', 'rejected']),
     );
+    assert.ok((await manager.list('/stock')).some(row => row.incomingOn));
+    assert.ok((await manager.list('/stock/movements')).some(each => each.transfer?.receivedQty === '49.00'));
+    assert.deepEqual(valuesOf(await manager.list('/dispatches'), 'collected'), new Set([true, false]));
     assert.ok(valuesOf(await manager.list('/stock/movements'), 'type').has('adjustment'));
     assert.deepEqual(valuesOf(await admin.list('/products'), 'archived'), new Set([true, false]));
     assert.equal((await admin.list('/warehouses')).length, 2);
