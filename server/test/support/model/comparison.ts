@@ -73,6 +73,15 @@ async function compareStock(world: World) {
                 [row?.onHand ?? none, row?.reserved ?? none],
                 [world.onHand(warehouseId, product), world.reserved(warehouseId, product)].map(figure),
             );
+            const pending = world.receipts.filter(
+                each => each.status === 'pending' && each.warehouseId === warehouseId && quantityIn(each, product),
+            );
+            const [first = null] = pending.flatMap(each => each.day ?? []).sort();
+            const due = (receipts: typeof pending) => figure(sumOf(receipts, each => quantityIn(each, product)));
+            assert.deepEqual(
+                [row?.incoming ?? none, row?.incomingOn ?? null, row?.incomingThen ?? none],
+                [due(pending), first, due(pending.filter(each => each.day === first))],
+            );
         }
     }
 }

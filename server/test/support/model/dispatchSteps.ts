@@ -39,17 +39,20 @@ function send(world: World, name: 'dispatchOrder' | 'createLoad', orders: Order[
         expectedRevision,
         lines: goods.map(([line, quantity]) => ({orderLineId: line.id, quantity: figure(quantity)})),
     }));
+    const collected = dice.chance(25);
+    const withVehicle = dice.chance(collected ? 8 : 98);
     const all = parts.flatMap(part => part.goods);
 
     return step({
         name,
         by,
-        input: {...vehicle, ...(name === 'createLoad' ? {orders: inputs} : inputs[0])},
+        input: {collected, ...(withVehicle && vehicle), ...(name === 'createLoad' ? {orders: inputs} : inputs[0])},
         refusals: unlessStale(
             parts.some(part => part.stale),
             {
                 forbidden: orders.some(order => outOfReach(by, order.warehouseId)),
                 invalid_input:
+                    collected === withVehicle ||
                     new Set(orders).size < orders.length ||
                     orders.some(order => order.warehouseId !== warehouseId) ||
                     parts.some(({goods}) => goods.every(([, quantity]) => quantity === 0)),

@@ -82,6 +82,9 @@ export interface Move extends Goods {
 export interface Receipt {
     id: string;
     warehouseId: string;
+    /** Where a transfer left from. */
+    from?: string;
+    day?: string;
     supplier: string;
     reference: number;
     goods: Goods[];
