@@ -1,9 +1,9 @@
 import assert from 'node:assert/strict';
 import {after, test} from 'node:test';
-import {sql} from 'kysely';
 import {checkBooks} from '../../src/services/audit';
 import {accepted} from '../support/client';
 import {testCompany} from '../support/company';
+import {faultsAfter} from '../support/damage';
 import {serverOn} from '../support/server';
 import {freshStore} from '../support/store';
 
@@ -18,17 +18,6 @@ await accepted(co.dispatch(order, [[feed, 27]]));
 await accepted(co.takeBack(order, [], {lines: [{orderLineId: order.lines[0]?.id, quantity: 2, damagedQty: 1}]}), 200);
 await accepted(co.pay(order, 4000));
 await co.admin.run('createPriceList', {name: 'Dealers', lines: [{productId: feed.id, unitDiscount: 5}]});
-
-/** The faults found while the damage stands. It is then rolled back. */
-async function faultsAfter(damage: string) {
-    const transaction = await store.db.startTransaction().execute();
-    try {
-        await sql.raw(damage).execute(transaction);
-        return await checkBooks({...store, read: work => work(transaction)});
-    } finally {
-        await transaction.rollback().execute();
-    }
-}
 
 const DAMAGE: [string, RegExp][] = [
     [
@@ -82,7 +71,7 @@ test('sound books have no faults', async () => {
 
 for (const [damage, fault] of DAMAGE) {
     test(`the check names the fault after: ${damage}`, async () => {
-        assert.match((await faultsAfter(damage)).join('\n'), fault);
+        assert.match(await faultsAfter(store, damage), fault);
     });
 }
 
