@@ -77,7 +77,7 @@ export function Row(props: RowProps): ReactElement {
                 </Text>
             )}
             {!!workings && (
-                <Text kind="note" color="faint">
+                <Text kind="note" color="receding">
                     {workings}
                 </Text>
             )}
