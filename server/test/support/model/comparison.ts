@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import type {EndpointName, Order as ServedOrder, Reply} from '@feed-erp/domain';
 import type {Fields} from '../client';
+import {quantityIn} from './receiptSteps';
 import {amountOf, type Customer, figure, isOpen, type Order, statusOf, sumOf, totalOf} from './records';
 import type {Step, World} from './world';
 
