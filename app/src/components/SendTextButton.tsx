@@ -28,7 +28,15 @@ export function SendTextButton({label = 'Send as text', iconOnly, text, ...butto
     }
 
     if (copied) {
-        return <Button look={iconOnly ? 'bare' : 'outlined'} {...button} label="Copied" icon="check" onPress={send} />;
+        return (
+            <Button
+                look={iconOnly ? 'bare' : 'outlined'}
+                {...button}
+                label="Copied"
+                icon={iconOnly ? undefined : 'check'}
+                onPress={send}
+            />
+        );
     }
     const Kind = iconOnly ? IconButton : Button;
     return <Kind look="outlined" {...button} label={label} icon="share-variant" onPress={send} />;

@@ -1,5 +1,4 @@
 import {
-    billedQuantity,
     can,
     isOpen,
     isPositive,
@@ -7,7 +6,6 @@ import {
     type OrderLine,
     ownersOf,
     productNote,
-    rateOf,
     remainingOf,
     weightOf,
 } from '@feed-erp/domain';
@@ -19,8 +17,10 @@ import {Row} from '../../components/Row';
 import {Loaded} from '../../containers/Loaded';
 import {OrderHeading} from '../../containers/OrderHeading';
 import {Screen} from '../../containers/Screen';
+import {SendDocument} from '../../containers/SendDocument';
 import {useOrder} from '../../hooks/useOpenOrders';
 import type {Read} from '../../hooks/useRead';
+import {useToldApart} from '../../hooks/useToldApart';
 import {useWarehouses} from '../../hooks/useWarehouses';
 import {useWorkspace} from '../../hooks/useWorkspace';
 import {type RouteProps, useAppNavigation} from '../../navigation/routes';
@@ -28,6 +28,7 @@ import {dotted} from '../../utils/formats';
 import {describeFree} from '../../utils/terms';
 import {CreditOffer} from '../payments/CreditOffer';
 import {PaymentRow} from '../payments/PaymentList';
+import {billFacts, describeAmount, orderText} from './bill';
 import {Corrections} from './Corrections';
 import {Timeline} from './Timeline';
 import {OtherDispatches, Whereabouts} from './Whereabouts';
@@ -50,7 +51,7 @@ function Line({line, onChange}: {line: OrderLine; onChange?(): void}): ReactElem
     return (
         <Row
             title={line.productName}
-            subtitle={`${measure(billedQuantity(line), line.unit)} × ${money(rateOf(line))} = ${money(line.amount)}`}
+            subtitle={describeAmount(line, formats)}
             tags={[
                 isPositive(line.freeQty) && {label: describeFree(line, formats), tone: 'good'},
                 isPositive(line.unitDiscount) && {
@@ -74,34 +75,12 @@ function Line({line, onChange}: {line: OrderLine; onChange?(): void}): ReactElem
     );
 }
 
-function Bill({order}: {order: OrderDetail}): ReactElement {
-    const {money} = useWorkspace().formats;
-    const {subtotal, discount, freight, total, paidAmount, balanceDue, refundDue} = order;
-    return (
-        <Facts
-            facts={[
-                [discount, freight].some(isPositive) && {label: 'Subtotal', value: money(subtotal)},
-                isPositive(discount) && {label: 'Discount', value: `− ${money(discount)}`},
-                isPositive(freight) && {label: 'Freight', value: `+ ${money(freight)}`},
-                {label: 'Total', value: money(total)},
-                {label: 'Paid so far', value: money(paidAmount)},
-                {label: 'Balance due', value: money(balanceDue), strong: true},
-                isPositive(refundDue) && {
-                    label: 'Refund due',
-                    value: money(refundDue),
-                    strong: true,
-                    tone: 'attention',
-                },
-            ]}
-        />
-    );
-}
-
 function Details({order, read}: {order: OrderDetail; read: Read<unknown>}): ReactElement {
     const {id, status, customerId, warehouseId} = order;
     const {member, formats} = useWorkspace();
     const warehouse = useWarehouses().nameOf(warehouseId);
     const navigation = useAppNavigation();
+    const tellApart = useToldApart();
     const mayChange = isOpen(status) && can(member, 'order.amend', ownersOf(order));
     const mayDispatch = isOpen(status) && can(member, 'order.dispatch', order);
     const mayPay = isPositive(order.balanceDue) && can(member, 'payment.record');
@@ -132,7 +111,12 @@ function Details({order, read}: {order: OrderDetail; read: Read<unknown>}): Reac
         <Screen
             title="Order"
             read={read}
-            actions={mayChange && <Button label="Change" spoken="Change order" look="bare" onPress={change} />}
+            actions={
+                <>
+                    {mayChange && <Button label="Change" spoken="Change order" look="bare" onPress={change} />}
+                    <SendDocument iconOnly read={read} text={() => orderText(tellApart(order), formats)} />
+                </>
+            }
             footer={footer}>
             <ScrollView>
                 <OrderHeading order={order} />
@@ -142,7 +126,7 @@ function Details({order, read}: {order: OrderDetail; read: Read<unknown>}): Reac
                     <Line key={line.id} line={line} onChange={mayChange ? () => change(line.productId) : undefined} />
                 ))}
                 <Block>
-                    <Bill order={order} />
+                    <Facts facts={billFacts(order, formats)} />
                     {mayPay && <CreditOffer customerId={customerId} />}
                     <Corrections order={order} />
                 </Block>
