@@ -164,10 +164,10 @@ describe('the sheet', () => {
         const second = await orderOf('Hill Dairy', 'Hilltown', [[starter, 10]]);
         await launchIntoLoad(first, second);
         see('Calf Starter: 50 bags', 'Weight: 2,600 kg');
-        seeNo(/^Quantity of/);
+        seeNo(/^Quantity of/, /not in full/);
         await tap(`Calf Starter for ${first.number}, all 40 bags`);
         await fill({[`Quantity of Calf Starter for ${first.number}`]: '30'});
-        see('2 orders · 44 bags · 2,100 kg');
+        see('2 orders · 44 bags · 2,100 kg', '1 order not in full');
         await tap('Review dispatch');
         see(`The rest of ${first.number} stays in the queue.`, 'Hill Dairy: 10 bags');
         await tap('Confirm dispatch');

@@ -15,7 +15,7 @@ interface Props extends Pick<PressableProps, 'role' | 'aria-busy' | 'aria-checke
 }
 
 /** Android draws a ripple behind the control's children unless told otherwise, where a chip's fill would hide it. */
-const RIPPLE = {rippleColor: PRESSED, background: {color: PRESSED, foreground: true}};
+const RIPPLE = {rippleColor: PRESSED, underlayColor: PRESSED, background: {color: PRESSED, foreground: true}};
 
 /** What every control is built on: it has a spoken label and a thumb-sized target, and shows that it is pressed. */
 export function Tappable({label, name = label, style, onPress, children, ...rest}: Props): ReactElement {

@@ -2,12 +2,13 @@ import type {OrderDetail} from '@feed-erp/domain';
 import {useStore} from 'zustand';
 import {OPEN_ORDERS_KEY} from '../services/workspace';
 import {type Read, useCached} from './useRead';
+import {useStoreInFront} from './useStoreInFront';
 import {useWorkspace} from './useWorkspace';
 
 /** The member's open orders, whole and oldest first, from the device. `capped` says that newer ones are left out. */
 export function useOpenOrders(): Read<OrderDetail[]> & {capped: boolean} {
     const {openOrders} = useWorkspace();
-    const {orders, more = false} = useStore(openOrders.state);
+    const {orders, more = false} = useStoreInFront(openOrders.state);
     const synced = useCached(...OPEN_ORDERS_KEY, openOrders.sync);
     const refresh = (): Promise<unknown> => {
         openOrders.outdate();

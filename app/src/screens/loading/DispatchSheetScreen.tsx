@@ -1,20 +1,22 @@
 import {type OrderDetail, weigh} from '@feed-erp/domain';
-import {type ReactElement, type ReactNode, useEffect, useRef} from 'react';
+import {memo, type ReactElement, type ReactNode, useDeferredValue, useEffect, useRef} from 'react';
 import {Block, Facts, SectionHeader} from '../../components/Layout';
 import {Notice} from '../../components/Notice';
 import {Text} from '../../components/Text';
 import {FormScreen} from '../../containers/FormScreen';
 import {Loaded} from '../../containers/Loaded';
 import {SendDocument} from '../../containers/SendDocument';
+import {useLatest} from '../../hooks/useLatest';
 import {useOpenOrders, useOrder} from '../../hooks/useOpenOrders';
 import type {Read} from '../../hooks/useRead';
 import {useToldApart} from '../../hooks/useToldApart';
 import {useOffline, useWorkspace} from '../../hooks/useWorkspace';
+import {useTrackedWrite} from '../../hooks/useWrite';
 import type {RouteProps} from '../../navigation/routes';
 import {counted, dotted} from '../../utils/formats';
 import {describeCargo, productFacts, weightFacts} from '../../utils/goods';
 import {dueFirst} from '../queue/queue';
-import {goodsGoing} from './load';
+import {goesInFull, goodsGoing} from './load';
 import {loadText} from './loadSummary';
 import {useMarkSeen} from '../queue/OrderNews';
 import {OrderOnSheet} from './OrderOnSheet';
@@ -32,6 +34,9 @@ export function DispatchSheetScreen({route: {params}}: RouteProps<'DispatchSheet
     const offline = useOffline();
     const {today} = useWorkspace().formats;
     const tellApart = useToldApart();
+    // The same for the same orders, whatever their turn is on another day.
+    const subject = [...ids].sort().join();
+    const status = useTrackedWrite('createLoad', subject)?.status;
 
     // An order that is opened from its own screen may not be in the copy.
     const inCopy = useRef(false);
@@ -48,11 +53,12 @@ export function DispatchSheetScreen({route: {params}}: RouteProps<'DispatchSheet
     return (
         <Loaded title={title} modal reads={[orders, offline ? {...stock, data: []} : stock]}>
             {opened => (
-                <Sheet
+                <SheetUntilSent
                     title={title}
                     read={read}
                     warehouseId={params.warehouseId}
-                    orderIds={ids}
+                    subject={subject}
+                    sent={status === 'sending' || status === 'saved'}
                     chosen={opened}
                     queue={queue}
                 />
@@ -61,11 +67,20 @@ export function DispatchSheetScreen({route: {params}}: RouteProps<'DispatchSheet
     );
 }
 
-function Sheet({title, read, ...props}: LoadProps & {title: string; read: Read<unknown>}): ReactElement {
+interface SheetProps extends LoadProps {
+    title: string;
+    read: Read<unknown>;
+    sent: boolean;
+}
+
+function Sheet({title, read, ...props}: SheetProps): ReactElement {
     const {formats} = useWorkspace();
     const {form, load, several, changed, earlierWrite, warning, refill, leaveOff} = useLoadForm(props);
     const goods = goodsGoing(load);
     const [firstChanged] = changed;
+    const inPart = load.filter(planned => !goesInFull(planned)).length;
+    const latestLeaveOff = useLatest(leaveOff);
+    const painted = useDeferredValue(true, false);
 
     const markSeen = useMarkSeen();
     useEffect(() => markSeen(load.map(({order, seenRevision}) => ({id: order.id, revision: seenRevision}))));
@@ -91,6 +106,9 @@ function Sheet({title, read, ...props}: LoadProps & {title: string; read: Read<u
                 <Text kind="strong">
                     {dotted(several && counted(load.length, 'order'), describeCargo(weigh(goods), formats))}
                 </Text>
+                {several && inPart > 0 && (
+                    <Text kind="label" color="attention">{`${counted(inPart, 'order')} not in full`}</Text>
+                )}
                 <VehicleChoices warehouseId={props.warehouseId} />
             </>
         );
@@ -119,7 +137,7 @@ function Sheet({title, read, ...props}: LoadProps & {title: string; read: Read<u
                     planned={planned}
                     alone={!several}
                     changed={changed.some(({typed}) => typed.orderId === planned.order.id)}
-                    onLeaveOff={() => leaveOff(planned.order.id)}
+                    leaveOff={latestLeaveOff}
                 />
             ))}
             {warning !== '' && (
@@ -127,7 +145,7 @@ function Sheet({title, read, ...props}: LoadProps & {title: string; read: Read<u
                     <Notice tone="attention" text={warning} />
                 </Block>
             )}
-            {several && (
+            {several && painted && (
                 <>
                     <SectionHeader title="To fetch" />
                     <Block>
@@ -135,7 +153,10 @@ function Sheet({title, read, ...props}: LoadProps & {title: string; read: Read<u
                     </Block>
                 </>
             )}
-            <VehicleFields />
+            {painted && <VehicleFields />}
         </FormScreen>
     );
 }
+
+// A load's reply changes the queue and the stock, and the sheet is closing by then.
+const SheetUntilSent = memo(Sheet, (_, next) => next.sent);

@@ -1,5 +1,5 @@
 import {isPositive} from '@feed-erp/domain';
-import {type ReactElement, useState} from 'react';
+import {memo, type ReactElement, type RefObject, useState} from 'react';
 import {View} from 'react-native';
 import {IconButton} from '../../components/Button';
 import {Block, Heading, SectionHeader} from '../../components/Layout';
@@ -9,6 +9,7 @@ import {useScreenful} from '../../hooks/useScreenful';
 import {useWorkspace} from '../../hooks/useWorkspace';
 import {useColors} from '../../styles/theme';
 import {dotted} from '../../utils/formats';
+import {sameProps} from '../../utils/sameProps';
 import {describeChanges} from '../orders/OrderChanges';
 import {useChangedSince} from '../queue/OrderNews';
 import {dayTag, standingTags} from '../queue/tags';
@@ -20,10 +21,10 @@ interface Props {
     /** It is the only order on the sheet. */
     alone: boolean;
     changed: boolean;
-    onLeaveOff(): void;
+    leaveOff: RefObject<(orderId: string) => void>;
 }
 
-export function OrderOnSheet({planned: {order, lines}, alone, changed, onLeaveOff}: Props): ReactElement {
+export const OrderOnSheet = memo(({planned: {order, lines}, alone, changed, leaveOff}: Props): ReactElement => {
     const {formats} = useWorkspace();
     const {band} = useColors();
     const {number, customerName, note} = order;
@@ -47,7 +48,13 @@ export function OrderOnSheet({planned: {order, lines}, alone, changed, onLeaveOf
                         title={customerName}
                         subtitle={reference}
                         tags={tags}
-                        action={<IconButton label={`Leave ${number} off`} icon="close" onPress={onLeaveOff} />}
+                        action={
+                            <IconButton
+                                label={`Leave ${number} off`}
+                                icon="close"
+                                onPress={() => leaveOff.current(order.id)}
+                            />
+                        }
                     />
                 </View>
             )}
@@ -68,4 +75,4 @@ export function OrderOnSheet({planned: {order, lines}, alone, changed, onLeaveOf
             )}
         </>
     );
-}
+}, sameProps);

@@ -19,8 +19,9 @@ type Values = VehicleValues & {orders: OrderValues[]};
 
 export interface LoadProps {
     warehouseId: string;
-    orderIds: string[];
-    /** Those of them that the sheet found when it opened. */
+    /** Names the write. */
+    subject: string;
+    /** The orders that the sheet found when it opened. */
     chosen: OrderDetail[];
     /** Every open order as it is now, in turn. */
     queue: OrderDetail[];
@@ -51,9 +52,7 @@ export function useLoadForm(props: LoadProps): LoadForm {
     const {formats} = useWorkspace();
     const ask = useAsk();
     const tellApart = useToldApart();
-    const {chosen} = props;
-    // The same for the same orders, whatever their turn is on another day.
-    const subject = [...props.orderIds].sort().join();
+    const {chosen, subject} = props;
     const stock = useOnHand();
     const {queue, onHand} = useBeforeWrite({queue: props.queue, onHand: stock.onHand}, 'createLoad', subject);
 

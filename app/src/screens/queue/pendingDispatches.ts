@@ -1,6 +1,6 @@
 import type {Input} from '@feed-erp/domain';
 import {useMemo} from 'react';
-import {useStore} from 'zustand';
+import {useStoreInFront} from '../../hooks/useStoreInFront';
 import {useWorkspace} from '../../hooks/useWorkspace';
 import {isPending, type PendingWrite, type WritesBySlot} from '../../services/pendingWrites';
 
@@ -19,6 +19,6 @@ export function pendingDispatches(writes: WritesBySlot): Map<string, PendingWrit
 }
 
 export function usePendingDispatches(): Map<string, PendingWrite> {
-    const writes = useStore(useWorkspace().writes.state);
+    const writes = useStoreInFront(useWorkspace().writes.state);
     return useMemo(() => pendingDispatches(writes), [writes]);
 }
