@@ -31,6 +31,10 @@ test('the demo has something in every state', async t => {
     assert.deepEqual(valuesOf(await admin.list('/products'), 'archived'), new Set([true, false]));
     assert.equal((await admin.list('/warehouses')).length, 2);
     assert.equal((await admin.list('/invites')).length, 1);
+    assert.equal((await admin.list('/price-lists')).length, 2);
+    const [onTerms] = await admin.list('/orders', {q: 'Pravara'});
+    // 100 + 10 free at 1,420, 20 at 1,070 and 100 at 130.
+    assert.deepEqual([onTerms.subtotal, onTerms.freight], ['176400.00', '1650.00']);
     const {lowStock} = await admin.get('/dashboard');
     assert.deepEqual(valuesOf(lowStock, 'productName'), new Set(['Calf Starter']));
 });
