@@ -5,9 +5,11 @@ import {test, type TestContext} from 'node:test';
 import {setTimeout as sleep} from 'node:timers/promises';
 import {findFaults} from '../../src/operations/maintenance/check';
 import {dataFolder} from '../../src/storage/dataFolder';
+import {EVERY_WRITE} from '../support/everyWrite';
+import {roundOfEveryWrite} from '../support/officeRound';
 import {scratch, serve, succeeds, withFileSizeLimit} from './support/command';
 import {engineUnderTest} from './support/engine';
-import {Ledger, openShop} from './support/trade';
+import {Ledger, openShop, routeOf} from './support/trade';
 
 const KILLS = Number(process.env.FEED_TEST_KILLS ?? 4);
 const MOST_MS = Number(process.env.FEED_TEST_MINUTES ?? Infinity) * 60_000;
@@ -23,7 +25,7 @@ interface Tally {
 }
 
 async function killRepeatedly(t: TestContext, kills: number, tally: Tally) {
-    const [data, engine, ledger] = [scratch(), await engineUnderTest(), new Ledger()];
+    const [data, engine, ledger] = [scratch(), await engineUnderTest(), new Ledger(roundOfEveryWrite)];
     let server = await serve(t, data, engine);
     const shop = await openShop(server);
 
@@ -35,9 +37,7 @@ async function killRepeatedly(t: TestContext, kills: number, tally: Tally) {
         await server.stop('SIGKILL');
         await trading;
         assert.deepEqual(new Set(ledger.unconfirmed.map(write => write.status)), new Set([undefined]));
-        ledger.unconfirmed.forEach(({write}) =>
-            tally.cutOff.add(`${write.method} ${write.path.replace(/[\da-f-]{36}/, ':id')}`),
-        );
+        ledger.unconfirmed.forEach(({write}) => tally.cutOff.add(routeOf(write)));
 
         assert.deepEqual(await findFaults({folder: dataFolder(data), databaseUrl: engine[1]}), []);
         server = await serve(t, data, engine);
@@ -48,10 +48,15 @@ async function killRepeatedly(t: TestContext, kills: number, tally: Tally) {
     // However few the kills, every kind of write is made on what they left.
     const enough = new AbortController();
     const trading = ledger.trade(shop, server, {clients: 1, signal: enough.signal});
-    await Promise.race([ledger.afterMore(60), trading]);
+    await Promise.race([ledger.afterMore(80), trading]);
     enough.abort();
     await trading;
     assert.deepEqual(ledger.unconfirmed, []);
+    const made = new Set(ledger.acknowledged.map(({write}) => routeOf(write)));
+    assert.deepEqual(
+        EVERY_WRITE.filter(({route}) => !made.has(route)),
+        [],
+    );
     await ledger.assertMatches(shop.at(server));
     await server.stop();
     await succeeds(['check', '--data', data, ...engine]);

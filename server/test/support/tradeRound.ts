@@ -15,6 +15,16 @@ export interface Effect {
     revisions?: number;
     undone?: number;
     reversed?: number;
+    /** The sum of the products' prices. */
+    prices?: number;
+    priceLists?: number;
+    listedProducts?: number;
+    invites?: number;
+    /** Active ones, as with warehouses. */
+    managers?: number;
+    warehouses?: number;
+    /** A refresh token that it makes useless. */
+    endsToken?: string;
 }
 
 export interface Write {
@@ -38,7 +48,7 @@ const writeBy =
         body: {...body, clientRequestId: randomUUID()},
         effect,
     });
-const [post, patch, remove] = ['POST', 'PATCH', 'DELETE'].map(writeBy);
+export const [post, patch, remove] = ['POST', 'PATCH', 'DELETE'].map(writeBy);
 
 const vehicle = {vehicleNo: 'XX 00 0001', driverName: 'Driver'};
 const reason = 'Changed plans';
@@ -92,7 +102,7 @@ function* office({warehouseId, productIds, adminId}: Shop, clerkId: string) {
     const dealers = csvFile('Name,Balance', `A ${name},70`, `B ${name},-30`);
     yield post('/imports/customers', {file: dealers}, {customers: 2, owed: 40, credit: 30});
     const feeds = csvFile('Name,Price,Stock', `A ${name},900,10`, `B ${name},800,1`);
-    yield post('/imports/products', {warehouseId, file: feeds}, {onHand: 11});
+    yield post('/imports/products', {warehouseId, file: feeds}, {onHand: 11, prices: 1700});
 
     yield post(`/members/${clerkId}/handover`, {toMemberId: adminId});
     yield post(`/members/${clerkId}/reset`, {});

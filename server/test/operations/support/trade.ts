@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import {randomUUID} from 'node:crypto';
 import {companyFields, newEmail, PASSWORD} from '../../support/company';
+import {EVERY_WRITE} from '../../support/everyWrite';
 import {type Address, type Client, clientOf} from './client';
 import {BAGS_A_LINE, BOOKING, type Effect, type Round, roundOfTrade, type Write} from '../../support/tradeRound';
 
@@ -64,6 +65,9 @@ interface Pending {
 const sum = (values: (number | string)[]) => values.reduce<number>((total, value) => total + Number(value), 0);
 const sortedIds = (records: {id: string}[]) => records.map(record => record.id).sort();
 
+export const routeOf = ({method, path}: Write) => `${method} ${path.replace(/[\da-f-]{36}/, ':id')}`;
+const canBeWithdrawn = (write: Write) => EVERY_WRITE.find(({route}) => route === routeOf(write))!.canBeWithdrawn;
+
 function send(client: Client, {method, path, body}: Write, more = {}) {
     const fields = {...body, ...more};
     const sending =
@@ -81,6 +85,8 @@ export class Ledger {
     private readonly paused: Required<Omit<Pending, 'status'>>[] = [];
     private waiting?: {count: number; resolve: () => void};
 
+    constructor(private readonly roundFor = roundOfTrade) {}
+
     /** Books `shop.booking()`. Gives the reply, or nothing if the write was not acknowledged. */
     async book(client: Client, body: object) {
         const write = {method: 'POST', path: '/orders', body, effect: BOOKING};
@@ -96,7 +102,7 @@ export class Ledger {
     async trade(shop: Shop, server: Address, {clients = 8, signal = new AbortController().signal} = {}) {
         const [client, clerkId] = [shop.at(server), await shop.clerkId()];
         const newRound = () => {
-            const round = roundOfTrade(shop, clerkId);
+            const round = this.roundFor(shop, clerkId);
             return {round, write: round.next().value as Write};
         };
         const keepGoing = async () => {
@@ -118,7 +124,7 @@ export class Ledger {
         let alreadyDone = 0;
         for (const [index, pending] of this.unconfirmed.splice(0).entries()) {
             const {write} = pending;
-            const withdrawing = index % 2 === 1;
+            const withdrawing = index % 2 === 1 && canBeWithdrawn(write);
             let reply = await send(client, write, withdrawing ? {withdraw: true} : {});
             if (withdrawing && reply?.body.code === 'withdrawn') {
                 write.body = {...write.body, clientRequestId: randomUUID()};
@@ -147,7 +153,8 @@ export class Ledger {
             assert.deepEqual(sortedIds(lists[path]), this.idsOf(path).sort(), path);
         }
         const [stock, customers] = [await client.list('/stock'), await client.list('/customers')];
-        const found: Required<Omit<Effect, 'creates'>> = {
+        const priceLists = await client.list('/price-lists');
+        const found: Required<Omit<Effect, 'creates' | 'endsToken'>> = {
             onHand: sum(stock.map(row => row.onHand)) - 3 * OPENING_STOCK,
             reserved: sum(stock.map(row => row.reserved)),
             incoming: sum(stock.map(row => row.incoming)),
@@ -157,6 +164,12 @@ export class Ledger {
             revisions: sum(lists['/orders'].map(order => order.revision)),
             undone: lists['/dispatches'].filter(dispatch => dispatch.undoneAt).length,
             reversed: lists['/payments'].filter(payment => payment.reversedAt).length,
+            prices: sum((await client.list('/products')).map(product => product.price)) - 300,
+            priceLists: priceLists.length,
+            listedProducts: sum(priceLists.map(list => list.lines.length)),
+            invites: (await client.list('/invites')).length,
+            managers: (await client.list('/members')).filter(({role, active}) => role === 'warehouse' && active).length,
+            warehouses: (await client.list('/warehouses')).filter(({active}) => active).length - 2,
         };
         const expected = Object.keys(found).map(key => [
             key,
@@ -164,10 +177,16 @@ export class Ledger {
         ]);
         assert.deepEqual(found, Object.fromEntries(expected));
 
-        // No figure shows these, but only a write that was saved cannot be withdrawn.
-        for (const {write} of this.acknowledged.filter(each => Object.keys(each.write.effect).length === 0)) {
-            const reply = await send(client, write, {withdraw: true});
-            assert.ok(reply && reply.status < 300, `${write.method} ${write.path} was lost`);
+        for (const {write} of this.acknowledged) {
+            const lost = `${write.method} ${write.path} was lost`;
+            if (write.effect.endsToken) {
+                const {status} = await client.send('POST', '/auth/refresh', {refreshToken: write.effect.endsToken});
+                assert.equal(status, 401, lost);
+            } else if (Object.keys(write.effect).length === 0 && canBeWithdrawn(write)) {
+                // No figure shows it, but only a write that was saved cannot be withdrawn.
+                const reply = await send(client, write, {withdraw: true});
+                assert.ok(reply && reply.status < 300, lost);
+            }
         }
     }
 

@@ -3,19 +3,25 @@ import {randomUUID} from 'node:crypto';
 import {DAY_MS, MINUTE_MS, Problem} from '@feed-erp/domain';
 import {checkBooks} from '../../../src/services/audit';
 import {idsOf} from '../client';
+import {EVERY_WRITE} from '../everyWrite';
 import {serverOn} from '../server';
 import {freshStore} from '../store';
 import {ACCOUNT_STEPS} from './accountSteps';
 import {compareEverything, compareTouched} from './comparison';
 import {diceFrom} from './dice';
 import {DISPATCH_STEPS} from './dispatchSteps';
+import {compareOffice} from './office';
 import {ORDER_STEPS} from './orderSteps';
 import {PRICE_LIST_STEPS} from './priceListSteps';
 import {RECEIPT_STEPS} from './receiptSteps';
 import {STOCK_STEPS} from './stockSteps';
+import {TEAM_STEPS} from './teamSteps';
+import {UPKEEP_STEPS} from './upkeepSteps';
 import {firstOfAll, newWorld, type Step, type World} from './world';
 
+const OFFICE_STEPS = {...TEAM_STEPS, ...UPKEEP_STEPS};
 export const STEPS = {
+    ...OFFICE_STEPS,
     ...STOCK_STEPS,
     ...RECEIPT_STEPS,
     ...PRICE_LIST_STEPS,
@@ -57,7 +63,8 @@ function askAboutDuplicates({dice}: World, step: Step) {
 async function play(world: World, step: Step) {
     const request = {clientRequestId: randomUUID()};
     const duplicateIds = askAboutDuplicates(world, step);
-    if (world.dice.chance(3)) {
+    const {canBeWithdrawn} = EVERY_WRITE.find(({name}) => name === step.name)!;
+    if (canBeWithdrawn && step.by.active && world.dice.chance(3)) {
         assert.equal((await attempt(world, step, {...request, withdraw: true})).code, 'withdrawn');
         assert.equal((await attempt(world, step, request)).code, 'wrong_state');
         return 'withdrawn';
@@ -74,21 +81,32 @@ async function play(world: World, step: Step) {
     assert.deepEqual(refusals, [], `saved, but the model says [${refusals}]`);
     step.apply(answer.reply as never);
     if (world.dice.chance(12)) {
-        assert.deepEqual(await attempt(world, step, {...request, withdraw: world.dice.chance(30)}), answer);
+        const repeat = await attempt(world, step, {...request, withdraw: world.dice.chance(30)});
+        // The repeat of a write that signs in has tokens of its own.
+        assert.deepEqual(repeat, canBeWithdrawn ? answer : {...answer, reply: repeat.reply});
     }
     return 'saved';
 }
 
-/** Plays `count` random writes on a new database, and adds what became of each to `seen`. One seed gives one story. */
-export async function playEpisode(seed: number, count: number, seen: Record<string, number>) {
+export interface Tally {
+    /** How often each kind of step had each outcome. */
+    seen: Record<string, number>;
+    /** The endpoints that have saved something. */
+    saved: Set<string>;
+}
+
+/** Plays `count` random writes on a new database, and adds what became of each to the tally. One seed gives one story. */
+export async function playEpisode(seed: number, count: number, {seen, saved}: Tally) {
     const [server, dice] = [await serverOn(await freshStore()), diceFrom(seed)];
     let latest: {played: number; kind: string; step: Step} | undefined;
     try {
         server.clock.set(START);
         const world = await newWorld(server, dice);
+        const unsaved = new Set(Object.keys(STEPS));
         for (let played = 1; played <= count;) {
             server.clock.advance(dice.chance(3) ? dice.between(1, 3 * DAY_MS) : dice.between(1, 30 * MINUTE_MS));
-            const kind = world.customers.length < 3 ? 'addCustomer' : dice.oneOf(DECK);
+            const deck = unsaved.size > 0 && dice.chance(15) ? [...unsaved] : DECK;
+            const kind = world.customers.length < 3 ? 'addCustomer' : dice.oneOf(deck);
             const step = STEPS[kind]![1](world);
             if (!step) {
                 continue;
@@ -96,9 +114,14 @@ export async function playEpisode(seed: number, count: number, seen: Record<stri
             latest = {played, kind, step};
             const outcome = await play(world, step);
             seen[`${kind} ${outcome}`] = (seen[`${kind} ${outcome}`] ?? 0) + 1;
-            await compareTouched(world, step, outcome === 'saved');
+            if (outcome === 'saved') {
+                unsaved.delete(kind);
+                saved.add(step.name);
+            }
+            await (kind in OFFICE_STEPS ? compareOffice(world) : compareTouched(world, step, outcome === 'saved'));
             if (played % STEPS_BETWEEN_AUDITS === 0 || played === count) {
                 await compareEverything(world);
+                await compareOffice(world);
                 assert.deepEqual(await checkBooks(server.store), []);
             }
             played += 1;

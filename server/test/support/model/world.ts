@@ -1,9 +1,17 @@
-import {type EndpointName, type Member, type ProblemCode, type Reply, type WriteName} from '@feed-erp/domain';
+import {
+    type EndpointName,
+    type Member,
+    type ProblemCode,
+    type PublicName,
+    type Reply,
+    type WriteName,
+} from '@feed-erp/domain';
 import {runEndpoint} from '../../../src/services/execute';
 import type {Fields} from '../client';
 import {testCompany} from '../company';
 import type {TestServer} from '../server';
 import type {Dice} from './dice';
+import {newOffice} from './office';
 import {
     type Customer,
     type Dispatch,
@@ -21,8 +29,10 @@ import {
 const ZONE_OFFSET_MS = 330 * 60_000;
 const PRICES = [25_000, 201, 1];
 
+type AnyWrite = WriteName | PublicName;
+
 /** One write, with what the rules say of it. */
-export interface Step<Name extends WriteName = WriteName> {
+export interface Step<Name extends AnyWrite = AnyWrite> {
     name: Name;
     by: Member;
     input: Fields<Name>;
@@ -36,9 +46,9 @@ export interface Step<Name extends WriteName = WriteName> {
     touches?: {orders?: Order[]; customers?: Customer[]; stock?: true};
 }
 
-export const step = <Name extends WriteName>(made: Step<Name>) => made as unknown as Step;
+export const step = <Name extends AnyWrite>(made: Step<Name>) => made as unknown as Step;
 
-/** By name: how often it comes, and what makes it, or nothing if there is no record for it yet. */
+/** By name: how often it comes once it has been saved, and what makes it, or nothing if there is no record for it yet. */
 export type StepMakers = Record<string, [weight: number, make: (world: World) => Step | undefined]>;
 
 /** A company on the server with two warehouses and three products, beside the model's records of it. */
@@ -76,6 +86,7 @@ export async function newWorld(server: TestServer, dice: Dice) {
         ...{dice, admin, sales, colleague, manager, warehouseIds, products, customers, orders, dispatches, moves},
         ...{now, onHand, reserved},
         priceLists: [] as PriceList[],
+        office: newOffice(co.admin.company.name),
         receipts: [] as Receipt[],
         available: (warehouseId: string, product: Product) =>
             onHand(warehouseId, product) - reserved(warehouseId, product),
