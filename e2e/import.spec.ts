@@ -37,7 +37,9 @@ for (const {viewport} of [NARROW, PHONE]) {
         await expect(admin.button('Firm, Hill View Dairy, Name')).toBeVisible();
         await admin.tap('Due from them, 85,000.50, Not used');
         await admin.choose('Opening Balance');
-        await admin.text("The rows add up to the file's own total, ₹78,500.50.").scrollIntoViewIfNeeded();
+        await admin
+            .text("With those not taken, the balances add up to the file's own total, ₹78,500.50.")
+            .scrollIntoViewIfNeeded();
         await expect(admin.text('Passed over as a supplier: row 5 (Grain Mill).')).toBeVisible();
         await look('4-preview');
 

@@ -70,7 +70,7 @@ test('a total that disagrees stops everything, and one that cannot be checked is
     const pasted = 'Particulars\tBalance\nNashik\t600\nHill\t600\nGrand Total\t600\nPrinted on\t5 Jan';
     const result = await customers(pasted, {skipFaults: true});
     assert.match(faultsOf(result).join(), /^4 Balance: The balances add up to ₹1,200, but this total is ₹600/);
-    assert.match(result.notes.at(-1), /Only Tally's workbook marks its groups/);
+    assert.match(result.notes.at(-1), /Tally's groups look like any other row/);
     assert.deepEqual([result.saved, await listed('name')], [false, []]);
     const unread = await preview('Name,Balance\nHill,600\nLake,some\nTotal,700');
     assert.deepEqual([unread.fileTotal, unread.faultCount], [null, 1]);

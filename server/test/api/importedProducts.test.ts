@@ -28,7 +28,7 @@ test("Tally's Stock Summary gives the closing stock, and its rate is a price onl
     ]);
     await products('Item,Rate\nPellet,15');
     const result = await products(file, {skipFaults: true});
-    assert.deepEqual(faultsOf(result), ['7 Price: Required for a new product']);
+    assert.deepEqual(faultsOf(result), ['7 Price: Required, as Mineral is a new product']);
     assert.match(result.notes.at(-1), /"Closing Balance Rate" is not taken as the price/);
     assert.deepEqual(await stock(), ['Pellet 15.00 40.00 bag']);
     await products(file, {columns: {F: 'price'}});

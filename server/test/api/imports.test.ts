@@ -275,7 +275,7 @@ test("a product's faults are named, and stock needs its warehouse where there ar
     assert.deepEqual(faultsOf(await products(rows.join('\n'))), [
         '2 Unit: "Nos": The unit must be bags or kg',
         '3 Name: Required, as no product has the SKU NEW-1 yet',
-        '4 Price: Required for a new product',
+        '4 Price: Required, as B is a new product',
         '5 Unit: Dairy Pellet has been used, so its unit cannot change',
         '6 Stock: "5 kg": This is counted by the bag',
         '8 Name: "d": Row 7 is the same product',

@@ -15,6 +15,7 @@ const FIRST_FAULTS = 3;
 function Summary({result}: {result: ImportResult}): ReactElement {
     const {formats} = useWorkspace();
     const {balanceTotal, fileTotal, notes} = result;
+    const rows = fileTotal?.amount === balanceTotal ? 'The balances' : 'With those not taken, the balances';
     return (
         <Block>
             <Facts
@@ -32,7 +33,7 @@ function Summary({result}: {result: ImportResult}): ReactElement {
             {fileTotal?.agrees && (
                 <Notice
                     tone="good"
-                    text={`The rows add up to the file's own total, ${formats.money(fileTotal.amount)}.`}
+                    text={`${rows} add up to the file's own total, ${formats.money(fileTotal.amount)}.`}
                 />
             )}
             {notes.map(note => (

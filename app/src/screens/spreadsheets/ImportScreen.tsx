@@ -24,7 +24,8 @@ import {useImport} from './useImport';
 const KIND_NAMES = {customers: 'Customers', products: 'Products'};
 const NOUNS = {customers: 'customer', products: 'product'};
 const ADVICE = {
-    customers: 'Each row needs a name, and may have a phone, town, credit limit, opening balance and Sales Executive.',
+    customers:
+        'Each row needs a name, and may have a phone, town, credit limit, opening balance, price list and Sales Executive.',
     products:
         'A new product needs a name and a price, and may have opening stock. For new prices, SKU and price will do.',
 };

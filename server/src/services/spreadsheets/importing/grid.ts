@@ -10,7 +10,6 @@ export interface Grid<Field extends string> {
     /** All of them, each with the field that its header suggests. */
     columns: Column<Field>[];
     body: SheetRow[];
-    delimited: boolean;
     /** The caller can say what the columns are, and so is shown them even if no record can be read. */
     correctable: boolean;
 }
@@ -26,7 +25,7 @@ export async function readGrid<Field extends string>(
     headers: Headers<Field>,
 ): Promise<Grid<Field>> {
     const fieldOf = lookupIn(headers);
-    const {rows, delimited} = await readSheet(file, text => fieldOf(text) !== undefined);
+    const rows = await readSheet(file, text => fieldOf(text) !== undefined);
     if (rows.length === 0) {
         throw unreadable('It is empty');
     }
@@ -40,7 +39,6 @@ export async function readGrid<Field extends string>(
         headerRow: header.rows[0]?.number ?? 1,
         columns: header.columns.map(column => ({...column, said: said?.[letterOf(column.index)]})),
         body: rows.slice(rows.indexOf(header.rows.at(-1) as SheetRow) + 1),
-        delimited,
         correctable: said !== undefined,
     };
 }

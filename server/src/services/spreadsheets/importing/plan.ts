@@ -21,7 +21,7 @@ export interface Plan {
 const ROWS_SHOWN = 5;
 const FAULTS_SHOWN = 2_000;
 const GROUPS_UNSEEN =
-    "Only Tally's workbook marks its groups. Here they look like any other row, so check that none is among these.";
+    "This has no bold or indents, so Tally's groups look like any other row. Check that none is among them.";
 
 /** Whether a row's filled cells say anything that the record does not already. */
 export function outcomeOf<Stored extends object>(before: Stored | undefined, given: Partial<Stored>): Outcome {
@@ -71,7 +71,8 @@ export function resultOf<Field extends string>(
     const {grid, columns, notes} = table;
     const count = (outcome: Outcome): number => planned.filter(record => record.outcome === outcome).length;
     const faults = [...table.faults, ...table.rows.flatMap(row => row.faults)];
-    const mayHideGroups = grid.delimited && columns.some(({key}) => key === 'particulars') && !totals.fileTotal?.agrees;
+    const isStyled = grid.body.some(({cells}) => cells.some(cell => cell?.bold));
+    const mayHideGroups = !isStyled && columns.some(({key}) => key === 'particulars') && !totals.fileTotal?.agrees;
     return {
         saved: false,
         added: count('added'),

@@ -8,7 +8,6 @@ import {
     MOST_CELLS,
     MOST_COLUMNS,
     MOST_SHEET_ROWS,
-    type Sheet,
     type SheetRow,
     textCell,
     tooManyCells,
@@ -41,7 +40,7 @@ function headerLineOf(text: string, isHeader: IsHeader): string {
 }
 
 /** Reads a CSV file, or cells pasted from a spreadsheet. */
-export function readDelimited(bytes: Uint8Array, isHeader: IsHeader): Sheet {
+export function readDelimited(bytes: Uint8Array, isHeader: IsHeader): SheetRow[] {
     const text = legacyHookDecode(bytes, 'utf-8').trimEnd();
     const delimiter = detectDelimiter(headerLineOf(text, isHeader));
     const rows: SheetRow[] = [];
@@ -82,5 +81,5 @@ export function readDelimited(bytes: Uint8Array, isHeader: IsHeader): Sheet {
                 : `It is too long. ${OPEN_QUOTE}, or this is no spreadsheet`;
         throw unreadable(`Row ${number + 1}: ${cause}`);
     }
-    return {rows, delimited: true};
+    return rows;
 }

@@ -1,13 +1,13 @@
 import {LIMITS, Problem} from '@feed-erp/domain';
 import {readDelimited} from './delimited';
-import {type IsHeader, type Sheet, unreadable} from './sheet';
+import {type IsHeader, type SheetRow, unreadable} from './sheet';
 import {readWorkbook} from './workbook';
 
 const ZIP = '504b0304';
 /** How both an xls workbook and one with a password begin. */
 const COMPOUND_FILE = 'd0cf11e0';
 
-export async function readSheet(base64: string, isHeader: IsHeader): Promise<Sheet> {
+export async function readSheet(base64: string, isHeader: IsHeader): Promise<SheetRow[]> {
     if (/[^\w+/=\s-]/.test(base64)) {
         throw unreadable("Must be the file's bytes in base64");
     }

@@ -20,12 +20,6 @@ export interface SheetRow {
     cells: (Cell | undefined)[];
 }
 
-export interface Sheet {
-    rows: SheetRow[];
-    /** Text that was cut into cells, so that a separator inside a value shifts the rest of its row. */
-    delimited: boolean;
-}
-
 export type IsHeader = (text: string) => boolean;
 
 export const HEADER_SEARCH_ROWS = 30;

@@ -7,7 +7,7 @@ import {
     MOST_CELLS,
     MOST_COLUMNS,
     MOST_SHEET_ROWS,
-    type Sheet,
+    type SheetRow,
     textCell,
     tooManyCells,
     tooManyRows,
@@ -114,7 +114,7 @@ function cellOf(value: CellValue, stored: StoredCell | undefined): Cell | undefi
 }
 
 /** Reads the first visible sheet of an xlsx workbook. */
-export async function readWorkbook(bytes: Uint8Array): Promise<Sheet> {
+export async function readWorkbook(bytes: Uint8Array): Promise<SheetRow[]> {
     try {
         requireBoundedZip(bytes);
         const index = await firstVisibleSheet(bytes);
@@ -124,7 +124,7 @@ export async function readWorkbook(bytes: Uint8Array): Promise<Sheet> {
             number: row + 1,
             cells: values.map((value, column) => cellOf(value, sheet?.cells?.get(`${row},${column}`))),
         }));
-        return {rows: rows.filter(({cells}) => cells.some(Boolean)), delimited: false};
+        return rows.filter(({cells}) => cells.some(Boolean));
     } catch (error) {
         throw error instanceof Problem
             ? error

@@ -31,6 +31,9 @@ export class CustomerMatcher<Entry> {
 
     find(contact: Contact): Entry[] {
         const [name, phone, town] = partsOf(contact);
+        if (!this.filed.has(`${ANY}\n${ANY}\n${name}`)) {
+            return [];
+        }
         const agreeing = (part: string): string[] => (part ? [part, ''] : [ANY]);
         const under = (phones: string[], towns: string[]): Entry[] =>
             phones.flatMap(each => towns.flatMap(other => this.filed.get(`${each}\n${other}\n${name}`) ?? []));

@@ -1,4 +1,4 @@
-import {add, ZERO} from '@feed-erp/domain';
+import {add, signedAmount, ZERO} from '@feed-erp/domain';
 import {sql, type SqlBool} from 'kysely';
 import {anyOf} from '../../../../db/fragments';
 import {named, toFigure, toFigureOrNull} from '../../../../db/values';
@@ -84,8 +84,8 @@ export async function recordsOf(call: Call, read: ReadRow[], rowsAddUp: boolean)
             record.fields = fields;
             records.push(record);
         } else if (rowsAddUp) {
-            const openingBalance =
-                fields.openingBalance && add(record.fields.openingBalance ?? ZERO, fields.openingBalance);
+            const together = fields.openingBalance && add(record.fields.openingBalance ?? ZERO, fields.openingBalance);
+            const openingBalance = row.check('openingBalance', signedAmount, together);
             record.fields = withChanges(record.fields, {...fields, openingBalance});
         } else {
             row.refuse(

@@ -65,7 +65,10 @@ function productOf({stored, rows: [row], fields, stock}: ProductRecord, now: Dat
     }
     const {name, sku, unit = 'bag', bagWeightKg, price, reorderLevel = ZERO} = fields;
     for (const field of (['name', 'price'] as const).filter(each => !fields[each])) {
-        row.fault(field, sku ? `Required, as no product has the SKU ${sku} yet` : 'Required for a new product');
+        row.fault(
+            field,
+            sku ? `Required, as no product has the SKU ${sku} yet` : `Required, as ${name} is a new product`,
+        );
     }
     return name && price ? {id: newId(now), name, sku: sku ?? name, unit, bagWeightKg, price, reorderLevel} : undefined;
 }
