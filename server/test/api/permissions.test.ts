@@ -152,6 +152,35 @@ for (const [name, variant, inputOf] of CASES) {
     });
 }
 
+async function sentOrder(out: number) {
+    const {feed, order} = await co.usualOrder({freight: 100});
+    const {orderRevision} = await accepted(co.dispatch(order, [[feed, out]]));
+    return {id: order.id, expectedRevision: orderRevision, line: {productId: feed.id, quantity: 40}};
+}
+
+/** Amendments of an order of 40 bags: how many are out, what is named on the line and on the order, and the answers. */
+const TERMS: [number, object, object, number[]][] = [
+    [1, {unitDiscount: 0, freeQty: 0}, {freight: 101}, [200, 200, 403, 403, 403, 404]],
+    [1, {unitDiscount: 1}, {}, [200, 403, 403, 403, 403, 404]],
+    [1, {freeQty: 1}, {}, [200, 403, 403, 403, 403, 404]],
+    [1, {}, {freight: 99}, [200, 403, 403, 403, 403, 404]],
+    [40, {}, {freight: 101}, [200, 409, 403, 403, 403, 404]],
+];
+
+for (const [out, ofLine, ofOrder, statuses] of TERMS) {
+    test(`with ${out} out, ${JSON.stringify({...ofLine, ...ofOrder})} answers each caller as the table says`, async () => {
+        const seen = [];
+        for (const column of COLUMNS) {
+            const {line, ...order} = await sentOrder(out);
+            seen.push(
+                (await callers[column].send('amendOrder', {...order, lines: [{...line, ...ofLine}], ...ofOrder}))
+                    .status,
+            );
+        }
+        assert.deepEqual(seen, statuses);
+    });
+}
+
 test('any one id from another company makes a call not found', async () => {
     let tried = 0;
     for (const name of Object.keys(EXPECTED) as MemberEndpoint[]) {

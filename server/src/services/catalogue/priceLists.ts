@@ -7,7 +7,7 @@ import {announce} from '../core/announce';
 import {type Call, type Command, nothing, type WriteCall} from '../core/call';
 import {countRows, requireCapacity} from '../core/capacity';
 import {duplicate} from '../core/validation';
-import {findPriceList, findPriceListRow} from './priceListRecords';
+import {findPriceList} from './priceListRecords';
 
 type Lines = PriceList['lines'];
 
