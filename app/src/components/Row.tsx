@@ -39,15 +39,17 @@ export function Row(props: RowProps): ReactElement {
     const label = [title, subtitle, workings, figureWords, detail, ...shownTags(tags).map(tag => tag.label)]
         .filter(Boolean)
         .join(', ');
+    const underTitle = workings ? [subtitle, detail].filter(Boolean).join('\n') : subtitle;
+    const lastLine = workings ?? detail;
     const glyph = !!icon && <Glyph name={icon} />;
     const body = (
         <View style={styles.body}>
             <View style={styles.columns}>
                 <View style={[styles.words, checkbox && styles.narrowWords]}>
                     <Text>{title}</Text>
-                    {!!subtitle && (
+                    {!!underTitle && (
                         <Text kind="note" color="muted">
-                            {subtitle}
+                            {underTitle}
                         </Text>
                     )}
                 </View>
@@ -71,14 +73,9 @@ export function Row(props: RowProps): ReactElement {
                     </View>
                 )}
             </View>
-            {!!detail && (
-                <Text kind="note" color="muted">
-                    {detail}
-                </Text>
-            )}
-            {!!workings && (
-                <Text kind="note" color="receding">
-                    {workings}
+            {!!lastLine && (
+                <Text kind="note" color={workings ? 'faint' : 'muted'}>
+                    {lastLine}
                 </Text>
             )}
             <Tags tags={tags} />

@@ -4,7 +4,7 @@ import {byTone, themedStyles, type Tone, TYPE} from '../styles/theme';
 
 interface Props extends TextProps {
     kind?: keyof typeof TYPE;
-    color?: Tone | 'muted' | 'receding' | 'primary';
+    color?: Tone | 'muted' | 'faint' | 'primary';
     /** An expected figure that was not met. */
     struck?: boolean;
 }
@@ -19,7 +19,7 @@ const styles = StyleSheet.create({...TYPE, struck: {textDecorationLine: 'line-th
 const useInks = themedStyles(colors => ({
     text: {color: colors.text},
     muted: {color: colors.muted},
-    receding: {color: colors.receding},
+    faint: {color: colors.faint},
     primary: {color: colors.primary},
     ...byTone(colors, ({text}) => ({color: text})),
 }));

@@ -20,9 +20,7 @@ export interface Colors {
     text: string;
     /** Second lines and labels: still dark enough for sunlight. */
     muted: string;
-    /** For figures that stand behind the one that is read. */
-    receding: string;
-    /** What is not there yet, or cannot be used: a placeholder, a disabled button. */
+    /** What recedes: a placeholder, a disabled button, a figure's workings. */
     faint: string;
     primary: string;
     onPrimary: string;
@@ -47,7 +45,6 @@ export const LIGHT: Colors = {
     outline: '#7A828A',
     text: '#1B1F23',
     muted: '#343A40',
-    receding: '#646C74',
     faint: '#5A6169',
     primary: '#1557B0',
     onPrimary: '#FFFFFF',
@@ -71,7 +68,6 @@ export const DARK: Colors = {
     outline: '#8B939C',
     text: '#F1F3F5',
     muted: '#D5D9DE',
-    receding: '#A3ABB4',
     faint: '#A4ACB5',
     primary: '#8DB9F7',
     onPrimary: '#08234A',
