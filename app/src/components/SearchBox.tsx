@@ -1,5 +1,5 @@
 import {LIMITS} from '@feed-erp/domain';
-import {type ReactElement, startTransition, useState} from 'react';
+import {memo, type ReactElement, startTransition, useState} from 'react';
 import {useWindowDimensions} from 'react-native';
 import {Searchbar} from 'react-native-paper';
 import {GUTTER, TARGET, themedStyles, TYPE, useColors} from '../styles/theme';
@@ -14,7 +14,7 @@ interface Props {
 /** A placeholder cannot wrap, so on a narrower screen or with larger text it would be cut off. */
 const ROOM_FOR_THE_LABEL = 340;
 
-export function SearchBox({label, autoFocus, onChange}: Props): ReactElement {
+export const SearchBox = memo(({label, autoFocus, onChange}: Props): ReactElement => {
     const [value, setValue] = useState('');
     const styles = useStyles();
     const {faint} = useColors();
@@ -45,7 +45,7 @@ export function SearchBox({label, autoFocus, onChange}: Props): ReactElement {
             inputStyle={styles.input}
         />
     );
-}
+});
 
 const useStyles = themedStyles(colors => ({
     box: {marginHorizontal: GUTTER, marginVertical: 6},

@@ -30,7 +30,7 @@ export function DispatchSheetScreen({route: {params}}: RouteProps<'DispatchSheet
     const ids = 'orderIds' in params ? params.orderIds : [params.orderId];
     const title = ids.length > 1 ? 'Load truck' : 'Dispatch';
     const read = useOpenOrders();
-    const stock = useOnHand().read;
+    const stock = useOnHand();
     const offline = useOffline();
     const {today} = useWorkspace().formats;
     const tellApart = useToldApart();
@@ -51,7 +51,7 @@ export function DispatchSheetScreen({route: {params}}: RouteProps<'DispatchSheet
 
     const orders = {...apart, data: chosen.current.length > 0 ? chosen.current : undefined};
     return (
-        <Loaded title={title} modal reads={[orders, offline ? {...stock, data: []} : stock]}>
+        <Loaded title={title} modal reads={[orders, offline ? {...stock.read, data: []} : stock.read]}>
             {opened => (
                 <SheetUntilSent
                     title={title}
@@ -61,6 +61,7 @@ export function DispatchSheetScreen({route: {params}}: RouteProps<'DispatchSheet
                     sent={status === 'sending' || status === 'saved'}
                     chosen={opened}
                     queue={queue}
+                    stock={stock}
                 />
             )}
         </Loaded>

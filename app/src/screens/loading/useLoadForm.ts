@@ -11,7 +11,7 @@ import type {PendingWrite} from '../../services/pendingWrites';
 import {fillIn, leftShort, type OrderValues, planLoad, type PlannedOrder, unfilled} from './load';
 import {describeShort, loadSummary, nameOfLoad} from './loadSummary';
 import {usePendingDispatches} from '../queue/pendingDispatches';
-import {useOnHand} from '../queue/useOnHand';
+import type {useOnHand} from '../queue/useOnHand';
 import {possiblySame, sameLoadQuestion} from './sameLoad';
 import type {VehicleValues} from './VehicleFields';
 
@@ -25,6 +25,7 @@ export interface LoadProps {
     chosen: OrderDetail[];
     /** Every open order as it is now, in turn. */
     queue: OrderDetail[];
+    stock: ReturnType<typeof useOnHand>;
 }
 
 /** An order that is not as it was when the sheet was filled in. */
@@ -52,8 +53,7 @@ export function useLoadForm(props: LoadProps): LoadForm {
     const {formats} = useWorkspace();
     const ask = useAsk();
     const tellApart = useToldApart();
-    const {chosen, subject} = props;
-    const stock = useOnHand();
+    const {chosen, subject, stock} = props;
     const {queue, onHand} = useBeforeWrite({queue: props.queue, onHand: stock.onHand}, 'createLoad', subject);
 
     const open = queue.filter(({status, warehouseId}) => isOpen(status) && warehouseId === props.warehouseId);

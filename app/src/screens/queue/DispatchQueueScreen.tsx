@@ -1,4 +1,4 @@
-import {LIMITS, MINUTE_MS, weigh} from '@feed-erp/domain';
+import {LIMITS, MINUTE_MS} from '@feed-erp/domain';
 import {type ReactElement, useEffect, useMemo, useState} from 'react';
 import {useWindowDimensions} from 'react-native';
 import {Button, IconButton} from '../../components/Button';
@@ -16,7 +16,7 @@ import {useOrderSearch} from '../orders/useOrderSearch';
 import {describeCargo} from '../../utils/goods';
 import {LoadBar} from './LoadBar';
 import {usePendingDispatches} from './pendingDispatches';
-import {dueFirst, laterDay, planQueue, type QueuedOrder} from './queue';
+import {dueFirst, laterDay, planQueue, type QueuedOrder, weighByDay} from './queue';
 import {QueueRow} from './QueueRow';
 import {TownChoices, townOf, townsIn} from './TownChoices';
 import {useOnHand} from './useOnHand';
@@ -75,7 +75,8 @@ export function DispatchQueueScreen(): ReactElement {
     // A search looks in every town, and a town whose last order has gone no longer narrows the queue.
     const town = !searching && towns.some(({value}) => value === chosenTown) ? chosenTown : '';
     const found = useOrderSearch(inWarehouse, text);
-    const shown = town ? found?.filter(order => townOf(order) === town) : found;
+    const shown = useMemo(() => (town ? found?.filter(order => townOf(order) === town) : found), [found, town]);
+    const cargoes = useMemo(() => weighByDay(shown ?? [], today), [shown, today]);
 
     const {ticked, tick, clear} = useTicks(queue);
     const ticking = useLatest(ticked.length > 0);
@@ -125,7 +126,10 @@ export function DispatchQueueScreen(): ReactElement {
                 empty={searching ? NO_MATCH : NOTHING}
                 keyOf={order => order.id}
                 groupOf={searching ? undefined : groupOf}
-                summaryOf={group => ({total: describeCargo(weigh(group.flatMap(({goods}) => goods)), formats)})}
+                summaryOf={([first]) => {
+                    const cargo = cargoes.get(laterDay(first, today));
+                    return cargo && {total: describeCargo(cargo, formats)};
+                }}
                 firstRows={4}>
                 {order => {
                     const {id, warehouseId: from} = order;

@@ -7,6 +7,8 @@ import {
     remainingOf,
     type StockRow,
     subtract,
+    weigh,
+    type Weighed,
 } from '@feed-erp/domain';
 import type {OnHand, StockOf} from './useOnHand';
 
@@ -42,6 +44,14 @@ export function planQueue(orders: readonly OrderDetail[], onHand: OnHand, stockO
 /** The day that an order waits for, if that is still to come. */
 export function laterDay({deliverOn}: OrderDetail, today: string): string | undefined {
     return deliverOn !== null && deliverOn > today ? deliverOn : undefined;
+}
+
+/** What is left to send, by `laterDay`. */
+export function weighByDay(queue: readonly QueuedOrder[], today: string): Map<string | undefined, Weighed> {
+    const days = new Set(queue.map(order => laterDay(order, today)));
+    const goodsFor = (day?: string): OrderLine[] =>
+        queue.flatMap(order => (laterDay(order, today) === day ? order.goods : []));
+    return new Map([...days].map(day => [day, weigh(goodsFor(day))]));
 }
 
 /** The turn in which orders get stock: oldest first as they come, but those for later days last, day by day. */

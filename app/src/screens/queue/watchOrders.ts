@@ -63,9 +63,11 @@ export function watchOrders(
             buzz();
         }
         const now = revisionsOf(orders);
-        store.setState({seen: {...now, ...Object.fromEntries(unseen.map(({id}) => [id, seen[id]]))}});
-
         const sending = pendingDispatches(writes.state.getState());
+        // The member's own load is still on the screen, where it would be redrawn as new.
+        const kept = [...unseen.map(({id}) => id), ...[...sending.keys()].filter(id => !(id in now))];
+        store.setState({seen: {...now, ...Object.fromEntries(kept.map(id => [id, seen[id]]))}});
+
         void announceGone(before.filter(({id}) => !(id in now) && !sending.has(id)));
     }
 
