@@ -179,7 +179,7 @@ test("a method and a kind of statement entry that a newer server adds are shown 
     await launchAs(company.sales);
     fake.answer('listPayments', {items: [{...payment, method: 'card'}], nextCursor: null, days});
     await openTab('Payments');
-    see(/₹4,000 Card, by/, /^Sales Executive: Card\s₹4,000$/);
+    see(/₹4,000 Card, by/, /^Card\s₹4,000$/);
 
     await openTab('Customers');
     await tap(/^Lake Dairy/);
