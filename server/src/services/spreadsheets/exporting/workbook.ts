@@ -57,7 +57,7 @@ function patternOf({name, columns}: SheetToWrite): WriteSheet {
     };
 }
 
-/** What stands before and after the row's number in a cell's tag. Few, ready pieces make it much quicker to write. */
+/** What stands before and after the row's number in a cell's tag. */
 interface Column {
     start: string;
     asNumber: string;
@@ -70,22 +70,17 @@ function columnOf(letter: string, style: string): Column {
 }
 
 /** Text is stored as text whatever it begins with, so none becomes a formula. */
-function rowsXml(rows: Row[], firstNumber: number, columns: Column[]): string {
-    const pieces: (string | number)[] = [];
-    rows.forEach((row, place) => {
-        const number = String(firstNumber + place);
-        pieces.push('<row r="', number, '">');
-        columns.forEach(({start, asNumber, asText}, index) => {
-            const value = row[index];
-            if (typeof value === 'number') {
-                pieces.push(start, number, asNumber, value, '</v></c>');
-            } else if (value) {
-                pieces.push(start, number, asText, escaped(value), '</v></c>');
-            }
-        });
-        pieces.push('</row>');
+function rowXml(row: Row, number: string, columns: Column[]): string {
+    let cells = '';
+    columns.forEach(({start, asNumber, asText}, index) => {
+        const value = row[index];
+        if (typeof value === 'number') {
+            cells += `${start}${number}${asNumber}${value}</v></c>`;
+        } else if (value) {
+            cells += `${start}${number}${asText}${escaped(value)}</v></c>`;
+        }
     });
-    return pieces.join('');
+    return `<row r="${number}">${cells}</row>`;
 }
 
 async function* filled(pattern: string, {name, batches}: SheetToWrite): AsyncGenerator<Buffer> {
@@ -104,8 +99,8 @@ async function* filled(pattern: string, {name, batches}: SheetToWrite): AsyncGen
             throw new Problem('too_large', `${name} has more rows than a sheet can hold. Choose fewer days.`);
         }
         if (rows.length > 0) {
-            yield Buffer.from(rowsXml(rows, count + 1, columns));
-            count += rows.length;
+            // Row by row, as one name in another script would slow the encoding of all the text that it is joined to.
+            yield Buffer.concat(rows.map(row => Buffer.from(rowXml(row, String(++count), columns))));
         }
     }
     yield Buffer.from(foot);
