@@ -4,7 +4,7 @@ import type {SelectQueryBuilder} from 'kysely';
 import {rowLimit} from '../../../db/fragments';
 
 /** About ten milliseconds of work, for which other requests wait. */
-export const ROWS_AT_ONCE = 500;
+export const ROWS_AT_ONCE = 400;
 
 /** Walks an index from `start`, a batch of keys at a time, and lets waiting requests in between. */
 export async function* inBatches(

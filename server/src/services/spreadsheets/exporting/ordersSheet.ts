@@ -12,7 +12,7 @@ import {amountOf, asNumber, kgOf} from './figures';
 import type {Span} from './span';
 import type {Row, SheetToWrite} from './workbook';
 
-const ORDERS_AT_ONCE = 120;
+const ORDERS_AT_ONCE = 100;
 
 interface OrderCells {
     /** On every line, so that the sheet can be filtered by them. */

@@ -1,11 +1,14 @@
 import {Readable} from 'node:stream';
+import {buffer} from 'node:stream/consumers';
 import {pipeline} from 'node:stream/promises';
-import {crc32, createDeflateRaw} from 'node:zlib';
+import {createGzip} from 'node:zlib';
 import {Zip, type ZipInputFile} from 'fflate';
 
 export type Content = AsyncIterable<Uint8Array> | Iterable<Uint8Array>;
 
 const DEFLATED = 8;
+const GZIP_HEADER_BYTES = 10;
+const GZIP_TRAILER_BYTES = 8;
 /** The compressor's thread waits for this one after each chunk, so a chunk holds all that a batch comes to. */
 const COMPRESSION = {level: 1, chunkSize: 1024 * 1024};
 
@@ -19,21 +22,13 @@ export async function zipFiles(files: [name: string, Content][]): Promise<Buffer
         bytes.push(chunk);
     });
     for (const [filename, content] of files) {
-        const file: ZipInputFile = {filename, size: 0, crc: 0, compression: DEFLATED};
+        const gzip = await pipeline(Readable.from(content), createGzip(COMPRESSION), buffer);
+        // Between its header and its checksum and size, gzip holds just what a zip file does.
+        const end = gzip.length - GZIP_TRAILER_BYTES;
+        const [crc, size] = [gzip.readUInt32LE(end), gzip.readUInt32LE(end + 4)];
+        const file: ZipInputFile = {filename, size, crc, compression: DEFLATED};
         zip.add(file);
-        await pipeline(
-            Readable.from(content).on('data', (chunk: Uint8Array) => {
-                file.size += chunk.length;
-                file.crc = crc32(chunk, file.crc);
-            }),
-            createDeflateRaw(COMPRESSION),
-            async compressed => {
-                for await (const chunk of compressed) {
-                    file.ondata?.(null, chunk, false);
-                }
-            },
-        );
-        file.ondata?.(null, new Uint8Array(), true);
+        file.ondata?.(null, gzip.subarray(GZIP_HEADER_BYTES, end), true);
     }
     zip.end();
     return Buffer.concat(bytes);
