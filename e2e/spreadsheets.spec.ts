@@ -64,7 +64,7 @@ test('from an empty server, through an import, to a paid order that is found in 
     await admin.tap('Export');
     await look('export');
     const {sheets} = await readXlsx(await download(admin, 'Download workbook'));
-    const [order, dispatch, payment, balance, stock] = sheets.map(({rows}) => rows[1]);
+    const [order, dispatch, payment, balance, stock, entry, receipt] = sheets.map(({rows}) => rows[1]);
     expect(order).toEqual(
         expect.arrayContaining(['Hill Dairy', 'Head Office', 'Dispatched', 'Dairy Pellet', 40, 50_000]),
     );
@@ -72,4 +72,6 @@ test('from an empty server, through an import, to a paid order that is found in 
     expect(payment).toEqual(expect.arrayContaining([order[1], 'Cash', 50_000]));
     expect(balance.slice(4)).toEqual([0, 0, 0, 5_000, 5_000, 0, 5_000]);
     expect(stock.slice(4, 7)).toEqual([360, 0, 360]);
+    expect(entry).toEqual(expect.arrayContaining(['Hill Dairy', 'Opening balance', 5_000]));
+    expect(receipt).toEqual(expect.arrayContaining(['Confirmed', 'Dairy Pellet', 400, 20_000]));
 });

@@ -87,6 +87,10 @@ test('a long paste leaves the field whole, and one that the field may have cut i
 test('Export hands the browser a link to the days that were chosen', async () => {
     await launchAs(company.admin);
     await tap('Export');
+    await choose('Today');
+    see('From: 10 Mar 2027', 'To: 10 Mar 2027');
+    await choose('Yesterday');
+    see('From: 9 Mar 2027', 'To: 9 Mar 2027');
     await choose('Last month');
     see('From: 1 Feb 2027', 'To: 28 Feb 2027');
     await tap('Download workbook');
