@@ -13,7 +13,12 @@ const ICON_NAMES = 'glyphmaps/MaterialCommunityIcons.json';
 const PAPER = join(dirname(require.resolve('react-native-paper/package.json')), 'src/components');
 
 /** Without small capitals, fractions and the like, which no style asks for. */
-const SLIM = {targetFormat: 'woff2', noHinting: true, keepFeatures: ['ccmp', 'kern', 'liga', 'mark', 'mkmk', 'tnum']};
+const SLIM = {
+    targetFormat: 'woff2',
+    noHinting: true,
+    notdefOutline: true,
+    keepFeatures: ['ccmp', 'kern', 'liga', 'mark', 'mkmk', 'tnum'],
+};
 
 type Ranges = [first: number, last: number][];
 

@@ -1,7 +1,7 @@
 import {cpSync, readFileSync, symlinkSync, writeFileSync} from 'node:fs';
 import {join} from 'node:path';
 import type {Page} from '@playwright/test';
-import {launch, REPOSITORY, scratch, serve} from '../server/test/operations/support/command';
+import {launch, REPOSITORY, scratch, serve, until} from '../server/test/operations/support/command';
 import {LAUNCH} from './support/browser';
 import {newEmail, PASSWORD, setUpCompany} from './support/company';
 import {expect, test} from './support/fixtures';
@@ -199,8 +199,13 @@ test('a later build waits for an open form, and keeps the draft and the unconfir
     await server.stop();
     const later = launch(['serve', '--data', data, '--port', String(server.port)], {command: laterBuild()});
     scope.after(() => later.child.kill() && later.ended);
-    const isLater = ({page}: Phone) =>
-        expect(page.locator('body')).toHaveAttribute('data-build', 'later', {timeout: 60_000});
+    await until(() => later.output.stdout.includes('is serving at'), 'the later build');
+    for (const tab of [sales, idle]) {
+        // It spares the wait for the next attempt to connect.
+        await tab.page.evaluate(() => dispatchEvent(new Event('online')));
+        await expect(tab.text(OFFLINE)).toHaveCount(0);
+    }
+    const isLater = ({page}: Phone) => expect(page.locator('body')).toHaveAttribute('data-build', 'later');
     await isLater(idle);
     await expect(idle.button('Send again')).toBeVisible();
     await expect(sales.field('Name')).toHaveValue('Lake Poultry');
@@ -209,7 +214,7 @@ test('a later build waits for an open form, and keeps the draft and the unconfir
     await sales.tap('Discard');
     await isLater(sales);
     await sales.tap(sales.row('Hill Dairy'));
-    await sales.tap(/^(New|Continue|Resume).* (order|draft)/);
+    await sales.tap('New order');
     await expect(sales.page.getByLabel(QUANTITY)).toHaveValue('7');
     await sales.tap('Send again');
     await expect.poll(() => company.admin.list('/orders')).toMatchObject([{total: '1750.00'}]);

@@ -10,6 +10,11 @@
         <link rel="icon" type="image/svg+xml" href="./favicon.svg" />
         <link rel="apple-touch-icon" href="/icon-square.png" />
         <link rel="stylesheet" href="./page.css" />
+        <!-- They arrive while the script starts, on connections that signing in then finds open. -->
+        <link rel="preload" as="font" crossorigin href="../build/fonts/Roboto-Regular-everyday.woff2" />
+        <link rel="preload" as="font" crossorigin href="../build/fonts/Roboto-Medium-everyday.woff2" />
+        <link rel="preload" as="font" crossorigin href="../build/fonts/Roboto-Bold-everyday.woff2" />
+        <link rel="preload" as="font" crossorigin href="../build/fonts/MaterialCommunityIcons-used.woff2" />
     </head>
     <body>
         <noscript>Feed ERP needs JavaScript. Turn it on for this site, then reload the page.</noscript>

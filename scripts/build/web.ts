@@ -10,8 +10,6 @@ const VITE_OUTPUT = 'app/build/web';
 const SERVED = 'dist/web';
 const COMPRESSIBLE = /\.(js|css|html|json|svg|ttf|otf)$/;
 const WORTH_COMPRESSING_BYTES = 2048;
-/** The last two of Brotli's 11 levels take many times as long for a few per cent. */
-const BROTLI = {params: {[constants.BROTLI_PARAM_QUALITY]: 9}};
 
 async function encodingsOf(source: string): Promise<OutputFile[]> {
     const path = join(SERVED, relative(VITE_OUTPUT, source));
@@ -21,7 +19,7 @@ async function encodingsOf(source: string): Promise<OutputFile[]> {
     }
     return [
         {path, contents},
-        {path: `${path}.br`, contents: await promisify(brotliCompress)(contents, BROTLI)},
+        {path: `${path}.br`, contents: await promisify(brotliCompress)(contents)},
         {path: `${path}.gz`, contents: await promisify(gzip)(contents, {level: constants.Z_BEST_COMPRESSION})},
     ];
 }
