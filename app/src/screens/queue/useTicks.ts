@@ -1,5 +1,6 @@
 import type {OrderDetail} from '@feed-erp/domain';
 import {useCallback, useState} from 'react';
+import {useUpgradeHold} from '../../device/upgrades';
 import {useWorkspace} from '../../hooks/useWorkspace';
 import type {QueuedOrder} from './queue';
 
@@ -18,8 +19,10 @@ function stateOf({warehouseId, dispatches}: OrderDetail, memberId: string): stri
 export function useTicks(queue: readonly QueuedOrder[] = []): Ticks {
     const memberId = useWorkspace().member.id;
     const [ticks, setTicks] = useState<Partial<Record<string, string>>>({});
+    const ticked = queue.filter(order => order.id in ticks && ticks[order.id] === stateOf(order, memberId));
+    useUpgradeHold(ticked.length > 0);
     return {
-        ticked: queue.filter(order => order.id in ticks && ticks[order.id] === stateOf(order, memberId)),
+        ticked,
         tick: useCallback(
             (order, on) => setTicks(last => ({...last, [order.id]: on ? stateOf(order, memberId) : undefined})),
             [memberId],
