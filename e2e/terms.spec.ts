@@ -1,6 +1,15 @@
 import {readXlsx} from 'hucre/xlsx';
 import {expect, test} from './support/fixtures';
-import {addDairyPellet, dispatchBags, download, draftOrder, EXTRAS, QUANTITY, tapsFor} from './support/steps';
+import {
+    addDairyPellet,
+    dispatchBags,
+    download,
+    draftOrder,
+    EXTRAS,
+    QUANTITY,
+    savedOnDevice,
+    tapsFor,
+} from './support/steps';
 
 const PRICE = /^Price of Dairy Pellet/;
 const [RATE, FREE] = ['Rate for Dairy Pellet', 'Free bags of Dairy Pellet'];
@@ -54,7 +63,13 @@ test('100 + 10 at a listed rate with freight, closed at 60, bills 55 everywhere'
     const {sheets} = await readXlsx(await download(admin, 'Download workbook'));
     const [headers, cells] = sheets.find(({name}) => name === 'Orders').rows;
     const row = Object.fromEntries(headers.map((header, index) => [header, cells[index]]));
-    expect(row).toMatchObject({Billed: 55, Free: 5, Rate: 220, Freight: 1_500});
+    expect(row).toMatchObject({
+        Quantity: 60,
+        'Of which free': 5,
+        'Line total': 55 * 220,
+        Freight: 1_500,
+        'Order total': 13_600,
+    });
 });
 
 test('a listed rate takes no more taps, and a typed rate or a free bag 2 more', async ({company, phoneOf}) => {
@@ -81,6 +96,7 @@ test('a listed rate takes no more taps, and a typed rate or a free bag 2 more', 
     const {id: priceListId} = await company.admin.post('/price-lists', {name: 'Dealers', lines});
     await company.admin.send('PATCH', `/customers/${company.customer.id}`, {priceListId});
     await expect(sales.fact('Price list: Dealers')).toBeVisible();
+    await expect.poll(() => savedOnDevice(sales)).toContain('discounts');
     expect(await book('20', '₹4,400')).toBe(plain);
     expect(await book('30', '₹6,000', RATE, '200')).toBe(plain + 2);
     expect(await book('40', '₹8,800', FREE, '4')).toBe(plain + 2);

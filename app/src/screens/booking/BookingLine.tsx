@@ -8,7 +8,6 @@ import {
     quantityHeld,
     rateOf,
     readTypedNumber,
-    weightOf,
     ZERO,
 } from '@feed-erp/domain';
 import type {ReactElement} from 'react';
@@ -38,17 +37,13 @@ interface Props {
 
 export function BookingLine({form, line, error, autoFocus, onChange, onRemove}: Props): ReactElement {
     const workspace = useWorkspace();
-    const {money, quantity, measure} = workspace.formats;
+    const {money, quantity} = workspace.formats;
     const {offer, order} = form;
     const product = offer.productOf(line.productId);
     const booked = bookedLineOf(order, line.productId);
     const counted = countLine(line);
-    const weight = line.unit === 'bag' ? weightOf(counted) : null;
-    const note = dotted(
-        productNote({sku: product?.sku, bagWeightKg: line.bagWeightKg}),
-        weight && isPositive(weight) && `${measure(weight, 'kg')} in all`,
-    );
-    const was = booked && booked.quantity !== counted.quantity && `was ${describeBilled(booked, workspace.formats)}`;
+    const note = productNote({sku: product?.sku, bagWeightKg: line.bagWeightKg});
+    const was = booked && booked.quantity !== counted.quantity && `Was ${describeBilled(booked, workspace.formats)}`;
     const unreadable = line.quantity.trim() ? readTypedNumber(line.quantity).fault : undefined;
     const goneOut = booked && isPositive(booked.dispatchedQty) && `${quantity(booked.dispatchedQty)} dispatched`;
 
@@ -71,7 +66,7 @@ export function BookingLine({form, line, error, autoFocus, onChange, onRemove}: 
             detail={
                 <>
                     {note && `${note}\n`}
-                    <Text kind="label">{dotted(was, goneOut, !short && stock)}</Text>
+                    <Text kind="label">{dotted(goneOut, !short && stock)}</Text>
                 </>
             }
             value={line.quantity}
@@ -80,6 +75,7 @@ export function BookingLine({form, line, error, autoFocus, onChange, onRemove}: 
             autoFocus={autoFocus}
             onChange={typed => onChange({...line, quantity: typed})}
             onRemove={goneOut ? undefined : onRemove}>
+            {!!was && <Text color="muted">{was}</Text>}
             {fault && (
                 <Notice tone="wrong" text={fault.message}>
                     {fault.fix && (

@@ -1,6 +1,14 @@
-import {formatAmountForTyping, formatForTyping, isPositive, lineTotal, rateOf, unitName} from '@feed-erp/domain';
+import {
+    formatAmountForTyping,
+    formatForTyping,
+    isPositive,
+    lineTotal,
+    rateOf,
+    unitName,
+    weightOf,
+} from '@feed-erp/domain';
 import type {ReactElement} from 'react';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {FieldPair} from '../../components/FieldPair';
 import {TextBox} from '../../components/Fields';
 import {Glyph} from '../../components/Glyph';
@@ -20,16 +28,17 @@ interface Props {
     onChange(line: DraftLine): void;
 }
 
-/** A line's rate and amount. A tap on the rate opens it and the free quantity for typing. */
+/** A line's rate, amount and weight. A tap on the rate opens it and the free quantity for typing. */
 export function LineTerms({form, line, onChange}: Props): ReactElement {
     const {productName, unit, unitPrice} = line;
-    const {money, symbol} = useWorkspace().formats;
+    const {money, measure, symbol} = useWorkspace().formats;
     const {primary} = useColors();
     const path = `lines.${form.draft.lines.indexOf(line)}`;
     const [rateError, freeError] = [form.errorAt(`${path}.unitDiscount`), form.errorAt(`${path}.freeQty`)];
     const faulty = !!(rateError ?? freeError);
     const fold = useFold(faulty);
     const counted = countLine(line);
+    const weight = unit === 'bag' && weightOf(counted);
     const rate = `${money(rateOf(counted))} a ${unit}`;
     const price = isPositive(counted.unitDiscount) && money(unitPrice);
     const free = `Free ${unitName(unit)}`;
@@ -50,7 +59,14 @@ export function LineTerms({form, line, onChange}: Props): ReactElement {
                     </Text>
                     <Glyph name={fold.cue} size={20} color={primary} />
                 </Tappable>
-                <Text kind="strong">{money(lineTotal(counted))}</Text>
+                <View style={styles.amount}>
+                    <Text kind="strong">{money(lineTotal(counted))}</Text>
+                    {!!weight && isPositive(weight) && (
+                        <Text kind="note" color="muted">
+                            {measure(weight, 'kg')}
+                        </Text>
+                    )}
+                </View>
             </Spread>
             {fold.open && (
                 <FieldPair>
@@ -78,6 +94,7 @@ export function LineTerms({form, line, onChange}: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
+    amount: {flexGrow: 1, alignItems: 'flex-end'},
     price: {
         flexDirection: 'row',
         flexWrap: 'wrap',
@@ -86,7 +103,7 @@ const styles = StyleSheet.create({
         columnGap: 6,
         maxWidth: '100%',
         marginLeft: -8,
-        marginVertical: -6,
+        marginVertical: -4,
         paddingHorizontal: 8,
         borderRadius: RADIUS,
     },

@@ -31,7 +31,7 @@ export function OrderExtras({form, billOnly}: {form: OrderForm; billOnly?: boole
                 subtitle={dotted(
                     isPositive(totals.discount) && `${money(totals.discount)} off`,
                     isPositive(totals.freight) && `${money(totals.freight)} freight`,
-                    draft.deliverOn && `Deliver ${date(draft.deliverOn)}`,
+                    !billOnly && draft.deliverOn && `Deliver ${date(draft.deliverOn)}`,
                     draft.note.trim(),
                 )}
                 cue={fold.cue}
