@@ -30,7 +30,7 @@ test('systemd finds no fault in the unit', async () => {
     assert.doesNotMatch(stderr, /feed-erp/);
 });
 
-test('behind the Caddyfile, for a phone that trusts only the public authority', async t => {
+test('behind the Caddyfile, for a phone that trusts only the public authority', {timeout: 180_000}, async t => {
     const data = scratch();
     const server = await startAsTheUnitSays(t, data);
     const site = await startCaddy(t, {port: server.port, caFile: dataFolder(data).authority});
@@ -55,7 +55,7 @@ test('behind the Caddyfile, for a phone that trusts only the public authority', 
         const socket = await listen(site, shop.accessToken);
         socket.send({
             type: 'request',
-            id: '1',
+            id: 1,
             method: 'POST',
             path: '/orders',
             token: shop.accessToken,

@@ -83,13 +83,18 @@ export async function startCaddy(t: Scope, upstream: {port: number; caFile: stri
         ...{HOME: home, XDG_CONFIG_HOME: home, XDG_DATA_HOME: home},
         ...{FEED_SITE: SITE, FEED_PORT: String(upstream.port), FEED_CA: upstream.caFile},
     };
-    const {apps} = JSON.parse(await succeeds(['adapt', '--config', config], {command: ['caddy'], env}));
+    const adapted = JSON.parse(await succeeds(['adapt', '--config', config], {command: ['caddy'], env}));
+    const {policies} = adapted.apps.tls.automation;
     assert.deepEqual(
-        apps.tls.automation.policies.map(({issuers}) => issuers?.map(({module, ca}) => `${module} ${ca}`)),
+        policies.map(({issuers}) => issuers?.map(({module, ca}) => `${module} ${ca}`)),
         [[`acme ${directory}`]],
     );
+    // No global option moves the challenge's listener.
+    policies[0].issuers[0].challenges.bind_host = '127.0.0.1';
+    const json = join(home, 'caddy.json');
+    writeFileSync(json, JSON.stringify(adapted));
 
-    const output = runDuring(t, ['caddy', 'run', '--config', config], env);
+    const output = runDuring(t, ['caddy', 'run', '--config', json], env);
     const address = {port, ca: root, name: SITE};
     const health = () => clientOf(address).get('/health');
     await until(() => health().catch(() => undefined), 'Caddy').catch(() => assert.fail(output.stderr));

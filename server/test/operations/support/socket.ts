@@ -5,7 +5,10 @@ import type {Address} from './client';
 
 /** A signed-in socket. `hears` waits for an event with the given fields, and fails if the socket closes first. */
 export async function listen({port, ca, name}: Address, token: string) {
-    const socket = new WebSocket(`wss://127.0.0.1:${port}/events`, {ca, ...(name && {servername: name, headers: {host: name}})});
+    const socket = new WebSocket(`wss://127.0.0.1:${port}/events`, {
+        ca,
+        ...(name && {servername: name, headers: {host: name}}),
+    });
     const send = (message: object) => socket.send(JSON.stringify(message));
     const messages = on(socket, 'message', {close: ['close']});
     const closed = new Promise(resolve => socket.once('close', resolve));
