@@ -5,6 +5,7 @@ import {accepted, invalidAt, namesOf, outcomes, refused, together} from '../supp
 import {testCompany} from '../support/company';
 import {csvFile} from '../support/scene';
 import {testServer} from '../support/server';
+import {drain, listen} from '../support/socket';
 
 const server = await testServer();
 const off = ({id}: {id: string}, unitDiscount: number | string) => ({productId: id, unitDiscount});
@@ -100,6 +101,16 @@ test('a name is unique whatever its case, and a product is listed once', async (
     await invalidAt(admin.send('changePriceList', {id, lines: [off(feed, -1)]}), 'lines.0.unitDiscount');
     await invalidAt(admin.send('createPriceList', {name: 'Shops'}), 'lines');
     assert.deepEqual((await admin.run('changePriceList', {id: list.id, name: 'DEALERS'})).lines, [off(feed, '30.00')]);
+});
+
+test('each change to a list is announced', async () => {
+    const {admin, sales} = await testCompany(server);
+    const listener = await listen(sales);
+    await drain(admin, listener);
+    const {id} = await admin.run('createPriceList', {name: 'Farms', lines: []});
+    await admin.run('changePriceList', {id, name: 'Large farms'});
+    await admin.run('deletePriceList', {id});
+    assert.deepEqual(await drain(admin, listener), [Array(3).fill({type: 'product.changed', id})]);
 });
 
 test('of two edits from one revision, one is saved', async () => {
