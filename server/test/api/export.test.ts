@@ -237,9 +237,9 @@ test("nothing done in February changes January's Day book", async () => {
         (await dayBook('2029-02-01', '2029-02-28')).map(row => row.slice(1)),
         [
             ['Lake Foods', 'Payment reversed', 'Cheque · 004417 · Bounced', 'Owner', 4000],
-            ['Lake Foods', `Return on ${order.number}`, null, 'Warehouse Manager', -1000],
-            ['Lake Foods', `${order.number} changed`, null, 'Sales Executive', -1500],
-            ['Lake Foods', `${order.number} closed`, null, 'Owner', -3500],
+            ['Lake Foods', `Return on ${order.number}`, 'Calf Starter 40 → 36 bags', 'Warehouse Manager', -1000],
+            ['Lake Foods', `${order.number} changed`, 'Calf Starter 36 → 30 bags', 'Sales Executive', -1500],
+            ['Lake Foods', `${order.number} closed`, 'Calf Starter 30 → 16 bags', 'Owner', -3500],
             ['Lake Foods', `${unwanted.number} cancelled`, null, 'Sales Executive', -500],
             ['Gone', 'Opening balance corrected', null, 'Owner', -700],
         ],
