@@ -48,7 +48,7 @@ test('each kind of change has its events and its audience', async () => {
         [() => co.pay(order, 1), toAll(ORDER)],
         [() => co.dispatch(order, [[feed, 1]]), toAll(ORDER, STOCK)],
         [() => co.adjust(feed, 1), toAll(STOCK)],
-        [() => co.expect([[feed, 1]]), [[RECEIPT], [], [RECEIPT]]],
+        [() => co.expect([[feed, 1]]), [[RECEIPT, STOCK], [STOCK], [RECEIPT, STOCK]]],
         [() => co.receive([[feed, 1]]), [[RECEIPT, STOCK], [STOCK], [RECEIPT, STOCK]]],
         [() => co.addCustomer(), [[CUSTOMER], [CUSTOMER], []]],
         [
