@@ -145,7 +145,7 @@ const dashboard: Leg = async (phone, look) => {
     await look('dashboard');
     await phone.tap(phone.row('Low stock'));
     await look('low-stock');
-    await phone.tap(phone.button(/Low stock$/).first());
+    await phone.tap(phone.button(/, Low stock/).first());
     await peek(phone, look, 'Adjust stock', 'adjust-stock');
     await phone.open('Dashboard');
     await phone.tap('Orders');
