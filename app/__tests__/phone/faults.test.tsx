@@ -18,7 +18,9 @@ test('a form scrolls to its topmost fault once the keyboard has gone, and names 
     seeNo(/marked in red/);
 
     const tops = [990, 900];
-    jest.mocked(View.prototype.measureLayout).mockImplementation((_content, answer) => answer(0, tops.shift()));
+    jest.mocked(View.prototype.measureLayout).mockImplementation((_content, answer) =>
+        answer(0, tops.shift(), 288, 20),
+    );
     jest.mocked(KeyboardController.dismiss).mockReturnValueOnce(new Promise(resolve => (hidden = resolve)));
     await fill({'Quantity of Calf Starter': '25', 'Vehicle number': '', 'Driver name': ''});
     await tap('Review dispatch');

@@ -1,6 +1,7 @@
 import {createContext, type RefObject, useContext, useEffect, useRef, useState} from 'react';
 import type {ScrollView, View} from 'react-native';
 import {hideKeyboard} from '../device/keyboard';
+import {GUTTER} from '../styles/theme';
 
 type Mark = RefObject<View | null>;
 type SetMarks = (update: (marks: Mark[]) => Mark[]) => void;
@@ -35,8 +36,22 @@ export function useFaultMark(shown: boolean): Mark {
     return mark;
 }
 
-function topOf({current: mark}: Mark, {current: content}: Mark): Promise<number> {
-    return new Promise(resolve => content && mark?.measureLayout(content, (_left, top) => resolve(top)));
+function heightOf({current: scroll}: FaultScroll['scroll']): Promise<number> {
+    const frame = scroll?.getNativeScrollRef();
+    return new Promise(resolve =>
+        frame ? frame.measure((_x, _y, _width, height) => resolve(height)) : resolve(Infinity),
+    );
+}
+
+/** How far to scroll to show a mark, with as much of its field as there is `room` for. */
+function offsetFor({current: mark}: Mark, {current: content}: Mark, room: number): Promise<number> {
+    return new Promise(
+        resolve =>
+            content &&
+            mark?.measureLayout(content, (_left, top, _width, height) =>
+                resolve(top - Math.min(FIELD_HEIGHT, Math.max(room - height - GUTTER, 0))),
+            ),
+    );
 }
 
 /** Knows what a form has marked in red, and scrolls it there. */
@@ -57,8 +72,9 @@ export function useFaultScroll(): FaultScroll {
         if (marks.length > 0) {
             // An open keyboard keeps the focused field in sight, and a closing one scrolls back to where it opened.
             void hideKeyboard()
-                .then(() => Promise.all(marks.map(mark => topOf(mark, content))))
-                .then(tops => scroll.current?.scrollTo({y: Math.max(Math.min(...tops) - FIELD_HEIGHT, 0)}));
+                .then(() => heightOf(scroll))
+                .then(room => Promise.all(marks.map(mark => offsetFor(mark, content, room))))
+                .then(offsets => scroll.current?.scrollTo({y: Math.max(Math.min(...offsets), 0)}));
         }
     }, [wanted, marks]);
 
