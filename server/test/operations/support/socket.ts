@@ -15,7 +15,7 @@ export async function listen({port, ca, name}: Address, token: string) {
     async function hears(fields: Record<string, unknown>) {
         for (let next = await messages.next(); !next.done; next = await messages.next()) {
             const event = JSON.parse(String(next.value[0]));
-            if (Object.entries(fields).every(([name, value]) => event[name] === value)) {
+            if (Object.entries(fields).every(([key, value]) => event[key] === value)) {
                 return;
             }
         }
