@@ -17,8 +17,10 @@ type Entry = EntryFacts & {at: string; customerId: string; place: bigint; custom
 const KEY = sql`entry.at, entry."customerId", entry.serial`;
 const AUTHOR = nameThen('members', 'entry.at').as('author');
 
+/** The time is also given by itself, or PostgreSQL expects a large part of the table and reads whole tables to join it. */
 function keyIs(comparison: '>' | '<=', {at, customerId, serial}: Key): Condition {
-    return sql`(${KEY}) ${sql.raw(comparison)} (${at}, ${customerId}, ${serial})`;
+    return sql`entry.at ${sql.raw(comparison === '>' ? '>=' : '<=')} ${at}
+        and (${KEY}) ${sql.raw(comparison)} (${at}, ${customerId}, ${serial})`;
 }
 
 function inOrder(a: Entry, b: Entry): number {
