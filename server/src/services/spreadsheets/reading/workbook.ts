@@ -25,11 +25,13 @@ function tooMuch(): Problem {
     return new Problem('too_large', 'This workbook holds too much. Copy the rows to import into a new one.');
 }
 
-/** The reader stops at each part's declared size, but only if there is one, and never adds them up. */
-function requireBoundedZip(bytes: Uint8Array): void {
+/** Gives the parts' names. The reader stops at each part's declared size if it has one, and never adds them up. */
+function requireBoundedZip(bytes: Uint8Array): string[] {
+    const names: string[] = [];
     const unpacked = {all: 0, besidesSheets: 0};
     unzipSync(bytes, {
         filter({name, size, originalSize, compression}) {
+            names.push(name);
             unpacked.all += originalSize;
             unpacked.besidesSheets += /\/(worksheets|media)\/[^/]+$/.test(name) ? 0 : originalSize;
             const undeclared = size === 0 ? compression !== 0 : originalSize === 0 && size > EMPTY_DEFLATED_BYTES;
@@ -43,12 +45,14 @@ function requireBoundedZip(bytes: Uint8Array): void {
             return false;
         },
     });
+    return names;
 }
 
 function isFilled(value: CellValue | undefined): boolean {
     return value !== null && value !== undefined && value !== '';
 }
 
+/** It reads no sheet, but does read all the workbook's texts. */
 async function firstVisibleSheet(bytes: Uint8Array): Promise<number> {
     const visible: boolean[] = [];
     await readXlsx(bytes, {
@@ -116,8 +120,8 @@ function cellOf(value: CellValue, stored: StoredCell | undefined): Cell | undefi
 /** Reads the first visible sheet of an xlsx workbook. */
 export async function readWorkbook(bytes: Uint8Array): Promise<SheetRow[]> {
     try {
-        requireBoundedZip(bytes);
-        const index = await firstVisibleSheet(bytes);
+        const sheets = requireBoundedZip(bytes).filter(name => /sheets\/[^/]+$/.test(name));
+        const index = sheets.length === 1 ? 0 : await firstVisibleSheet(bytes);
         const range = await usedRange(bytes, index);
         const [sheet] = (await readXlsx(bytes, {sheets: [index], range, readStyles: true})).sheets;
         const rows = (sheet?.rows ?? []).map((values, row) => ({
