@@ -71,8 +71,9 @@ export function resultOf<Field extends string>(
     const {grid, columns, notes} = table;
     const count = (outcome: Outcome): number => planned.filter(record => record.outcome === outcome).length;
     const faults = [...table.faults, ...table.rows.flatMap(row => row.faults)];
-    const isStyled = grid.body.some(({cells}) => cells.some(cell => cell?.bold));
-    const mayHideGroups = !isStyled && columns.some(({key}) => key === 'particulars') && !totals.fileTotal?.agrees;
+    const mayHideGroups =
+        !totals.fileTotal?.agrees &&
+        columns.some(({key, index}) => key === 'particulars' && !grid.body.some(({cells}) => cells[index]?.bold));
     return {
         saved: false,
         added: count('added'),
