@@ -21,3 +21,4 @@ TextInput.prototype.setSelection = function (start, end) {
 };
 
 require('./flattening');
+require('./clipping');
