@@ -1,6 +1,6 @@
 import {weigh} from '@feed-erp/domain';
 import type {Question} from '../../components/Questions';
-import {counted, dotted, type Formats} from '../../utils/formats';
+import {counted, type Formats} from '../../utils/formats';
 import {cargoFigures, listGoods, productFacts, weightFacts} from '../../utils/goods';
 import {type Carrier, carrierFacts} from '../../utils/vehicles';
 import {truckText} from '../register/dispatchTexts';
