@@ -30,7 +30,8 @@ async function anotherTab({page}: Phone): Promise<Phone> {
 /** All that IndexedDB holds, with bytes as text and each key as whether it can be exported. */
 function lasting({page}: Phone): Promise<string> {
     return page.evaluate(async () => {
-        const resultOf = request => new Promise<any>(resolve => (request.onsuccess = () => resolve(request.result)));
+        const resultOf = <Result>(request: IDBRequest<Result>) =>
+            new Promise<Result>(resolve => (request.onsuccess = () => resolve(request.result)));
         const database = await resultOf(indexedDB.open('keyval-store'));
         const values = await resultOf(database.transaction('keyval').objectStore('keyval').getAll());
         return JSON.stringify(values, (_, value) =>

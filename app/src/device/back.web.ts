@@ -26,6 +26,8 @@ export function useBrowserBack(layer: 'overlay' | 'screens', onBack: (() => void
         }
         const listener = (): void => goBack();
         listeners.splice(layer === 'overlay' ? listeners.length : 0, 0, listener);
-        return () => void listeners.splice(listeners.indexOf(listener), 1);
+        return () => {
+            listeners.splice(listeners.indexOf(listener), 1);
+        };
     }, [layer, wanted]);
 }
