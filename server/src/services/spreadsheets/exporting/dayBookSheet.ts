@@ -1,7 +1,7 @@
 /** Every statement row of the span. Nothing in a row can change, so it has the names of its own time. */
 import {setImmediate as nextTurn} from 'node:timers/promises';
 import {sql} from 'kysely';
-import {type Condition, rowLimit, unindexed} from '../../../db/fragments';
+import {type Condition, rowLimit} from '../../../db/fragments';
 import type {Tables} from '../../../db/tables';
 import type {Call} from '../../core/call';
 import {nameThen} from '../../core/formerNames';
@@ -17,10 +17,8 @@ type Entry = EntryFacts & {at: string; customerId: string; place: bigint; custom
 const KEY = sql`entry.at, entry."customerId", entry.serial`;
 const AUTHOR = nameThen('members', 'entry.at').as('author');
 
-/** The time is also given by itself, or PostgreSQL expects a large part of the table and reads whole tables to join it. */
 function keyIs(comparison: '>' | '<=', {at, customerId, serial}: Key): Condition {
-    return sql`entry.at ${sql.raw(comparison === '>' ? '>=' : '<=')} ${at}
-        and (${KEY}) ${sql.raw(comparison)} (${at}, ${customerId}, ${serial})`;
+    return sql`(${KEY}) ${sql.raw(comparison)} (${at}, ${customerId}, ${serial})`;
 }
 
 function inOrder(a: Entry, b: Entry): number {
@@ -35,7 +33,8 @@ async function entriesBetween({db, company}: Call, after: Key, last: Key): Promi
     const between: Condition = sql`${keyIs('>', after)} and ${keyIs('<=', last)}`;
     const standing = await db
         .selectFrom('statementEntries as entry')
-        .innerJoin('customers', 'customers.id', 'entry.customerId')
+        // The left join and the coalesce keep the planner from starting with the company's customers.
+        .leftJoin('customers', 'customers.id', 'entry.customerId')
         .innerJoin('members', 'members.id', 'entry.byMemberId')
         .leftJoin('orders', 'orders.id', 'entry.orderId')
         .leftJoin('payments', 'payments.id', 'entry.paymentId')
@@ -43,7 +42,7 @@ async function entriesBetween({db, company}: Call, after: Key, last: Key): Promi
         .select(['orders.year', 'orders.serial', 'terms', 'method', 'reference', 'reverseReason'])
         .select([nameThen('customers', 'entry.at').as('customer'), AUTHOR])
         .where(between)
-        .where(unindexed('customers.companyId'), '=', company.id)
+        .where(sql`coalesce(customers."companyId", '')`, '=', company.id)
         .orderBy(KEY)
         .execute();
     const ofDeleted = await db
