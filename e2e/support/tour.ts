@@ -100,7 +100,7 @@ const stock: Leg = async (phone, look) => {
     await phone.open('Incoming');
     await look('incoming');
     await peek(phone, look, 'Unplanned receipt', 'unplanned-receipt');
-    await phone.tap(phone.button(/, Pending$/).first());
+    await phone.tap(phone.button(/, Pending\b/).first());
     await phone.tap(phone.button(/ as expected$/).first());
     await look('receive');
     await phone.tap('Reject');

@@ -52,10 +52,15 @@ export async function launchIntoPayment() {
     return order;
 }
 
+let leases = 0;
+
 /** The radio goes off or on, and the phone tells the app. */
 export function setAirplaneMode(on: boolean) {
     return meanwhile(() => {
         fake[on ? 'goOffline' : 'goOnline']();
-        jest.mocked(NetInfo.addEventListener).mock.lastCall[0]({isConnected: !on});
+        jest.mocked(NetInfo.addEventListener).mock.lastCall[0]({
+            isConnected: !on,
+            details: {ipAddress: `lease ${++leases}`},
+        });
     });
 }
