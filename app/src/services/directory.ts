@@ -88,13 +88,15 @@ export function openDirectory(area: StorageArea, call: Call): Directory {
         state.setState({copy: {byId: new Map(byId), ...index}});
     }
 
-    async function restore(): Promise<void> {
-        for (const part of PARTS) {
-            const rows = JSON.parse((await area.getItem(PART_PREFIX + part)) ?? '[]') as Row[];
-            for (const [id, name, phone, locality, rest] of rows) {
-                add({id, name, phone, locality, ...(typeof rest === 'object' && rest)});
-            }
+    async function restorePart(part: string): Promise<void> {
+        const rows = JSON.parse((await area.getItem(PART_PREFIX + part)) ?? '[]') as Row[];
+        for (const [id, name, phone, locality, rest] of rows) {
+            add({id, name, phone, locality, ...(typeof rest === 'object' && rest)});
         }
+    }
+
+    async function restore(): Promise<void> {
+        await Promise.all(PARTS.map(restorePart));
         position = JSON.parse((await area.getItem(POSITION_KEY)) ?? '{}') as typeof position;
         if (position.since || byId.size > 0) {
             publish();

@@ -64,6 +64,7 @@ export async function openWorkspace({session, storage}: Omit<SignedIn, 'profile'
     // Another release's replies may have another shape.
     const cacheScope = `${version} ${scope}`;
     const orderKey = ({id}: OrderDetail): unknown[] => ['getOrder', {id}];
+    const directory = openDirectory(storage.cache, call);
     const [cache, draft, openOrders] = await Promise.all([
         openReadCache(storage.cache, cacheScope),
         openDraft(storage.work),
@@ -72,7 +73,6 @@ export async function openWorkspace({session, storage}: Omit<SignedIn, 'profile'
         }),
     ]);
     const refresher = createRefresher(cache.client);
-    const directory = openDirectory(storage.cache, call);
 
     const write = sparingHistory(call, () => openOrders.state.getState().orders);
     const writes = await openPendingWrites(storage.work, write, async outcome => {

@@ -2,7 +2,6 @@ import {type ReactElement, useState} from 'react';
 import {Button, IconButton} from '../../components/Button';
 import {Screen} from '../../containers/Screen';
 import {SearchBox} from '../../components/SearchBox';
-import {useOpenOrders} from '../../hooks/useOpenOrders';
 import {useAppNavigation} from '../../navigation/routes';
 import {CustomerList, useCustomers} from './CustomerList';
 
@@ -10,8 +9,6 @@ export function CustomersScreen(): ReactElement {
     const navigation = useAppNavigation();
     const [text, setText] = useState('');
     const read = useCustomers(text);
-    // Kept current from here, so that any customer opens on their open orders without a signal.
-    useOpenOrders();
     const add = (): void => navigation.navigate('NewCustomer');
     return (
         <Screen title="Customers" read={read} actions={<IconButton label="Add customer" icon="plus" onPress={add} />}>
