@@ -79,3 +79,12 @@ test('its orders keep their names and weights, and can be undone, amended and se
     assert.equal((await admin.all('listDispatches', {q: 'DN-2027'})).length, Number(sent.number.slice(-5)));
     assert.deepEqual(await checkBooks(store), []);
 });
+
+test('an order that it dispatched is marked by its first return', async () => {
+    const {id} = (await admin.all('listOrders', {status: 'dispatched'})).find(order => order.revision === 1)!;
+    const line = (await admin.run('getOrder', {id})).lines.find(each => Number(each.dispatchedQty) >= 1)!;
+    await admin.run('returnGoods', {id, reason: 'Wet', lines: [{orderLineId: line.id, quantity: 1}]});
+    const {revision, hasReturns} = await admin.run('getOrder', {id});
+    assert.deepEqual([revision, hasReturns], [2, true]);
+    assert.deepEqual(idsOf((await admin.all('listOrders')).filter(order => order.hasReturns)), [id]);
+});

@@ -15,8 +15,8 @@ type OrderRow = Tables['orders'] &
 
 export type OrderWithLines = Order & {lines: OrderLine[]};
 
-/** A column for a query of `orders`. A return follows a booking and a dispatch, so most orders' lines are not read. */
-export const HAS_RETURNS = sql<bigint | null>`case when orders.revision > 2 then
+/** A column for a query of `orders`. A return raises the revision, which a dispatch made by 0.1.0 left at 1. */
+export const HAS_RETURNS = sql<bigint | null>`case when orders.revision > 1 then
     (select max("returnedQty") from "orderLines" where "orderId" = orders.id) end`.as('hasReturns');
 
 function selectOrders(db: Db): SelectQueryBuilder<Tables, 'orders' | 'customers', OrderRow> {
@@ -100,7 +100,7 @@ const selectLines = prepared((db, {ids}: Given<{ids: string}>) =>
         .orderBy('orderLines.id'),
 );
 
-export function toLine(row: Tables['orderLines']): OrderLine {
+function toLine(row: Tables['orderLines']): OrderLine {
     return priced({
         id: row.id,
         orderId: row.orderId,
