@@ -394,6 +394,15 @@ describe('a customer', () => {
         await accepted(add('रमा डेअरी'));
     });
 
+    test('is asked about only once the Sales Executive and the price list are found fit', async () => {
+        const co = await testCompany(server);
+        const add = (more = {}) =>
+            co.admin.send('createCustomer', {name: 'Lake Dairy', locality: 'Lakeside', ...CHECKED, ...more});
+        await invalidAt(add({salesMemberId: co.manager.member.id}), 'salesMemberId');
+        await refused(add({priceListId: randomUUID()}), 'not_found');
+        await askedAbout(add(), {id: co.customerId});
+    });
+
     test('is checked in an edit only for what it changes, and is then found as edited', async () => {
         const co = await testCompany(server);
         const [twin, lake] = [await co.addCustomer(), {id: co.customerId}];

@@ -126,7 +126,7 @@ export async function saveCustomers(call: WriteCall, customers: readonly Custome
     }
     const stored = await storedCustomers(call, customers);
     const firstNew = customers.find(fields => !fields.id);
-    const rows: Row[] = [];
+    const changes: {before: Row; after: Row; notDuplicateOf?: string[]}[] = [];
     const openings: Opening[] = [];
     const salesMemberIds = new Set<string>();
     const priceListIds = new Set<string | null>();
@@ -152,14 +152,13 @@ export async function saveCustomers(call: WriteCall, customers: readonly Custome
             requireAdministrator(call, 'set an opening balance');
             openings.push({customer: after, openingBalance});
         }
-        await refuseDuplicateCustomers(call, before, after, fields.notDuplicateOf);
         if (fields.id && SHOWN_ON_ORDERS.some(field => after[field] !== before[field])) {
             reworded.push(fields.id);
         }
         if (fields.id && after.name !== before.name) {
             renamed.push(before);
         }
-        rows.push(after);
+        changes.push({before, after, notDuplicateOf: fields.notDuplicateOf});
     }
     for (const id of salesMemberIds) {
         await requireSalesMember(call, id, 'salesMemberId');
@@ -167,7 +166,11 @@ export async function saveCustomers(call: WriteCall, customers: readonly Custome
     for (const id of [...priceListIds].filter(each => each !== null)) {
         await findPriceListRow(call, id);
     }
+    for (const {before, after, notDuplicateOf} of changes) {
+        await refuseDuplicateCustomers(call, before, after, notDuplicateOf);
+    }
 
+    const rows = changes.map(({after}) => after);
     const ids = rows.map(row => row.id);
     const firstRevision = await logChanges(call, ids, {removed: false});
     rows.forEach((row, index) => (row.revision = firstRevision + BigInt(index)));
