@@ -7,7 +7,7 @@ import type {DataFolder} from '../storage/dataFolder';
 import {PRIVATE_FOLDER, writeWhole} from '../storage/durableFiles';
 import {lasts, newKey, pemOf, readCertificate} from './identity';
 
-export interface Authority {
+interface Authority {
     /** What phones install. */
     root: X509Certificate;
     /** Signs the server's certificates. */

@@ -7,7 +7,7 @@ import {type Call, type Query, requireInCompany} from '../core/call';
 import {firstWithin, groupBy} from '../core/lists';
 import {mapPage, nameCursor, pageByName, pageFrom, type Paging} from '../core/paging';
 
-export type PriceListRow = Tables['priceLists'];
+type PriceListRow = Tables['priceLists'];
 
 const LINES_IN_PAGE = 2 * LIMITS.priceListLines;
 
