@@ -170,6 +170,20 @@ describe('what changes under the form is marked before sending', () => {
         expect(await allOrders()).toHaveLength(1);
     });
 
+    test.each([
+        ['unit', {unit: 'kg', bagWeightKg: null}, 'Use 40 kg + 4 free of Bran'],
+        ['bag', {bagWeightKg: 80}, 'Use the new weight of Bran'],
+    ])('a rate that was typed for another %s is not charged for the new one', async (_, change, fix) => {
+        await launchIntoDraft({Bran: '40'});
+        await tap(/^Price of Bran/);
+        await fill({'Rate for Bran': '5', 'Free bags of Bran': '4'});
+        await edit(bran, {...change, price: 10});
+        await meanwhile(() => company.receive([[bran, 100]]));
+        await expectStopped(/The rate that you typed will be cleared/);
+        await tap(fix, 'Book order');
+        expect(await allOrders()).toMatchObject([{total: '400.00'}]);
+    });
+
     test('a bag weight that the phone did not hear of is refused by the server', async () => {
         await launchIntoDraft();
         fake.silenceSockets();

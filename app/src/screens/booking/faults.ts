@@ -13,7 +13,7 @@ import {
 import {z} from 'zod';
 import type {Draft, DraftLine} from '../../services/draft';
 import type {Formats} from '../../utils/formats';
-import {readUpToPrice} from '../../utils/terms';
+import {describeBilled, readUpToPrice} from '../../utils/terms';
 import {countLine, hasTypedRate, lineFor} from '../drafts/pricing';
 import type {Offer} from './useOffer';
 
@@ -39,18 +39,19 @@ function faultOfNewLine(
     if (!product || product.archived) {
         return {message: `This product has been ${product ? 'archived' : 'deleted'}. Remove it to book the rest.`};
     }
-    const current = {...line, ...lineFor(product, listed), quantity: line.quantity};
+    const current = {...line, ...lineFor(product, listed), quantity: line.quantity, rate: undefined};
     const price = `${formats.money(product.price)} a ${product.unit}`;
+    const replaced = hasTypedRate(line) ? ' The rate that you typed will be cleared.' : '';
     if (product.unit !== line.unit) {
         return {
-            message: `It is now sold by the ${product.unit}, at ${price}, and no longer by the ${line.unit}.`,
-            fix: {label: `Use ${formats.measure(countLine(line).quantity, product.unit)}`, line: current},
+            message: `It is now sold by the ${product.unit}, at ${price}, and no longer by the ${line.unit}.${replaced}`,
+            fix: {label: `Use ${describeBilled(countLine(current), formats)}`, line: current},
         };
     }
     if (product.bagWeightKg !== line.bagWeightKg) {
         const [now, before] = [describeBag(product, formats), describeBag(line, formats)];
         return {
-            message: `Its weight has changed from ${before} to ${now}. The price is ${price}.`,
+            message: `Its weight has changed from ${before} to ${now}. The price is ${price}.${replaced}`,
             fix: {label: 'Use the new weight', line: current},
         };
     }
