@@ -66,6 +66,19 @@ test('a new product takes its place in the catalogue', async () => {
     expect(data.map(({name}) => name)).toEqual(['Calf Starter', 'Goat Pellets', 'Layer Mash']);
 });
 
+test('a new payment is listed under Mine', async () => {
+    await launchAs(company.sales);
+    await openTab('Payments');
+    await choose('Mine');
+    await openTab('Customers');
+    await tap(/^Lake Dairy/, 'Record payment');
+    await fill({'Amount (₹)': '700'});
+    await saveAsSignalGoes('recordPayment', 'Review payment', 'Confirm payment');
+    await openTab('Payments');
+    see(/^Lake Dairy.*₹700/);
+    seeNo('You have recorded no payments');
+});
+
 test('a confirmed receipt leaves Incoming', async () => {
     await company.expect([[starter, 10]], {supplier: 'North Mill'});
     await company.expect([[starter, 20]], {supplier: 'South Mill'});

@@ -93,7 +93,9 @@ export function showSaved(client: QueryClient, name: WriteName, input: {id?: str
     for (const {queryKey, state} of client
         .getQueryCache()
         .findAll({predicate: read => read.state.data !== undefined})) {
-        const [read, query] = queryKey as [ReadName, Fields];
+        const [read, asked] = queryKey as [ReadName, Fields];
+        // A payment is its recorder's own, which cannot be said of an order that they have ended.
+        const query = read === 'listPayments' ? {...asked, mine: undefined} : asked;
         const data = editRead(state.data, records =>
             read === LISTS[name] ? listed(records.map(updated), query) : records.map(updated),
         );
