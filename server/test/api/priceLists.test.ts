@@ -131,6 +131,15 @@ test('a deleted product leaves its lists, which take another revision', async ()
     assert.deepEqual(await co.sales.all('listPriceListSummaries'), [summary]);
 });
 
+test('an amount off a bag never becomes one off a kg', async () => {
+    const co = await listedDealer();
+    const {id} = await co.addProduct(0);
+    await co.relist(off({id}, 30));
+    await refused(co.admin.send('changeProduct', {id, unit: 'kg', price: 25}), 'in_use');
+    await co.relist();
+    assert.equal((await co.admin.run('changeProduct', {id, unit: 'kg', price: 25})).unit, 'kg');
+});
+
 test('a company has at most 200 lists of 1,000 lines, and a page holds only a few long ones', async () => {
     const {admin} = await testCompany(server);
     const rows = Array.from({length: 1000}, (_, index) => `Feed ${index},900`);

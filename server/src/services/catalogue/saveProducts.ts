@@ -62,7 +62,7 @@ function toRow(companyId: string, product: ProductToSave): Tables['products'] {
     };
 }
 
-/** Why each product of a batch could not be saved, in three queries. Throws if the company has no room for them. */
+/** Why each product of a batch could not be saved, in four queries. Throws if the company has no room for them. */
 export async function findProductFaults(call: Call, products: readonly ProductToSave[]): Promise<ProductFault[]> {
     const {db, company} = call;
     const stored = await selectProducts(db)
@@ -78,12 +78,22 @@ export async function findProductFaults(call: Call, products: readonly ProductTo
         .where('skuKey', 'in', anyOf(products.map(({sku}) => skuKeyOf(sku))))
         .execute();
     const holderOf = new Map(holders.map(({id, name, skuKey}) => [skuKey, {id, name}]));
+    const withNewUnit = products.filter(({id, unit}) => unit !== (storedById.get(id)?.unit ?? unit));
+    const listed = await db
+        .selectFrom('priceListLines')
+        .select('productId')
+        .where('productId', 'in', anyOf(withNewUnit.map(({id}) => id)))
+        .execute();
+    const listedInOldUnit = new Set(listed.map(line => line.productId));
 
     const faults: ProductFault[] = [];
     products.forEach(({id, name, sku, unit}, index) => {
         const before = storedById.get(id);
         if (before?.used && unit !== before.unit) {
             const problem = new Problem('in_use', `${before.name} has been used, so its unit cannot change.`);
+            faults.push({index, field: 'unit', problem});
+        } else if (listedInOldUnit.has(id)) {
+            const problem = new Problem('in_use', `Take ${name} off its price lists before changing its unit.`);
             faults.push({index, field: 'unit', problem});
         }
         const skuKey = skuKeyOf(sku);
