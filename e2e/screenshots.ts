@@ -11,7 +11,7 @@ import {tour} from './support/tour';
 /** Each picture is a row of screens from the tour, with their captions. */
 const PICTURES: Record<string, Record<string, string>> = {
     roles: {
-        'new-order': 'Sales books 40 bags',
+        'line-terms': 'Sales books 40 bags and 4 free',
         'stock-history': 'The warehouse sees them reserved',
         'dispatch-sheet': 'and dispatches them',
     },

@@ -48,7 +48,7 @@ const booking: Leg = async (phone, look) => {
     await phone.fill({'Quantity of Dairy Pellet 20%': '40'});
     await look('new-order');
     await phone.tap(/^Price of Dairy Pellet/);
-    await phone.fill({'Rate for Dairy Pellet 20%': '1000', 'Free bags of Dairy Pellet 20%': '4'});
+    await phone.fill({'Rate for Dairy Pellet 20%': '1400', 'Free bags of Dairy Pellet 20%': '4'});
     await look('line-terms');
     await phone.tap(EXTRAS);
     await phone.fill({'Freight (₹)': '800'});
@@ -113,7 +113,7 @@ const loading: Leg = async (phone, look) => {
     const truck = phone.page.getByRole('radio', {name: /^MH/}).first();
     await phone.open('Dispatch');
     await look('dispatch-queue');
-    await phone.tap(phone.button(/^Kisan Pashu Aahar.*, 40 bags/));
+    await phone.tap(phone.button(/^Kisan Pashu Aahar.*, 44 bags/));
     await phone.tap(truck);
     await look('dispatch-sheet');
     await review(phone, look, 'Review dispatch', 'dispatch-summary');
