@@ -1,7 +1,7 @@
 import {can, canUndo, type Dispatch, UNDO_HOURS, withProductNote} from '@feed-erp/domain';
 import type {ReactElement} from 'react';
 import {ScrollView} from 'react-native';
-import {Button} from '../../components/Button';
+import {Button, IconButton} from '../../components/Button';
 import {Block, Facts, Heading, SectionHeader} from '../../components/Layout';
 import {Notice} from '../../components/Notice';
 import {Text} from '../../components/Text';
@@ -54,7 +54,11 @@ function Slip({dispatch, read}: {dispatch: Dispatch; read: Read<unknown>}): Reac
             read={read}
             actions={
                 <>
-                    <Button label="Order" look="bare" onPress={() => navigation.navigate('Order', {id: orderId})} />
+                    <IconButton
+                        label="Order"
+                        icon="information-outline"
+                        onPress={() => navigation.navigate('Order', {id: orderId})}
+                    />
                     {undoable && (
                         <Button
                             label="Undo"
