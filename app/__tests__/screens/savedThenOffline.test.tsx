@@ -38,7 +38,7 @@ test('a new customer is listed and found, after a restart too', async () => {
     await tap('Add customer');
     await fill({Name: 'Hill Poultry', 'Credit limit (₹)': '700'});
     await saveAsSignalGoes('createCustomer', 'Save customer');
-    see('Credit limit: ₹700');
+    see('Credit limit: ₹700', 'No open orders');
     await restart();
     see(/^Hill Poultry/, /^Lake Dairy/);
     await fill({'Search name, town or phone': 'hill'});

@@ -20,6 +20,7 @@ const EMPTY = {
     payments: {title: 'No payments yet', hint: 'Tap Record payment when they pay.'},
     statement: {title: 'Nothing on the statement yet', hint: 'Each order and payment adds a line.'},
 };
+const NONE_ON_DEVICE = {title: 'No open orders', hint: 'Any earlier ones will show when the connection is back.'};
 
 type Item = Order | Payment | StatementEntry;
 
@@ -45,6 +46,7 @@ interface Props {
 /** A customer's orders, payments or statement. They share one list, so that switching does not scroll to its top. */
 export function CustomerHistory({customerId, name, owed, header}: Props): ReactElement {
     const {formats} = useWorkspace();
+    const offline = useOffline();
     const [history, setHistory] = useState<keyof typeof EMPTY>('orders');
     const forStatement = history === 'statement' ? {id: customerId} : null;
     // Every booking in the company has these fetched again, so only the one that shows is read.
@@ -83,7 +85,7 @@ export function CustomerHistory({customerId, name, owed, header}: Props): ReactE
         <ItemList<Item>
             read={{...reads[history], key: customerId}}
             header={top}
-            empty={EMPTY[history]}
+            empty={offline && history === 'orders' ? NONE_ON_DEVICE : EMPTY[history]}
             dateOf={item => ('at' in item ? item.at : item.createdAt)}>
             {rowOf}
         </ItemList>
