@@ -19,8 +19,6 @@ interface ProductFault {
     problem: Problem;
 }
 
-/** Well within both engines' limits on the parameters of a statement. */
-const ROWS_A_STATEMENT = 500;
 const EDITABLE = [
     'name',
     'sortKey',
@@ -116,9 +114,9 @@ export async function saveProducts(call: WriteCall, products: readonly ProductTo
     if (fault) {
         throw fault.problem;
     }
-    for (let start = 0; start < products.length; start += ROWS_A_STATEMENT) {
-        const rows = products.slice(start, start + ROWS_A_STATEMENT).map(product => toRow(call.company.id, product));
-        await upsertProducts(call.db, rows);
-    }
+    await upsertProducts(
+        call.db,
+        products.map(product => toRow(call.company.id, product)),
+    );
     announce(call, {type: 'product.changed', ...(!second && {id: first.id})});
 }
